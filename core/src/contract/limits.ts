@@ -1,0 +1,18 @@
+export const LIMITS = {
+  cities: 10,
+  topics: 20,
+  mutes: 200,
+  topicMinLength: 2,
+  topicMaxLength: 40,
+  muteMaxLength: 100,
+  queryMaxLength: 200,
+  minFacts: 2,
+  maxFacts: 4,
+  quoteMaxLength: 300,
+  serverDays: 30,
+  phoneDays: 7,
+  briefDays: 7,
+  alertSignificance: 80,
+  alertGapMinutes: 60,
+  developingHours: 6,
+} as const;

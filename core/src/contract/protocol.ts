@@ -1,0 +1,6 @@
+export const DEVICE_ID_HEADER = 'x-device-id';
+
+/** ISO 3166's code for "no country": the world edition, and a locale without a region. */
+export const WORLD = 'ZZ';
+
+export const ALERT_COLLAPSE_KEY = 'breaking';

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+
+import { daySchema, timestampSchema, webAddressSchema } from './fields.ts';
+
+const sourceSchema = z.object({
+  publisher: z.string(),
+  title: z.string(),
+  url: webAddressSchema,
+  publishedAt: timestampSchema,
+  /** Who did the reporting, when the publisher reprinted somebody else's. */
+  newsroom: z.string().optional(),
+});
+
+/** A passage, word for word, from the source at `url`. */
+const evidenceSchema = z.object({ url: webAddressSchema, quote: z.string() });
+
+const correctionSchema = z.object({
+  correctedAt: timestampSchema,
+  previous: z.string(),
+  /** Null when the fact was withdrawn and nothing took its place. */
+  current: z.string().nullable(),
+});
+
+export const storySchema = z.object({
+  id: z.string(),
+  headline: z.string(),
+  headlineEvidence: z.array(evidenceSchema).default([]),
+  facts: z.array(z.string()),
+  /** `evidence[i]` supports `facts[i]`. */
+  evidence: z.array(z.array(evidenceSchema)),
+  /** Any text, so that an installed app can read a category added after its release. */
+  category: z.string(),
+  scope: z.enum(['global', 'national', 'local', 'topic']),
+  country: z.string().nullable(),
+  cityId: z.string().nullable(),
+  topicId: z.string().nullable(),
+  publishedAt: timestampSchema,
+  updatedAt: timestampSchema,
+  developing: z.boolean(),
+  significance: z.number().min(0).max(100),
+  sources: z.array(sourceSchema),
+  independentSources: z.int(),
+  follows: z.string().nullable(),
+  corrections: z.array(correctionSchema),
+});
+
+export const storiesPageSchema = z.object({
+  stories: z.array(storySchema),
+  olderDay: daySchema.nullable(),
+  /** Withdrawn stories of every day, so that one refresh clears them from the whole phone. */
+  withdrawnIds: z.array(z.string()).default([]),
+});
+
+export type Source = z.infer<typeof sourceSchema>;
+export type Evidence = z.infer<typeof evidenceSchema>;
+export type Correction = z.infer<typeof correctionSchema>;
+export type Story = z.infer<typeof storySchema>;
+export type StoriesPage = z.infer<typeof storiesPageSchema>;

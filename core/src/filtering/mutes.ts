@@ -1,0 +1,82 @@
+import { independentNewsrooms } from './newsrooms.ts';
+import { foldText, spacedWords } from './phrases.ts';
+
+import type { MuteRule } from '../contract/profile.ts';
+import type { Evidence, Story } from '../contract/story.ts';
+
+export interface MuteFilter {
+  mutesCategory(category: string): boolean;
+  mutesPublisher(publisher: string): boolean;
+  mutesText(text: string): boolean;
+  /** The same story if no mute touches it, a copy without the muted sources, or null if hidden. */
+  apply<T extends Story>(story: T): T | null;
+}
+
+// The server tests one story against thousands of readers' keywords.
+const wordsByStory = new WeakMap<Story, string>();
+
+function storyWords(story: Story): string {
+  let words = wordsByStory.get(story);
+  if (words === undefined) {
+    words = [story.headline, ...story.facts].map(spacedWords).join('\n');
+    wordsByStory.set(story, words);
+  }
+  return words;
+}
+
+function withoutPublishers<T extends Story>(
+  story: T,
+  isMuted: (publisher: string) => boolean
+): T | null {
+  const sources = story.sources.filter((source) => !isMuted(source.publisher));
+  if (sources.length === story.sources.length) return story;
+
+  const urls = new Set(sources.map((source) => source.url));
+  const remaining = (passages: Evidence[] = []): Evidence[] =>
+    passages.filter((passage) => urls.has(passage.url));
+  const supported = story.facts
+    .map((fact, index) => ({ fact, passages: remaining(story.evidence[index]) }))
+    .filter(({ passages }) => passages.length > 0);
+  if (!supported[0]) return null;
+
+  const headlineEvidence = remaining(story.headlineEvidence);
+  const headlineStands = headlineEvidence.length > 0;
+  return {
+    ...story,
+    headline: headlineStands ? story.headline : supported[0].fact,
+    headlineEvidence: headlineStands ? headlineEvidence : supported[0].passages,
+    facts: supported.map(({ fact }) => fact),
+    evidence: supported.map(({ passages }) => passages),
+    sources,
+    independentSources: Math.min(story.independentSources, independentNewsrooms(sources).length),
+  };
+}
+
+export function createMuteFilter(mutes: readonly MuteRule[]): MuteFilter {
+  const valuesOf = (kind: MuteRule['kind']): string[] =>
+    mutes.filter((mute) => mute.kind === kind).map((mute) => mute.value);
+  const categories = new Set(valuesOf('category').map(foldText));
+  const publishers = new Set(valuesOf('publisher').map(foldText));
+  const keywords = valuesOf('keyword').map(spacedWords);
+
+  const mutesCategory = (name: string): boolean =>
+    categories.size > 0 && categories.has(foldText(name));
+  const mutesPublisher = (name: string): boolean =>
+    publishers.size > 0 && publishers.has(foldText(name));
+  const hasKeyword = (words: string): boolean => keywords.some((each) => words.includes(each));
+
+  return {
+    mutesCategory,
+    mutesPublisher,
+    mutesText: (text) => hasKeyword(spacedWords(text)),
+    apply(story) {
+      if (mutesCategory(story.category)) return null;
+      if (keywords.length > 0 && hasKeyword(storyWords(story))) return null;
+      return withoutPublishers(story, mutesPublisher);
+    },
+  };
+}
+
+export function applyMutes<T extends Story>(stories: readonly T[], filter: MuteFilter): T[] {
+  return stories.flatMap((story) => filter.apply(story) ?? []);
+}

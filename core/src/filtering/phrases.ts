@@ -1,0 +1,21 @@
+const TOKEN = /[\p{L}\p{N}]+|[^\s\p{L}\p{N}]/gu;
+
+/** The form in which two spellings of a name compare equal, whatever their case or accents. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f\p{Cf}]/gu, '')
+    .toLowerCase()
+    .replace(/[‘’ʼ`]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[\s\p{Pd}]+/gu, ' ')
+    .trim();
+}
+
+/**
+ * Puts a space around every word and punctuation mark. One such text then `includes` another only
+ * as whole words: "art" is not in "party", and "C++" is not in "vitamin C".
+ */
+export function spacedWords(text: string): string {
+  return ` ${(foldText(text).match(TOKEN) ?? []).join(' ')} `;
+}
