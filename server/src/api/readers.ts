@@ -1,0 +1,72 @@
+import { DAY_MS } from '@evenbrief/core/contract/time';
+import { createMuteFilter } from '@evenbrief/core/filtering/mutes';
+import DataLoader from 'dataloader';
+import { eq, inArray, sql } from 'drizzle-orm';
+
+import { profiles } from '../storage/schema/profiles.ts';
+import { storyChanges } from '../storage/schema/storyChanges.ts';
+
+import type { Context } from '../services.ts';
+import type { Database } from '../storage/database.ts';
+import type { MuteFilter } from '@evenbrief/core/filtering/mutes';
+
+export interface Reader {
+  deviceHash: string;
+  isRegistered: boolean;
+  mutesKey: string | null;
+  /** The count of writes to `stories` as this request began. */
+  storyChanges: number;
+}
+
+/**
+ * Looks up all the requests that arrive together in one query. Nothing is remembered between
+ * requests, so a mute or a withdrawal made through another process shows in the very next answer.
+ */
+export function createReaderLookup(context: Context): (deviceHash: string) => Promise<Reader> {
+  const { db } = context;
+  const query = db
+    .select({
+      storyChanges: storyChanges.count,
+      deviceHash: profiles.deviceHash,
+      mutesKey: profiles.mutesKey,
+      wasAway: sql<boolean | null>`${profiles.lastSeenAt} < ${sql.placeholder('dayAgo')}`,
+    })
+    .from(storyChanges)
+    .leftJoin(profiles, sql`${profiles.deviceHash} = any(${sql.placeholder('hashes')})`)
+    .prepare('readers');
+
+  async function lookUp(hashes: readonly string[]): Promise<Reader[]> {
+    const now = context.now();
+    const rows = await query.execute({ hashes, dayAgo: new Date(now.getTime() - DAY_MS) });
+    const returning = rows.flatMap((row) => (row.wasAway && row.deviceHash) || []);
+    if (returning.length > 0) {
+      await db
+        .update(profiles)
+        .set({ lastSeenAt: now })
+        .where(inArray(profiles.deviceHash, returning));
+    }
+    const mutesKeys = new Map(rows.map((row) => [row.deviceHash, row.mutesKey]));
+    return hashes.map((deviceHash) => ({
+      deviceHash,
+      isRegistered: mutesKeys.has(deviceHash),
+      mutesKey: mutesKeys.get(deviceHash) ?? null,
+      storyChanges: rows[0]?.storyChanges ?? 0,
+    }));
+  }
+
+  const loader = new DataLoader(lookUp, { cache: false, batchScheduleFn: setImmediate });
+  return (deviceHash) => loader.load(deviceHash);
+}
+
+export async function loadMutes(
+  db: Database,
+  reader: Reader
+): Promise<{ key: string | null; filter: MuteFilter }> {
+  const [row] = reader.mutesKey
+    ? await db
+        .select({ key: profiles.mutesKey, mutes: profiles.mutes })
+        .from(profiles)
+        .where(eq(profiles.deviceHash, reader.deviceHash))
+    : [];
+  return { key: row?.key ?? null, filter: createMuteFilter(row?.mutes ?? []) };
+}

@@ -1,0 +1,59 @@
+import { healthSchema, publishersSchema } from '@evenbrief/core/contract/status';
+import DataLoader from 'dataloader';
+
+import { coveredCountries } from '../feeds/catalog.ts';
+import { lastIngestAt } from '../feeds/feedHealth.ts';
+import { PIPELINE } from '../jobs/pipeline.ts';
+
+import type { Context } from '../services.ts';
+import type { Api } from './route.ts';
+import type { Health, Publishers } from '@evenbrief/core/contract/status';
+
+const HEALTH_BATCH_MS = 50;
+
+async function readHealth(context: Context): Promise<Health> {
+  // Asked in pipeline order, so work that moves on to the next step meanwhile is still seen.
+  let idle = true;
+  for (const job of PIPELINE) idle &&= !(await job.isDue(context));
+
+  const problems = (await Promise.all(PIPELINE.map((job) => job.problems?.(context) ?? []))).flat();
+  return {
+    status: problems.some((problem) => problem.delaysStories) ? 'delayed' : 'ok',
+    lastIngestAt: (await lastIngestAt(context.db))?.toISOString() ?? null,
+    idle,
+    problems,
+  };
+}
+
+export function registerStatusRoutes(api: Api, context: Context): void {
+  const covered: Publishers = {
+    publishers: context.catalog
+      .map(({ name, country }) => ({ name, country }))
+      .sort((a, b) => a.name.localeCompare(b.name)),
+    countries: coveredCountries(context.catalog),
+  };
+  api.get(
+    '/publishers',
+    {
+      schema: {
+        summary: 'The publishers and countries covered',
+        response: { 200: publishersSchema },
+      },
+    },
+    () => covered
+  );
+
+  // Every phone asks at every refresh, so callers that arrive together share one reading.
+  const health = new DataLoader<string, Health>(
+    async (callers) => Array<Health>(callers.length).fill(await readHealth(context)),
+    { cache: false, batchScheduleFn: (read) => setTimeout(read, HEALTH_BATCH_MS) }
+  );
+  api.get(
+    '/health',
+    {
+      config: { anonymous: true },
+      schema: { summary: 'Whether news is flowing', security: [], response: { 200: healthSchema } },
+    },
+    (request) => health.load(request.id)
+  );
+}

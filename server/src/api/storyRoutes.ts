@@ -1,0 +1,79 @@
+import { countrySchema, daySchema } from '@evenbrief/core/contract/fields';
+import { readerScopeSchema } from '@evenbrief/core/contract/profile';
+import { WORLD } from '@evenbrief/core/contract/protocol';
+import { storiesPageSchema, storySchema } from '@evenbrief/core/contract/story';
+import { availableCoverage } from '@evenbrief/core/filtering/scope';
+import { negotiate } from '@fastify/accept-negotiator';
+import { eq } from 'drizzle-orm';
+import { DateTime } from 'luxon';
+import { z } from 'zod';
+
+import { coveredCountries } from '../feeds/catalog.ts';
+import { stories } from '../storage/schema/stories.ts';
+import { storyFromRow } from '../storage/storyRows.ts';
+import { createBodyCache } from './editionBodies.ts';
+import { createEditionCache } from './editions.ts';
+import { ApiError } from './errors.ts';
+import { loadMutes } from './readers.ts';
+import { idParamsSchema, timeZoneSchema } from './route.ts';
+
+import type { Context } from '../services.ts';
+import type { Api } from './route.ts';
+
+const storiesQuerySchema = z.object({
+  day: daySchema.regex(/^[12]/, 'must be in the years 1000 to 2999').optional(),
+  scope: z.string().trim().toLowerCase().pipe(readerScopeSchema).default('both'),
+  country: countrySchema.default(WORLD),
+  tz: timeZoneSchema,
+});
+
+export function registerStoryRoutes(api: Api, context: Context): void {
+  const { db } = context;
+  const countries = coveredCountries(context.catalog);
+  const editionFor = createEditionCache(context);
+  const bodyFor = createBodyCache(db);
+
+  api.get<{ Querystring: z.output<typeof storiesQuerySchema>; Reply: Buffer }>(
+    '/stories',
+    {
+      compress: false,
+      schema: {
+        summary: "One day's stories, newest first, without what the reader has muted",
+        querystring: storiesQuerySchema,
+        response: { 200: storiesPageSchema },
+      },
+    },
+    async ({ query, reader, headers }, reply) => {
+      const day =
+        query.day ?? DateTime.fromJSDate(context.now(), { zone: query.tz }).toFormat('yyyy-MM-dd');
+      const choice = { ...availableCoverage(query, countries), day, zone: query.tz };
+      const edition = await editionFor(choice, reader.storyChanges);
+
+      const wantsGzip = negotiate(headers['accept-encoding'] ?? '', ['gzip']) !== null;
+      const { etag, bytes } = await bodyFor(edition, reader, wantsGzip ? 'gzip' : 'identity');
+      if (wantsGzip) reply.header('content-encoding', 'gzip');
+      reply.headers({
+        'content-type': 'application/json; charset=utf-8',
+        'cache-control': 'private, no-cache',
+        vary: 'accept-encoding, x-device-id',
+        etag,
+      });
+      return bytes;
+    }
+  );
+
+  api.get(
+    '/stories/:id',
+    { schema: { summary: 'One story', params: idParamsSchema, response: { 200: storySchema } } },
+    async ({ params, reader }) => {
+      const [row] = await db.select().from(stories).where(eq(stories.id, params.id));
+      if (!row) throw new ApiError(404, 'There is no such story.');
+      if (row.withdrawnAt) throw new ApiError(404, 'This story was withdrawn.');
+
+      const { filter } = await loadMutes(db, reader);
+      const story = filter.apply(storyFromRow(row, context.now()));
+      if (!story) throw new ApiError(404, "This story is hidden by the reader's mutes.");
+      return story;
+    }
+  );
+}

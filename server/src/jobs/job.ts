@@ -1,0 +1,23 @@
+import type { Context } from '../services.ts';
+
+export interface Problem {
+  code: string;
+  /** Public, through `/health`. */
+  message: string;
+  delaysStories: boolean;
+}
+
+/**
+ * One step of the pipeline. Its work is whatever the tables say is due, never a queue payload, so
+ * a run that is lost, cut short or repeated costs nothing. One run of a job is active at a time,
+ * across all workers.
+ */
+export interface Job {
+  name: string;
+  /** Asked every second or two. True until the work is committed, and false while backing off. */
+  isDue(context: Context): Promise<boolean>;
+  run(context: Context): Promise<void>;
+  problems?(context: Context): Promise<Problem[]>;
+  /** Deletes what this step stored and no longer needs. Called hourly. */
+  removeExpired?(context: Context): Promise<void>;
+}

@@ -1,0 +1,28 @@
+import { createServer } from './createServer.ts';
+import { loadCatalog } from './feeds/catalog.ts';
+import { createLog } from './log.ts';
+import { createDraftingModel } from './models/draftingModel.ts';
+import { createLocalModels } from './models/localModels.ts';
+import { createModelThread } from './models/modelThread.ts';
+import { readSettings } from './settings.ts';
+import { exitWithError } from './setupError.ts';
+import { stopOnSignal } from './stopOnSignal.ts';
+
+async function main(): Promise<void> {
+  const settings = readSettings(process.env);
+  const thread = createModelThread(settings.MODELS_DIR);
+  const server = await createServer({
+    settings,
+    catalog: await loadCatalog(settings.CATALOG_FILE),
+    model: createDraftingModel(settings),
+    ...createLocalModels(thread),
+    log: createLog(settings.LOG_LEVEL),
+    now: () => new Date(),
+  });
+  stopOnSignal(async () => {
+    await server.stop();
+    await thread.close();
+  });
+}
+
+await main().catch(exitWithError);

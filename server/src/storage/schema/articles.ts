@@ -1,0 +1,51 @@
+import { sql } from 'drizzle-orm';
+import { bigint, boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
+
+import { instant, tsvector } from '../columns.ts';
+
+export type ArticleKind = 'news' | 'opinion' | 'review' | 'advertising' | 'live' | 'feature';
+
+export const articles = pgTable(
+  'articles',
+  {
+    id: bigint({ mode: 'number' }).primaryKey().generatedAlwaysAsIdentity(),
+    url: text().notNull().unique(),
+    publisher: text().notNull(),
+    publisherCountry: text().notNull(),
+    reach: text().$type<'global' | 'national' | 'local'>().notNull(),
+    section: text(),
+    city: text(),
+    region: text(),
+    /** Only `news` can be a source. */
+    kind: text().$type<ArticleKind>().notNull(),
+    title: text().notNull(),
+    text: text().notNull(),
+    byline: text(),
+    /** Fixed when the article is first seen, and never later than that. */
+    publishedAt: instant().notNull(),
+    /** False when the feed's date was missing, unreadable or in the future. */
+    hasTrustedDate: boolean().notNull(),
+    firstSeenAt: instant().notNull(),
+    /** Rises when the publisher edits the title or text. */
+    revision: integer().notNull().default(1),
+    /** The revision that grouping last read. */
+    groupedRevision: integer().notNull().default(0),
+    search: tsvector().generatedAlwaysAs(
+      sql`setweight(to_tsvector('news_english', title), 'A') || setweight(to_tsvector('news_english', left(text, 600)), 'B')`
+    ),
+  },
+  (table) => [
+    index().on(table.publishedAt),
+    index('articles_ungrouped_index')
+      .on(table.publishedAt)
+      .where(sql`kind = 'news' and grouped_revision < revision`),
+    index()
+      .on(table.city, table.publishedAt)
+      .where(sql`city is not null`),
+    index()
+      .using('gin', table.search)
+      .where(sql`kind = 'news'`),
+  ]
+);
+
+export type Article = Omit<typeof articles.$inferSelect, 'search'>;

@@ -1,0 +1,38 @@
+import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+
+import { instant } from '../columns.ts';
+
+import type { Correction, Evidence, Source } from '@evenbrief/core/contract/story';
+
+export const stories = pgTable(
+  'stories',
+  {
+    id: text().primaryKey(),
+    headline: text().notNull(),
+    headlineEvidence: jsonb().$type<Evidence[]>().notNull(),
+    facts: jsonb().$type<string[]>().notNull(),
+    evidence: jsonb().$type<Evidence[][]>().notNull(),
+    sources: jsonb().$type<Source[]>().notNull(),
+    corrections: jsonb().$type<Correction[]>().notNull().default([]),
+    category: text().notNull(),
+    scope: text().$type<'global' | 'national'>().notNull(),
+    country: text(),
+    significance: integer().notNull(),
+    independentSources: integer().notNull(),
+    follows: text(),
+    publishedAt: instant().notNull(),
+    updatedAt: instant().notNull(),
+    /** When new facts last joined an event that already had a story. */
+    developedAt: instant(),
+    /** The time of the story's newest fact. Null when no source has a date that can be trusted. */
+    newsAt: instant(),
+    withdrawnAt: instant(),
+  },
+  (table) => [
+    index().on(table.publishedAt),
+    index().on(table.newsAt),
+    index().on(table.withdrawnAt),
+  ]
+);
+
+export type StoryRow = typeof stories.$inferSelect;
