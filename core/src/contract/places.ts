@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { timestampSchema, webAddressSchema } from './fields.ts';
+
+export const placeSchema = z.object({
+  name: z.string(),
+  /** The state or province. Empty where GeoNames has none. */
+  region: z.string(),
+  /** The county or the like, given only when it tells two places of one name and region apart. */
+  district: z.string().optional(),
+  country: z.string(),
+  countryName: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  hasLocalFeed: z.boolean(),
+});
+
+export const citiesSchema = z.object({ cities: z.array(placeSchema) });
+
+const headlineSchema = z.object({
+  publisher: z.string(),
+  title: z.string(),
+  /** The opening of the feed's text, word for word. Empty if the feed gave only a title. */
+  excerpt: z.string(),
+  url: webAddressSchema,
+  publishedAt: timestampSchema,
+});
+
+export const headlinesSchema = z.object({ headlines: z.array(headlineSchema) });
+
+export type Place = z.infer<typeof placeSchema>;
+export type Headline = z.infer<typeof headlineSchema>;
