@@ -1,3 +1,13 @@
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"device_hash" text NOT NULL,
+	"story_id" text NOT NULL,
+	"collapse_key" text NOT NULL,
+	"facts" jsonb NOT NULL,
+	"news_at" timestamp with time zone NOT NULL,
+	"sent_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "articles" (
 	"id" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "articles_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"url" text NOT NULL,
@@ -60,6 +70,8 @@ CREATE TABLE "story_changes" (
 	"count" bigint NOT NULL
 );
 --> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_device_hash_profiles_device_hash_fk" FOREIGN KEY ("device_hash") REFERENCES "public"."profiles"("device_hash") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "alerts_device_hash_sent_at_index" ON "alerts" USING btree ("device_hash","sent_at");--> statement-breakpoint
 CREATE INDEX "articles_published_at_index" ON "articles" USING btree ("published_at");--> statement-breakpoint
 CREATE INDEX "articles_ungrouped_index" ON "articles" USING btree ("published_at") WHERE kind = 'news' and grouped_revision < revision;--> statement-breakpoint
 CREATE INDEX "articles_city_published_at_index" ON "articles" USING btree ("city","published_at") WHERE city is not null;--> statement-breakpoint

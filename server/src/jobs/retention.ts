@@ -1,3 +1,4 @@
+import { deleteOldAlerts } from '../alerts/checkAlert.ts';
 import { deleteIdleProfiles } from '../storage/profiles.ts';
 import { PIPELINE } from './pipeline.ts';
 
@@ -5,6 +6,7 @@ import type { Context } from '../services.ts';
 
 export async function removeExpired(context: Context): Promise<void> {
   await deleteIdleProfiles(context.db, context.now());
+  await deleteOldAlerts(context.db, context.now());
   // Later steps refer to what earlier steps stored.
   for (const job of PIPELINE.toReversed()) await job.removeExpired?.(context);
 }
