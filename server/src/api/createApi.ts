@@ -24,7 +24,7 @@ import { registerStoryRoutes } from './storyRoutes.ts';
 
 import type { Context } from '../services.ts';
 import type { Api } from './route.ts';
-import type { FastifyBaseLogger } from 'fastify';
+import type { FastifyBaseLogger, onRequestHookHandler } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
 // The largest valid profile, with 200 mutes of 100 escaped characters, is about 130 kB.
@@ -34,6 +34,13 @@ const REQUEST_TIMEOUT_MS = 30_000;
 /** A blank parameter, as in `?day=&scope=`, counts as left out. */
 const parseQuery = (query: string): Record<string, string> =>
   Object.fromEntries([...new URLSearchParams(query)].filter(([, value]) => value !== ''));
+
+/** Many HTTP clients name a content type on a POST or DELETE that has no body. */
+const ignoreTypeOfEmptyBody: onRequestHookHandler = ({ raw: { headers } }, _reply, done) => {
+  if (!Number(headers['content-length']) && !headers['transfer-encoding'])
+    delete headers['content-type'];
+  done();
+};
 
 export async function createApi(context: Context): Promise<Api> {
   const api: Api = fastify({
@@ -58,6 +65,7 @@ export async function createApi(context: Context): Promise<Api> {
     if (schema)
       schema.response = { '4xx': errorSchema, '5xx': errorSchema, ...(schema.response ?? {}) };
   });
+  api.addHook('onRequest', ignoreTypeOfEmptyBody);
   if (context.settings.METRICS_PORT !== undefined) api.addHook('onResponse', countRequest);
 
   // No cookies are involved, so any origin may read what any phone may.

@@ -21,7 +21,7 @@ import type { Context } from '../services.ts';
 import type { Api } from './route.ts';
 
 const storiesQuerySchema = z.object({
-  day: daySchema.regex(/^[12]/, 'must be in the years 1000 to 2999').optional(),
+  day: daySchema.pipe(z.string().regex(/^[12]/, 'must be in the years 1000 to 2999')).optional(),
   scope: z.string().trim().toLowerCase().pipe(readerScopeSchema).default('both'),
   country: countrySchema.default(WORLD),
   tz: timeZoneSchema,
