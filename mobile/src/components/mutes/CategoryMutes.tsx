@@ -1,0 +1,4 @@
+// SEAM
+export function CategoryMutes(): null {
+  return null;
+}

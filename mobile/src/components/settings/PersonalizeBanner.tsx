@@ -1,0 +1,4 @@
+// SEAM
+export function PersonalizeBanner(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SEAM
+export function SettingsSheet(): null {
+  return null;
+}

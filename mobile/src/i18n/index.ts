@@ -1,0 +1,25 @@
+import { I18n } from 'i18n-js';
+
+import { alerts } from './en/alerts';
+import { categories, common } from './en/common';
+import { personal } from './en/personal';
+import { player } from './en/player';
+import { settings } from './en/settings';
+import { story } from './en/story';
+import { timeline } from './en/timeline';
+
+import type { KeysOf, MessageAt, ValuesFor } from './messageTypes';
+
+const en = { common, categories, timeline, story, settings, player, personal, alerts };
+
+const i18n = new I18n({ en });
+
+export type MessageKey = KeysOf<typeof en>;
+
+/** The text for a key. An unknown key or a missing `%{value}` is a type error. */
+export function t<Key extends MessageKey>(
+  key: Key,
+  ...[values]: ValuesFor<MessageAt<typeof en, Key>>
+): string {
+  return i18n.t(key, values);
+}
