@@ -1,0 +1,122 @@
+import { LIMITS } from '../contract/limits.ts';
+import { isAttributed } from './checks/attribution.ts';
+import { compareFacts, figuresDisagree } from './compareFacts.ts';
+import { withCredit } from './credits.ts';
+import { weighClaims } from './evidence.ts';
+import { readReport } from './readReport.ts';
+import { readSentence } from './text/terms.ts';
+import { headlineFault, wordingFault } from './wording/wording.ts';
+
+import type { Evidence, Source } from '../contract/story.ts';
+import type { Draft } from './answer.ts';
+import type { CheckedStory, MeaningCheck, Refusal, Report } from './types.ts';
+
+export interface DraftResult {
+  story: CheckedStory | null;
+  /** The facts that passed, even if they were too few for a story. */
+  passed: string[];
+  refusals: Refusal[];
+}
+
+interface Line {
+  text: string;
+  evidence: Evidence[];
+}
+
+interface Sifted {
+  lines: Line[];
+  refusals: Refusal[];
+}
+
+const REPEATED = 'This says the same as another fact. Give different information.';
+const TOO_FEW = `A story needs ${LIMITS.minFacts} different facts that its sources support.`;
+
+async function sift(
+  texts: string[],
+  faultIn: (text: string) => string | null,
+  reports: Report[],
+  meaning?: MeaningCheck
+): Promise<Sifted> {
+  const refusals: Refusal[] = [];
+  const neutral = texts.filter((text) => {
+    const reason = faultIn(text);
+    if (reason) refusals.push({ text, reason });
+    return !reason;
+  });
+  const verdicts = await weighClaims(neutral, reports, meaning);
+  const lines = verdicts.flatMap(({ evidence, fault }, at) => {
+    const text = neutral[at] ?? '';
+    if (fault) refusals.push({ text, reason: fault });
+    return fault ? [] : { text, evidence };
+  });
+  return { lines, refusals };
+}
+
+const isQuoted = (report: Report, lines: Line[]): boolean =>
+  lines.some(({ evidence }) => evidence.some(({ url }) => url === report.url));
+
+/** Whether the line states as settled a figure that another publisher gives differently. */
+function isDisputed(line: Line, reports: Report[]): boolean {
+  const claim = readSentence(line.text);
+  const figures = claim.tokens.filter(({ figure }) => figure);
+  if (figures.length === 0 || isAttributed(claim)) return false;
+  const agreeing = reports.filter((report) => isQuoted(report, [line]));
+  return reports
+    .filter((report) => !agreeing.some(({ publisher }) => publisher === report.publisher))
+    .map(readReport)
+    .filter(({ terms }) => !figures.every(({ term }) => terms.has(term)))
+    .some(({ sentences }) => sentences.some((sentence) => figuresDisagree(claim, sentence)));
+}
+
+function creditIfDisputed(line: Line, reports: Report[]): Line {
+  const source = reports.find(({ url }) => url === line.evidence[0]?.url);
+  if (!source || !isDisputed(line, reports)) return line;
+  return {
+    text: withCredit(line.text, source.publisher),
+    evidence: line.evidence.filter(({ url }) => url === source.url),
+  };
+}
+
+function toSource({ publisher, title, url, publishedAt, newsroom }: Report): Source {
+  return { publisher, title, url, publishedAt, ...(newsroom ? { newsroom } : {}) };
+}
+
+/** Drops each fact that fails, and lets a failed headline give way to the first fact. */
+export async function checkDraft(
+  draft: Draft,
+  reports: Report[],
+  meaning?: MeaningCheck
+): Promise<DraftResult> {
+  const { lines, refusals } = await sift([...new Set(draft.facts)], wordingFault, reports, meaning);
+  const distinct: Line[] = [];
+  for (const line of lines) {
+    const isRepeat = distinct.some(({ text }) => compareFacts(text, line.text) === 'same');
+    if (isRepeat) refusals.push({ text: line.text, reason: REPEATED });
+    else distinct.push(line);
+  }
+  const passed = distinct.map(({ text }) => text);
+  const facts = distinct.slice(0, LIMITS.maxFacts).map((line) => creditIfDisputed(line, reports));
+  if (!facts[0] || facts.length < LIMITS.minFacts) {
+    return {
+      story: null,
+      passed,
+      refusals: [...refusals, { text: draft.headline, reason: TOO_FEW }],
+    };
+  }
+
+  const sources = reports.filter((report) => isQuoted(report, facts));
+  const headlines = await sift([draft.headline], headlineFault, sources, meaning);
+  const headline = headlines.lines[0] ?? facts[0];
+  return {
+    story: {
+      headline: headline.text,
+      headlineEvidence: headline.evidence,
+      facts: facts.map(({ text }) => text),
+      evidence: facts.map(({ evidence }) => evidence),
+      category: draft.category,
+      sources: sources.map(toSource),
+    },
+    passed,
+    refusals: [...refusals, ...headlines.refusals],
+  };
+}

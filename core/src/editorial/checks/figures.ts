@@ -1,0 +1,100 @@
+import { termsIn } from '../text/terms.ts';
+import { endsClause, takeUntil } from '../text/tokens.ts';
+import { PREPOSITIONS } from '../text/vocabulary.ts';
+import { wordSet } from '../text/wordList.ts';
+
+import type { Figure } from '../text/figures.ts';
+import type { Sentence } from '../text/terms.ts';
+import type { Token } from '../text/tokens.ts';
+import type { Passage } from './check.ts';
+
+/** A figure with the words that say what it counts. */
+export interface Count extends Figure {
+  written: string;
+  /** The terms straight after it: "40 [homes] were [destroyed]". */
+  after: string[];
+  /** Those and the term before it: "[injuring] 40". */
+  subject: string[];
+  /** The term that directly follows it, if one does. */
+  noun: string;
+  /** "from", "to" or "by", which tell a level from a change. */
+  role: string;
+}
+
+const ROLES = wordSet('from to by');
+const SUBJECT_REACH = 6;
+const STRICT_UNITS = wordSet('% points');
+const CALENDAR_YEAR = /^(?:19|20)\d\d$/;
+
+const endsSubject = (token: Token): boolean => endsClause(token) || token.kind === 'figure';
+
+export function countsIn({ tokens }: Sentence): Count[] {
+  return tokens.flatMap(({ figure, written }, at) => {
+    if (!figure) return [];
+    const lead = takeUntil(
+      tokens.slice(Math.max(0, at - SUBJECT_REACH), at).reverse(),
+      endsSubject
+    );
+    const tail = takeUntil(
+      tokens.slice(at + 1, at + 1 + SUBJECT_REACH),
+      (token) => endsSubject(token) || PREPOSITIONS.has(token.word)
+    );
+    const after = termsIn(tail).slice(0, 3);
+    const previous = lead[0]?.word ?? '';
+    return {
+      ...figure,
+      unit: CALENDAR_YEAR.test(written) ? 'date' : figure.unit,
+      written,
+      after,
+      subject: [...termsIn(lead).slice(0, 1), ...after],
+      noun: tail[0]?.term ?? '',
+      role: ROLES.has(previous) && figure.bound === 'exact' ? previous : '',
+    };
+  });
+}
+
+function unitsAgree(claimed: string, given: string): boolean {
+  if (claimed === given) return true;
+  return !(claimed && given) && !STRICT_UNITS.has(claimed || given);
+}
+
+/** "At least 12" may become "12", but "up to 12" may not, and no bound may be added or turned. */
+function boundsAgree(claimed: Figure['bound'], given: Figure['bound']): boolean {
+  return claimed === given || claimed === 'about' || (claimed === 'exact' && given !== 'below');
+}
+
+function hasOtherSubject(claim: Sentence, claimed: Count, given: Count, all: Count[]): boolean {
+  const rivals = all.filter((other) => other.value !== given.value && other.unit === given.unit);
+  if (claimed.role && given.role && claimed.role !== given.role) return true;
+
+  const borrows = claimed.subject.some(
+    (term) => !given.subject.includes(term) && rivals.some(({ subject }) => subject.includes(term))
+  );
+  const ownTerms = given.after.length > 1 ? given.after : given.subject;
+  if (borrows && ownTerms.some((term) => !claimed.subject.includes(term))) return true;
+
+  const countsThings = !claimed.unit && !given.unit && claimed.noun && given.noun;
+  return (
+    Boolean(countsThings) && !given.subject.includes(claimed.noun) && !claim.terms.has(given.noun)
+  );
+}
+
+export function figureFault(claim: Sentence, passage: Passage): string | null {
+  const claims = countsIn(claim);
+  const all = claims.length > 0 ? passage.sentences.flatMap(countsIn) : [];
+  for (const claimed of claims) {
+    const equal = all.filter(
+      ({ value, unit }) => value === claimed.value && unitsAgree(claimed.unit, unit)
+    );
+    if (equal.length === 0) return `The source does not give the figure "${claimed.written}".`;
+
+    const bounded = equal.filter(({ bound }) => boundsAgree(claimed.bound, bound));
+    if (bounded.length === 0) {
+      return `The source qualifies "${claimed.written}" differently. Keep its "up to" or "more than".`;
+    }
+    if (bounded.every((given) => hasOtherSubject(claim, claimed, given, all))) {
+      return `In the source, "${claimed.written}" is the figure for something else.`;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,98 @@
+import { restOfClause } from '../text/tokens.ts';
+import { AUXILIARIES } from '../text/vocabulary.ts';
+import { wordSet } from '../text/wordList.ts';
+
+import type { Sentence } from '../text/terms.ts';
+import type { Token } from '../text/tokens.ts';
+import type { Passage } from './check.ts';
+
+type Hedge = 'an allegation' | 'a possibility' | 'a proposal' | 'still to come';
+
+const CUES: [Hedge, ReadonlySet<string>][] = [
+  [
+    'an allegation',
+    wordSet(`allege alleges alleged allegedly alleging allegation allegations accuse accuses accused
+      accusing accusations suspected suspicion claim claims claimed claiming charged_with charges_of
+      reportedly purported purportedly apparent apparently believed thought_to said_to feared
+      rumoured rumored unconfirmed`),
+  ],
+  [
+    'a possibility',
+    wordSet(`may might could possible possibly potential potentially likely probably perhaps if
+      whether appears_to appeared_to`),
+  ],
+  [
+    'a proposal',
+    wordSet(`propose proposes proposed proposing proposal proposals consider considers considering
+      mulls weighs seek seeks seeking sought want wants wanted hopes_to aims_to aim_to threaten
+      threatens threatened threatening urge urges urged urging calls_for called_for calling_for
+      calls_on called_on demands demanded recommends recommended should bid_to tried_to tries_to
+      trying_to attempt_to attempted attempting offered_to talks_to`),
+  ],
+  [
+    'still to come',
+    wordSet(`will would plan plans planned planning intends intend intention expected expects expect
+      forecast forecasts predicted predicts projected set_to due_to poised_to scheduled slated
+      prepares_to preparing_to going_to vow vows vowed promised promises pledged pledges agreed_to
+      agrees_to`),
+  ],
+];
+
+/** The hedges with which a claim may report each hedge of its source. */
+const KEPT_BY: Record<Hedge, Hedge[]> = {
+  'an allegation': ['an allegation', 'a possibility'],
+  'a possibility': ['a possibility', 'an allegation', 'a proposal'],
+  'a proposal': ['a proposal', 'a possibility'],
+  'still to come': ['still to come', 'a proposal', 'a possibility'],
+};
+const HEDGE_BY_CUE = new Map(CUES.flatMap(([hedge, cues]) => [...cues].map((cue) => [cue, hedge])));
+const HEADLINE_SUBJECT_WORDS = 4;
+
+/** Headlines write the future as "Council to close library". */
+function isHeadlineFuture({ text, tokens }: Sentence, at: number): boolean {
+  if (at === 0 || at > HEADLINE_SUBJECT_WORDS || text.endsWith('.')) return false;
+  const isVerb = ({ word, kind }: Token): boolean =>
+    AUXILIARIES.has(word) || (kind === 'word' && /(?:ed|s)$/.test(word));
+  const next = tokens[at + 1];
+  return !tokens.slice(1, at).some(isVerb) && Boolean(next?.term) && !next?.figure;
+}
+
+function hedgeAt(sentence: Sentence, at: number): Hedge | undefined {
+  const { [at]: token, [at + 1]: next, [at - 1]: previous } = sentence.tokens;
+  if (!token || token.kind === 'date') return undefined;
+  if (token.word === 'to') return isHeadlineFuture(sentence, at) ? 'still to come' : undefined;
+  // "Closed due to snow" gives a cause, and "is due to close" a plan.
+  if (token.word === 'due' && !AUXILIARIES.has(previous?.word ?? '')) return undefined;
+  return HEDGE_BY_CUE.get(token.word) ?? HEDGE_BY_CUE.get(`${token.word}_${next?.word}`);
+}
+
+function hedgesIn(sentence: Sentence): { hedge: Hedge; cue: Token; scope: Token[] }[] {
+  return sentence.tokens.flatMap((cue, at) => {
+    const hedge = hedgeAt(sentence, at);
+    if (!hedge) return [];
+    const clause = restOfClause(sentence.tokens, at).filter(({ term }) => term);
+    const deeds = clause.filter(({ kind }) => kind === 'word' || kind === 'figure');
+    return { hedge, cue, scope: deeds.length > 0 ? deeds : clause };
+  });
+}
+
+/** Catches an allegation, a possibility or a plan that is retold as something that happened. */
+export function hedgeFault(claim: Sentence, passage: Passage): string | null {
+  const given = passage.sentences.flatMap(hedgesIn);
+  if (given.length === 0) return null;
+  const kept = hedgesIn(claim).map(({ hedge }) => hedge);
+  const hedged = new Set(given.flatMap(({ scope }) => scope));
+  const plainTerms = new Set(
+    passage.sentences[0]?.tokens.filter((token) => !hedged.has(token)).map(({ term }) => term)
+  );
+  const isRetold = ({ term }: Token): boolean => claim.terms.has(term) && !plainTerms.has(term);
+
+  for (const { hedge, cue, scope } of given) {
+    if (claim.terms.has(cue.term) || KEPT_BY[hedge].some((each) => kept.includes(each))) continue;
+    const retold = scope.filter(isRetold);
+    if (retold.length > 0 && (retold[0] === scope[0] || retold.length > scope.length / 2)) {
+      return `In the source this is ${hedge}. Keep its "${cue.written}".`;
+    }
+  }
+  return null;
+}

@@ -1,0 +1,151 @@
+import { LIMITS } from '../contract/limits.ts';
+import { attributionFault } from './checks/attribution.ts';
+import { figureFault } from './checks/figures.ts';
+import { hedgeFault } from './checks/hedges.ts';
+import { dateFault, quotationFault } from './checks/literals.ts';
+import { actorFault, nameFault } from './checks/names.ts';
+import { negationFault } from './checks/negation.ts';
+import { outcomeFault } from './checks/outcomes.ts';
+import { readReport } from './readReport.ts';
+import { allTerms, contentTerms, countShared, coverage } from './text/terms.ts';
+
+import type { Check, Passage } from './checks/check.ts';
+import type { Sentence } from './text/terms.ts';
+import type { Report } from './types.ts';
+
+/** The share of a claim's terms that its passage must have. Less will do if meaning is checked. */
+export const LEAST_COVERAGE = { exactOnly: 0.75, withMeaning: 0.5 };
+
+export const NO_PASSAGE = 'No passage of the sources says this. Stay close to their words.';
+
+const CHECKS: Check[] = [
+  nameFault,
+  figureFault,
+  dateFault,
+  quotationFault,
+  outcomeFault,
+  negationFault,
+  actorFault,
+  hedgeFault,
+];
+const MAX_SENTENCES = 3;
+const OPENINGS_TRIED = 2;
+const CONTEXT_LENGTH = 900;
+
+/** The closest that one report comes to supporting a claim. */
+export interface Match {
+  report: Report;
+  sentences: Sentence[];
+  coverage: number;
+  fault: string | null;
+}
+
+interface MatchOptions {
+  leastCoverage: number;
+  /** The claim was given as this publisher's word, which is attribution enough. */
+  isCredited: boolean;
+}
+
+function closestFirst(sentences: Sentence[], weigh: (sentence: Sentence) => number): Sentence[] {
+  return sentences
+    .map((sentence) => ({ sentence, weight: weigh(sentence) }))
+    .filter(({ weight }) => weight > 0)
+    .sort((a, b) => b.weight - a.weight || a.sentence.terms.size - b.sentence.terms.size)
+    .map(({ sentence }) => sentence);
+}
+
+/** Adds the sentences that supply a name, figure or date, or several words, that `first` lacks. */
+function complete(first: Sentence, claim: Sentence, candidates: Sentence[]): Sentence[] {
+  const chosen = [first];
+  while (chosen.length < MAX_SENTENCES) {
+    const missing = claim.tokens.filter(
+      ({ term }) => term && !chosen.some(({ terms }) => terms.has(term))
+    );
+    const [next] = closestFirst(candidates, ({ terms }) =>
+      missing.reduce(
+        (sum, { term, kind }) => sum + (terms.has(term) ? (kind === 'word' ? 1 : 3) : 0),
+        0
+      )
+    );
+    if (!next) break;
+    chosen.push(next);
+  }
+  return chosen;
+}
+
+function firstFault(claim: Sentence, passage: Passage, isCredited: boolean): string | null {
+  for (const check of CHECKS) {
+    const fault = check(claim, passage);
+    if (fault) return fault;
+  }
+  return isCredited ? null : attributionFault(claim, passage);
+}
+
+/** Whether the claim is a whole sentence of the source, which needs no further check. */
+export function isCopyOf(claim: Sentence, { tokens }: Sentence): boolean {
+  return (
+    tokens.length === claim.tokens.length &&
+    tokens.every(({ written }, at) => written === claim.tokens[at]?.written)
+  );
+}
+
+/** Finds the passage of a report that is closest to the claim, and runs the exact checks on it. */
+export function matchReport(claim: Sentence, report: Report, options: MatchOptions): Match {
+  const reading = readReport(report);
+  const unrelated: Match = { report, sentences: [], coverage: 0, fault: NO_PASSAGE };
+  if (coverage(claim.terms, reading.terms) < LEAST_COVERAGE.withMeaning) return unrelated;
+
+  // A question asserts nothing.
+  const statements = reading.sentences.filter(({ text }) => !text.endsWith('?'));
+  const openings = closestFirst(statements, ({ terms }) => countShared(claim.terms, terms));
+  let closest: Match | undefined;
+  for (const opening of openings.slice(0, OPENINGS_TRIED)) {
+    const sentences = complete(opening, claim, statements).sort(
+      (a, b) => countShared(claim.terms, b.terms) - countShared(claim.terms, a.terms)
+    );
+    const passage = { sentences, terms: allTerms(sentences), reportTerms: reading.terms };
+    const share = coverage(claim.terms, passage.terms);
+    const fault =
+      (isCopyOf(claim, opening)
+        ? quotationFault(claim, passage)
+        : firstFault(claim, passage, options.isCredited)) ??
+      (share < options.leastCoverage ? NO_PASSAGE : null);
+    const match = { report, sentences, coverage: share, fault };
+    if (!fault) return match;
+    closest ??= match;
+  }
+  return closest ?? unrelated;
+}
+
+/** The sentence itself or, if it is too long to quote, the stretch of it closest to the claim. */
+export function quoteFrom({ text }: Sentence, claim: Sentence): string {
+  if (text.length <= LIMITS.quoteMaxLength) return text;
+  let best = { quote: '', shared: -1 };
+  for (const { index } of text.matchAll(/(?:\S+\s*){1,3}/g)) {
+    const reachesEnd = index + LIMITS.quoteMaxLength >= text.length;
+    const stretch = text.slice(index, index + LIMITS.quoteMaxLength);
+    const quote = reachesEnd ? stretch : stretch.replace(/\s\S*$/, '');
+    const shared = countShared(claim.terms, new Set(contentTerms(quote)));
+    if (shared > best.shared) best = { quote, shared };
+    if (reachesEnd) break;
+  }
+  return best.quote;
+}
+
+/** The passage among the report's most related sentences, which say who "he" or "the firm" is. */
+export function inContext({ report, sentences }: Match, claim: Sentence): string {
+  const all = readReport(report).sentences;
+  const preceding = sentences.flatMap((sentence) => all[all.indexOf(sentence) - 1] ?? []);
+  const related = closestFirst(all, ({ terms }) => countShared(claim.terms, terms) - 1);
+  const chosen = new Set(sentences);
+  let length = sentences.reduce((sum, { text }) => sum + text.length, 0);
+  for (const sentence of [...preceding.slice(0, 1), ...all.slice(0, 1), ...related]) {
+    if (chosen.has(sentence) || length + sentence.text.length > CONTEXT_LENGTH) continue;
+    chosen.add(sentence);
+    length += sentence.text.length;
+  }
+  return all
+    .filter((sentence) => chosen.has(sentence))
+    .map(({ text }) => (/[\p{L}\p{N}]$/u.test(text) ? `${text}.` : text))
+    .join(' ');
+}
