@@ -27,11 +27,17 @@ export function RowGroup({ children, ...section }: SectionProps): ReactNode {
   );
 }
 
+/** Gives a control that is not a row the same margins inside a group. */
+export function RowInset({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().inset}>{children}</View>;
+}
+
 export function RowDivider(): ReactNode {
   return <View style={useStyles().divider} />;
 }
 
 const useStyles = themedStyles(({ colors }) => ({
   card: { padding: 0, overflow: 'hidden' },
+  inset: { paddingVertical: SPACE.md, paddingHorizontal: SPACE.lg },
   divider: { height: StyleSheet.hairlineWidth, marginLeft: SPACE.lg, backgroundColor: colors.line },
 }));

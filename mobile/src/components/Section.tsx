@@ -13,15 +13,19 @@ export interface SectionProps {
   children: ReactNode;
 }
 
+export function SectionTitle({ title }: { title: string }): ReactNode {
+  return (
+    <Text heading variant="label" tone="secondary" style={styles.caption}>
+      {title}
+    </Text>
+  );
+}
+
 /** A part of a screen, with a small title above and fine print below. */
 export function Section({ title, footer, testID, children }: SectionProps): ReactNode {
   return (
     <View testID={testID} style={styles.section}>
-      {!!title && (
-        <Text heading variant="label" tone="secondary" style={styles.caption}>
-          {title}
-        </Text>
-      )}
+      {!!title && <SectionTitle title={title} />}
       {children}
       {!!footer && (
         <Text variant="meta" tone="secondary" style={styles.caption}>

@@ -1,7 +1,9 @@
 import { I18n } from 'i18n-js';
 
+import { about } from './en/about';
 import { alerts } from './en/alerts';
 import { categories, common } from './en/common';
+import { mutes } from './en/mutes';
 import { personal } from './en/personal';
 import { player } from './en/player';
 import { settings } from './en/settings';
@@ -10,7 +12,18 @@ import { timeline } from './en/timeline';
 
 import type { KeysOf, MessageAt, ValuesFor } from './messageTypes';
 
-const en = { common, categories, timeline, story, settings, player, personal, alerts };
+const en = {
+  common,
+  categories,
+  timeline,
+  story,
+  settings,
+  mutes,
+  about,
+  player,
+  personal,
+  alerts,
+};
 
 const i18n = new I18n({ en });
 

@@ -1,1 +1,55 @@
-export const settings = {} as const;
+export const settings = {
+  title: 'Settings',
+  close: 'Close settings',
+  none: 'None',
+  banner: {
+    title: 'Personalize your feed',
+    message: 'Choose coverage, cities, topics and mutes.',
+    dismiss: 'Dismiss banner',
+  },
+  coverage: {
+    title: 'Coverage',
+    global: 'Global',
+    national: 'National',
+    both: 'Both',
+    noCountry: 'Choose a country to get its national news.',
+    uncovered: 'There is no national news for %{country} yet, so you get world news.',
+  },
+  feed: {
+    title: 'Your feed',
+    cities: 'Cities',
+    topics: 'Topics',
+    key: 'AI Key',
+    footer: 'Cities and topics run on your own free AI key. Everything else works without one.',
+  },
+  keyStatus: {
+    none: 'Not set',
+    checking: 'Checking',
+    valid: 'Valid',
+    invalid: 'Invalid',
+    quota: 'Quota exceeded',
+  },
+  theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+  reset: {
+    label: 'Reset identifier',
+    footer:
+      'There is no account. Your choices are tied to a random identifier ending in %{ending}.',
+    title: 'Reset identifier?',
+    message:
+      'This deletes your settings, cities, topics, mutes, AI key and saved news from this phone, and your profile from our server. It cannot be undone.',
+    confirm: 'Reset',
+    done: 'Reset done. You have a new identifier.',
+    failed: 'Some data could not be deleted from this phone.',
+  },
+  country: {
+    title: 'Country',
+    notChosen: 'Not chosen',
+    search: 'Search countries',
+    current: 'Your country',
+    covered: 'National and world news',
+    uncovered: 'World news only',
+    all: 'All countries',
+    noMatch: 'No country found',
+    noMatchHint: 'Check the spelling, or try its two-letter code.',
+  },
+} as const;

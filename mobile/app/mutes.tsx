@@ -1,0 +1,1 @@
+export { MutesScreen as default } from '@/screens/MutesScreen';

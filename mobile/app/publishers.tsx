@@ -1,0 +1,1 @@
+export { PublishersScreen as default } from '@/screens/PublishersScreen';
