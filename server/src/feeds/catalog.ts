@@ -1,25 +1,147 @@
 import { readFile } from 'node:fs/promises';
 
-export interface CatalogFeed {
-  url: string;
-  reach: 'global' | 'national' | 'local';
-  section?: string;
-  city?: string;
-  region?: string;
+import { tidyText } from '@evenbrief/core/contract/fields';
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { foldText } from '@evenbrief/core/filtering/phrases';
+import { z } from 'zod';
+
+import { SetupError } from '../setupError.ts';
+import { decodeText } from './reading/decodeText.ts';
+import { webAddress } from './reading/links.ts';
+
+const MAX_MISTAKES_SHOWN = 20;
+const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
+
+const text = z
+  .string({ error: ({ input }) => (input === undefined ? 'is missing' : 'must be text') })
+  .overwrite(tidyText);
+const optional = (schema: z.ZodString): z.ZodOptional<z.ZodType<string | undefined>> =>
+  schema
+    .nullable()
+    .transform((value) => value || undefined)
+    .optional();
+
+function isFeedAddress(value: string): boolean {
+  const url = webAddress(value);
+  return url !== undefined && !url.username && !url.password;
 }
-export interface CatalogPublisher {
-  name: string;
-  country: string;
-  feeds: CatalogFeed[];
-}
+
+const feedSchema = z.object(
+  {
+    url: text
+      .refine(isFeedAddress, 'must be an http(s) address with no user name or password')
+      .transform((value) => new URL(value).href),
+    reach: text
+      .toLowerCase()
+      .pipe(z.enum(['global', 'national', 'local'], 'must be global, national or local')),
+    section: optional(text.toLowerCase()),
+    city: optional(text),
+    region: optional(text),
+    /** Everything in this feed is opinion. */
+    commentary: z.boolean('must be true or false').optional(),
+  },
+  'must be an object with a url and a reach'
+);
+
+const publisherSchema = z.object(
+  {
+    // A publisher mute holds the name.
+    name: text
+      .min(1, 'is empty')
+      .max(LIMITS.muteMaxLength, `must have at most ${LIMITS.muteMaxLength} characters`),
+    country: text
+      .toUpperCase()
+      .refine(
+        (code) => /^[A-Z]{2}$/.test(code) && regionNames.of(code),
+        'must be a two-letter country code, such as GB'
+      )
+      // Turns UK into GB, which is what phones report.
+      .transform((code) => new Intl.Locale(`und-${code}`).region ?? code),
+    commentary: feedSchema.shape.commentary,
+    feeds: z.array(feedSchema, 'must be a list of feeds'),
+  },
+  'must be an object with a name, a country and feeds'
+);
+
+const catalogSchema = z.array(publisherSchema, 'must be a JSON array of publishers');
+
+export type CatalogFeed = z.infer<typeof feedSchema>;
+export type CatalogPublisher = z.infer<typeof publisherSchema>;
 export type Catalog = CatalogPublisher[];
 
-export async function loadCatalog(file: string): Promise<Catalog> {
-  return JSON.parse(await readFile(file, 'utf8')) as Catalog;
+/** A feed together with what its publisher's entry says. */
+export interface PublisherFeed extends CatalogFeed {
+  publisher: string;
+  country: string;
 }
 
-/** The countries that have national coverage. */
+/** Such as `publisher 3 (Harbour Post), feed 2: url is missing`. */
+function describeMistake(json: unknown, { path, message }: z.core.$ZodIssue): string {
+  const [publisher, , feed] = path;
+  if (typeof publisher !== 'number') return message;
+  const name = text.safeParse((json as { name?: unknown }[])[publisher]?.name).data;
+  const place = [`publisher ${publisher + 1}${name ? ` (${name})` : ''}`];
+  if (typeof feed === 'number') place.push(`feed ${feed + 1}`);
+  const field = path.at(-1);
+  return `${place.join(', ')}: ${typeof field === 'string' ? `${field} ` : ''}${message}`;
+}
+
+/** Entries with one name are one publisher, or it would count as two newsrooms. */
+function mergeNamesakes(catalog: Catalog): Catalog {
+  const byName = new Map<string, CatalogPublisher>();
+  for (const { commentary, ...publisher } of catalog) {
+    const key = `${foldText(publisher.name)} ${publisher.country}`;
+    const merged = byName.get(key) ?? { ...publisher, feeds: [] };
+    merged.feeds.push(
+      ...publisher.feeds.map((feed) => (commentary ? { ...feed, commentary } : feed))
+    );
+    byName.set(key, merged);
+  }
+  return [...byName.values()];
+}
+
+/** Throws a `SetupError` with one line for each mistake. */
+export async function loadCatalog(file: string): Promise<Catalog> {
+  const refuse = (...mistakes: string[]): SetupError =>
+    new SetupError(mistakes.map((mistake) => `CATALOG_FILE ${file}: ${mistake}`).join('\n'));
+
+  const source = decodeText(
+    await readFile(file).catch(({ code }: NodeJS.ErrnoException) => {
+      throw refuse(code === 'ENOENT' ? 'there is no such file' : `cannot be read (${code})`);
+    })
+  );
+  if (source.includes('\uFFFD')) throw refuse('has undecodable characters. Save it as UTF-8');
+  let json: unknown;
+  try {
+    json = JSON.parse(source);
+  } catch (error) {
+    throw refuse(`is not valid JSON (${tidyText((error as SyntaxError).message)})`);
+  }
+
+  const { data, error } = catalogSchema.safeParse(json);
+  if (data) return mergeNamesakes(data);
+  const mistakes = error.issues.map((issue) => describeMistake(json, issue));
+  const more = mistakes.splice(MAX_MISTAKES_SHOWN).length;
+  throw refuse(...mistakes, ...(more ? [`and ${more} more`] : []));
+}
+
+/** Every feed once. An address that is listed twice keeps its first entry. */
+export function catalogFeeds(catalog: Catalog): PublisherFeed[] {
+  const byUrl = new Map<string, PublisherFeed>();
+  for (const { name, country, commentary, feeds } of catalog) {
+    for (const feed of feeds) {
+      if (!byUrl.has(feed.url))
+        byUrl.set(feed.url, { commentary, ...feed, publisher: name, country });
+    }
+  }
+  return [...byUrl.values()];
+}
+
+/** The countries that have national coverage: any with a national feed that carries news. */
 export function coveredCountries(catalog: Catalog): string[] {
-  const national = catalog.filter(({ feeds }) => feeds.some((feed) => feed.reach === 'national'));
+  const national = catalog.filter(
+    ({ commentary, feeds }) =>
+      !commentary && feeds.some((feed) => feed.reach === 'national' && !feed.commentary)
+  );
   return [...new Set(national.map((publisher) => publisher.country))].sort();
 }

@@ -36,6 +36,7 @@ export const articles = pgTable(
   },
   (table) => [
     index().on(table.publishedAt),
+    index().using('hash', table.title),
     index('articles_ungrouped_index')
       .on(table.publishedAt)
       .where(sql`kind = 'news' and grouped_revision < revision`),

@@ -1,0 +1,77 @@
+import { foldText } from '@evenbrief/core/filtering/phrases';
+import { getTableColumns, or, sql } from 'drizzle-orm';
+
+import { articles } from '../../storage/schema/articles.ts';
+import { listings } from '../../storage/schema/feeds.ts';
+
+import type { Database } from '../../storage/database.ts';
+import type { Article } from '../../storage/schema/articles.ts';
+import type { Listing } from '../../storage/schema/feeds.ts';
+import type { Candidate } from './candidates.ts';
+import type { Column, SQL } from 'drizzle-orm';
+
+const LEAST_SHARED_WORDS = 0.3;
+const { search, ...articleColumns } = getTableColumns(articles);
+
+export interface Match {
+  /** Undefined when the article is past retention. */
+  article: Article | undefined;
+  /** The earlier listings that show it to be the same. */
+  listings: Listing[];
+}
+
+/** `inArray` with one parameter, however long the list. */
+const isAnyOf = (column: Column, values: unknown[]): SQL =>
+  sql`${column} = any(${sql.param(values.filter((value) => value !== null))})`;
+
+function sharesWords(a: Candidate['article'], b: Candidate['article']): boolean {
+  const words = ({ title, text }: Candidate['article']): Set<string> =>
+    new Set(foldText(`${title} ${text.slice(0, 400)}`).match(/[\p{L}\p{N}]{4,}/gu));
+  const [first, second] = [words(a), words(b)];
+  return first.intersection(second).size >= LEAST_SHARED_WORDS * Math.min(first.size, second.size);
+}
+
+/** Loads all that is known about these candidates, and returns a function that looks one up. */
+export async function loadKnownArticles(
+  db: Database,
+  candidates: Candidate[]
+): Promise<(candidate: Candidate) => Match | undefined> {
+  const hasKey = (name: keyof Candidate['keys']): SQL =>
+    isAnyOf(
+      listings[name],
+      candidates.map(({ keys }) => keys[name])
+    );
+  const listed = await db
+    .select()
+    .from(listings)
+    .where(or(hasKey('pageKey'), hasKey('guidKey'), hasKey('wordingKey')));
+  const ids = listed.map(({ articleId }) => articleId);
+  const urls = candidates.map(({ article }) => article.url);
+  const stored = await db
+    .select(articleColumns)
+    .from(articles)
+    .where(or(isAnyOf(articles.id, ids), isAnyOf(articles.url, urls)));
+
+  const byId = new Map<number | null, Article>(stored.map((article) => [article.id, article]));
+  const byUrl = new Map(stored.map((article) => [article.url, article]));
+  const byPage = Map.groupBy(listed, ({ pageKey }) => pageKey);
+  const byGuid = Map.groupBy(listed, ({ guidKey }) => guidKey);
+  const byWording = Map.groupBy(listed, ({ wordingKey }) => wordingKey);
+  byGuid.delete(null);
+
+  return ({ keys, article }) => {
+    // Some feeds hand an old guid to a new article, so a guid alone is not believed.
+    const sameGuid = (byGuid.get(keys.guidKey) ?? []).filter(({ articleId }) => {
+      const earlier = byId.get(articleId);
+      return !earlier || sharesWords(earlier, article);
+    });
+    const found = [
+      ...(byPage.get(keys.pageKey) ?? []),
+      ...(byWording.get(keys.wordingKey) ?? []),
+      ...sameGuid,
+    ];
+    const match =
+      byUrl.get(article.url) ?? found.map(({ articleId }) => byId.get(articleId)).find(Boolean);
+    return match || found.length > 0 ? { article: match, listings: found } : undefined;
+  };
+}

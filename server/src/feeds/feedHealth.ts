@@ -1,0 +1,89 @@
+import { DAY_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
+import { max } from 'drizzle-orm';
+
+import { feeds } from '../storage/schema/feeds.ts';
+import { catalogFeeds } from './catalog.ts';
+
+import type { Problem } from '../jobs/job.ts';
+import type { Context } from '../services.ts';
+import type { Database } from '../storage/database.ts';
+import type { FeedState } from '../storage/schema/feeds.ts';
+
+export const SILENT_DAYS = 3;
+/** A feed this long past its turn shows that no worker is polling. */
+const OVERDUE_MS = 10 * MINUTE_MS;
+
+export type FeedStatus = 'ok' | 'failing' | 'silent' | 'untried';
+
+export interface FeedHealth extends Partial<Omit<FeedState, 'id' | 'version'>> {
+  publisher: string;
+  url: string;
+  status: FeedStatus;
+}
+
+type HealthContext = Pick<Context, 'db' | 'catalog' | 'now'>;
+
+/** When a feed last answered, with or without news. It stands still during an outage. */
+export async function lastIngestAt(db: Database): Promise<Date | null> {
+  const [latest] = await db.select({ at: max(feeds.lastSuccessAt) }).from(feeds);
+  return latest?.at ?? null;
+}
+
+export function summariseProblems([first, ...others]: string[]): string | null {
+  if (!first) return null;
+  return others.length > 0 ? `${first}, and ${others.length} more` : first;
+}
+
+export function isSilent(newestItemAt: Date | null, now: Date): boolean {
+  return !newestItemAt || now.getTime() - newestItemAt.getTime() > SILENT_DAYS * DAY_MS;
+}
+
+/** Every feed of the catalogue, in its order. */
+export async function readFeedHealth({ db, catalog, now }: HealthContext): Promise<FeedHealth[]> {
+  const rows = await db.select().from(feeds);
+  const states = new Map(rows.map(({ id, version, ...state }) => [state.url, state]));
+  return catalogFeeds(catalog).map(({ publisher, url }) => {
+    const state = states.get(url);
+    if (!state) return { publisher, url, status: 'untried' };
+    if (state.failures > 0) return { publisher, status: 'failing', ...state };
+    return { publisher, status: isSilent(state.newestItemAt, now()) ? 'silent' : 'ok', ...state };
+  });
+}
+
+/** These are public, so they give counts and leave addresses to `feeds health`. */
+export async function feedProblems(context: HealthContext): Promise<Problem[]> {
+  const health = await readFeedHealth(context);
+  const now = context.now().getTime();
+  const problems: Problem[] = [];
+
+  const tried = health.flatMap(({ lastTriedAt, nextPollAt }) =>
+    lastTriedAt && nextPollAt ? [{ at: lastTriedAt.getTime(), next: nextPollAt.getTime() }] : []
+  );
+  if (
+    tried.some(({ next }) => now - next > OVERDUE_MS) &&
+    tried.every(({ at }) => now - at > OVERDUE_MS)
+  ) {
+    const message = 'Feeds are overdue. Check that a worker is running.';
+    problems.push({ code: 'feeds_not_polled', message, delaysStories: true });
+  }
+
+  const count = (status: FeedStatus): number =>
+    health.filter((feed) => feed.status === status).length;
+  const failing = count('failing');
+  if (failing > 0) {
+    const message = `${failing} of ${health.length} feeds cannot be read.`;
+    // Some feeds are always down. It is an outage when next to none answer.
+    const delaysStories = failing > 0.9 * health.length;
+    problems.push({ code: 'feeds_failing', message, delaysStories });
+  }
+  const silent = count('silent');
+  if (silent > 0) {
+    const message = `${silent} of ${health.length} feeds have had nothing new for ${SILENT_DAYS} days.`;
+    problems.push({
+      code: 'feeds_silent',
+      message,
+      delaysStories: failing + silent === health.length,
+    });
+  }
+  return problems;
+}

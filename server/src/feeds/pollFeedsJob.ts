@@ -1,0 +1,85 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { SECOND_MS } from '@evenbrief/core/contract/time';
+import { and, gt, inArray, lte } from 'drizzle-orm';
+
+import { feeds } from '../storage/schema/feeds.ts';
+import { removeExpiredArticles } from './articles/removeExpiredArticles.ts';
+import { catalogFeeds } from './catalog.ts';
+import { feedProblems } from './feedHealth.ts';
+import { FEED_LIMITS } from './feedLimits.ts';
+import { createTurns } from './fetching/turns.ts';
+import { pollFeed } from './pollFeed.ts';
+import { LONGEST_WAIT_MS } from './schedule.ts';
+
+import type { Job } from '../jobs/job.ts';
+import type { Context } from '../services.ts';
+import type { FeedState } from '../storage/schema/feeds.ts';
+import type { PublisherFeed } from './catalog.ts';
+
+const PAUSE_BETWEEN_ROUNDS_MS = SECOND_MS;
+const RETRY_LEASE_MS = (FEED_LIMITS.fetchSeconds + 5) * SECOND_MS;
+
+async function findDueFeeds({ db, catalog, now }: Context): Promise<PublisherFeed[]> {
+  // A time further off than any wait was set by a wrong clock.
+  const furthest = new Date(now().getTime() + 2 * LONGEST_WAIT_MS);
+  const waiting = await db
+    .select({ url: feeds.url })
+    .from(feeds)
+    .where(and(gt(feeds.nextPollAt, now()), lte(feeds.nextPollAt, furthest)));
+  const waitingUrls = new Set(waiting.map(({ url }) => url));
+  return catalogFeeds(catalog).filter(({ url }) => !waitingUrls.has(url));
+}
+
+async function startRound(
+  { db, now }: Context,
+  due: PublisherFeed[]
+): Promise<Map<string, FeedState>> {
+  const urls = due.map(({ url }) => url);
+  const states = await db.select().from(feeds).where(inArray(feeds.url, urls));
+  // A retry stops being due once it starts, or one hanging feed would keep the server from idling.
+  const retried = states.filter(({ failures }) => failures > 0).map(({ id }) => id);
+  await db
+    .update(feeds)
+    .set({ nextPollAt: new Date(now().getTime() + RETRY_LEASE_MS) })
+    .where(inArray(feeds.id, retried));
+  return new Map(states.map((state) => [state.url, state]));
+}
+
+/** Polls whatever is due, and while a slow feed is still answering, whatever else falls due. */
+async function run(context: Context): Promise<void> {
+  const healthy = createTurns('healthy');
+  const failing = createTurns('failing');
+  const inFlight = new Map<string, Promise<unknown>>();
+  const errors: unknown[] = [];
+
+  try {
+    do {
+      const busy = new Set(inFlight.keys());
+      const due = (await findDueFeeds(context)).filter(({ url }) => !busy.has(url));
+      const states = await startRound(context, due);
+      for (const feed of due) {
+        const state = states.get(feed.url);
+        const poll = (state?.failures ? failing : healthy)
+          .take(state?.movedTo ?? feed.url, () => pollFeed(context, feed, state))
+          .catch((error: unknown) => errors.push(error))
+          .finally(() => inFlight.delete(feed.url));
+        inFlight.set(feed.url, poll);
+      }
+      await healthy.allTaken();
+      const pause = sleep(PAUSE_BETWEEN_ROUNDS_MS, undefined, { ref: false });
+      await Promise.race([Promise.all(inFlight.values()), pause]);
+    } while (inFlight.size > 0 && errors.length === 0 && !context.signal.aborted);
+  } finally {
+    await Promise.all(inFlight.values());
+  }
+  if (errors.length > 0) throw errors[0];
+}
+
+export const pollFeedsJob: Job = {
+  name: 'poll-feeds',
+  isDue: async (context) => (await findDueFeeds(context)).length > 0,
+  run,
+  problems: feedProblems,
+  removeExpired: removeExpiredArticles,
+};
