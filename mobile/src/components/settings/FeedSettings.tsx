@@ -5,8 +5,8 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import MapPin from 'lucide-react-native/icons/map-pin';
 
 import { t } from '@/i18n';
-import { useAiKey } from '@/stores/aiKey';
 import { useFollows } from '@/stores/follows';
+import { useKeyStatus } from '@/stores/keyState';
 import { usePreferences } from '@/stores/preferences';
 
 import { Row } from '../Row';
@@ -21,7 +21,7 @@ function howMany(entries: unknown[]): string {
 export function FeedSettings(): ReactNode {
   const { cities, topics } = useFollows();
   const mutes = usePreferences((preferences) => preferences.mutes);
-  const keyStatus = useAiKey((key) => key.status);
+  const keyStatus = useKeyStatus();
   return (
     <RowGroup title={t('settings.feed.title')} footer={t('settings.feed.footer')}>
       <Row
@@ -45,7 +45,7 @@ export function FeedSettings(): ReactNode {
       <Row
         icon={KeyRound}
         label={t('settings.feed.key')}
-        value={t(`settings.keyStatus.${keyStatus}`)}
+        value={t(`personal.keyStatus.${keyStatus}`)}
         onPress={() => router.navigate('/key-setup')}
       />
     </RowGroup>

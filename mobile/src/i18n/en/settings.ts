@@ -22,13 +22,6 @@ export const settings = {
     key: 'AI Key',
     footer: 'Cities and topics run on your own free AI key. Everything else works without one.',
   },
-  keyStatus: {
-    none: 'Not set',
-    checking: 'Checking',
-    valid: 'Valid',
-    invalid: 'Invalid',
-    quota: 'Quota exceeded',
-  },
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
   reset: {
     label: 'Reset identifier',
