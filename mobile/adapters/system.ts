@@ -1,0 +1,17 @@
+import { Appearance, Share } from 'react-native';
+
+import { openSettings } from 'expo-linking';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import type { System } from '@/services/services';
+
+export const system: System = {
+  async openPage(url) {
+    await openBrowserAsync(url);
+  },
+  openSettings: () => openSettings(),
+  setColorScheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'auto' : theme),
+  async shareText(message) {
+    await Share.share({ message });
+  },
+};

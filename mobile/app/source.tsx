@@ -1,0 +1,1 @@
+export { SourceErrorScreen as default } from '@/screens/SourceErrorScreen';

@@ -1,0 +1,89 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsFocused } from 'expo-router';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
+
+import { useToday } from '@/hooks/useToday';
+import { t } from '@/i18n';
+import { changesSince, factsRead, markRead } from '@/stores/readingHistory';
+import { SPACE } from '@/theme';
+import { formatMoment } from '@/utils/formatTime';
+
+import { Notice } from '../Notice';
+import { RowGroup } from '../RowGroup';
+import { Text } from '../Text';
+import { Developments } from './Developments';
+import { FactRow } from './FactRow';
+import { SourceList } from './SourceList';
+import { StoryLabels } from './StoryLabels';
+
+import type { TaggedStory } from '@/services/personal/mergeStories';
+import type { Correction } from '@evenbrief/core/contract/story';
+import type { ReactNode } from 'react';
+
+/** A whole fact can stand in as the headline, and would fill the screen at full size. */
+const LONG_HEADLINE = 90;
+
+function CorrectionLine({ corrections }: { corrections: Correction[] }): ReactNode {
+  const [first] = corrections;
+  if (!first) return null;
+  const message =
+    corrections.length > 1
+      ? t('story.correction.several', { count: corrections.length })
+      : t(`story.correction.${first.current ? 'changed' : 'withdrawn'}`, {
+          previous: first.previous,
+        });
+  return <Notice icon={PencilLine} tone="secondary" message={message} testID="correction" />;
+}
+
+export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
+  const today = useToday();
+  // Fixed for this visit, so that marking the story as read does not clear what it points out.
+  const [seenBefore] = useState(() => factsRead(story.id) ?? story.facts);
+  const [shownFirst] = useState(story.facts);
+  const { newFacts } = changesSince(seenBefore, story);
+  const { corrections } = changesSince([...seenBefore, ...shownFirst], story);
+
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) markRead(story);
+  }, [story, isFocused]);
+
+  return (
+    <>
+      <View style={styles.lead}>
+        <Text
+          heading
+          selectable
+          variant={story.headline.length > LONG_HEADLINE ? 'title' : 'headline'}
+          testID="story-headline"
+        >
+          {story.headline}
+        </Text>
+        <StoryLabels
+          story={story}
+          time={t('story.updated', { time: formatMoment(story.updatedAt, today) })}
+        />
+      </View>
+      <CorrectionLine corrections={corrections} />
+      <RowGroup title={t('story.facts.title')} footer={t('story.facts.footer')}>
+        {story.facts.map((fact, index) => (
+          <FactRow
+            key={fact}
+            story={story}
+            fact={fact}
+            evidence={story.evidence[index] ?? []}
+            isNew={newFacts.includes(fact)}
+          />
+        ))}
+      </RowGroup>
+      <Developments story={story} />
+      <SourceList story={story} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: { gap: SPACE.md, paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
+});

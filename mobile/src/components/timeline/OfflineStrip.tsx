@@ -1,0 +1,47 @@
+import { View } from 'react-native';
+
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { t } from '@/i18n';
+import { useDockHeight } from '@/stores/dock';
+import { SPACE, themedStyles } from '@/theme';
+
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+import type { ReactNode } from 'react';
+
+/** Sits below the list, so that a connection that comes and goes moves no row. */
+export function OfflineStrip(): ReactNode {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const dock = useDockHeight();
+  const clearance = dock > 0 ? { marginBottom: dock } : { paddingBottom: bottom + SPACE.sm };
+  useAnnouncement(t('timeline.offline.title'));
+
+  return (
+    <View accessible role="status" testID="offline-strip" style={[styles.strip, clearance]}>
+      <Icon as={WifiOff} size={16} tone="warning" />
+      <Text variant="label" tone="warning">
+        {t('timeline.offline.title')}
+      </Text>
+      <Text variant="meta" centered>
+        {t('timeline.offline.message')}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  strip: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: SPACE.sm,
+    padding: SPACE.sm,
+    backgroundColor: colors.warningTint,
+  },
+}));

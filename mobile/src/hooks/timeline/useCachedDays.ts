@@ -1,0 +1,16 @@
+import { useSyncExternalStore } from 'react';
+
+import { notifyManager } from '@tanstack/react-query';
+
+import { queryClient } from '@/services/queryClient';
+import { cachedDays } from '@/services/timeline/dayQueries';
+
+import type { DayPage } from '@/services/timeline/savedDays';
+
+const subscribe = (onChange: () => void): (() => void) =>
+  queryClient.getQueryCache().subscribe(notifyManager.batchCalls(onChange));
+
+/** The days that are in memory. It fetches nothing. */
+export function useCachedDays(): ReadonlyMap<string, DayPage> {
+  return useSyncExternalStore(subscribe, cachedDays);
+}

@@ -1,0 +1,38 @@
+import { ScrollView } from 'react-native';
+
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+
+import { EmptyState } from '@/components/EmptyState';
+import { t } from '@/i18n';
+import { usePreferences } from '@/stores/preferences';
+import { themedStyles } from '@/theme';
+import { AppTheme } from '@/theme/AppTheme';
+
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+
+function Apology({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactNode {
+  return (
+    <ScrollView role="main" contentContainerStyle={useStyles().page}>
+      <EmptyState
+        icon={CircleAlert}
+        title={t('timeline.crash.title')}
+        message={t('timeline.crash.message')}
+        action={{ label: t('common.retry'), onPress: retry }}
+      />
+    </ScrollView>
+  );
+}
+
+/** Takes the root layout's place when a screen throws, so it brings its own theme. */
+export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <AppTheme choice={usePreferences((preferences) => preferences.theme)}>
+      <Apology retry={retry} />
+    </AppTheme>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flexGrow: 1, justifyContent: 'center', backgroundColor: colors.page },
+}));

@@ -1,0 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { z } from 'zod';
+
+const PREFIX = 'evenbrief/';
+const DISPOSABLE = 'cache/';
+
+/** A place in the phone's storage. One named `cache/…` is given up when the store is full. */
+export interface Slot<T> {
+  name: string;
+  /** A value saved under another version is ignored. */
+  version: number;
+  schema: z.ZodType<T>;
+}
+
+let lastOperation: Promise<unknown> = Promise.resolve();
+
+/** One operation at a time, so that a write can never land after a wipe that followed it. */
+function inTurn<T>(operation: () => Promise<T>, ifItFails: T): Promise<T> {
+  const result = lastOperation.then(operation).catch(() => ifItFails);
+  lastOperation = result;
+  return result;
+}
+
+async function namesUnder(prefix: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys
+    .filter((key) => key.startsWith(PREFIX + prefix))
+    .map((key) => key.slice(PREFIX.length))
+    .sort();
+}
+
+const remove = (names: string[]): Promise<void> =>
+  names.length > 0 ? AsyncStorage.multiRemove(names.map((n) => PREFIX + n)) : Promise.resolve();
+
+export function storedNames(prefix: string): Promise<string[]> {
+  return inTurn(() => namesUnder(prefix), []);
+}
+
+/** Undefined if the value is missing, unreadable, damaged or of another version. */
+export function readStored<T>({ name, version, schema }: Slot<T>): Promise<T | undefined> {
+  return inTurn(async () => {
+    const saved = JSON.parse((await AsyncStorage.getItem(PREFIX + name)) ?? '{}');
+    return saved.version === version ? schema.parse(saved.value) : undefined;
+  }, undefined);
+}
+
+/**
+ * Says whether the value was saved. A full store gives up cached values in name order, which puts
+ * the oldest day first, and a cached value never displaces one that sorts after it.
+ */
+export function writeStored<T>({ name, version }: Slot<T>, value: T): Promise<boolean> {
+  return inTurn(async () => {
+    const text = JSON.stringify({ version, value });
+    const write = (): Promise<boolean> =>
+      AsyncStorage.setItem(PREFIX + name, text).then(
+        () => true,
+        () => false
+      );
+    if (await write()) return true;
+
+    for (const cached of await namesUnder(DISPOSABLE)) {
+      if (name.startsWith(DISPOSABLE) && cached > name) break;
+      await remove([cached]);
+      if (await write()) return true;
+    }
+    return false;
+  }, false);
+}
+
+export function removeStored(names: string[]): Promise<void> {
+  return inTurn(() => remove(names), undefined);
+}
+
+export function removeAllStored({ except }: { except: string[] }): Promise<void> {
+  return inTurn(
+    async () => remove((await namesUnder('')).filter((name) => !except.includes(name))),
+    undefined
+  );
+}

@@ -1,0 +1,110 @@
+import { storiesPageSchema } from '@evenbrief/core/contract/story';
+import { addDays, HOUR_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
+import { replaceEqualDeep } from '@tanstack/react-query';
+import { shallow } from 'zustand/shallow';
+
+import { currentMuteFilter, usePreferences } from '@/stores/preferences';
+import { noteRetrying } from '@/stores/retryingDays';
+import { useWithdrawnStories } from '@/stores/withdrawnStories';
+import { currentDay, currentTimeZone } from '@/utils/days';
+import { storiesOf } from '@/utils/timeline/dayChain';
+
+import { revalidate } from '../api';
+import { queryClient } from '../queryClient';
+import { saveDay } from './savedDays';
+
+import type { DayPage } from './savedDays';
+import type { Story } from '@evenbrief/core/contract/story';
+import type { UseQueryOptions } from '@tanstack/react-query';
+
+export const DAYS_KEY = ['day'];
+
+export const dayKey = (day: string): string[] => [...DAYS_KEY, day];
+
+/** A story takes new facts for 12 hours, so only the last two days change often. */
+export const isRecent = (day: string): boolean => day >= addDays(currentDay(), -1);
+
+let lastDays: ReadonlyMap<string, DayPage> = new Map();
+
+/** Every day in memory. It is the same map until one of them changes. */
+export function cachedDays(): ReadonlyMap<string, DayPage> {
+  const days = new Map<string, DayPage>();
+  for (const [[, day], page] of queryClient.getQueriesData<DayPage>({ queryKey: DAYS_KEY })) {
+    if (page) days.set(String(day), page);
+  }
+  if (!shallow(days, lastDays)) lastDays = days;
+  return lastDays;
+}
+
+/** The server's stories that are now on the phone. */
+export function cachedStories(): Story[] {
+  return storiesOf([...cachedDays().values()]);
+}
+
+function removeWithdrawn(ids: string[]): void {
+  if (ids.join() !== useWithdrawnStories.getState().ids.join()) {
+    useWithdrawnStories.setState({ ids });
+  }
+  for (const [day, page] of cachedDays()) {
+    const stories = page.stories.filter((story) => !ids.includes(story.id));
+    if (stories.length === page.stories.length) continue;
+    const updatedAt = queryClient.getQueryState(dayKey(day))?.dataUpdatedAt;
+    const remaining = { ...page, stories, etag: null };
+    queryClient.setQueryData(dayKey(day), remaining, { updatedAt });
+    saveDay(day, remaining);
+  }
+}
+
+/**
+ * An unchanged story keeps its object, so that its card is not redrawn. One that the server now
+ * leaves out because it is muted stays on the phone, so that an unmute works offline too.
+ */
+function mergeStories(fresh: Story[], previous: Story[]): Story[] {
+  const leftOut = new Map(previous.map((story) => [story.id, story]));
+  const stories = fresh.map((story) => replaceEqualDeep(leftOut.get(story.id), story));
+  fresh.forEach((story) => leftOut.delete(story.id));
+  const mutes = currentMuteFilter();
+  return [...stories, ...[...leftOut.values()].filter((story) => !mutes.apply(story))];
+}
+
+async function fetchDay(day: string, signal: AbortSignal): Promise<DayPage> {
+  const held = (): DayPage | undefined => queryClient.getQueryData(dayKey(day));
+  const known = held();
+  const { scope, country } = usePreferences.getState();
+  const answer = await revalidate(
+    {
+      path: '/stories',
+      params: { day, scope, country, tz: currentTimeZone() },
+      schema: storiesPageSchema,
+      signal,
+      onRetry: () => noteRetrying(day, true),
+    },
+    known?.etag
+  ).finally(() => noteRetrying(day, false));
+  if (!answer) return (held() ?? known) as DayPage;
+
+  const { stories, olderDay, withdrawnIds } = answer.data;
+  removeWithdrawn(withdrawnIds);
+  const page = {
+    stories: mergeStories(stories, held()?.stories ?? []),
+    olderDay: olderDay && olderDay < day ? olderDay : null,
+    etag: answer.etag,
+    fetchedAt: Date.now(),
+  };
+  saveDay(day, page);
+  return page;
+}
+
+/**
+ * Coverage and time zone are not in the key: after a change, the old answer stays on screen,
+ * filtered on the phone, until the new one arrives.
+ */
+export function dayQuery(day: string): UseQueryOptions<DayPage> & { staleTime: number } {
+  return {
+    queryKey: dayKey(day),
+    queryFn: ({ signal }) => fetchDay(day, signal),
+    staleTime: isRecent(day) ? MINUTE_MS : HOUR_MS,
+    gcTime: Infinity,
+    structuralSharing: false,
+  };
+}

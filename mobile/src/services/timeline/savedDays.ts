@@ -1,0 +1,56 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { storiesPageSchema } from '@evenbrief/core/contract/story';
+import { addDays } from '@evenbrief/core/contract/time';
+import { z } from 'zod';
+
+import { currentDay } from '@/utils/days';
+
+import { readStored, removeStored, storedNames, writeStored } from '../storage';
+
+import type { Slot } from '../storage';
+import type { Story } from '@evenbrief/core/contract/story';
+
+const PREFIX = 'cache/day/';
+// Android allows 6 MB in all and about 2 MB a key. A usual day is under half of this.
+const MAX_DAY_CHARACTERS = 450_000;
+
+const dayPageSchema = storiesPageSchema
+  .omit({ withdrawnIds: true })
+  .extend({ etag: z.string().nullable(), fetchedAt: z.number() });
+
+/** The server's last answer for one day. */
+export type DayPage = z.infer<typeof dayPageSchema>;
+
+const slotFor = (day: string): Slot<DayPage> => ({
+  name: PREFIX + day,
+  version: 1,
+  schema: dayPageSchema,
+});
+
+export function isKeptOffline(day: string): boolean {
+  return day > addDays(currentDay(), -LIMITS.phoneDays);
+}
+
+/** An outsized day keeps its most significant stories, and no longer matches its ETag. */
+function withinBudget(page: DayPage): DayPage {
+  let characters = 0;
+  const fits = (story: Story): boolean =>
+    (characters += JSON.stringify(story).length) <= MAX_DAY_CHARACTERS;
+  const kept = [...page.stories].sort((a, b) => b.significance - a.significance).filter(fits);
+  return kept.length === page.stories.length ? page : { ...page, stories: kept, etag: null };
+}
+
+export function saveDay(day: string, page: DayPage): void {
+  if (isKeptOffline(day)) void writeStored(slotFor(day), withinBudget(page));
+}
+
+export function readSavedDay(day: string): Promise<DayPage | undefined> {
+  return readStored(slotFor(day));
+}
+
+/** The saved days, newest first, after removing those that have passed their week. */
+export async function pruneSavedDays(): Promise<string[]> {
+  const days = (await storedNames(PREFIX)).map((name) => name.slice(PREFIX.length));
+  await removeStored(days.filter((day) => !isKeptOffline(day)).map((day) => PREFIX + day));
+  return days.filter(isKeptOffline).reverse();
+}

@@ -1,0 +1,18 @@
+import { storySchema } from '@evenbrief/core/contract/story';
+
+import { request } from '../api';
+
+import type { ApiError } from '../api';
+import type { Story } from '@evenbrief/core/contract/story';
+import type { UseQueryOptions } from '@tanstack/react-query';
+
+export const STORIES_KEY = ['story'];
+
+/** For a story that is not on the phone. Asking for one that is would reveal what is being read. */
+export function storyQuery(id: string): UseQueryOptions<Story, ApiError> {
+  return {
+    queryKey: [...STORIES_KEY, id],
+    queryFn: ({ signal }) =>
+      request({ path: `/stories/${encodeURIComponent(id)}`, schema: storySchema, signal }),
+  };
+}

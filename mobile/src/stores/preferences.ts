@@ -1,0 +1,91 @@
+import { countrySchema, timestampSchema } from '@evenbrief/core/contract/fields';
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { muteSchema, profileSchema } from '@evenbrief/core/contract/profile';
+import { WORLD } from '@evenbrief/core/contract/protocol';
+import { createMuteFilter } from '@evenbrief/core/filtering/mutes';
+import { foldText } from '@evenbrief/core/filtering/phrases';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { z } from 'zod';
+
+import { createSavedStore } from './savedStore';
+
+import type { MuteRule } from '@evenbrief/core/contract/profile';
+import type { MuteFilter } from '@evenbrief/core/filtering/mutes';
+
+const savedMuteSchema = muteSchema.extend({ id: z.string(), addedAt: timestampSchema });
+
+const preferencesSchema = profileSchema.omit({ topics: true }).extend({
+  deviceId: z.guid(),
+  createdAt: timestampSchema,
+  onlyMyTopics: z.boolean(),
+  mutes: z.array(savedMuteSchema).max(LIMITS.mutes),
+});
+
+export type Mute = z.infer<typeof savedMuteSchema>;
+export type Preferences = z.infer<typeof preferencesSchema>;
+
+export const usePreferences = createSavedStore<Preferences>({
+  name: 'preferences',
+  version: 1,
+  schema: preferencesSchema,
+  spareCopy: true,
+  initial: () => ({
+    deviceId: randomUUID(),
+    createdAt: new Date().toISOString(),
+    scope: 'both',
+    // A locale can have no region, or a numbered one such as Latin America's 419.
+    country: countrySchema.catch(WORLD).parse(getLocales()[0].regionCode),
+    theme: 'system',
+    alertsOn: false,
+    pushToken: null,
+    onlyMyTopics: true,
+    bannerDismissed: false,
+    mutes: [],
+  }),
+});
+
+export function updatePreferences(
+  changes: Partial<Omit<Preferences, 'deviceId' | 'createdAt' | 'mutes'>>
+): void {
+  usePreferences.setState(changes);
+}
+
+export function isSameMute(a: MuteRule, b: MuteRule): boolean {
+  return a.kind === b.kind && foldText(a.value) === foldText(b.value);
+}
+
+export type MuteOutcome = 'added' | 'duplicate' | 'limit' | 'invalid';
+
+/** Puts a removed mute back in its old place. */
+export function restoreMute(mute: Mute): MuteOutcome {
+  const { mutes } = usePreferences.getState();
+  if (mutes.some((each) => isSameMute(each, mute))) return 'duplicate';
+  if (mutes.length >= LIMITS.mutes) return 'limit';
+  usePreferences.setState({
+    mutes: [...mutes, mute].sort((a, b) => Date.parse(a.addedAt) - Date.parse(b.addedAt)),
+  });
+  return 'added';
+}
+
+export function addMute(rule: MuteRule): MuteOutcome {
+  const { data } = muteSchema.safeParse(rule);
+  if (!data || !foldText(data.value)) return 'invalid';
+  return restoreMute({ ...data, id: randomUUID(), addedAt: new Date().toISOString() });
+}
+
+export function removeMute(rule: MuteRule): void {
+  usePreferences.setState(({ mutes }) => ({
+    mutes: mutes.filter((mute) => !isSameMute(mute, rule)),
+  }));
+}
+
+const filters = new WeakMap<Mute[], MuteFilter>();
+
+/** The same object until the mutes change. */
+export function currentMuteFilter(): MuteFilter {
+  const { mutes } = usePreferences.getState();
+  const filter = filters.get(mutes) ?? createMuteFilter(mutes);
+  filters.set(mutes, filter);
+  return filter;
+}

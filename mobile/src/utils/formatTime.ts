@@ -1,0 +1,47 @@
+import { addDays } from '@evenbrief/core/contract/time';
+import { getCalendars, getLocales } from 'expo-localization';
+
+import { t } from '@/i18n';
+
+import { dayOf, wallClock } from './days';
+
+// Formats run in UTC on wall-clock dates, so none of them outlives a time-zone change.
+function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
+  const { regionCode } = getLocales()[0];
+  const locale = regionCode && /^[A-Z]{2}$/i.test(regionCode) ? `en-${regionCode}` : 'en';
+  return new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+}
+
+function preferredHourCycle(): Intl.DateTimeFormatOptions['hourCycle'] {
+  const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock === null) return undefined;
+  return uses24hourClock ? 'h23' : 'h12';
+}
+
+const WEEKDAY = createFormat({ weekday: 'long' });
+const DATE = createFormat({ day: 'numeric', month: 'long' });
+const CLOCK = createFormat({ timeStyle: 'short', hourCycle: preferredHourCycle() });
+
+/** "Today", "Yesterday" or the weekday. */
+export function formatDayName(day: string, today: string): string {
+  if (day === today) return t('timeline.today');
+  return day === addDays(today, -1) ? t('timeline.yesterday') : WEEKDAY.format(new Date(day));
+}
+
+/** "7 January", in the order of the reader's region. */
+export function formatDate(day: string): string {
+  return DATE.format(new Date(day));
+}
+
+export function formatClock(moment: string | number): string {
+  return CLOCK.format(wallClock(moment));
+}
+
+/** The time alone for today, and otherwise with its day. */
+export function formatMoment(moment: string | number, today: string): string {
+  const day = dayOf(moment);
+  const time = formatClock(moment);
+  if (day === today) return time;
+  if (day === addDays(today, -1)) return t('timeline.timeYesterday', { time });
+  return t('timeline.timeOnDate', { time, date: formatDate(day) });
+}

@@ -1,0 +1,64 @@
+import { foldText } from '@evenbrief/core/filtering/phrases';
+
+import type { TaggedStory } from '@/services/personal/mergeStories';
+import type { Story } from '@evenbrief/core/contract/story';
+
+const WORD = /[\p{L}\p{M}\p{N}]+/gu;
+/** A run of shared words counts only if it holds a figure or more than "of the". */
+const TELLING = /\p{N}|\p{L}{5}|\S+\s+\S+\s+\S/u;
+
+const wordsOf = (text: string): string[] => foldText(text).match(WORD) ?? [];
+
+/** The facts, without one that stands in as the headline. */
+export function factsBesideHeadline({ headline, facts }: Story): string[] {
+  const bare = (text: string): string => text.toLowerCase().replace(/[.\s]+$/, '');
+  return facts.filter((fact) => bare(fact) !== bare(headline));
+}
+
+export interface QuotePart {
+  text: string;
+  isShared: boolean;
+}
+
+/** Cuts a passage into parts, marking the runs of words that the fact uses too. */
+export function markSharedWords(quote: string, fact: string): QuotePart[] {
+  const factWords = new Set(wordsOf(fact));
+  const runs: { start: number; end: number }[] = [];
+  let run: (typeof runs)[number] | undefined;
+  for (const { 0: word, index } of quote.matchAll(WORD)) {
+    if (!factWords.has(foldText(word))) run = undefined;
+    else if (run) run.end = index + word.length;
+    else runs.push((run = { start: index, end: index + word.length }));
+  }
+
+  const cuts = runs
+    .filter(({ start, end }) => TELLING.test(quote.slice(start, end)))
+    .flatMap(({ start, end }) => [start, end]);
+  return [0, ...cuts]
+    .map((start, part) => ({ text: quote.slice(start, cuts[part]), isShared: part % 2 === 1 }))
+    .filter(({ text }) => text !== '');
+}
+
+// Full stops and apostrophes go, so that "us" finds "U.S." and "oneill" finds "O'Neill".
+const searchWords = (text: string): string[] => wordsOf(text.replace(/[.'’]/g, ''));
+
+const searchTexts = new WeakMap<TaggedStory, string>();
+
+function searchText(story: TaggedStory): string {
+  let text = searchTexts.get(story);
+  if (text === undefined) {
+    const labels = story.tags?.map((tag) => tag.label) ?? [];
+    const publishers = story.sources.map((source) => source.publisher);
+    const parts = [story.headline, ...story.facts, story.category, ...labels, ...publishers];
+    text = ` ${searchWords(parts.join(' ')).join(' ')}`;
+    searchTexts.set(story, text);
+  }
+  return text;
+}
+
+/** The stories in which every typed word begins some word, whatever its case or accents. */
+export function searchStories(stories: TaggedStory[], query: string): TaggedStory[] {
+  const beginnings = searchWords(query).map((word) => ` ${word}`);
+  if (beginnings.length === 0) return [];
+  return stories.filter((story) => beginnings.every((word) => searchText(story).includes(word)));
+}
