@@ -1,0 +1,23 @@
+import { draftStories } from './draftStories.ts';
+
+import type { PromptData } from '@evenbrief/core/editorial/prompt';
+import type { ModelAnswer, ModelClient, ModelRequest } from '@evenbrief/core/model/modelClient';
+
+const CHARACTERS_PER_TOKEN = 4;
+
+const tokensIn = (text: string): number => Math.ceil(text.length / CHARACTERS_PER_TOKEN);
+
+/** Drafts when it is sent assignments. Anything else, such as a key check, gets "OK". */
+export function answerPrompt({ system, user }: Pick<ModelRequest, 'system' | 'user'>): ModelAnswer {
+  let text = 'OK';
+  if (user.startsWith('{"assignments"')) {
+    const { assignments } = JSON.parse(user) as PromptData;
+    text = JSON.stringify({ stories: assignments.flatMap(draftStories) });
+  }
+  return { text, usage: { inputTokens: tokensIn(system + user), outputTokens: tokensIn(text) } };
+}
+
+/** The stand-in model without HTTP, for replays and tests. */
+export const standInModel: ModelClient = {
+  complete: async (request) => answerPrompt(request),
+};
