@@ -1,0 +1,41 @@
+import type { Posting, StandInFeed } from './standInFeed.ts';
+import type { Catalog } from '@evenbrief/server/feeds/catalog';
+
+/** What the stand-in publishers have out at the moment. */
+export interface Newsstand {
+  post(postings: Posting[]): void;
+  feed(id: string): StandInFeed | undefined;
+  /** Newest first. */
+  itemsOf(feedId: string): Posting[];
+  item(link: string): Posting | undefined;
+  catalog(origin: string): Catalog;
+}
+
+export function feedUrl(origin: string, feedId: string): string {
+  return `${origin}/feeds/${feedId}`;
+}
+
+export function createNewsstand(feeds: StandInFeed[]): Newsstand {
+  const items = new Map<string, Posting>();
+  return {
+    post(postings) {
+      for (const posting of postings) items.set(posting.link, posting);
+    },
+    feed: (id) => feeds.find((feed) => feed.id === id),
+    itemsOf: (feedId) =>
+      [...items.values()]
+        .filter((item) => item.feedId === feedId)
+        .sort((a, b) => b.publishedAt.getTime() - a.publishedAt.getTime()),
+    item: (link) => items.get(link),
+    catalog(origin) {
+      const countries = new Map(feeds.map((feed) => [feed.publisher, feed.country]));
+      return [...countries].map(([name, country]) => ({
+        name,
+        country,
+        feeds: feeds
+          .filter((feed) => feed.publisher === name)
+          .map((feed) => ({ url: feedUrl(origin, feed.id), ...feed.coverage })),
+      }));
+    },
+  };
+}
