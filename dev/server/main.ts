@@ -1,0 +1,71 @@
+import { exitWithError, SetupError } from '@evenbrief/server/setupError';
+import { stopOnSignal } from '@evenbrief/server/stopOnSignal';
+import { program } from 'commander';
+
+import { TEST_KEYS } from '../modelService/testKeys.ts';
+import { dropDatabase } from './databases.ts';
+import { readDevSettings, readPort } from './devSettings.ts';
+import { claimAppPort, startExpo } from './expo.ts';
+import { showProgress } from './progress.ts';
+import { startDevServer } from './startDevServer.ts';
+
+import type { DevSettings } from './devSettings.ts';
+import type { DevServer } from './startDevServer.ts';
+
+const DEFAULT_APP_PORT = 8081;
+
+function printWelcome({ news, server }: DevSettings, dev: DevServer, appPort?: number): void {
+  const lines = {
+    App: appPort && `http://localhost:${appPort} (for a phone, see docs/phone-app.md)`,
+    API: dev.server.port && `${dev.apiUrl}/health`,
+    News: 'path' in news ? news.path : 'Fiction. "npm run dev:break" breaks a major story.',
+    Model: server.MODEL_URL ? 'The service at MODEL_URL' : `A stand-in at ${dev.modelUrl}`,
+    'Test keys': `${TEST_KEYS.valid}, ${TEST_KEYS.unauthorized}, ${TEST_KEYS.minuteQuota} and more at ${dev.publishers.url}/keys`,
+  };
+  console.log('\nEvenbrief is running. Ctrl-C stops it.\n');
+  for (const [label, text] of Object.entries(lines)) {
+    if (text) console.log(`  ${label.padEnd(11)}${text}`);
+  }
+  console.log();
+}
+
+async function main(): Promise<void> {
+  const { app, fresh } = program
+    .name('npm run dev --')
+    .option('--app', 'also serve the app')
+    .option('--fresh', 'start from an empty development database')
+    .parse()
+    .opts<{ app?: true; fresh?: true }>();
+  const settings = readDevSettings(process.env);
+  if (fresh && !settings.ownsDatabase) {
+    throw new SetupError(
+      '--fresh never empties a database that DATABASE_URL names. Unset it first.'
+    );
+  }
+  if (app && settings.server.ROLE === 'worker') {
+    throw new SetupError('The app needs the API. Unset ROLE, or use "npm run dev:server".');
+  }
+  const appPort = app && (await claimAppPort(readPort(process.env, 'APP_PORT', DEFAULT_APP_PORT)));
+  if (fresh) await dropDatabase(settings.server.DATABASE_URL);
+
+  const dev = await startDevServer({ env: process.env });
+  printWelcome(settings, dev, appPort);
+  const expo = appPort
+    ? startExpo({
+        app: appPort,
+        api: new URL(dev.apiUrl).port,
+        standIn: new URL(dev.modelUrl).port,
+      })
+    : undefined;
+
+  let stopping: Promise<unknown> | undefined;
+  const stop = async (): Promise<void> => {
+    await (stopping ??= Promise.all([expo?.stop(), dev.stop()]));
+  };
+  stopOnSignal(stop);
+  // In a terminal Expo reads the keyboard, so Ctrl-C reaches it alone.
+  void expo?.ended.then((code) => stop().then(() => process.exit(code ?? 0)));
+  await showProgress(dev.server.context);
+}
+
+await main().catch(exitWithError);
