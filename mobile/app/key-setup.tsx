@@ -1,0 +1,1 @@
+export { KeySetupScreen as default } from '@/screens/KeySetupScreen';

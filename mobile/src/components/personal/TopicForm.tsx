@@ -1,0 +1,60 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { topicLabelSchema } from '@evenbrief/core/contract/profile';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { t } from '@/i18n';
+import { addTopic } from '@/stores/follows';
+
+import { Button } from '../Button';
+import { FormField } from '../FormField';
+
+import type { ReactNode } from 'react';
+
+const resolver = zodResolver(
+  z.object({ label: topicLabelSchema.regex(/[\p{L}\p{N}]/u, t('personal.topics.noWords')) }),
+  {
+    error: () =>
+      t('personal.topics.length', { min: LIMITS.topicMinLength, max: LIMITS.topicMaxLength }),
+  }
+);
+
+export function TopicForm(): ReactNode {
+  const { control, handleSubmit, setError, reset } = useForm({
+    resolver,
+    defaultValues: { label: '' },
+  });
+
+  async function submit(): Promise<void> {
+    let wasAdded = false;
+    await handleSubmit(({ label }) => {
+      const result = addTopic(label);
+      if (result === 'added') wasAdded = true;
+      else
+        setError('label', {
+          message:
+            result === 'limit'
+              ? t('personal.topics.limit', { limit: LIMITS.topics })
+              : t('personal.topics.duplicate'),
+        });
+    })();
+    // After the submission, or the form would object to the next topic's first letter.
+    if (wasAdded) reset();
+  }
+
+  return (
+    <FormField
+      control={control}
+      name="label"
+      label={t('personal.topics.field')}
+      placeholder={t('personal.topics.placeholder')}
+      hint={t('personal.topics.hint')}
+      enterKeyHint="done"
+      onSubmitEditing={submit}
+      trailing={
+        <Button compact variant="plain" label={t('personal.topics.follow')} onPress={submit} />
+      }
+    />
+  );
+}
