@@ -4,12 +4,9 @@ import { timestampSchema, webAddressSchema } from './fields.ts';
 
 export const placeSchema = z.object({
   name: z.string(),
-  /** The state or province. Empty where GeoNames has none. */
+  /** The state or province, after the county if that alone tells two places apart. May be empty. */
   region: z.string(),
-  /** The county or the like, given only when it tells two places of one name and region apart. */
-  district: z.string().optional(),
   country: z.string(),
-  countryName: z.string(),
   lat: z.number(),
   lon: z.number(),
   hasLocalFeed: z.boolean(),

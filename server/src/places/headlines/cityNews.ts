@@ -1,0 +1,107 @@
+import { findTown, townsCalled } from '../cities/gazetteer.ts';
+import { feedsOf } from '../cities/localFeeds.ts';
+import { bareAreaName, nameKey, newsName } from '../cities/placeNames.ts';
+import { findMention, namePattern, plainLetters } from './mentions.ts';
+import { createNamesakeTest } from './namesakes.ts';
+import { newsFrom, newsWithAnyName, titlesCarriedElsewhere } from './recentNews.ts';
+import { createWiderNewsTest } from './widerNews.ts';
+
+import type { Context } from '../../services.ts';
+import type { Address, Gazetteer } from '../cities/gazetteer.ts';
+import type { Town } from '../cities/geonames.ts';
+import type { FeedPlace } from '../cities/localFeeds.ts';
+import type { Candidate } from './recentNews.ts';
+
+/** From this size, a city's name on its own is taken to mean the city. */
+const WELL_KNOWN_POPULATION = 100_000;
+/** Cities of that size whose names are more often a word, a person or a government. */
+const EVERYDAY_NAMES = new Set(
+  `Aurora Austin Batman Buffalo Charlotte Columbia Concord Derby Elizabeth Eugene Hamilton Independence
+  Jackson Kennedy Lincoln Madison Man Mary Mobile Nice Norman Orange Reading Sale Split Surprise Tours
+  Tyler Van Victoria Warren Ankara Beijing Brussels Kyiv Moscow Pyongyang Tehran Washington`.split(
+    /\s+/
+  )
+);
+
+const RELEVANCE = { localAndNamed: 1, local: 0.7, inTitle: 0.6, inText: 0.25 };
+
+interface City {
+  address: Address;
+  town: Town | undefined;
+  feeds: FeedPlace[];
+  names: string[];
+}
+
+const textOf = ({ title, text }: Candidate): string => plainLetters(`${title}\n${text}`);
+
+/** Makes the search for one city's news: its own feeds' local items, and others' that name it. */
+export function createCityNews(
+  context: Context,
+  gazetteer: Gazetteer,
+  feedPlaces: FeedPlace[]
+): (address: Address) => Promise<Candidate[] | undefined> {
+  const isWiderNews = createWiderNewsTest(gazetteer);
+
+  async function fromLocalFeeds({ feeds, names }: City): Promise<Candidate[]> {
+    if (feeds.length === 0) return [];
+    const pattern = namePattern(names);
+    const named: Candidate[] = [];
+    const unnamed: Candidate[] = [];
+    for (const article of await newsFrom(context, feeds)) {
+      // "… appeared first on Leeds Mercury" does not make an item local.
+      const text = textOf(article).replaceAll(plainLetters(article.publisher), '');
+      if (pattern.test(text)) named.push({ ...article, relevance: RELEVANCE.localAndNamed });
+      else if (!isWiderNews(article, text))
+        unnamed.push({ ...article, relevance: RELEVANCE.local });
+    }
+    const syndicated = await titlesCarriedElsewhere(
+      context,
+      unnamed.map(({ title }) => title),
+      feeds
+    );
+    return [...named, ...unnamed.filter(({ title }) => !syndicated.has(title))];
+  }
+
+  async function fromOtherFeeds({ address, town, names }: City): Promise<Candidate[]> {
+    const pattern = namePattern(names, 'g');
+    const keys = new Set(names.map(nameKey));
+    const region = bareAreaName(town?.region.name ?? address.region ?? '');
+    const regionPattern = namePattern(keys.has(nameKey(region)) ? [] : [region], 'i');
+    // A place that the gazetteer lacks is known only by its region.
+    const meansTown = town
+      ? createNamesakeTest(gazetteer, town, names)
+      : (_: Candidate, text: string) =>
+          regionPattern.test(text) || townsCalled(gazetteer, address.name).length === 0;
+    const isWellKnown =
+      town && town.population >= WELL_KNOWN_POPULATION && !EVERYDAY_NAMES.has(newsName(town));
+
+    function isAboutCity(article: Candidate): boolean {
+      // The city's own feeds are judged above, and a namesake's feeds mean the namesake.
+      if (article.city !== null && keys.has(nameKey(article.city))) return false;
+      const text = textOf(article);
+      const mention = findMention(text, pattern);
+      const isPlace =
+        mention === 'place' || (mention === 'name' && (isWellKnown || regionPattern.test(text)));
+      return isPlace && meansTown(article, text);
+    }
+
+    return (await newsWithAnyName(context, names)).filter(isAboutCity).map((article) => ({
+      ...article,
+      relevance:
+        plainLetters(article.title).search(pattern) >= 0 ? RELEVANCE.inTitle : RELEVANCE.inText,
+    }));
+  }
+
+  return async (address) => {
+    const town = findTown(gazetteer, address);
+    const feeds = feedsOf(feedPlaces, address, town);
+    if (!town && feeds.length === 0 && !address.region) return undefined;
+
+    const spellings = [
+      ...(town ? [town.name, newsName(town)] : [address.name]),
+      ...feeds.map(({ city }) => city),
+    ];
+    const city = { address, town, feeds, names: [...new Set(spellings)] };
+    return (await Promise.all([fromLocalFeeds(city), fromOtherFeeds(city)])).flat();
+  };
+}
