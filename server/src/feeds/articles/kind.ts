@@ -1,3 +1,4 @@
+import { withoutQuotations } from '@evenbrief/core/editorial/text/quotations';
 import { foldText } from '@evenbrief/core/filtering/phrases';
 
 import { KIND_MARKS } from './kindMarks.ts';
@@ -8,6 +9,8 @@ import type { FeedItem } from '../reading/readFeed.ts';
 
 type Item = Pick<FeedItem, 'text' | 'byline' | 'categories'> & { title: string; url: string };
 type Origin = Pick<PublisherFeed, 'publisher' | 'section' | 'commentary'>;
+
+const OPENING_LENGTH = 300;
 
 const NAME_PART = String.raw`\p{Lu}[\p{L}'’.-]*`;
 const NAME = `${NAME_PART}(?: (?:van|von|de|del|der|al|bin))*(?: ${NAME_PART}){1,2}`;
@@ -35,34 +38,60 @@ function isSigned({ title, byline, text }: Item, publisher: string): boolean {
   const match = hasLowerCase && (SIGNED_AT_END.exec(title) ?? SIGNED_IN_CAPITALS.exec(title));
   const name = match && foldText(match.slice(1).find(Boolean) ?? '');
   if (!name || NOT_A_NAME.test(name) || isMasthead(name)) return false;
+  if (writer && !isMasthead(writer)) return writer.includes(name);
   // A name that the summary spells in the ordinary way is what the report is about.
-  const prose = text.replace(/\p{Lu}{2,}/gu, '');
-  return writer.includes(name) || !foldText(prose.slice(0, 300)).includes(name);
+  const opening = foldText(text.slice(0, OPENING_LENGTH).replace(/\p{Lu}{2,}/gu, ''));
+  return !opening.includes(name) || opening.includes(`by ${name}`);
 }
 
-/** The names under which the publisher filed the item: host, folders, categories and section. */
-function filedUnder({ url, categories }: Item, section: string | undefined): string[] {
-  const { hostname, pathname } = new URL(url);
-  const subdomains = hostname.split('.').slice(0, -2);
-  const folders = pathname.split('/').filter(Boolean).slice(0, -1);
-  const labels = [...categories, section ?? ''].flatMap((label) => label.split(/[/|>:]/));
-  return [...subdomains, ...folders, ...labels].map((name) =>
-    foldText(name.replaceAll('_', ' ').replaceAll('&', 'and'))
+const REPORTING =
+  /\b(sa(ys?|id|ying)|t(ells?|old)|according to|announc|warn|urg(e|ing)|call(s|ed)? (for|on)|rul(e|ing)|order|report|stud(y|ies)|f(inds?|ound)|claim|demand|insist|argu|recommend|suggest|advis|vot(e|ing)|police|court|judge|officials?|laws?\b)|(:| [-–]) [\p{L}. ]{2,20}$/imu;
+const PRESCRIBING = /\b(should(n['’]t)?|ought to|must|needs? to|it(['’]s| is) time)\b/i;
+const PARTICULARS = /\d|\b(Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day\b/;
+const FIRST_PERSON =
+  /(?<!\p{Lu}\p{L}+ )\bI(['’](m|ve|d|ll))? \p{L}|(^|[.:?!] )(We|Our|My|Let['’]s)\b(?! \p{Lu})|\b(we|our|my)\b/mu;
+const QUOTED = /(^|\s)['‘"“]/;
+
+/** An unmarked column: it prescribes or speaks for itself, with no source, day or figure. */
+function readsAsArgument({ title, text }: Item): boolean {
+  if (PARTICULARS.test(text) || REPORTING.test(`${title}\n${text}`)) return false;
+  const ownTitle = withoutQuotations(title);
+  // A summary can be cut inside a quotation, which then never closes.
+  const [ownOpening = ''] = text.slice(0, OPENING_LENGTH).split(QUOTED);
+  const signs = [PRESCRIBING, FIRST_PERSON];
+  return (
+    ownTitle.startsWith('Why ') ||
+    signs.some((sign) => sign.test(ownTitle)) ||
+    signs.every((sign) => sign.test(ownOpening))
   );
 }
 
+const sectionName = (name: string): string =>
+  foldText(name.replaceAll('_', ' ').replaceAll('&', 'and'));
+
 /** Goes by the marks that publishers put on their own pieces. Only `news` can be a source. */
 export function articleKind(item: Item, origin: Origin): ArticleKind {
-  if (origin.commentary) return 'opinion';
-  const sections = filedUnder(item, origin.section);
-  const path = new URL(item.url).pathname.toLowerCase();
+  const { hostname, pathname } = new URL(item.url);
+  if (origin.commentary || hostname.startsWith('opinion.')) return 'opinion';
+
+  const path = pathname.toLowerCase();
+  const soleCategory = item.categories.length === 1 ? item.categories : [];
+  const folders = [
+    ...path.split('/').filter(Boolean).slice(0, -1),
+    origin.section ?? '',
+    ...soleCategory,
+  ].map(sectionName);
+  const tags = item.categories.flatMap((category) => category.split(/[/|>:]/)).map(sectionName);
+
   const marked = KIND_MARKS.find(
     (marks) =>
-      sections.some((section) => marks.section.test(section)) ||
+      folders.some((name) => marks.section.test(name) || marks.folder?.test(name)) ||
+      tags.some((name) => marks.section.test(name)) ||
       marks.title.some((mark) => mark.test(item.title)) ||
       marks.text.some((mark) => mark.test(item.text)) ||
       marks.path?.test(path) ||
       marks.byline?.test(item.byline ?? '')
   );
-  return marked?.kind ?? (isSigned(item, origin.publisher) ? 'opinion' : 'news');
+  if (marked) return marked.kind;
+  return isSigned(item, origin.publisher) || readsAsArgument(item) ? 'opinion' : 'news';
 }

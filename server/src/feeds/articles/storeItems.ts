@@ -1,6 +1,7 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { DAY_MS } from '@evenbrief/core/contract/time';
 import { eq, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { articles } from '../../storage/schema/articles.ts';
 import { listings } from '../../storage/schema/feeds.ts';
@@ -15,13 +16,20 @@ import type { PublisherFeed } from '../catalog.ts';
 import type { FeedItem } from '../reading/readFeed.ts';
 import type { Candidate } from './candidates.ts';
 import type { Novelty } from './mergeListing.ts';
+import type { SQL, Table } from 'drizzle-orm';
 
-const ROWS_PER_INSERT = 500;
-
-function* batches<Row>(rows: Row[]): Generator<Row[]> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    yield rows.slice(start, start + ROWS_PER_INSERT);
-  }
+/** Sends all the rows as one parameter, which is several times quicker than one for each value. */
+function bulkInsert(table: Table, rows: object[]): SQL {
+  const names = Object.keys(rows[0] ?? {}).map((key) => [key, toSnakeCase(key)] as const);
+  const columns = sql.join(
+    names.map(([, column]) => sql.identifier(column)),
+    sql`, `
+  );
+  const records = rows.map((row) =>
+    Object.fromEntries(names.map(([key, column]) => [column, Reflect.get(row, key)]))
+  );
+  return sql`insert into ${table} (${columns})
+    select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(records)})`;
 }
 
 function noveltyOf({ keys }: Candidate, earlier: Listing | undefined): Novelty {
@@ -46,33 +54,27 @@ async function insertArticles(db: Database, fresh: Candidate[]): Promise<Map<str
     .values()
     .flatMap((twins) => twins.slice(0, 1))
     .toArray();
-  const ids = new Map<string, number>();
-  for (const batch of batches(distinct)) {
-    const inserted = await db
-      .insert(articles)
-      .values(batch.map(({ article }) => article))
-      .returning({ id: articles.id, url: articles.url });
-    const wordings = new Map(batch.map(({ article, keys }) => [article.url, keys.wordingKey]));
-    for (const { id, url } of inserted) ids.set(wordings.get(url) ?? url, id);
-  }
-  return ids;
+  if (distinct.length === 0) return new Map();
+  const { rows } = await db.execute<{ id: string; url: string }>(
+    sql`${bulkInsert(
+      articles,
+      distinct.map(({ article }) => article)
+    )} returning id, url`
+  );
+  const ids = new Map(rows.map(({ id, url }) => [url, id]));
+  return new Map(
+    distinct.map(({ keys, article }) => [keys.wordingKey, Number(ids.get(article.url))])
+  );
 }
 
 async function saveListings(db: Database, rows: Listing[]): Promise<void> {
-  for (const batch of batches(rows)) {
-    await db
-      .insert(listings)
-      .values(batch)
-      .onConflictDoUpdate({
-        target: [listings.pageKey, listings.feedId],
-        set: {
-          guidKey: sql`excluded.guid_key`,
-          wordingKey: sql`excluded.wording_key`,
-          articleId: sql`excluded.article_id`,
-          lastListedAt: sql`excluded.last_listed_at`,
-        },
-      });
-  }
+  if (rows.length === 0) return;
+  await db.execute(sql`${bulkInsert(listings, rows)}
+    on conflict (page_key, feed_id) do update set
+      guid_key = excluded.guid_key,
+      wording_key = excluded.wording_key,
+      article_id = excluded.article_id,
+      last_listed_at = excluded.last_listed_at`);
 }
 
 /** Feeds overlap, so whatever adds or removes articles takes turns, across processes. */

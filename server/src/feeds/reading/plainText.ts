@@ -10,6 +10,8 @@ const PARAGRAPH_BREAK = '\u2029';
 const LINK_START = '\uE000';
 const LINK_END = '\uE001';
 
+/** CDATA markers that were themselves escaped, and a tag that the summary's end cut short. */
+const STRAY_MARKUP = /<!\[CDATA\[|\]\]>|<(\/\w*|[a-z][\w-]*( [\w-]*)?|(?<=><))(…|\.{3})?$/g;
 const COMMON_TAG =
   /^(a|b|i|u|p|br|hr|em|strong|span|font|div|img|ul|ol|li|h[1-6]|table|t[rdh]|blockquote|figure|script|style|iframe|wbr)$/;
 const NOT_PROSE =
@@ -48,7 +50,7 @@ function readLines(markup: string): string[] {
   let text = markParagraphs(markup.slice(0, FEED_LIMITS.markupLength));
   for (let layer = 0; layer < MAX_ESCAPE_LAYERS; layer++) {
     if (!/<[a-z/!?]|&#?\w+;|\]\]>/i.test(text)) break;
-    const html = escapeLookalikes(text.replace(/<!\[CDATA\[|\]\]>/g, ''));
+    const html = escapeLookalikes(text.replace(STRAY_MARKUP, ''));
     text = convert(html).replaceAll('\n', PARAGRAPH_BREAK);
   }
   return text
@@ -78,7 +80,7 @@ export function plainParagraphs(markup: string | undefined): string[] {
     .filter(Boolean);
 }
 
-/** Whether text holds undecodable bytes or an entity that the feed defined for itself. */
+/** Whether text holds undecodable bytes, twice-encoded UTF-8 or an entity that the feed defined for itself. */
 export function isGarbled(text: string): boolean {
-  return /\uFFFD|&[a-z]\w*;/.test(text);
+  return /\uFFFD|[ÂÃ][¡-¿]|â€|&[a-z]\w*;/.test(text);
 }

@@ -6,6 +6,7 @@ import type { Document, Entry } from './formats.ts';
 
 const ROOT = /<(rss|feed|rdf:RDF)(\s[^<>]{0,4000})?>/i;
 const BEFORE_ITEM = /(?=<(?:item|entry)[\s>])/i;
+const UNSAFE_ENTITY = /<!ENTITY[^<>]{0,200}(&[a-z]|\bSYSTEM\b)/;
 const WHOLE_ITEM = /^.*<\/(item|entry)\s*>/is;
 
 function refuseTooMany(count: number): void {
@@ -38,6 +39,10 @@ function whyUnreadable(text: string): string {
 }
 
 export function readDocument(text: string): Document & { malformedItems: number } {
+  // Declared entities are never expanded, and only an attack nests them or loads them from outside.
+  if (UNSAFE_ENTITY.test(text.slice(0, Math.max(0, text.search(ROOT))))) {
+    throw new FeedError('declares nested or external XML entities');
+  }
   const pieces = /^\s*\{/.test(text) ? [] : text.split(BEFORE_ITEM, FEED_LIMITS.items + 2).slice(1);
   refuseTooMany(pieces.length);
   const whole = parseDocument(text);

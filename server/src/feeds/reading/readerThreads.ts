@@ -16,7 +16,10 @@ const pool = new Piscina<FeedSource, Feed>({
   minThreads: 0,
   maxThreads: THREADS,
   idleTimeout: 30 * SECOND_MS,
-  resourceLimits: { maxOldGenerationSizeMb: FEED_LIMITS.readerHeapMegabytes },
+  resourceLimits: {
+    maxOldGenerationSizeMb: FEED_LIMITS.readerHeapMegabytes,
+    maxYoungGenerationSizeMb: 12,
+  },
 });
 // Documents wait here, not in the pool, so that waiting does not count against their time.
 const onAnyThread = pLimit(THREADS);
