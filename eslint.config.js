@@ -34,6 +34,7 @@ export default defineConfig(
     plugins: { 'simple-import-sort': importSort },
     rules: {
       eqeqeq: 'error',
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'simple-import-sort/imports': [
         'error',
         {

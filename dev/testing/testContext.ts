@@ -45,7 +45,7 @@ export async function createTestContext({
     }),
     catalog: [],
     model: { complete: notGiven('model') },
-    voice: { speak: notGiven('voice') },
+    voice: { name: 'none', speak: notGiven('voice') },
     embedder: standInEmbedder,
     meaning: standInMeaning,
     ...services,

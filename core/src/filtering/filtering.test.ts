@@ -42,6 +42,16 @@ test("a headline that rests on a muted publisher gives way to another's fact", (
   assert.equal(story.independentSources, 1);
 });
 
+test('a fact that sets two publishers side by side goes when either is muted', () => {
+  const story = sampleStory({
+    facts: ['Harbour Times counted 12 boats, and Meridian Wire 14.', 'The port has closed.'],
+  });
+  story.evidence[0].push(...story.evidence[1]);
+  assert.deepEqual(muting('publisher', 'Harbour Times').apply(story).facts, [
+    'The port has closed.',
+  ]);
+});
+
 test('a publisher mute leaves no trace of it, and muting twice changes nothing more', () => {
   const names = ['Alder Post', 'Birch Mail', 'Cedar News', 'Damson Star'];
   fc.assert(

@@ -32,14 +32,24 @@ function withoutPublishers<T extends Story>(
   if (sources.length === story.sources.length) return story;
 
   const urls = new Set(sources.map((source) => source.url));
-  const remaining = (passages: Evidence[] = []): Evidence[] =>
-    passages.filter((passage) => urls.has(passage.url));
+  const muted = story.sources.filter((source) => !urls.has(source.url));
+
+  function remaining(claim: string, passages: Evidence[] = []): Evidence[] {
+    // "The Post counted 12 and the Herald 14" cannot stand on either publisher's passage alone.
+    const citesMuted = muted.some(
+      ({ url, publisher }) =>
+        passages.some((passage) => passage.url === url) &&
+        claim.includes(publisher.replace(/^The /, ''))
+    );
+    return citesMuted ? [] : passages.filter((passage) => urls.has(passage.url));
+  }
+
   const supported = story.facts
-    .map((fact, index) => ({ fact, passages: remaining(story.evidence[index]) }))
+    .map((fact, index) => ({ fact, passages: remaining(fact, story.evidence[index]) }))
     .filter(({ passages }) => passages.length > 0);
   if (!supported[0]) return null;
 
-  const headlineEvidence = remaining(story.headlineEvidence);
+  const headlineEvidence = remaining(story.headline, story.headlineEvidence);
   const headlineStands = headlineEvidence.length > 0;
   return {
     ...story,

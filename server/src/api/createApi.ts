@@ -92,7 +92,7 @@ export async function createApi(context: Context): Promise<Api> {
   registerStoryRoutes(api, context);
   registerStatusRoutes(api, context);
   registerAlertRoutes(api, context);
-  await registerBriefRoutes(api, context);
+  registerBriefRoutes(api, context);
   await registerPlaceRoutes(api, context);
   api.get('/openapi.json', { config: { anonymous: true }, schema: { hide: true } }, () =>
     api.swagger()

@@ -8,15 +8,20 @@ import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 export class ApiError extends Error {
   readonly statusCode: number;
+  /** Takes the place of the status's name where the app must tell causes apart. */
+  readonly code: string | undefined;
 
-  constructor(statusCode: number, message: string) {
+  constructor(statusCode: number, message: string, code?: string) {
     super(message);
     this.statusCode = statusCode;
+    this.code = code;
   }
 }
 
-function send(reply: FastifyReply, status: number, message: string): void {
-  const code = (STATUS_CODES[status] ?? 'error').toLowerCase().replaceAll(' ', '_');
+const nameOf = (status: number): string =>
+  (STATUS_CODES[status] ?? 'error').toLowerCase().replaceAll(' ', '_');
+
+function send(reply: FastifyReply, status: number, message: string, code = nameOf(status)): void {
   reply
     .code(status)
     .type('application/json')
@@ -37,7 +42,7 @@ export function answerWithError(
     });
     send(reply, 400, faults.join('; '));
   } else if (statusCode < 500) {
-    send(reply, statusCode, message);
+    send(reply, statusCode, message, error instanceof ApiError ? error.code : undefined);
   } else if (isDatabaseUnavailable(error)) {
     send(reply.header('retry-after', 2), 503, 'The database is unavailable. Try again shortly.');
   } else {

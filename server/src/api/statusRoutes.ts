@@ -14,7 +14,9 @@ const HEALTH_BATCH_MS = 50;
 async function readHealth(context: Context): Promise<Health> {
   // Asked in pipeline order, so work that moves on to the next step meanwhile is still seen.
   let idle = true;
-  for (const job of PIPELINE) idle &&= !(await job.isDue(context));
+  for (const job of PIPELINE) {
+    idle &&= !(await job.isWaiting?.(context)) && !(await job.isDue(context));
+  }
 
   const problems = (await Promise.all(PIPELINE.map((job) => job.problems?.(context) ?? []))).flat();
   return {

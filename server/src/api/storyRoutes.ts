@@ -68,11 +68,12 @@ export function registerStoryRoutes(api: Api, context: Context): void {
     async ({ params, reader }) => {
       const [row] = await db.select().from(stories).where(eq(stories.id, params.id));
       if (!row) throw new ApiError(404, 'There is no such story.');
-      if (row.withdrawnAt) throw new ApiError(404, 'This story was withdrawn.');
+      if (row.withdrawnAt) throw new ApiError(404, 'This story was withdrawn.', 'story_withdrawn');
 
       const { filter } = await loadMutes(db, reader);
       const story = filter.apply(storyFromRow(row, context.now()));
-      if (!story) throw new ApiError(404, "This story is hidden by the reader's mutes.");
+      if (!story)
+        throw new ApiError(404, "This story is hidden by the reader's mutes.", 'story_muted');
       return story;
     }
   );

@@ -16,6 +16,8 @@ export interface Job {
   name: string;
   /** Asked every second or two. True until the work is committed, and false while backing off. */
   isDue(context: Context): Promise<boolean>;
+  /** Whether work is being held back for a short while, as for a batch to fill. */
+  isWaiting?(context: Context): Promise<boolean>;
   run(context: Context): Promise<void>;
   problems?(context: Context): Promise<Problem[]>;
   /** Deletes what this step stored and no longer needs. Called hourly. */
