@@ -65,7 +65,7 @@ CREATE TABLE "developments" (
 	"happened_at" timestamp with time zone NOT NULL,
 	"pool" text,
 	"score" double precision NOT NULL,
-	"arrivals" jsonb NOT NULL,
+	"assessment" jsonb NOT NULL,
 	"reports" jsonb NOT NULL,
 	"checked" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"drafted" jsonb DEFAULT '{}'::jsonb NOT NULL,
@@ -205,7 +205,7 @@ CREATE INDEX "developments_task_happened_at_index" ON "developments" USING btree
 CREATE INDEX "developments_to_check_index" ON "developments" USING btree ("id") WHERE needs_check;--> statement-breakpoint
 CREATE INDEX "event_articles_event_id_index" ON "event_articles" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "events_last_at_index" ON "events" USING btree ("last_at");--> statement-breakpoint
-CREATE INDEX "events_to_review_index" ON "events" USING btree ("id") WHERE needs_review;--> statement-breakpoint
+CREATE INDEX "events_to_review_index" ON "events" USING btree ("last_at") WHERE needs_review;--> statement-breakpoint
 CREATE INDEX "story_decisions_story_id_index" ON "story_decisions" USING btree ("story_id");--> statement-breakpoint
 CREATE INDEX "listings_guid_key_index" ON "listings" USING btree ("guid_key");--> statement-breakpoint
 CREATE INDEX "listings_wording_key_index" ON "listings" USING btree ("wording_key");--> statement-breakpoint

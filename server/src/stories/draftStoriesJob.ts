@@ -1,0 +1,120 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { DAY_MS } from '@evenbrief/core/contract/time';
+import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+
+import { articles } from '../storage/schema/articles.ts';
+import { developments, events } from '../storage/schema/events.ts';
+import { modelOutages } from '../storage/schema/modelState.ts';
+import { stories } from '../storage/schema/stories.ts';
+import { checkStories } from './drafting/checkStories.ts';
+import { draftBatch } from './drafting/draftBatch.ts';
+import { canCheckMeaning } from './drafting/meaningProbe.ts';
+import { readQueue } from './drafting/queue.ts';
+import { UNGROUPED } from './groupArticlesJob.ts';
+import { withEventsLocked } from './lockEvents.ts';
+import { isPaused, outageProblems } from './outages.ts';
+import { admitDevelopments } from './selection/admitDevelopments.ts';
+import { reviewEvents } from './selection/reviewEvents.ts';
+import { isBudgetSpent, usageToday } from './usage.ts';
+
+import type { Job, Problem } from '../jobs/job.ts';
+import type { Context } from '../services.ts';
+
+/** Fewer failing drafts than this are those events' own trouble. */
+const MANY_FAILING = 3;
+
+type Step = 'review' | 'admit' | 'probe' | 'check';
+
+/** What needs no drafting model. Selection waits for grouping, so that it sees each event whole. */
+async function dueSteps(context: Context): Promise<Record<Step, boolean>> {
+  const { rows } = await context.db.execute<Record<Step | 'grouping', boolean>>(sql`select
+    exists (select from ${articles} where ${UNGROUPED}) as grouping,
+    exists (select from ${events} where needs_review) as review,
+    exists (select from ${developments} where task = 'judge') as admit,
+    exists (select from ${modelOutages} where model = 'meaning') as probe,
+    exists (select from ${developments} where needs_check) as check`);
+  const {
+    grouping = false,
+    review = false,
+    admit = false,
+    probe = false,
+    check = false,
+  } = rows[0] ?? {};
+  return {
+    review: review && !grouping,
+    admit: admit && !review && !grouping,
+    probe: probe && !(await isPaused(context, ['meaning'])),
+    check: check && !probe,
+  };
+}
+
+async function problems(context: Context): Promise<Problem[]> {
+  const { db, settings } = context;
+  const found = await outageProblems(db, ['drafting', 'meaning']);
+  if (isBudgetSpent(await usageToday(context), settings)) {
+    const message =
+      'Today’s token budget is spent. Stories wait until 00:00 UTC, and none is lost.';
+    found.push({ code: 'model_budget_spent', message, delaysStories: true });
+  }
+  const failing = await db.$count(
+    developments,
+    and(eq(developments.task, 'draft'), gt(developments.failures, 0))
+  );
+  if (failing > 0) {
+    const message = `Drafts that keep failing: ${failing}. They are tried again at growing intervals.`;
+    found.push({ code: 'drafts_failing', message, delaysStories: failing >= MANY_FAILING });
+  }
+  return found;
+}
+
+/** Turns events into stories: weighs them, admits the day's best, drafts them and keeps them true. */
+export const draftStoriesJob: Job = {
+  name: 'draft-stories',
+  problems,
+
+  async isDue(context) {
+    return (
+      Object.values(await dueSteps(context)).includes(true) || (await readQueue(context)).isDue
+    );
+  },
+
+  async isWaiting(context) {
+    return (await readQueue(context)).next.length > 0;
+  },
+
+  async run(context) {
+    // Once a backlog has begun, its last few do not wait for company.
+    let isDraining = false;
+    while (!context.signal.aborted) {
+      const due = await dueSteps(context);
+      if (due.review) await reviewEvents(context);
+      else if (due.admit) await admitDevelopments(context);
+      else if (due.probe) await canCheckMeaning(context);
+      else {
+        const { next, isDue } = await readQueue(context);
+        isDraining ||= isDue;
+        const isDrafting = isDraining && next.length > 0;
+        if (isDrafting) await draftBatch(context, next);
+        if (due.check) await checkStories(context);
+        else if (!isDrafting) return;
+      }
+    }
+  },
+
+  removeExpired({ db, now }) {
+    const cutoff = new Date(now().getTime() - LIMITS.serverDays * DAY_MS);
+    return withEventsLocked(db, async (transaction) => {
+      const expired = await transaction
+        .delete(stories)
+        .where(lt(stories.publishedAt, cutoff))
+        .returning({ id: stories.id });
+      const ids = expired.map(({ id }) => id);
+      await transaction.update(stories).set({ follows: null }).where(inArray(stories.follows, ids));
+      // The event may outlive its story by a few days, and must not write it again.
+      await transaction
+        .update(developments)
+        .set({ status: 'withdrawn', task: null, needsCheck: false })
+        .where(inArray(developments.id, ids));
+    });
+  },
+};

@@ -1,0 +1,87 @@
+import { writeStories } from '@evenbrief/core/editorial/writeStories';
+import { ModelError } from '@evenbrief/core/model/modelClient';
+import { Counter } from 'prom-client';
+
+import { isDatabaseUnavailable } from '../../storage/database.ts';
+import { addUsage } from '../usage.ts';
+import { chooseReports } from './chooseReports.ts';
+import { publishDraft } from './publishDraft.ts';
+
+import type { Context } from '../../services.ts';
+import type { Dossier } from './dossier.ts';
+import type { ModelClient, ModelUsage } from '@evenbrief/core/model/modelClient';
+
+const calls = new Counter({
+  name: 'evenbrief_model_calls_total',
+  help: 'Calls to the drafting model',
+  labelNames: ['outcome'],
+});
+const tokens = new Counter({
+  name: 'evenbrief_model_tokens_total',
+  help: 'Tokens that the drafting model used',
+  labelNames: ['direction'],
+});
+
+export interface Attempt {
+  /** These are still queued. */
+  unfinished: Dossier[];
+  /** Undefined if the model merely left them out of its answer. */
+  error?: unknown;
+}
+
+function meteredModel(context: Context, onFailure: (error: unknown) => void): ModelClient {
+  async function count(outcome: string, usage?: ModelUsage): Promise<void> {
+    const [inputTokens = 0, outputTokens = 0] = [usage?.inputTokens, usage?.outputTokens].map(
+      (used = 0) => Math.max(0, Math.round(used))
+    );
+    calls.inc({ outcome });
+    tokens.inc({ direction: 'input' }, inputTokens);
+    tokens.inc({ direction: 'output' }, outputTokens);
+    await addUsage(context, {
+      [outcome === 'answered' ? 'calls' : 'failedCalls']: 1,
+      inputTokens,
+      outputTokens,
+    });
+  }
+  return {
+    async complete(request) {
+      const answer = await context.model.complete(request).catch(async (error: unknown) => {
+        onFailure(error);
+        if (error instanceof ModelError) await count(error.kind, error.usage);
+        throw error;
+      });
+      await count('answered', answer.usage);
+      return answer;
+    },
+  };
+}
+
+/** Drafts some developments in one call, with a repair if need be, and commits each that came out. */
+export async function attemptDrafts(context: Context, dossiers: Dossier[]): Promise<Attempt> {
+  const { meaning, signal } = context;
+  const attempt: Attempt = { unfinished: dossiers };
+  // A failed repair call does not reject, but the drafts that it was to mend must not count as refused.
+  const model = meteredModel(context, (error) => (attempt.error = error));
+  try {
+    const assignments = dossiers.map((dossier) => ({
+      dossier,
+      reports: chooseReports(dossier),
+      maxStories: 1,
+    }));
+    const results = await writeStories(assignments, { model, meaning, repair: true, signal });
+    const wroteAny = results.some(({ stories, refusals }) => stories.length + refusals.length > 0);
+
+    for (const [index, { dossier, reports }] of assignments.entries()) {
+      const { stories: [checked] = [], refusals = [] } = results[index] ?? {};
+      const wasSkipped = wroteAny && refusals.length === 0;
+      if (!checked && (attempt.error || wasSkipped)) continue;
+      await publishDraft(context, dossier, { given: reports, checked, refusals });
+      attempt.unfinished = attempt.unfinished.filter((each) => each !== dossier);
+    }
+  } catch (error) {
+    signal.throwIfAborted();
+    if (!(error instanceof ModelError) && isDatabaseUnavailable(error)) throw error;
+    attempt.error = error;
+  }
+  return attempt;
+}

@@ -1,0 +1,165 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
+import { contentTerms, readSentence } from '@evenbrief/core/editorial/text/terms';
+
+import { isNews } from '../novelty.ts';
+import { independentReports } from '../ranking/reprints.ts';
+import { reportsBehind } from './storyText.ts';
+
+import type { Dossier } from './dossier.ts';
+import type { Line, StoryText } from './storyText.ts';
+
+/** So many new facts always get in, so that the rest of the story still says what happened. */
+const PLACES_FOR_NEWS = 2;
+
+export interface Merged extends StoryText {
+  /** The facts that no reader has been told before. */
+  news: Line[];
+}
+
+const repeats = (line: Line, told: string[]): boolean =>
+  told.some((text) => compareFacts(text, line.text) === 'same');
+
+const figuresOf = (text: string): Set<string> =>
+  new Set(contentTerms(text).filter((term) => term.startsWith('#')));
+
+function isNewLine(line: Line, { development, reports, others, knowledge }: Dossier): boolean {
+  return (
+    reportsBehind(line, reports).some(
+      ({ id, revision }) => development.drafted[id]?.revision !== revision
+    ) &&
+    isNews(readSentence(line.text), knowledge) &&
+    !repeats(
+      line,
+      others.flatMap(({ story }) => [story.headline, ...story.facts])
+    )
+  );
+}
+
+/** The draft without anything that the event's withdrawn stories said. */
+function withoutWithdrawn(draft: StoryText, { others }: Dossier): StoryText {
+  const withdrawn = others.flatMap(({ story }) =>
+    story.withdrawnAt ? [story.headline, ...story.facts] : []
+  );
+  return {
+    ...draft,
+    headline: repeats(draft.headline, withdrawn)
+      ? { ...draft.headline, evidence: [] }
+      : draft.headline,
+    facts: draft.facts.filter((fact) => !repeats(fact, withdrawn)),
+  };
+}
+
+/** A development's first text. After an earlier story, it leads with what is new. */
+export function firstText(drafted: StoryText, dossier: Dossier): Merged {
+  if (dossier.others.length === 0) return { ...drafted, news: drafted.facts };
+  const draft = withoutWithdrawn(drafted, dossier);
+  const told = dossier.others.flatMap(({ story }) => story.facts);
+  const news = draft.facts.filter((fact) => isNewLine(fact, dossier));
+  const untold = draft.facts.filter((fact) => !repeats(fact, told));
+  const facts = [...new Set([...news, ...untold, ...draft.facts])].slice(
+    0,
+    Math.max(LIMITS.minFacts, untold.length)
+  );
+  const isOldHeadline = repeats(
+    draft.headline,
+    dossier.others.map(({ story }) => story.headline)
+  );
+  return {
+    ...draft,
+    headline: isOldHeadline ? { ...draft.headline, evidence: [] } : draft.headline,
+    facts,
+    news,
+  };
+}
+
+/** Puts each later figure in the place of the one that it changes, and records the correction. */
+function correctFigures(
+  current: StoryText,
+  fresh: Line[],
+  { development, reports }: Dossier,
+  now: Date
+): StoryText {
+  // An edit keeps its article's date, but is the latest word all the same.
+  const timesOf = (line: Line): number[] =>
+    reportsBehind(line, reports).map(({ id, revision, at }) =>
+      fresh.includes(line) && (development.drafted[id]?.revision ?? revision) < revision
+        ? now.getTime()
+        : at
+    );
+  const changeOf = (previous: string): Line | undefined =>
+    fresh.find(({ text }) => compareFacts(previous, text) === 'changed-figure');
+
+  const corrections = current.corrections.map((each) => ({
+    ...each,
+    current: each.current ?? changeOf(each.previous)?.text ?? null,
+  }));
+  const facts = current.facts.map((fact) => {
+    const change = changeOf(fact.text);
+    if (!change || Math.max(...timesOf(change)) < Math.min(...timesOf(fact))) return fact;
+    corrections.push({ correctedAt: now.toISOString(), previous: fact.text, current: change.text });
+    return change;
+  });
+  return { ...current, facts: [...new Set(facts)], corrections };
+}
+
+function isOutdated(headline: Line, { facts, corrections }: StoryText): boolean {
+  const dropped = figuresOf(corrections.map(({ previous }) => previous).join(' ')).difference(
+    figuresOf(facts.map(({ text }) => text).join(' '))
+  );
+  return headline.evidence.length === 0 || !figuresOf(headline.text).isDisjointFrom(dropped);
+}
+
+/** Updates a story in place. Facts that stay keep their words, so that a reader sees only what is new. */
+export function mergeDraft(
+  current: StoryText,
+  drafted: StoryText,
+  dossier: Dossier,
+  now: Date
+): Merged {
+  const draft = withoutWithdrawn(drafted, dossier);
+  const fresh = draft.facts.filter((fact) => isNewLine(fact, dossier));
+  const corrected = correctFigures(current, fresh, dossier, now);
+  const newsrooms = (line: Line): number =>
+    independentReports(reportsBehind(line, dossier.reports)).length;
+  const isDifferent = ({ text }: Line): boolean =>
+    corrected.facts.every((fact) => compareFacts(fact.text, text) === 'different');
+
+  const added = fresh
+    .filter(isDifferent)
+    .slice(0, Math.max(PLACES_FOR_NEWS, LIMITS.maxFacts - corrected.facts.length));
+  const worth = (fact: Line): number =>
+    fresh.includes(fact) || fact === corrected.facts[0]
+      ? Number.MAX_VALUE
+      : newsrooms(fact) +
+        Number(
+          repeats(
+            fact,
+            draft.facts.map(({ text }) => text)
+          )
+        );
+  const best = corrected.facts
+    .toSorted((a, b) => worth(b) - worth(a))
+    .slice(0, LIMITS.maxFacts - added.length);
+  const kept = corrected.facts.filter((fact) => best.includes(fact));
+
+  // The event has moved on when as many newsrooms report the new headline as reported the old.
+  const hasMovedOn =
+    added.length > 0 &&
+    isNewLine(draft.headline, dossier) &&
+    !repeats(draft.headline, [current.headline.text]) &&
+    newsrooms(draft.headline) >= newsrooms(current.headline);
+  const facts = hasMovedOn ? [...added, ...kept] : [...kept, ...added];
+  const spare = draft.facts.filter((fact) => !facts.includes(fact) && isDifferent(fact));
+  facts.push(...spare.slice(0, Math.max(0, LIMITS.minFacts - facts.length)));
+
+  const merged = { ...corrected, facts };
+  const headline = (
+    hasMovedOn ? [draft.headline, current.headline] : [current.headline, draft.headline]
+  ).find((each) => !isOutdated(each, merged));
+  return {
+    ...merged,
+    headline: headline ?? { ...current.headline, evidence: [] },
+    news: facts.filter((fact) => fresh.includes(fact)),
+  };
+}

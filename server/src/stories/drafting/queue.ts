@@ -1,0 +1,79 @@
+import { MINUTE_MS } from '@evenbrief/core/contract/time';
+import { and, desc, eq, lt, lte, notExists, or } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
+
+import { developments } from '../../storage/schema/events.ts';
+import { isPaused } from '../outages.ts';
+import { isMajor } from '../ranking/assess.ts';
+import { isBudgetSpent, usageToday } from '../usage.ts';
+
+import type { Context } from '../../services.ts';
+import type { Development } from '../../storage/schema/events.ts';
+
+export const FULL_BATCH = 8;
+/** Leaves room, within a quarter of an hour, for the batches ahead and the API's cache. */
+const BATCH_WAIT_MS = 13 * MINUTE_MS;
+/** While a day's calls stay under this allowance nothing waits, so a small catalogue never does. */
+const FREE_CALLS_PER_DAY = 40;
+const FREE_CALLS_PER_ARTICLE = 0.05;
+
+export interface Queue {
+  /** Most significant first. Empty while no model may be used. */
+  next: Development[];
+  /** False while they wait for others to share their call. */
+  isDue: boolean;
+}
+
+/** The columns that put a development in the queue. */
+export function queued(score: number, now: Date): Pick<Development, 'task' | 'queuedAt' | 'dueAt'> {
+  return {
+    task: 'draft',
+    queuedAt: now,
+    dueAt: new Date(now.getTime() + (isMajor(score) ? 0 : BATCH_WAIT_MS)),
+  };
+}
+
+export async function readQueue(context: Context): Promise<Queue> {
+  const { db, settings } = context;
+  const now = context.now();
+  // What is new in a development depends on the story before it.
+  const earlier = alias(developments, 'earlier');
+  const unwrittenEarlier = db
+    .select({ id: earlier.id })
+    .from(earlier)
+    .where(
+      and(
+        eq(earlier.eventId, developments.eventId),
+        lt(earlier.happenedAt, developments.happenedAt),
+        eq(earlier.status, 'admitted'),
+        eq(earlier.failures, 0)
+      )
+    );
+  const waiting = await db
+    .select()
+    .from(developments)
+    .where(
+      and(
+        eq(developments.task, 'draft'),
+        or(eq(developments.failures, 0), lte(developments.dueAt, now)),
+        notExists(unwrittenEarlier)
+      )
+    )
+    .orderBy(desc(developments.score), developments.id)
+    .limit(FULL_BATCH);
+  if (waiting.length === 0) return { next: [], isDue: false };
+
+  const usage = await usageToday(context);
+  if (isBudgetSpent(usage, settings) || (await isPaused(context, ['drafting', 'meaning'])))
+    return { next: [], isDue: false };
+  return {
+    // In one call, a draft could be taken for the wrong development of its event.
+    next: waiting.filter(
+      (each) => waiting.find(({ eventId }) => eventId === each.eventId) === each
+    ),
+    isDue:
+      waiting.length === FULL_BATCH ||
+      waiting.some(({ dueAt }) => !dueAt || dueAt <= now) ||
+      usage.calls < FREE_CALLS_PER_DAY + FREE_CALLS_PER_ARTICLE * usage.articles,
+  };
+}

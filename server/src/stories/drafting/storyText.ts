@@ -1,0 +1,83 @@
+import { MAX_SOURCES } from '@evenbrief/core/editorial/evidence';
+
+import type { StoryRow } from '../../storage/schema/stories.ts';
+import type { EventReport } from '../eventReports.ts';
+import type { Correction, Evidence, Source } from '@evenbrief/core/contract/story';
+
+const SOURCES_PER_LINE = 3;
+
+/** A headline or a fact, with the passages that support it. */
+export interface Line {
+  text: string;
+  evidence: Evidence[];
+}
+
+/** What a story says. A headline without evidence gives way to the first fact. */
+export interface StoryText {
+  headline: Line;
+  facts: Line[];
+  corrections: Correction[];
+}
+
+type TextColumns = Pick<StoryRow, 'headline' | 'headlineEvidence' | 'facts' | 'evidence'>;
+
+export const urlsOf = ({ evidence }: Line): string[] => [
+  ...new Set(evidence.map(({ url }) => url)),
+];
+
+export function reportsBehind(line: Line, reports: EventReport[]): EventReport[] {
+  const urls = urlsOf(line);
+  return reports.filter(({ url }) => urls.includes(url));
+}
+
+export function textOf(story: TextColumns & { corrections?: Correction[] }): StoryText {
+  return {
+    headline: { text: story.headline, evidence: story.headlineEvidence },
+    facts: story.facts.map((text, index) => ({ text, evidence: story.evidence[index] ?? [] })),
+    corrections: story.corrections ?? [],
+  };
+}
+
+function toSource({ publisher, title, url, publishedAt, newsroom }: EventReport): Source {
+  return { publisher, title, url, publishedAt, ...(newsroom !== publisher && { newsroom }) };
+}
+
+/** Keeps a story that has gathered evidence for hours as small as a fresh one. */
+export function columnsOf(
+  text: StoryText,
+  reports: EventReport[]
+): TextColumns & Pick<StoryRow, 'sources' | 'corrections'> {
+  // Each fact gets its first source before any gets a second.
+  const turns = text.facts
+    .flatMap((fact) => urlsOf(fact).map((url, turn) => ({ fact, url, turn })))
+    .sort((a, b) => a.turn - b.turn);
+  const listed = [...new Set(turns.map(({ url }) => url))].slice(0, MAX_SOURCES);
+  const kept = turns.filter(
+    (each) =>
+      listed.includes(each.url) &&
+      (each.turn < SOURCES_PER_LINE || turns.find(({ url }) => url === each.url) === each)
+  );
+  const facts = text.facts.map((fact) => ({
+    ...fact,
+    evidence: fact.evidence.filter(({ url }) =>
+      kept.some((each) => each.fact === fact && each.url === url)
+    ),
+  }));
+
+  const headlineUrls = urlsOf(text.headline)
+    .filter((url) => listed.includes(url))
+    .slice(0, SOURCES_PER_LINE);
+  const ownHeadline = {
+    ...text.headline,
+    evidence: text.headline.evidence.filter(({ url }) => headlineUrls.includes(url)),
+  };
+  const headline = headlineUrls.length > 0 ? ownHeadline : (facts[0] ?? ownHeadline);
+  return {
+    headline: headline.text,
+    headlineEvidence: headline.evidence,
+    facts: facts.map((fact) => fact.text),
+    evidence: facts.map((fact) => fact.evidence),
+    sources: listed.flatMap((url) => reports.filter((report) => report.url === url)).map(toSource),
+    corrections: text.corrections,
+  };
+}

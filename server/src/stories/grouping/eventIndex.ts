@@ -1,0 +1,122 @@
+import { HOUR_MS } from '@evenbrief/core/contract/time';
+
+import { combine, G, likeness } from './cluster.ts';
+
+import type { Cluster } from './cluster.ts';
+
+/** An event takes no article after this long without one. */
+export const MAX_SILENCE_MS = 50 * HOUR_MS;
+/** However alike each article is to the last, an event ends this long after it began. */
+const MAX_SPAN_MS = 96 * HOUR_MS;
+/** Bounds the work for one article, however many events are open. */
+const MAX_POSTINGS_READ = 600;
+
+export interface Grouping {
+  /** The events that were started or grew. */
+  changed: Cluster[];
+  /** Event ids by article id. */
+  eventOf: Map<number, number>;
+  /** For each event that proved to be part of another, the id of that other. */
+  absorbed: Map<number, number>;
+}
+
+function canMeet(a: Cluster, b: Cluster): boolean {
+  const silence = Math.max(a.firstAt, b.firstAt) - Math.min(a.lastAt, b.lastAt);
+  const span = Math.max(a.lastAt, b.lastAt) - Math.min(a.firstAt, b.firstAt);
+  return silence <= MAX_SILENCE_MS && span <= MAX_SPAN_MS;
+}
+
+/** The open events, searchable by term. It knows nothing of the database or the clock. */
+export class EventIndex {
+  readonly #events = new Map<number, Cluster>();
+  readonly #byTerm = new Map<string, Set<Cluster>>();
+
+  /** Counted in events, not articles, so that a big event's own names stay rare. */
+  readonly #rarity = (term: string): number =>
+    Math.log((this.#events.size + G.prior) / (1 + (this.#byTerm.get(term)?.size ?? 1)));
+
+  put(event: Cluster): void {
+    this.#remove(event.id);
+    this.#events.set(event.id, event);
+    for (const term of event.terms.keys()) {
+      this.#byTerm.set(term, (this.#byTerm.get(term) ?? new Set<Cluster>()).add(event));
+    }
+  }
+
+  forgetSilentBefore(time: number): void {
+    for (const event of this.#events.values()) if (event.lastAt < time) this.#remove(event.id);
+  }
+
+  /** Adds each article, in the order given, to the event that it reports, or starts one. */
+  group(articles: Cluster[]): Grouping {
+    const eventOf = new Map<number, number>();
+    const absorbed = new Map<number, number>();
+    for (const article of articles) {
+      const match = this.#bestMatch(article, G.join);
+      let event = match ? combine(match, article) : article;
+      eventOf.set(article.id, event.id);
+      // Early reports of one event can be too unlike to meet until later ones bridge them.
+      const twin = match && this.#bestMatch(event, G.merge);
+      if (twin) {
+        const [larger, smaller] = twin.size >= event.size ? [twin, event] : [event, twin];
+        this.#remove(smaller.id);
+        absorbed.set(smaller.id, larger.id);
+        for (const ids of [eventOf, absorbed]) {
+          for (const [key, id] of ids) if (id === smaller.id) ids.set(key, larger.id);
+        }
+        event = combine(larger, smaller);
+      }
+      this.put(event);
+    }
+    const changed = [...new Set(eventOf.values())].flatMap((id) => this.#events.get(id) ?? []);
+    return { changed, eventOf, absorbed };
+  }
+
+  #remove(id: number): void {
+    const event = this.#events.get(id);
+    if (!event) return;
+    this.#events.delete(id);
+    for (const term of event.terms.keys()) {
+      const holders = this.#byTerm.get(term);
+      holders?.delete(event);
+      if (holders?.size === 0) this.#byTerm.delete(term);
+    }
+  }
+
+  /** The few events that share the most weight in rare terms. */
+  #candidates(wanted: Cluster): Cluster[] {
+    const postings = [...wanted.terms]
+      .flatMap(([term, weight]) => {
+        const holders = this.#byTerm.get(term);
+        return holders ? [{ term, holders, weight: weight * this.#rarity(term) ** 2 }] : [];
+      })
+      .sort((a, b) => a.holders.size - b.holders.size);
+
+    const shared = new Map<Cluster, number>();
+    let read = 0;
+    for (const { term, holders, weight } of postings) {
+      if (read > MAX_POSTINGS_READ) break;
+      read += holders.size;
+      for (const event of holders) {
+        const share = (weight * (event.terms.get(term) ?? 0)) / event.size ** 0.8;
+        shared.set(event, (shared.get(event) ?? 0) + share);
+      }
+    }
+    const floor = Math.max(...shared.values()) / 8;
+    return [...shared]
+      .filter(([event, share]) => share > floor && event.id !== wanted.id && canMeet(event, wanted))
+      .sort((a, b) => b[1] - a[1] || a[0].id - b[0].id)
+      .slice(0, G.cands)
+      .map(([event]) => event);
+  }
+
+  #bestMatch(wanted: Cluster, threshold: number): Cluster | undefined {
+    let best: Cluster | undefined;
+    let bestLikeness = threshold;
+    for (const event of this.#candidates(wanted)) {
+      const value = likeness(wanted, event, this.#rarity);
+      if (value > bestLikeness) [best, bestLikeness] = [event, value];
+    }
+    return best;
+  }
+}

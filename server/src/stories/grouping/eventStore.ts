@@ -1,0 +1,123 @@
+import { and, eq, gt, gte, inArray, lt, lte, or, sql } from 'drizzle-orm';
+
+import { excluded } from '../../storage/excluded.ts';
+import { developments, eventArticles, eventChanges, events } from '../../storage/schema/events.ts';
+import { EventIndex, MAX_SILENCE_MS } from './eventIndex.ts';
+
+import type { Database } from '../../storage/database.ts';
+import type { Cluster } from './cluster.ts';
+import type { Grouping } from './eventIndex.ts';
+
+/** An index of every stored event that was open between two times, as of one count of changes. */
+export interface LoadedIndex {
+  index: EventIndex;
+  changes: number;
+  from: number;
+  until: number;
+}
+
+function clusterFromRow(row: typeof events.$inferSelect): Cluster {
+  return {
+    id: row.id,
+    size: row.size,
+    // Copied, because the driver's buffer need not start on a multiple of four.
+    vector: new Float32Array(new Uint8Array(row.vector).buffer),
+    terms: new Map(row.terms),
+    firstAt: row.firstAt.getTime(),
+    meanAt: row.meanAt.getTime(),
+    lastAt: row.lastAt.getTime(),
+  };
+}
+
+function rowFromCluster({
+  id,
+  size,
+  vector,
+  terms,
+  ...times
+}: Cluster): typeof events.$inferInsert {
+  return {
+    id,
+    size,
+    vector: Buffer.from(vector.buffer, vector.byteOffset, vector.byteLength),
+    terms: [...terms],
+    firstAt: new Date(times.firstAt),
+    meanAt: new Date(times.meanAt),
+    lastAt: new Date(times.lastAt),
+  };
+}
+
+/**
+ * Counts a change, and gives an index of the events that these articles could join. It builds on
+ * `last` unless another worker has written since.
+ */
+export async function openIndex(
+  transaction: Database,
+  articles: Cluster[],
+  last: LoadedIndex | undefined
+): Promise<LoadedIndex> {
+  const [counted] = await transaction
+    .insert(eventChanges)
+    .values({ count: 1 })
+    .onConflictDoUpdate({
+      target: eventChanges.only,
+      set: { count: sql`${eventChanges.count} + 1` },
+    })
+    .returning();
+  const changes = counted?.count ?? 0;
+  const times = articles.map(({ firstAt }) => firstAt);
+  const from = Math.min(...times) - MAX_SILENCE_MS;
+  const until = Math.max(...times) + MAX_SILENCE_MS;
+
+  const kept = last?.changes === changes - 1 && last.from <= until ? last : undefined;
+  const index = kept?.index ?? new EventIndex();
+  const rows = await transaction
+    .select()
+    .from(events)
+    .where(
+      and(
+        gte(events.lastAt, new Date(from)),
+        lte(events.firstAt, new Date(until)),
+        kept && or(lt(events.lastAt, new Date(kept.from)), gt(events.lastAt, new Date(kept.until)))
+      )
+    );
+  index.forgetSilentBefore(from);
+  for (const row of rows) index.put(clusterFromRow(row));
+  return { index, changes, from, until: Math.max(until, kept?.until ?? until) };
+}
+
+export async function saveGrouping(
+  transaction: Database,
+  { changed, eventOf, absorbed }: Grouping
+): Promise<void> {
+  await transaction
+    .insert(events)
+    .values(changed.map(rowFromCluster))
+    .onConflictDoUpdate({
+      target: events.id,
+      set: excluded('size', 'vector', 'terms', 'firstAt', 'meanAt', 'lastAt', 'needsReview'),
+    });
+  for (const [absorbedId, eventId] of absorbed) {
+    await transaction
+      .update(eventArticles)
+      .set({ eventId })
+      .where(eq(eventArticles.eventId, absorbedId));
+    await transaction
+      .update(developments)
+      .set({ eventId })
+      .where(eq(developments.eventId, absorbedId));
+    await transaction.delete(events).where(eq(events.id, absorbedId));
+  }
+  await transaction
+    .insert(eventArticles)
+    .values([...eventOf].map(([articleId, eventId]) => ({ articleId, eventId })));
+}
+
+/** Has the stories of these articles weighed and checked again, after a change to text, kind or reach. */
+export async function reviewEventsOf(db: Database, articleIds: number[]): Promise<void> {
+  const theirs = db
+    .select({ id: eventArticles.eventId })
+    .from(eventArticles)
+    .where(inArray(eventArticles.articleId, articleIds));
+  await db.update(events).set({ needsReview: true }).where(inArray(events.id, theirs));
+}

@@ -1,0 +1,95 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { isTeaser } from '@evenbrief/core/editorial/wording/teasers';
+
+import { filedCategory } from './category.ts';
+import { consequenceOf, isLurid } from './consequence.ts';
+import { independentReports } from './reprints.ts';
+import { placeEvent } from './scope.ts';
+
+import type { EventReport } from '../eventReports.ts';
+import type { Place, Press } from './scope.ts';
+import type { Category } from '@evenbrief/core/contract/categories';
+
+/** The rubric that docs/stories.md describes. */
+const POINTS = {
+  share: 40,
+  newsrooms: 20,
+  countries: 5,
+  consequence: [0, 10, 18, 35],
+  light: -8,
+} as const;
+const MANY_NEWSROOMS = 24;
+const MANY_COUNTRIES = 6;
+/** Even the biggest event misses part of a large press: all of 3 publishers, but 22 of 38. */
+const FULL_COVERAGE_EXPONENT = 0.85;
+const MAJOR_MIN_NEWSROOMS = 3;
+const LIGHT_CATEGORIES: (Category | undefined)[] = ['sports', 'entertainment', 'celebrity'];
+
+export interface Assessment extends Place {
+  /** Significance before rounding. Its fraction breaks ties in favour of fuller reports. */
+  score: number;
+  points: Record<keyof typeof POINTS, number>;
+  /** When each independent newsroom first reported, in milliseconds. */
+  arrivals: number[];
+  filed: Category | undefined;
+  /** Why it cannot be a story, whatever its score. */
+  unfit: string | undefined;
+}
+
+const towards = (count: number, full: number): number =>
+  Math.min(1, Math.log(count) / Math.log(full));
+
+function whyUnfit(reports: EventReport[], newsrooms: number, { scope }: Place): string | undefined {
+  if (scope === 'local') return 'Only local feeds report it.';
+  if (newsrooms > 1) return undefined;
+  if (reports.every(({ text }) => text === ''))
+    return 'Its only newsroom gives nothing but a title.';
+  if (
+    consequenceOf(reports) < 2 &&
+    reports.every((report) => isLurid(report) || isTeaser(report.title))
+  ) {
+    return 'Its only newsroom gives it a lurid or teasing title.';
+  }
+  return undefined;
+}
+
+export function significanceOf(score: number): number {
+  return Math.floor(score);
+}
+
+export function isMajor(score: number): boolean {
+  return score >= LIMITS.alertSignificance;
+}
+
+/** Weighs one or more reports of an event, oldest first, before any model is paid. */
+export function assess(reports: EventReport[], press: Press): Assessment {
+  const independent = independentReports(reports);
+  // A reprint must not move any part of the score, so each text is read once.
+  const originals = reports.filter(
+    (report) => report.newsroom === report.publisher || independent.includes(report)
+  );
+  const filed = filedCategory(reports);
+  const fullCoverage = Math.max(MAJOR_MIN_NEWSROOMS, press.publishers ** FULL_COVERAGE_EXPONENT);
+  const countries = new Set(independent.map((report) => report.publisherCountry));
+  const points = {
+    share: Math.round(POINTS.share * towards(1 + independent.length, 1 + fullCoverage)),
+    newsrooms: Math.round(POINTS.newsrooms * towards(independent.length, MANY_NEWSROOMS)),
+    countries: Math.round(POINTS.countries * towards(countries.size, MANY_COUNTRIES)),
+    consequence: filed === 'sports' ? 0 : POINTS.consequence[consequenceOf(originals)],
+    light: LIGHT_CATEGORIES.includes(filed) ? POINTS.light : 0,
+  };
+
+  const dated = independentReports(reports.filter((report) => report.hasTrustedDate));
+  const ceiling = dated.length >= MAJOR_MIN_NEWSROOMS ? 100 : LIMITS.alertSignificance - 1;
+  const total = Object.values<number>(points).reduce((sum, each) => sum + each);
+  const longestText = Math.max(...independent.map(({ text }) => text.length));
+  const place = placeEvent(reports, press);
+  return {
+    ...place,
+    score: Math.max(0, Math.min(total, ceiling)) + longestText / (longestText + 200),
+    points,
+    arrivals: independent.map(({ at }) => at),
+    filed,
+    unfit: whyUnfit(reports, independent.length, place),
+  };
+}

@@ -1,0 +1,67 @@
+import { shareOf } from './shareOf.ts';
+
+import type { Article } from '../../storage/schema/articles.ts';
+import type { Category } from '@evenbrief/core/contract/categories';
+
+type Filed = Pick<Article, 'title' | 'text' | 'url' | 'section'>;
+
+/** What publishers call their desks, in a feed's section or a folder of an article's address. */
+const DESK_NAMES: Partial<Record<Category, string>> = {
+  sports:
+    'sport sports football soccer cricket rugby tennis golf nfl nba mlb nhl afl nrl f1 olympics',
+  celebrity: 'celebrity celebrities tvshowbiz showbiz royals royal-family',
+  entertainment:
+    'entertainment culture arts film films movies music tv television tv-and-radio books stage games gaming',
+  business: 'business economy markets money finance companies',
+  technology: 'technology tech gadgets cybersecurity',
+  science: 'science space',
+  health: 'health healthcare',
+  environment: 'environment climate',
+  politics: 'politics elections',
+};
+const DESKS = new Map(
+  Object.entries(DESK_NAMES).flatMap(([category, names]) =>
+    names.split(' ').map((name) => [name, category as Category])
+  )
+);
+
+/** One of these is enough. */
+const SPORT_NAMES =
+  /\b(?:NFL|NBA|WNBA|MLB|NHL|MLS|NCAA|FIFA|Fifa|UEFA|Uefa|UFC|PGA|ATP|WTA|IPL|NRL|ODI|T20I?|F1|NASCAR|Formula (?:One|1)|Grand (?:Prix|Slam)|(?:Premier|Champions|Europa|Major) League|La ?Liga|Serie A|Bundesliga|(?:World|FA|Ryder|Davis|Stanley) Cup|Super Bowl|World Series|Six Nations|Tour de France|(?:Olymp|Paralymp)(?:ics|ian|ic Games))\b/;
+/** Two of these are needed, because each has other uses. */
+const SPORT_WORDS =
+  /\b(?:football(?:er)?|soccer|cricket(?:er)?|rugby|tennis|golf(?:er)?|basketball|baseball|hockey|boxing|athletics|athlete|marathon|sprinter|swimmer|quarterback|touchdown|wicket|inning|batsman|midfielder|goalkeeper|striker|winger|head coach|play-?off|semi-?final|quarter-?final|cup final|tournament|championship|league|hat-trick|equali[sz]er|half-?time|extra time|stoppage time|penalty shoot-?out|scored|unbeaten|relegation|stadium|trophy|gold medal|world record|straight sets|beat(?= .{3,30} \d+[-–]\d+))(?=s?\b)/g;
+
+function deskOf({ url, section }: Filed): Category | undefined {
+  const folders = url.toLowerCase().split('/').slice(3, -1);
+  const desks = [...folders.toReversed(), section?.toLowerCase() ?? ''].flatMap(
+    (name) => DESKS.get(name) ?? []
+  );
+  return desks.includes('sports') ? 'sports' : desks[0];
+}
+
+function readsAsSport({ title, text }: Filed): boolean {
+  const lead = `${title}. ${text.slice(0, 300)}`;
+  return SPORT_NAMES.test(lead) || new Set(lead.toLowerCase().match(SPORT_WORDS)).size >= 2;
+}
+
+/** The category under which the publishers themselves filed an event, if they agree on one. */
+export function filedCategory(reports: Filed[]): Category | undefined {
+  const desks = reports.map(deskOf);
+  const deskShare = (category: Category | undefined): number =>
+    shareOf(desks, (desk) => desk === category);
+  const sportShare = shareOf(
+    reports,
+    (report) => deskOf(report) === 'sports' || readsAsSport(report)
+  );
+  if (deskShare('sports') >= 1 / 3 || sportShare >= 0.5) return 'sports';
+  return desks.find((desk) => desk && deskShare(desk) >= 0.5);
+}
+
+/**
+ * A model can be wrong, or be talked round by feed text, and a sports mute must hold regardless.
+ * `society` is where a model's unknown categories land, so there too the publishers know better.
+ */
+export function settleCategory(drafted: string, filed: Category | undefined): string {
+  return filed === 'sports' || drafted === 'society' ? (filed ?? drafted) : drafted;
+}

@@ -1,0 +1,89 @@
+import { countriesNamed } from './countriesNamed.ts';
+import { shareOf } from './shareOf.ts';
+
+import type { Article } from '../../storage/schema/articles.ts';
+
+const LEAD_LENGTH = 300;
+const WEIGHT_IN_TEXT = 0.7;
+/** A paper seldom names its own country, so a report that names none is probably home news. */
+const WEIGHT_OF_SILENCE = 0.5;
+const MIN_COUNTRY_SHARE = 0.25;
+/** A second country with this much of the first one's weight makes an event international. */
+const RIVAL_SHARE = 0.75;
+const MIN_FOREIGN_SHARE = 0.4;
+/** Of the other countries that have publishers, the share that must carry a home story. */
+const MIN_COUNTRIES_SHARE = 0.2;
+const MIN_CITIES = 3;
+
+const WORLD_DESK = /\/(world|world-news|international|global)\//;
+
+export type Placeable = Pick<
+  Article,
+  'title' | 'text' | 'url' | 'publisher' | 'publisherCountry' | 'reach' | 'city'
+>;
+
+/** Who is publishing, against which an event's coverage is measured. */
+export interface Press {
+  publishers: number;
+  countries: number;
+  /** The countries that have national coverage. */
+  covered: readonly string[];
+}
+
+export interface Place {
+  /** Local news is left to the phone, which builds it for the reader's own cities. */
+  scope: 'global' | 'national' | 'local';
+  country: string | null;
+}
+
+const isWorldNews = ({ reach, url }: Placeable): boolean =>
+  reach === 'global' || WORLD_DESK.test(url);
+
+function countryWeights(report: Placeable): Map<string, number> {
+  const weights = new Map<string, number>();
+  for (const code of countriesNamed(report.text.slice(0, LEAD_LENGTH)))
+    weights.set(code, WEIGHT_IN_TEXT);
+  for (const code of countriesNamed(report.title)) weights.set(code, 1);
+  if (weights.size === 0 && !isWorldNews(report))
+    weights.set(report.publisherCountry, WEIGHT_OF_SILENCE);
+  return weights;
+}
+
+/** The countries that the event is mainly about, the likeliest first. */
+function subjectCountries(reports: Placeable[]): string[] {
+  const shares = new Map<string, number>();
+  for (const [code, weight] of reports.flatMap((report) => [...countryWeights(report)])) {
+    shares.set(code, (shares.get(code) ?? 0) + weight / reports.length);
+  }
+  const least = Math.max(MIN_COUNTRY_SHARE, RIVAL_SHARE * Math.max(...shares.values()));
+  return [...shares]
+    .filter(([, share]) => share >= least)
+    .sort((a, b) => b[1] - a[1])
+    .map(([code]) => code);
+}
+
+export function placeEvent(reports: Placeable[], press: Press): Place {
+  const subjects = subjectCountries(reports);
+  const homes = [
+    ...new Map(reports.map((each) => [each.publisher, each.publisherCountry])).values(),
+  ];
+  const homeShare = (code: string): number => shareOf(homes, (home) => home === code);
+  const country =
+    (subjects.length === 1 ? subjects[0] : subjects.find((code) => homeShare(code) > 1 / 3)) ??
+    null;
+
+  const isLocal =
+    reports.every(({ reach }) => reach === 'local') &&
+    new Set(reports.map(({ city }) => city)).size < MIN_CITIES;
+  if (isLocal) return { scope: 'local', country };
+  if (!country || !press.covered.includes(country) || homeShare(country) === 0)
+    return { scope: 'global', country };
+
+  // Countries are counted, not publishers, so that one country's large press cannot make news global.
+  const foreignCountries = new Set(homes.filter((home) => home !== country)).size;
+  const isCarriedAbroad =
+    1 - homeShare(country) >= MIN_FOREIGN_SHARE &&
+    foreignCountries >= MIN_COUNTRIES_SHARE * (press.countries - 1);
+  const isInternational = subjects.length > 1 && shareOf(reports, isWorldNews) >= 0.5;
+  return { scope: isCarriedAbroad || isInternational ? 'global' : 'national', country };
+}

@@ -1,0 +1,141 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { DAY_MS } from '@evenbrief/core/contract/time';
+import { and, between, desc, eq, gt, inArray, isNull, ne, sql } from 'drizzle-orm';
+
+import { developments, events, storyDecisions } from '../../storage/schema/events.ts';
+import { queued } from '../drafting/queue.ts';
+import { withEventsLocked } from '../lockEvents.ts';
+import { significanceOf } from '../ranking/assess.ts';
+import { judge } from './judge.ts';
+import { isAdmitted } from './splitEvent.ts';
+
+import type { Context } from '../../services.ts';
+import type { Database } from '../../storage/database.ts';
+import type { Development } from '../../storage/schema/events.ts';
+import type { Contender, Verdict } from './judge.ts';
+
+const CANDIDATES_PER_PASS = 2000;
+
+type Pools = Map<string | null, (Contender & { id: string })[]>;
+
+async function loadPools(db: Database, candidates: Development[]): Promise<Pools> {
+  const times = candidates.map(({ happenedAt }) => happenedAt.getTime());
+  const { id, pool, happenedAt, score, status } = developments;
+  const newsrooms = sql<number>`jsonb_array_length(${developments.assessment} -> 'arrivals')`;
+  const rows = await db
+    .select({ id, pool, happenedAt, score, status, newsrooms })
+    .from(developments)
+    .where(
+      and(
+        inArray(pool, [...new Set(candidates.flatMap((candidate) => candidate.pool ?? []))]),
+        between(
+          happenedAt,
+          new Date(Math.min(...times) - DAY_MS),
+          new Date(Math.max(...times) + DAY_MS / 2)
+        ),
+        ne(status, 'refused')
+      )
+    )
+    .orderBy(desc(score), id);
+  const contenders = rows.map((row) => ({
+    ...row,
+    at: row.happenedAt.getTime(),
+    isAdmitted: isAdmitted(row),
+  }));
+  return Map.groupBy(contenders, (contender) => contender.pool);
+}
+
+/** The date of the report that got it in or, in a backlog, of the one that would have. */
+function admissionTime(
+  { status, assessment: { arrivals } }: Development,
+  verdict: Verdict
+): number {
+  return Math.max(...(status === 'new' ? arrivals.slice(0, verdict.newsroomsNeeded) : arrivals));
+}
+
+async function admit(
+  db: Database,
+  candidate: Development,
+  verdict: Verdict,
+  now: Date
+): Promise<void> {
+  const { id, eventId, score, pool, reports } = candidate;
+  const happenedAt = new Date(Math.min(now.getTime(), admissionTime(candidate, verdict)));
+  await db
+    .update(developments)
+    .set({ status: 'admitted', happenedAt, ...queued(score, now) })
+    .where(eq(developments.id, id));
+  await db.insert(storyDecisions).values({
+    storyId: id,
+    decidedAt: now,
+    outcome: `Admitted with significance ${significanceOf(score)}, behind ${verdict.ahead} others in 24 hours of ${pool} news.`,
+  });
+  // Its twelve hours now have their place, which can take in reports of the event's other parts.
+  await db
+    .update(events)
+    .set({ needsReview: true })
+    .where(and(eq(events.id, eventId), gt(events.size, Object.keys(reports).length)));
+}
+
+/** Admits or passes over some waiting developments, oldest first, as if they had come one by one. */
+export function admitDevelopments(context: Context): Promise<void> {
+  return withEventsLocked(context.db, async (db) => {
+    const now = context.now();
+    const candidates = await db
+      .select()
+      .from(developments)
+      .where(eq(developments.task, 'judge'))
+      .orderBy(developments.happenedAt, desc(developments.score), developments.id)
+      .limit(CANDIDATES_PER_PASS);
+    if (candidates.length === 0) return;
+
+    const pools = await loadPools(db, candidates);
+    const contenders = new Map([...pools.values()].flat().map((each) => [each.id, each]));
+    const dividedAnew = new Set<number>();
+    const passedOver = [];
+    for (const candidate of candidates) {
+      if (dividedAnew.has(candidate.eventId)) continue;
+      const at = candidate.happenedAt.getTime();
+      const contender = contenders.get(candidate.id) ?? {
+        at,
+        score: candidate.score,
+        newsrooms: 0,
+        isAdmitted: false,
+      };
+      const verdict = judge(contender, pools.get(candidate.pool) ?? [], now.getTime());
+      if (verdict.isAdmitted && at > now.getTime() - LIMITS.serverDays * DAY_MS) {
+        contender.isAdmitted = true;
+        dividedAnew.add(candidate.eventId);
+        await admit(db, candidate, verdict, now);
+      } else passedOver.push(candidate.id);
+    }
+    if (passedOver.length === 0) return;
+    await db
+      .update(developments)
+      .set({ status: 'passed-over', task: null })
+      .where(inArray(developments.id, passedOver));
+  });
+}
+
+/** A refused draft leaves a place free, so the best development passed over near it is judged again. */
+export async function reconsiderRunnerUp(
+  db: Database,
+  { pool, happenedAt }: Development
+): Promise<void> {
+  if (!pool) return;
+  const at = happenedAt.getTime();
+  const runnerUp = db
+    .select({ id: developments.id })
+    .from(developments)
+    .where(
+      and(
+        eq(developments.pool, pool),
+        between(developments.happenedAt, new Date(at - DAY_MS / 4), new Date(at + DAY_MS / 4)),
+        eq(developments.status, 'passed-over'),
+        isNull(developments.task)
+      )
+    )
+    .orderBy(desc(developments.score), developments.id)
+    .limit(1);
+  await db.update(developments).set({ task: 'judge' }).where(inArray(developments.id, runnerUp));
+}

@@ -1,0 +1,48 @@
+import { DAY_MS } from '@evenbrief/core/contract/time';
+
+import { isMajor } from '../ranking/assess.ts';
+
+export const STORIES_PER_DAY = 30;
+
+/** A development, as far as it matters to the others of its pool. */
+export interface Contender {
+  at: number;
+  score: number;
+  newsrooms: number;
+  isAdmitted: boolean;
+}
+
+export interface Verdict {
+  isAdmitted: boolean;
+  /** How many others of its 24 hours rank above it, up to a day's worth. */
+  ahead: number;
+  /** How many newsrooms the last development that fits into those hours has. */
+  newsroomsNeeded: number;
+}
+
+/**
+ * Ranks a candidate within 24 hours of its pool, which must be sorted by falling score. The hours
+ * are the last 24 for fresh news, and those around it for a backlog.
+ */
+export function judge(candidate: Contender, pool: Contender[], now: number): Verdict {
+  const end = Math.min(now, candidate.at + DAY_MS / 2);
+  const isRival = (other: Contender): boolean =>
+    other !== candidate && other.at > end - DAY_MS && other.at <= end;
+
+  const best = pool.values().filter(isRival).take(STORIES_PER_DAY).toArray();
+  const ahead = best.filter(
+    ({ score, isAdmitted }) => score > candidate.score || (score === candidate.score && isAdmitted)
+  ).length;
+  // Weak stories that got in before better ones came cannot be taken back, so a full day asks more.
+  const excess = (): number =>
+    Math.max(
+      0,
+      pool.filter((other) => other.isAdmitted && isRival(other)).length - STORIES_PER_DAY
+    );
+  return {
+    isAdmitted:
+      isMajor(candidate.score) || (ahead < STORIES_PER_DAY && ahead + excess() < STORIES_PER_DAY),
+    ahead,
+    newsroomsNeeded: best[STORIES_PER_DAY - 1]?.newsrooms ?? 1,
+  };
+}

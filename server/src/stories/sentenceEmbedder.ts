@@ -1,0 +1,8 @@
+import type { ModelThread } from '../models/modelThread.ts';
+import type { Embedder } from './embedder.ts';
+
+const TASK = new URL('./embedTask.ts', import.meta.url);
+
+export function createSentenceEmbedder(thread: ModelThread): Embedder {
+  return { embed: (texts) => thread.run(TASK, texts) };
+}
