@@ -4,24 +4,32 @@ import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 
 import { listen } from '@evenbrief/server/listen';
+import { stopOnSignal } from '@evenbrief/server/stopOnSignal';
 import fastify from 'fastify';
 
-export interface Expo {
-  /** Resolves to the exit code when Expo ends, for whatever reason. */
-  ended: Promise<number | null>;
+import { readPort } from './devSettings.ts';
+
+import type { ChildProcess } from 'node:child_process';
+
+const DEFAULT_APP_PORT = 8081;
+
+/** What the app talks to. */
+interface Backend {
+  apiUrl: string;
+  modelUrl: string;
   stop(): Promise<unknown>;
 }
 
 /** Expo would ask about a busy port, and give up where there is no terminal to ask in. */
-export async function claimAppPort(port: number): Promise<number> {
+export async function findAppPort(): Promise<number> {
   await using probe = fastify();
+  const port = readPort(process.env, 'APP_PORT', DEFAULT_APP_PORT);
   return await listen(probe, '0.0.0.0', port, 'APP_PORT');
 }
 
-/** Serves the development entry of the app, to browsers and phones alike. */
-export function startExpo(ports: { app: number; api: string; standIn: string }): Expo {
+function startExpo(backend: Backend, port: number): ChildProcess {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  const expo = spawn(process.execPath, [cli, 'start', '--port', String(ports.app)], {
+  const expo = spawn(process.execPath, [cli, 'start', '--port', String(port)], {
     cwd: resolve(import.meta.dirname, '..'),
     stdio: 'inherit',
     env: {
@@ -29,18 +37,25 @@ export function startExpo(ports: { app: number; api: string; standIn: string }):
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
       ...process.env,
-      EXPO_PUBLIC_API_PORT: ports.api,
-      EXPO_PUBLIC_STANDIN_PORT: ports.standIn,
+      EXPO_PUBLIC_API_PORT: new URL(backend.apiUrl).port,
+      EXPO_PUBLIC_STANDIN_PORT: new URL(backend.modelUrl).port,
     },
   });
   // Also when the server ends by crashing.
   process.once('exit', () => expo.kill());
-  const ended = once(expo, 'exit').then(() => expo.exitCode);
-  return {
-    ended,
-    stop() {
-      expo.kill();
-      return ended;
-    },
-  };
+  return expo;
+}
+
+/** Serves the app to browsers and phones if given a port, and stops everything on Ctrl-C. */
+export function runUntilInterrupted(backend: Backend, appPort: number | undefined): void {
+  const expo = appPort === undefined ? undefined : startExpo(backend, appPort);
+  const expoEnded = expo && once(expo, 'exit');
+  let stopping: Promise<unknown> | undefined;
+  async function stop(): Promise<void> {
+    expo?.kill();
+    await (stopping ??= Promise.all([expoEnded, backend.stop()]));
+  }
+  stopOnSignal(stop);
+  // In a terminal Expo reads the keyboard, so Ctrl-C reaches it alone.
+  void expoEnded?.then(stop).then(() => process.exit(expo?.exitCode));
 }

@@ -1,18 +1,15 @@
 import { exitWithError, SetupError } from '@evenbrief/server/setupError';
-import { stopOnSignal } from '@evenbrief/server/stopOnSignal';
 import { program } from 'commander';
 
 import { TEST_KEYS } from '../modelService/testKeys.ts';
 import { dropDatabase } from './databases.ts';
-import { readDevSettings, readPort } from './devSettings.ts';
-import { claimAppPort, startExpo } from './expo.ts';
+import { readDevSettings } from './devSettings.ts';
+import { findAppPort, runUntilInterrupted } from './expo.ts';
 import { showProgress } from './progress.ts';
 import { startDevServer } from './startDevServer.ts';
 
 import type { DevSettings } from './devSettings.ts';
 import type { DevServer } from './startDevServer.ts';
-
-const DEFAULT_APP_PORT = 8081;
 
 function printWelcome({ news, server }: DevSettings, dev: DevServer, appPort?: number): void {
   const lines = {
@@ -45,26 +42,12 @@ async function main(): Promise<void> {
   if (app && settings.server.ROLE === 'worker') {
     throw new SetupError('The app needs the API. Unset ROLE, or use "npm run dev:server".');
   }
-  const appPort = app && (await claimAppPort(readPort(process.env, 'APP_PORT', DEFAULT_APP_PORT)));
+  const appPort = app && (await findAppPort());
   if (fresh) await dropDatabase(settings.server.DATABASE_URL);
 
   const dev = await startDevServer({ env: process.env });
   printWelcome(settings, dev, appPort);
-  const expo = appPort
-    ? startExpo({
-        app: appPort,
-        api: new URL(dev.apiUrl).port,
-        standIn: new URL(dev.modelUrl).port,
-      })
-    : undefined;
-
-  let stopping: Promise<unknown> | undefined;
-  const stop = async (): Promise<void> => {
-    await (stopping ??= Promise.all([expo?.stop(), dev.stop()]));
-  };
-  stopOnSignal(stop);
-  // In a terminal Expo reads the keyboard, so Ctrl-C reaches it alone.
-  void expo?.ended.then((code) => stop().then(() => process.exit(code ?? 0)));
+  runUntilInterrupted(dev, appPort);
   await showProgress(dev.server.context);
 }
 
