@@ -15,6 +15,7 @@ const lineSchema = spanSchema.extend({
 const chapterSchema = spanSchema.extend({
   storyId: z.string(),
   headline: z.string(),
+  headlinePublishers: z.array(z.string()),
   category: z.string(),
   /** What is spoken, in order. The lines fill the chapter without gaps. */
   lines: z.array(lineSchema),

@@ -1,0 +1,9 @@
+import type { Voice } from '@evenbrief/server/briefs/voice';
+import type { ModelThread } from '@evenbrief/server/models/modelThread';
+
+const TASK = new URL('./standInVoiceTask.ts', import.meta.url);
+
+/** eSpeak NG: robotic but real speech, with nothing to download and little to wait for. */
+export function createStandInVoice(thread: ModelThread): Voice {
+  return { name: 'espeak-ng', speak: (sentence) => thread.run(TASK, sentence) };
+}

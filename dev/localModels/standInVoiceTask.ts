@@ -1,0 +1,18 @@
+import loadEspeak from '@echogarden/espeak-ng-emscripten';
+import { joinSamples } from '@evenbrief/server/briefs/audio/samples';
+
+import type { Speech } from '@evenbrief/server/briefs/voice';
+
+const FULL_SCALE = 2 ** 15;
+// The release voice's pace, so that both fit about the same stories into a brief.
+const WORDS_PER_MINUTE = 160;
+
+const espeak = new (await loadEspeak()).eSpeakNGWorker();
+espeak.set_voice('en-us');
+espeak.set_rate(WORDS_PER_MINUTE);
+
+export default function speak(sentence: string): Speech {
+  const parts: Int16Array[] = [];
+  espeak.synthesize(sentence, (part) => void parts.push(part));
+  return { samples: joinSamples(parts).map((sample) => sample / FULL_SCALE), sampleRate: 22050 };
+}

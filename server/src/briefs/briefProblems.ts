@@ -1,0 +1,34 @@
+import { findOwedBriefs, loadSummaries } from './owedBriefs.ts';
+import { SHORTEST_SEC } from './runningOrder.ts';
+import { deadlineOf, todayOf } from './schedule.ts';
+
+import type { Problem } from '../jobs/job.ts';
+import type { PlanningContext } from './owedBriefs.ts';
+
+function problem(code: string, description: string, editions: string[]): Problem[] {
+  const message = `${description}: ${[...new Set(editions)].sort().join(', ')}.`;
+  return editions.length > 0 ? [{ code, message, delaysStories: false }] : [];
+}
+
+export async function findBriefProblems(context: PlanningContext): Promise<Problem[]> {
+  const now = context.now();
+  const owed = await findOwedBriefs(context);
+  const late = owed
+    .filter(
+      ({ slot, daysAgo, current }) =>
+        daysAgo === 0 && !current?.isAccurate && now > deadlineOf(slot)
+    )
+    .map(({ slot }) => slot.country);
+  const failed = owed.filter(({ order }) => order?.retryAt).map(({ slot }) => slot.country);
+  const short = (await loadSummaries(context.db))
+    .filter(
+      (brief) => brief.durationSec < SHORTEST_SEC && brief.date === todayOf(brief.country, now)
+    )
+    .map((brief) => `${brief.country} (${brief.durationSec} s)`);
+
+  return [
+    ...problem('brief_late', "Today's brief is late", late),
+    ...problem('brief_failed', 'A brief could not be made, and the log says why', failed),
+    ...problem('brief_short', "Today's brief is short because the news ran out", short),
+  ];
+}

@@ -1,0 +1,186 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { readdir, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { after, beforeEach, describe, it } from 'node:test';
+import { promisify } from 'node:util';
+
+import { openBriefDesk } from '@evenbrief/dev/testing/briefDesk';
+import { createTestDevice } from '@evenbrief/dev/testing/testDevice';
+import { eq } from 'drizzle-orm';
+
+import { stories } from '../storage/schema/stories.ts';
+import { audioPath, mediaPath, writeMedia } from './audio/mediaFolder.ts';
+import { makeBriefsJob } from './makeBriefsJob.ts';
+
+import type { Brief } from '@evenbrief/core/contract/brief';
+
+const desk = await openBriefDesk();
+const { context, api, publish, work, list } = desk;
+after(desk.close);
+
+const NOW = '2027-01-20T07:00:00Z';
+const LAST_NIGHT = { publishedAt: '2027-01-19T22:00:00Z' };
+
+let brief: Brief;
+beforeEach(async () => {
+  await desk.restart(NOW, 'GB');
+  await publish('world', 3, LAST_NIGHT);
+  await work();
+  [brief] = await list('country=GB');
+});
+
+const getAudio = (headers = {}, method = 'GET') =>
+  api.inject({ url: brief.audioUrl, method, headers });
+const changeStory = (id: string, change) =>
+  context.db.update(stories).set(change).where(eq(stories.id, id));
+
+describe('GET /briefs', () => {
+  it('gives the world edition to a country without coverage', async () => {
+    for (const query of ['country=pt', 'country=', '']) {
+      assert.equal((await list(query))[0].country, 'ZZ');
+    }
+  });
+
+  it("lists the reader's own days 0 to 6", async () => {
+    assert.deepEqual(await list('country=GB&tz=America/Los_Angeles'), []);
+    context.setTime('2027-01-27T03:00:00Z');
+    assert.equal((await list('country=GB&tz=America/Los_Angeles')).length, 1);
+    assert.deepEqual(await list('country=GB&tz=Europe/London'), []);
+  });
+
+  it('answers 304 until the list changes', async () => {
+    const { request } = createTestDevice(api);
+    const headers = { 'if-none-match': (await request('/briefs?country=GB')).headers.etag };
+    assert.equal((await request('/briefs?country=GB', { headers })).statusCode, 304);
+    await changeStory('world-0', { withdrawnAt: context.now() });
+    assert.equal((await request('/briefs?country=GB', { headers })).statusCode, 200);
+  });
+});
+
+describe('GET /briefs/{id}/audio', () => {
+  it('serves plain constant-bitrate MP3 of the stated length, to anyone, at both addresses', async () => {
+    const { statusCode, headers, rawPayload } = await getAudio({ 'accept-encoding': 'gzip' });
+    assert.equal(statusCode, 200);
+    assert.equal(headers['content-type'], 'audio/mpeg');
+    assert.equal(headers['content-encoding'], undefined);
+    assert.equal(headers['accept-ranges'], 'bytes');
+    assert.deepEqual((await api.inject(`/briefs/${brief.id}/audio`)).rawPayload, rawPayload);
+
+    // At 8 kHz and 48 kbit/s, a frame has 432 bytes and lasts 72 ms.
+    const frames = rawPayload.length / 432;
+    const starts = Array.from({ length: frames }, (_, frame) =>
+      rawPayload.readUIntBE(frame * 432, 3)
+    );
+    assert.deepEqual([...new Set(starts)], [0xffe368]);
+    assert.equal(Math.floor(frames * 0.072), brief.durationSec);
+  });
+
+  it('serves ranges', async () => {
+    const whole = (await getAudio()).rawPayload;
+    const part = await getAudio({ range: 'bytes=100-199' });
+    assert.equal(part.statusCode, 206);
+    assert.equal(part.headers['content-range'], `bytes 100-199/${brief.audioBytes}`);
+    assert.deepEqual(part.rawPayload, whole.subarray(100, 200));
+    assert.deepEqual((await getAudio({ range: 'bytes=-10' })).rawPayload, whole.subarray(-10));
+
+    const beyond = await getAudio({ range: `bytes=${brief.audioBytes}-` });
+    assert.equal(beyond.statusCode, 416);
+    assert.equal(beyond.headers['content-range'], `bytes */${brief.audioBytes}`);
+  });
+
+  it('answers HEAD and conditional requests', async () => {
+    const { headers, body } = await getAudio({}, 'HEAD');
+    assert.equal(Number(headers['content-length']), brief.audioBytes);
+    assert.equal(headers['cache-control'], 'public, max-age=60');
+    assert.equal(body, '');
+    assert.equal((await getAudio({ 'if-none-match': headers.etag })).statusCode, 304);
+  });
+});
+
+describe('after publication', () => {
+  it('pulls the brief at once when a story is withdrawn, and makes it again without', async () => {
+    await changeStory('world-1', { withdrawnAt: context.now() });
+    assert.deepEqual(await list('country=GB'), []);
+    assert.equal((await getAudio()).statusCode, 404);
+
+    await work();
+    const [remade] = await list('country=GB');
+    assert.deepEqual(remade.storyIds, ['world-0', 'world-2']);
+    assert.notEqual(remade.audioUrl, brief.audioUrl);
+    assert.equal((await getAudio()).statusCode, 404);
+  });
+
+  it('replaces a corrected fact', async () => {
+    const [previous, current] = [brief.chapters[0].lines[1].text, 'The vote was put off.'];
+    await changeStory('world-0', {
+      facts: [current],
+      corrections: [{ correctedAt: NOW, previous, current }],
+    });
+    assert.equal((await getAudio()).statusCode, 404);
+
+    await work();
+    const [{ transcript }] = await list('country=GB');
+    assert.ok(transcript.includes(current) && !transcript.includes(previous));
+  });
+
+  it('leaves the brief alone when a story only grows', async () => {
+    await changeStory('world-0', { significance: 90, independentSources: 5 });
+    await work();
+    assert.deepEqual(await list('country=GB'), [brief]);
+  });
+
+  it('has no brief and nothing due once every story is withdrawn', async () => {
+    await context.db.update(stories).set({ withdrawnAt: context.now() });
+    await work();
+    assert.deepEqual(await list('country=GB'), []);
+  });
+
+  it("rebuilds at the operator's command, and refuses an edition that does not exist", async () => {
+    const CATALOG_FILE = join(context.settings.MEDIA_DIR, 'catalog.json');
+    await writeFile(CATALOG_FILE, JSON.stringify(context.catalog));
+    const admin = (...words: string[]) =>
+      promisify(execFile)(
+        process.execPath,
+        [join(import.meta.dirname, '../cli/admin.ts'), ...words],
+        {
+          env: { DATABASE_URL: context.settings.DATABASE_URL, CATALOG_FILE },
+        }
+      );
+    // The command reads the real clock.
+    const now = new Date().toISOString();
+    await desk.restart(now, 'GB');
+    await publish('first', 3, { publishedAt: now });
+    await work();
+    await publish('missed', 1, { publishedAt: now });
+    const today = async () => (await list('country=GB&tz=Europe/London'))[0];
+
+    await admin('briefs', 'rebuild', 'gb', (await today()).date);
+    await work();
+    assert.ok((await today()).storyIds.includes('missed-0'));
+    await assert.rejects(admin('briefs', 'rebuild', 'FR'), /no FR edition\. Choose from GB, ZZ/);
+  });
+});
+
+describe('retention', () => {
+  it('makes audio again when its file is lost', async () => {
+    await rm(audioPath(context, brief.id));
+    assert.equal((await getAudio()).statusCode, 404);
+    await makeBriefsJob.removeExpired(context);
+    await work();
+    assert.equal((await getAudio()).statusCode, 200);
+  });
+
+  it('sweeps up after a crash, and keeps audio until no reader can list it', async () => {
+    await writeMedia(context, mediaPath(context, 'unfinished', 'cut'), Buffer.from('half'));
+    context.setTime('2027-01-27T10:00:00Z');
+    await makeBriefsJob.removeExpired(context);
+    assert.deepEqual(await readdir(mediaPath(context, 'unfinished')), []);
+    assert.equal((await getAudio()).statusCode, 200);
+
+    context.setTime('2027-01-27T12:00:00Z');
+    await makeBriefsJob.removeExpired(context);
+    assert.ok(!(await readdir(mediaPath(context, 'briefs'))).includes(`${brief.id}.mp3`));
+    assert.equal((await getAudio()).statusCode, 404);
+  });
+});

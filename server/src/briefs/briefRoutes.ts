@@ -1,0 +1,97 @@
+import { hash } from 'node:crypto';
+
+import { briefsSchema } from '@evenbrief/core/contract/brief';
+import { countrySchema } from '@evenbrief/core/contract/fields';
+import { WORLD } from '@evenbrief/core/contract/protocol';
+import { MINUTE_MS } from '@evenbrief/core/contract/time';
+import send from '@fastify/send';
+import { and, between, desc, eq, gte, inArray } from 'drizzle-orm';
+import { z } from 'zod';
+
+import { ApiError } from '../api/errors.ts';
+import { idParamsSchema, timeZoneSchema } from '../api/route.ts';
+import { briefs } from '../storage/schema/briefs.ts';
+import { audioName, mediaPath } from './audio/mediaFolder.ts';
+import { IS_ACCURATE } from './briefRows.ts';
+import { dateIn, editionsOf, oldestKeptDate, oldestListedDate } from './schedule.ts';
+
+import type { Api } from '../api/route.ts';
+import type { Context } from '../services.ts';
+
+// The bytes at an address never change, but a cache must soon learn that a brief was pulled.
+const AUDIO_FRESH_MS = MINUTE_MS;
+
+function registerListRoute(api: Api, { db, catalog, now }: Context): void {
+  const editions = editionsOf(catalog);
+  api.get(
+    '/briefs',
+    {
+      schema: {
+        summary: "The briefs of the reader's last seven days, newest first",
+        querystring: z.object({ country: countrySchema.default(WORLD), tz: timeZoneSchema }),
+        response: { 200: briefsSchema, 304: z.null() },
+      },
+    },
+    async ({ query, headers }, reply) => {
+      const country = editions.includes(query.country) ? query.country : WORLD;
+      const today = dateIn(query.tz, now());
+      const listed = and(
+        eq(briefs.country, country),
+        between(briefs.date, oldestListedDate(today), today),
+        IS_ACCURATE
+      );
+      const found = await db.select({ id: briefs.id }).from(briefs).where(listed);
+      const ids = found.map(({ id }) => id).sort();
+
+      // An id stands for a brief's whole content, so most requests end without reading any.
+      const etag = `W/"${hash('sha1', ids.join(), 'base64url')}"`;
+      reply.headers({ etag, 'cache-control': 'private, no-cache' });
+      if (headers['if-none-match'] === etag) return reply.code(304).send(null);
+
+      const rows = await db
+        .select()
+        .from(briefs)
+        .where(inArray(briefs.id, ids))
+        .orderBy(desc(briefs.date));
+      return { briefs: rows.map((row) => ({ ...row, audioUrl: `/briefs/${row.id}/audio.mp3` })) };
+    }
+  );
+}
+
+function registerAudioRoute(api: Api, context: Context, path: string): void {
+  api.get(
+    path,
+    {
+      compress: false,
+      // A phone's own player fetches this, and cannot be relied on to add a header.
+      config: { anonymous: true },
+      schema: { summary: 'A brief as MP3, with byte ranges', security: [], params: idParamsSchema },
+    },
+    async ({ params, raw }, reply) => {
+      const isServed = and(
+        eq(briefs.id, params.id),
+        gte(briefs.date, oldestKeptDate(context.now())),
+        IS_ACCURATE
+      );
+      if ((await context.db.$count(briefs, isServed)) === 0) {
+        throw new ApiError(404, 'There is no such brief. It may have expired or been replaced.');
+      }
+
+      const { statusCode, headers, stream, type } = await send(raw, audioName(params.id), {
+        root: mediaPath(context, 'briefs'),
+        maxAge: AUDIO_FRESH_MS,
+      });
+      if (type === 'file') return reply.code(statusCode).headers(headers).send(stream);
+      if (statusCode !== 416) throw new ApiError(statusCode, "The brief's audio cannot be sent.");
+      reply.header('content-range', headers['Content-Range']);
+      throw new ApiError(416, 'The range lies outside the audio.');
+    }
+  );
+}
+
+export async function registerBriefRoutes(api: Api, context: Context): Promise<void> {
+  registerListRoute(api, context);
+  registerAudioRoute(api, context, '/briefs/:id/audio');
+  // iOS can refuse an address without an extension.
+  registerAudioRoute(api, context, '/briefs/:id/audio.mp3');
+}

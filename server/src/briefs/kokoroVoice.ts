@@ -1,0 +1,28 @@
+import { joinSamples, silence, trimSilence } from './audio/samples.ts';
+import { splitIntoBreaths } from './speech/breaths.ts';
+
+import type { ModelThread } from '../models/modelThread.ts';
+import type { KokoroInput } from './kokoroTask.ts';
+import type { Voice } from './voice.ts';
+
+const TASK = new URL('./kokoroTask.ts', import.meta.url);
+const SPEAKER = 'af_heart';
+const SAMPLE_RATE = 24000;
+// The model's memory grows with the longest input, and it silently drops text past 510 phonemes.
+const LONGEST_INPUT = 160;
+const BREATH_SEC = 0.12;
+
+export function createKokoroVoice(thread: ModelThread): Voice {
+  return {
+    name: `kokoro-1.0-${SPEAKER}`,
+    async speak(sentence) {
+      const parts: Float32Array[] = [];
+      for (const text of splitIntoBreaths(sentence, LONGEST_INPUT)) {
+        const input: KokoroInput = { text, speaker: SPEAKER };
+        const samples = await thread.run<Float32Array>(TASK, input);
+        parts.push(trimSilence(samples, SAMPLE_RATE), silence(BREATH_SEC, SAMPLE_RATE));
+      }
+      return { samples: joinSamples(parts), sampleRate: SAMPLE_RATE };
+    },
+  };
+}

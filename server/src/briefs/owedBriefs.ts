@@ -1,0 +1,101 @@
+import { addDays } from '@evenbrief/core/contract/time';
+import { isInScope } from '@evenbrief/core/filtering/scope';
+import { getTableColumns } from 'drizzle-orm';
+
+import { briefOrders, briefs } from '../storage/schema/briefs.ts';
+import { IS_ACCURATE } from './briefRows.ts';
+import { SHORTEST_SEC } from './runningOrder.ts';
+import {
+  closingTime,
+  deadlineOf,
+  editionsOf,
+  oldestKeptDate,
+  startOf,
+  todayOf,
+} from './schedule.ts';
+import { gatherPool, loadHeadings } from './storyPool.ts';
+
+import type { Context } from '../services.ts';
+import type { Database } from '../storage/database.ts';
+import type { BriefOrder, BriefRow } from '../storage/schema/briefs.ts';
+import type { Slot } from './schedule.ts';
+import type { StoryPool } from './storyPool.ts';
+
+const CHARACTERS_PER_SECOND = 12;
+// A new recording makes phones download again, so a few more seconds are not worth one.
+const WORTHWHILE_SEC = 45;
+const WORTHWHILE_STORIES = 3;
+
+export type PlanningContext = Pick<Context, 'db' | 'catalog' | 'now'>;
+
+export type BriefSummary = Omit<BriefRow, 'transcript' | 'chapters' | 'storyVersions'> & {
+  isAccurate: boolean;
+};
+
+export interface OwedBrief {
+  slot: Slot;
+  daysAgo: number;
+  pool: StoryPool;
+  closesAt: Date;
+  current: BriefSummary | undefined;
+  order: BriefOrder | undefined;
+}
+
+export function loadSummaries(db: Database): Promise<BriefSummary[]> {
+  const { transcript, chapters, storyVersions, ...summary } = getTableColumns(briefs);
+  return db
+    .select({ ...summary, isAccurate: IS_ACCURATE })
+    .from(briefs)
+    .orderBy(briefs.date, briefs.country);
+}
+
+function hasMuchMoreNews(brief: BriefSummary, pool: StoryPool): boolean {
+  const missingSec = SHORTEST_SEC - brief.durationSec;
+  const addedSec = (pool.characters - brief.poolCharacters) / CHARACTERS_PER_SECOND;
+  const addedStories = pool.fresh.length - brief.poolFreshStories;
+  return (
+    (missingSec > 0 && addedSec >= Math.min(missingSec, WORTHWHILE_SEC)) ||
+    addedStories >= Math.max(brief.poolFreshStories, WORTHWHILE_STORIES)
+  );
+}
+
+function isOwed(candidate: OwedBrief, isNewEdition: boolean, now: Date): boolean {
+  const { slot, pool, current, order } = candidate;
+  if (order) return true;
+  const start = startOf(slot);
+  // A new edition does not stay silent until morning. Its first brief is made again at that hour.
+  if (!current) return pool.characters > 0 && (isNewEdition || now >= start);
+  const wasEarly = current.madeAt < start && now >= start;
+  return !current.isAccurate || wasEarly || hasMuchMoreNews(current, pool);
+}
+
+/** The briefs to make or make again: today's first, and of those the nearest deadline first. */
+export async function findOwedBriefs(context: PlanningContext): Promise<OwedBrief[]> {
+  const now = context.now();
+  const oldest = oldestKeptDate(now);
+  const orders = await context.db.select().from(briefOrders);
+  const summaries = await loadSummaries(context.db);
+  const headings = await loadHeadings(context.db, now);
+
+  const owed: OwedBrief[] = [];
+  for (const country of editionsOf(context.catalog)) {
+    const made = summaries.filter((brief) => brief.country === country);
+    const inEdition = headings.filter((heading) => isInScope(heading, { scope: 'both', country }));
+    const today = todayOf(country, now);
+
+    for (let daysAgo = 0; addDays(today, -daysAgo) >= oldest; daysAgo++) {
+      const slot = { country, date: addDays(today, -daysAgo) };
+      const current = made.find((brief) => brief.date === slot.date);
+      const order = orders.find((each) => each.country === country && each.date === slot.date);
+      const told = new Set(made.flatMap((brief) => (brief === current ? [] : brief.storyIds)));
+      const closesAt = current?.closesAt ?? closingTime(slot, now);
+      const pool = gatherPool(inEdition, slot, closesAt, told);
+
+      const candidate = { slot, daysAgo, pool, closesAt, current, order };
+      if (isOwed(candidate, made.length === 0, now)) owed.push(candidate);
+    }
+  }
+  return owed.sort(
+    (a, b) => a.daysAgo - b.daysAgo || deadlineOf(a.slot).getTime() - deadlineOf(b.slot).getTime()
+  );
+}
