@@ -1,0 +1,96 @@
+import { AppState } from 'react-native';
+
+import { alertCheckSchema } from '@evenbrief/core/contract/alert';
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { MINUTE_MS } from '@evenbrief/core/contract/time';
+
+import { notePermissionDenied } from '@/services/alerts';
+import { request } from '@/services/api';
+import { onForeground } from '@/services/network';
+import { flushProfile } from '@/services/profileSync';
+import { useAlertState } from '@/stores/alertState';
+import { usePreferences } from '@/stores/preferences';
+
+import type { AlertChannel } from '@/services/alertChannel';
+import type { Alert } from '@evenbrief/core/contract/alert';
+
+/** The place where the one alert is shown. */
+export interface Notifier {
+  hasPermission(): Promise<boolean>;
+  requestPermission(): Promise<boolean>;
+  /** Replaces the alert that is showing. */
+  show(alert: Alert): Promise<void>;
+  clear(): Promise<void>;
+  onOpen: AlertChannel['onReceive'];
+}
+
+interface AlertChecker extends AlertChannel {
+  /** Asks the server once, and says whether that worked. Needs no screen. */
+  check(): Promise<boolean>;
+}
+
+// Nothing is pushed, so there is no address to register. Every phone has the same token.
+const POLLING_TOKEN = 'polling';
+
+const areAlertsOn = (): boolean => usePreferences.getState().alertsOn;
+
+function isDue(alert: Alert): boolean {
+  const { lastShown } = useAlertState.getState();
+  if (!lastShown) return true;
+  // The server spaces alerts too, but one that came late could be close to the next.
+  const sinceLast = Math.abs(Date.now() - lastShown.at);
+  return alert.id !== lastShown.id && sinceLast >= LIMITS.alertGapMinutes * MINUTE_MS;
+}
+
+async function checkOnce(notifier: Notifier): Promise<boolean> {
+  await Promise.all([usePreferences.load(), useAlertState.load()]);
+  if (areAlertsOn() && !(await notifier.hasPermission())) notePermissionDenied();
+  // The server decides, so it must first hear of any mute made while it was out of reach.
+  if (!areAlertsOn() || !(await flushProfile())) return false;
+
+  const { alert } = await request({
+    method: 'POST',
+    path: '/alerts/check',
+    schema: alertCheckSchema,
+    retry: false,
+  });
+  if (!alert || !areAlertsOn()) {
+    // Withdrawn, muted or no longer fresh.
+    await notifier.clear();
+  } else if (isDue(alert)) {
+    await notifier.show(alert);
+    useAlertState.setState({ lastShown: { id: alert.id, at: Date.now() } });
+  }
+  return true;
+}
+
+/** A channel that asks our server each minute while the app is in the foreground. */
+export function createAlertChecker(notifier: Notifier): AlertChecker {
+  let lastCheck = Promise.resolve(true);
+  let stopChecking: (() => void) | undefined;
+
+  // One at a time, so that the timer and the background task cannot both show an alert.
+  const check = (): Promise<boolean> =>
+    (lastCheck = lastCheck.then(() => checkOnce(notifier)).catch(() => false));
+
+  function startChecking(): () => void {
+    const timer = setInterval(() => AppState.currentState !== 'background' && check(), MINUTE_MS);
+    const stopWatching = onForeground(check);
+    void check();
+    return () => {
+      clearInterval(timer);
+      stopWatching();
+    };
+  }
+
+  return {
+    check,
+    register: async () => ((await notifier.requestPermission()) ? POLLING_TOKEN : null),
+    onReceive: notifier.onOpen,
+    async setEnabled(enabled) {
+      stopChecking?.();
+      stopChecking = enabled ? startChecking() : undefined;
+      if (!enabled) await notifier.clear();
+    },
+  };
+}

@@ -1,0 +1,36 @@
+import { t } from '@/i18n';
+import { useAlertState } from '@/stores/alertState';
+import { updatePreferences } from '@/stores/preferences';
+import { showToast } from '@/stores/toast';
+
+import { getServices } from './services';
+import { sessionSignal } from './session';
+
+export function turnAlertsOff(): void {
+  updatePreferences({ alertsOn: false, pushToken: null });
+}
+
+export function notePermissionDenied(): void {
+  turnAlertsOff();
+  useAlertState.setState({ isPermissionDenied: true });
+}
+
+/** The switch must not stay on while nothing is checking. */
+export function noteChannelFailure(): void {
+  turnAlertsOff();
+  showToast({ message: t('alerts.failed'), tone: 'danger' });
+}
+
+/** Call only for a reader's tap, because it can bring up the system's permission prompt. */
+export async function turnAlertsOn(): Promise<void> {
+  const session = sessionSignal();
+  const pushToken = await getServices().alerts.register();
+  if (session.aborted) return;
+  if (pushToken === null) return notePermissionDenied();
+  useAlertState.setState({ isPermissionDenied: false });
+  updatePreferences({ alertsOn: true, pushToken });
+}
+
+export function resetAlerts(): Promise<void> {
+  return getServices().alerts.setEnabled(false);
+}
