@@ -65,6 +65,7 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
 
   async function run(job: Pick<Job, 'name' | 'run'>, turnEnded: AbortSignal): Promise<void> {
     const stopTimer = jobSeconds.startTimer({ job: job.name });
+    log.debug({ job: job.name }, 'a job began');
     try {
       await job.run({ ...context, signal: AbortSignal.any([signal, turnEnded]) });
       stopTimer({ outcome: 'done' });
@@ -73,6 +74,8 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
       stopTimer({ outcome: 'failed' });
       log.error({ err, job: job.name }, 'a job failed and will run again');
       await pause(PAUSE_AFTER_FAILURE_MS);
+    } finally {
+      log.debug({ job: job.name }, 'a job ended');
     }
   }
 
