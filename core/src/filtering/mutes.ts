@@ -24,6 +24,9 @@ function storyWords(story: Story): string {
   return words;
 }
 
+export const namesPublisher = (text: string, publisher: string): boolean =>
+  text.includes(publisher.replace(/^The /, ''));
+
 function withoutPublishers<T extends Story>(
   story: T,
   isMuted: (publisher: string) => boolean
@@ -38,8 +41,7 @@ function withoutPublishers<T extends Story>(
     // "The Post counted 12 and the Herald 14" cannot stand on either publisher's passage alone.
     const citesMuted = muted.some(
       ({ url, publisher }) =>
-        passages.some((passage) => passage.url === url) &&
-        claim.includes(publisher.replace(/^The /, ''))
+        passages.some((passage) => passage.url === url) && namesPublisher(claim, publisher)
     );
     return citesMuted ? [] : passages.filter((passage) => urls.has(passage.url));
   }

@@ -1,1 +1,62 @@
-export const player = {} as const;
+export const player = {
+  title: 'Daily brief',
+  nowPlayingTitle: 'Daily brief – %{date}',
+  nowPlayingArtist: 'Evenbrief',
+  length: '%{minutes} min %{seconds} s',
+  minutes: { one: '1 minute', other: '%{count} minutes' },
+  seconds: { one: '1 second', other: '%{count} seconds' },
+  stories: { one: '1 story', other: '%{count} stories' },
+  updated: 'This brief was just updated.',
+  pulled: 'This brief is being corrected. It will be back shortly.',
+  card: {
+    play: 'Play the daily brief for %{date}, %{length}',
+    pause: 'Pause the daily brief for %{date}, %{length}',
+    playing: 'Playing',
+    played: 'Played',
+    left: '%{minutes} min left',
+    allMuted: 'Every story is muted',
+  },
+  missing: {
+    answered: "Today's brief is being prepared",
+    failed: "Couldn't load today's brief",
+    offline: "Today's brief will load when you're online",
+  },
+  download: {
+    start: 'Save the brief for offline listening',
+    downloading: 'Saving the brief',
+    saved: 'Saved on this phone',
+    failed: 'Download failed',
+    retry: 'Retry the download',
+  },
+  controls: {
+    play: 'Play',
+    pause: 'Pause',
+    back: 'Back %{seconds} seconds',
+    forward: 'Forward %{seconds} seconds',
+    next: 'Next story',
+    speed: 'Speed: %{speed}×',
+    position: 'Position in the brief',
+    positionValue: '%{position} of %{length}',
+    open: 'Open the player: daily brief, %{date}',
+    close: 'Close the player',
+  },
+  error: {
+    failed: "Couldn't play the brief.",
+    offline: "This brief isn't saved on your phone. Connect to play it.",
+  },
+  transcript: {
+    current: 'Now playing',
+    playFrom: 'Play from %{time}: %{headline}',
+    opensStory: 'Opens the story and its sources',
+    muted: {
+      one: '1 story is skipped because of your mutes.',
+      other: '%{count} stories are skipped because of your mutes.',
+    },
+    voice: 'Read by a synthetic voice. Tap a story to see the passage behind each fact.',
+  },
+  empty: {
+    title: 'Nothing is playing',
+    message: "Each morning's brief is at the top of its day in the timeline.",
+    action: 'Go to the timeline',
+  },
+} as const;

@@ -1,0 +1,54 @@
+import { useEffect, useMemo } from 'react';
+
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
+import { useQuery } from '@tanstack/react-query';
+
+import { briefDays, briefsQuery, editionOf, refreshBriefs, restoreBriefs } from '@/services/briefs';
+import { useBriefList } from '@/stores/briefs';
+import { useCalendar } from '@/stores/calendar';
+import { usePreferences } from '@/stores/preferences';
+import { useWithdrawnStories } from '@/stores/withdrawnStories';
+
+import { useToday } from './useToday';
+
+import type { StoreApi } from 'zustand';
+
+const CHECK_WHILE_MISSING_MS = 30 * SECOND_MS;
+const CHECK_MS = 5 * MINUTE_MS;
+
+function refreshWhenChanged<State>(
+  store: StoreApi<State>,
+  read: (state: State) => string
+): () => void {
+  return store.subscribe((now, before) => {
+    if (read(now) !== read(before)) void refreshBriefs();
+  });
+}
+
+/** Keeps the briefs current, and gives the days that get a card, newest first. Today always does. */
+export function useBriefs(): string[] {
+  const today = useToday();
+  const briefs = useBriefList((list) => list.briefs);
+
+  useQuery({
+    ...briefsQuery,
+    notifyOnChangeProps: [],
+    refetchInterval: briefs.length < LIMITS.briefDays ? CHECK_WHILE_MISSING_MS : CHECK_MS,
+  });
+  useEffect(() => {
+    void restoreBriefs();
+    const subscriptions = [
+      refreshWhenChanged(usePreferences, editionOf),
+      refreshWhenChanged(useCalendar, (calendar) => calendar.today),
+      refreshWhenChanged(useWithdrawnStories, ({ ids }) => ids.join()),
+    ];
+    return () => subscriptions.forEach((stop) => stop());
+  }, []);
+
+  return useMemo(
+    () =>
+      briefDays(today).filter((day) => day === today || briefs.some(({ date }) => date === day)),
+    [briefs, today]
+  );
+}

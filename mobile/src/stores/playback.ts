@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+
+import { createSavedStore } from './savedStore';
+
+import type { Brief } from '@evenbrief/core/contract/brief';
+
+export type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'ended' | 'error';
+
+const BOOKMARKS_KEPT = 14;
+
+const bookmarkSchema = z.object({
+  briefId: z.string(),
+  country: z.string(),
+  date: z.string(),
+  positionSec: z.number(),
+  /** Finds the place again in a brief that has been rebuilt, where the times differ. */
+  storyId: z.string().optional(),
+  isFinished: z.boolean(),
+});
+
+export type Bookmark = z.infer<typeof bookmarkSchema>;
+
+export const usePlayback = create<{ brief: Brief | null; status: PlaybackStatus }>(() => ({
+  brief: null,
+  status: 'idle',
+}));
+
+/** In seconds. A store of its own, so that a tick reaches only what shows the time. */
+export const usePosition = create<number>(() => 0);
+
+/** What playback remembers across restarts. */
+export const useListening = createSavedStore({
+  name: 'listening',
+  version: 1,
+  schema: z.object({
+    /** The latest first. */
+    bookmarks: z.array(bookmarkSchema),
+    /** Whether the latest brief is still in the player bar. */
+    isDocked: z.boolean(),
+    speed: z.number(),
+  }),
+  initial: () => ({ bookmarks: [], isDocked: false, speed: 1 }),
+});
+
+/** Whether the reader expects to be hearing the brief. */
+export const isRunning = (status: PlaybackStatus): boolean =>
+  status === 'playing' || status === 'loading';
+
+type Edition = Pick<Brief, 'country' | 'date'>;
+
+export const isSameEdition = (a: Edition, b: Edition): boolean =>
+  a.country === b.country && a.date === b.date;
+
+export function saveBookmark(brief: Brief, positionSec: number, isFinished = false): void {
+  const { id: briefId, country, date, chapters } = brief;
+  const storyId = chapters.find((chapter) => positionSec < chapter.endSec)?.storyId;
+  useListening.setState(({ bookmarks }) => ({
+    isDocked: !isFinished,
+    bookmarks: [
+      { briefId, country, date, positionSec, storyId, isFinished },
+      ...bookmarks.filter((bookmark) => !isSameEdition(bookmark, brief)),
+    ].slice(0, BOOKMARKS_KEPT),
+  }));
+}
+
+export function bookmarkedPosition(brief: Brief): number {
+  const bookmark = useListening.getState().bookmarks.find((each) => isSameEdition(each, brief));
+  if (!bookmark || bookmark.isFinished) return 0;
+  if (bookmark.briefId === brief.id) return bookmark.positionSec;
+  return brief.chapters.find((chapter) => chapter.storyId === bookmark.storyId)?.startSec ?? 0;
+}
