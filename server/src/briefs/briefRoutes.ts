@@ -89,7 +89,7 @@ function registerAudioRoute(api: Api, context: Context, path: string): void {
   );
 }
 
-export async function registerBriefRoutes(api: Api, context: Context): Promise<void> {
+export function registerBriefRoutes(api: Api, context: Context): void {
   registerListRoute(api, context);
   registerAudioRoute(api, context, '/briefs/:id/audio');
   // iOS can refuse an address without an extension.

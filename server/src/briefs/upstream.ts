@@ -21,6 +21,7 @@ export async function areStoriesOnTheirWay(context: Context): Promise<boolean> {
   return (
     (await areFeedsBehind(context)) ||
     (await groupArticlesJob.isDue(context)) ||
+    (await draftStoriesJob.isWaiting?.(context)) ||
     (await draftStoriesJob.isDue(context))
   );
 }
