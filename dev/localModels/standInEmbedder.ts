@@ -1,36 +1,31 @@
 import { crc32 } from 'node:zlib';
 
-import { contentTerms } from '@evenbrief/core/editorial/text/terms';
-
 import type { Embedder } from '@evenbrief/server/stories/embedder';
 
 const DIMENSIONS = 384;
-/** Short enough that "Chile" meets "Chilean", and "resign" meets "resignation". */
-const ROOT_LENGTH = 5;
+/** Five letters, so that "Chile" meets "Chilean". Shorter words are mostly "the" and "with". */
+const WORD_ROOT = /(?<!\p{L})\p{L}{5}/gu;
 /**
  * A real model finds two reports of one event far more alike than their shared words do. Giving
  * every pair this much likeness lets the shipped thresholds serve both.
  */
-export const P = { base: 0.3 };
+const COMMON_LIKENESS = 0.76;
 
 function embed(text: string): Float32Array {
+  const counts = new Map<number, number>();
+  for (const root of new Set(text.toLowerCase().match(WORD_ROOT) ?? [text])) {
+    const place = 1 + (crc32(root) % (DIMENSIONS - 1));
+    counts.set(place, (counts.get(place) ?? 0) + 1);
+  }
+  const scale = Math.sqrt(1 - COMMON_LIKENESS) / Math.hypot(...counts.values());
   const vector = new Float32Array(DIMENSIONS);
-  const counts = new Map<string, number>();
-  for (const term of contentTerms(text)) {
-    const root = term.slice(0, ROOT_LENGTH);
-    counts.set(root, (counts.get(root) ?? 0) + 1);
-  }
-  for (const [root, count] of counts) {
-    const hash = crc32(root);
-    const place = 1 + ((hash >>> 1) % (DIMENSIONS - 1));
-    vector[place] = (vector[place] ?? 0) + (hash & 1 ? 1 : -1) * Math.sqrt(count);
-  }
-  const length = Math.hypot(...vector);
-  const scaled =
-    length > 0 ? vector.map((value) => (value * Math.sqrt(1 - P.base)) / length) : vector;
-  scaled[0] = length > 0 ? Math.sqrt(P.base) : 1;
-  return scaled;
+  vector[0] = Math.sqrt(COMMON_LIKENESS);
+  for (const [place, count] of counts) vector[place] = count * scale;
+  return vector;
 }
 
-/** Hashes word roots into a vector. It needs no download, and knows no synonyms. */
-export const standInEmbedder: Embedder = { embed: (texts) => Promise.resolve(texts.map(embed)) };
+/** Hashes word roots into a vector. It needs no download and knows no synonyms, so it counts for less. */
+export const standInEmbedder: Embedder = {
+  weight: 0.5,
+  embed: (texts) => Promise.resolve(texts.map(embed)),
+};

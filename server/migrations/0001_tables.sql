@@ -87,6 +87,7 @@ CREATE TABLE "event_changes" (
 CREATE TABLE "events" (
 	"id" bigint PRIMARY KEY NOT NULL,
 	"size" integer NOT NULL,
+	"bare_titles" integer NOT NULL,
 	"vector" "bytea" NOT NULL,
 	"terms" jsonb NOT NULL,
 	"first_at" timestamp with time zone NOT NULL,

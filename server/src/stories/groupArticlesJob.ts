@@ -90,7 +90,7 @@ async function place(context: Context, clusters: Cluster[]): Promise<void> {
     const ours = clusters.filter(({ id }) => claimed.some((article) => article.id === id));
     if (ours.length === 0) return undefined;
 
-    const opened = await openIndex(db, ours, last);
+    const opened = await openIndex(db, ours, context.embedder, last);
     await saveGrouping(db, opened.index.group(ours));
     await addUsage({ ...context, db }, { articles: ours.length });
     await endOutage(db, 'embedder');

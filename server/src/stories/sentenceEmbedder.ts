@@ -4,5 +4,5 @@ import type { Embedder } from './embedder.ts';
 const TASK = new URL('./embedTask.ts', import.meta.url);
 
 export function createSentenceEmbedder(thread: ModelThread): Embedder {
-  return { embed: (texts) => thread.run(TASK, texts) };
+  return { weight: 0.8, embed: (texts) => thread.run(TASK, texts) };
 }

@@ -22,6 +22,7 @@ export const events = pgTable(
   {
     id: bigint({ mode: 'number' }).primaryKey(),
     size: integer().notNull(),
+    bareTitles: integer().notNull(),
     vector: bytea().notNull(),
     terms: jsonb().$type<[term: string, weight: number][]>().notNull(),
     firstAt: instant().notNull(),

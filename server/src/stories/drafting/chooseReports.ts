@@ -1,6 +1,7 @@
 import { isTeaser } from '@evenbrief/core/editorial/wording/teasers';
 
-import { termLikeness, weighTerms } from '../grouping/cluster.ts';
+import { weighTerms } from '../grouping/cluster.ts';
+import { termLikeness } from '../grouping/likeness.ts';
 import { bringsNews } from '../novelty.ts';
 import { isLurid } from '../ranking/consequence.ts';
 

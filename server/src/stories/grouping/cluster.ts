@@ -1,28 +1,20 @@
-import { DAY_MS } from '@evenbrief/core/contract/time';
 import { findNames } from '@evenbrief/core/editorial/text/names';
 import { contentTerms } from '@evenbrief/core/editorial/text/terms';
 
 import type { Embedder } from '../embedder.ts';
 
-export const G = {
-  wE: 0.55,
-  gamma: 0.3,
-  perDay: 0.08,
-  join: 0.42,
-  merge: 0.47,
-  name: 1.5,
-  title: 2,
-  prior: 200,
-  cands: 8,
-};
 const LEAD_LENGTH = 400;
 const TERMS_KEPT = 80;
+const TITLE_WEIGHT = 2;
+const NAME_WEIGHT = 1.5;
 
 /** What grouping knows of an event. A lone article is a cluster of one. */
 export interface Cluster {
   /** The id of the article that started it. */
   id: number;
   size: number;
+  /** How many of its articles are a title alone. */
+  bareTitles: number;
   /** The sum of its articles' embeddings. */
   vector: Float32Array;
   /** The sum of its articles' term weights. */
@@ -46,11 +38,11 @@ export function weighTerms({ title, text }: { title: string; text: string }): Ma
   const lead = leadOf(text);
   const weights = new Map(contentTerms(lead).map((term) => [term, 1]));
   for (const term of new Set(contentTerms(title))) {
-    weights.set(term, (weights.get(term) ?? 0) + G.title);
+    weights.set(term, (weights.get(term) ?? 0) + TITLE_WEIGHT);
   }
   // Titles are left out, because many publishers capitalise every word of them.
   for (const term of new Set(contentTerms(findNames(lead).join(' ')))) {
-    weights.set(term, (weights.get(term) ?? 1) * G.name);
+    weights.set(term, (weights.get(term) ?? 1) * NAME_WEIGHT);
   }
   const length = Math.hypot(...weights.values());
   for (const [term, weight] of weights) weights.set(term, weight / length);
@@ -71,6 +63,7 @@ export async function clustersOf(
     return {
       id: article.id,
       size: 1,
+      bareTitles: article.text ? 0 : 1,
       vector,
       terms: weighTerms(article),
       firstAt: at,
@@ -88,54 +81,11 @@ export function combine(kept: Cluster, added: Cluster): Cluster {
   return {
     id: kept.id,
     size,
+    bareTitles: kept.bareTitles + added.bareTitles,
     vector: kept.vector.map((value, index) => value + (added.vector[index] ?? 0)),
     terms: new Map([...terms].sort((a, b) => b[1] - a[1]).slice(0, TERMS_KEPT)),
     firstAt: Math.min(kept.firstAt, added.firstAt),
     meanAt: Math.round(kept.meanAt + ((added.meanAt - kept.meanAt) * added.size) / size),
     lastAt: Math.max(kept.lastAt, added.lastAt),
   };
-}
-
-function meaningLikeness(a: Cluster, b: Cluster): number {
-  let product = 0;
-  let squaresA = 0;
-  let squaresB = 0;
-  for (let index = 0; index < a.vector.length; index++) {
-    const valueA = a.vector[index] ?? 0;
-    const valueB = b.vector[index] ?? 0;
-    product += valueA * valueB;
-    squaresA += valueA * valueA;
-    squaresB += valueB * valueB;
-  }
-  const lengths = Math.sqrt(squaresA * squaresB);
-  // The centre of a loose cluster is near everything on its subject, so looseness costs it.
-  const tightness = lengths / (a.size * b.size);
-  return (product / lengths) * tightness ** G.gamma;
-}
-
-/** The cosine of two sets of term weights. */
-export function termLikeness(
-  a: Map<string, number>,
-  b: Map<string, number>,
-  rarity: (term: string) => number = () => 1
-): number {
-  let product = 0;
-  let squaresA = 0;
-  let squaresB = 0;
-  a.forEach((weight, term) => {
-    const scale = rarity(term) ** 2;
-    squaresA += weight * weight * scale;
-    product += weight * (b.get(term) ?? 0) * scale;
-  });
-  b.forEach((weight, term) => (squaresB += (weight * rarity(term)) ** 2));
-  return product && product / Math.sqrt(squaresA * squaresB);
-}
-
-/** How surely two clusters are one event: meaning, names and terms, less the time between them. */
-export function likeness(a: Cluster, b: Cluster, rarity: (term: string) => number): number {
-  return (
-    G.wE * meaningLikeness(a, b) +
-    (1 - G.wE) * termLikeness(a.terms, b.terms, rarity) -
-    (G.perDay * Math.abs(a.meanAt - b.meanAt)) / DAY_MS
-  );
 }

@@ -1,7 +1,9 @@
 import { HOUR_MS } from '@evenbrief/core/contract/time';
 
-import { combine, G, likeness } from './cluster.ts';
+import { combine } from './cluster.ts';
+import { likeness } from './likeness.ts';
 
+import type { Embedder } from '../embedder.ts';
 import type { Cluster } from './cluster.ts';
 
 /** An event takes no article after this long without one. */
@@ -10,6 +12,11 @@ export const MAX_SILENCE_MS = 50 * HOUR_MS;
 const MAX_SPAN_MS = 96 * HOUR_MS;
 /** Bounds the work for one article, however many events are open. */
 const MAX_POSTINGS_READ = 600;
+const MAX_CANDIDATES = 8;
+const LIKENESS_TO_JOIN = 0.53;
+const LIKENESS_TO_MERGE = 0.59;
+/** Keeps a shared term from looking common while only a few events are open. */
+const ASSUMED_EVENTS = 200;
 
 export interface Grouping {
   /** The events that were started or grew. */
@@ -30,10 +37,15 @@ function canMeet(a: Cluster, b: Cluster): boolean {
 export class EventIndex {
   readonly #events = new Map<number, Cluster>();
   readonly #byTerm = new Map<string, Set<Cluster>>();
+  readonly #meaningWeight: number;
+
+  constructor(embedder: Embedder) {
+    this.#meaningWeight = embedder.weight;
+  }
 
   /** Counted in events, not articles, so that a big event's own names stay rare. */
   readonly #rarity = (term: string): number =>
-    Math.log((this.#events.size + G.prior) / (1 + (this.#byTerm.get(term)?.size ?? 1)));
+    Math.log((this.#events.size + ASSUMED_EVENTS) / (1 + (this.#byTerm.get(term)?.size ?? 1)));
 
   put(event: Cluster): void {
     this.#remove(event.id);
@@ -52,11 +64,11 @@ export class EventIndex {
     const eventOf = new Map<number, number>();
     const absorbed = new Map<number, number>();
     for (const article of articles) {
-      const match = this.#bestMatch(article, G.join);
+      const match = this.#bestMatch(article, LIKENESS_TO_JOIN);
       let event = match ? combine(match, article) : article;
       eventOf.set(article.id, event.id);
       // Early reports of one event can be too unlike to meet until later ones bridge them.
-      const twin = match && this.#bestMatch(event, G.merge);
+      const twin = match && this.#bestMatch(event, LIKENESS_TO_MERGE);
       if (twin) {
         const [larger, smaller] = twin.size >= event.size ? [twin, event] : [event, twin];
         this.#remove(smaller.id);
@@ -106,7 +118,7 @@ export class EventIndex {
     return [...shared]
       .filter(([event, share]) => share > floor && event.id !== wanted.id && canMeet(event, wanted))
       .sort((a, b) => b[1] - a[1] || a[0].id - b[0].id)
-      .slice(0, G.cands)
+      .slice(0, MAX_CANDIDATES)
       .map(([event]) => event);
   }
 
@@ -114,7 +126,7 @@ export class EventIndex {
     let best: Cluster | undefined;
     let bestLikeness = threshold;
     for (const event of this.#candidates(wanted)) {
-      const value = likeness(wanted, event, this.#rarity);
+      const value = likeness(wanted, event, this.#meaningWeight, this.#rarity);
       if (value > bestLikeness) [best, bestLikeness] = [event, value];
     }
     return best;

@@ -5,6 +5,7 @@ import { developments, eventArticles, eventChanges, events } from '../../storage
 import { EventIndex, MAX_SILENCE_MS } from './eventIndex.ts';
 
 import type { Database } from '../../storage/database.ts';
+import type { Embedder } from '../embedder.ts';
 import type { Cluster } from './cluster.ts';
 import type { Grouping } from './eventIndex.ts';
 
@@ -20,6 +21,7 @@ function clusterFromRow(row: typeof events.$inferSelect): Cluster {
   return {
     id: row.id,
     size: row.size,
+    bareTitles: row.bareTitles,
     // Copied, because the driver's buffer need not start on a multiple of four.
     vector: new Float32Array(new Uint8Array(row.vector).buffer),
     terms: new Map(row.terms),
@@ -32,6 +34,7 @@ function clusterFromRow(row: typeof events.$inferSelect): Cluster {
 function rowFromCluster({
   id,
   size,
+  bareTitles,
   vector,
   terms,
   ...times
@@ -39,6 +42,7 @@ function rowFromCluster({
   return {
     id,
     size,
+    bareTitles,
     vector: Buffer.from(vector.buffer, vector.byteOffset, vector.byteLength),
     terms: [...terms],
     firstAt: new Date(times.firstAt),
@@ -54,6 +58,7 @@ function rowFromCluster({
 export async function openIndex(
   transaction: Database,
   articles: Cluster[],
+  embedder: Embedder,
   last: LoadedIndex | undefined
 ): Promise<LoadedIndex> {
   const [counted] = await transaction
@@ -70,7 +75,7 @@ export async function openIndex(
   const until = Math.max(...times) + MAX_SILENCE_MS;
 
   const kept = last?.changes === changes - 1 && last.from <= until ? last : undefined;
-  const index = kept?.index ?? new EventIndex();
+  const index = kept?.index ?? new EventIndex(embedder);
   const rows = await transaction
     .select()
     .from(events)
@@ -95,7 +100,16 @@ export async function saveGrouping(
     .values(changed.map(rowFromCluster))
     .onConflictDoUpdate({
       target: events.id,
-      set: excluded('size', 'vector', 'terms', 'firstAt', 'meanAt', 'lastAt', 'needsReview'),
+      set: excluded(
+        'size',
+        'bareTitles',
+        'vector',
+        'terms',
+        'firstAt',
+        'meanAt',
+        'lastAt',
+        'needsReview'
+      ),
     });
   for (const [absorbedId, eventId] of absorbed) {
     await transaction

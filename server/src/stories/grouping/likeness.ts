@@ -1,0 +1,68 @@
+import { DAY_MS } from '@evenbrief/core/contract/time';
+
+import type { Cluster } from './cluster.ts';
+
+const LOOSENESS_COST = 0.5;
+/** What a day or more between two clusters takes from their likeness. */
+const TIME_COST = 0.1;
+/** Titles alone have less in common than titles with text. This makes up for it. */
+const BARE_TITLES_ALLOWANCE = 0.22;
+const TERMS_FOR_FULL_ALLOWANCE = 0.1;
+
+function meaningLikeness(a: Cluster, b: Cluster): number {
+  let product = 0;
+  let squaresA = 0;
+  let squaresB = 0;
+  for (let index = 0; index < a.vector.length; index++) {
+    const valueA = a.vector[index] ?? 0;
+    const valueB = b.vector[index] ?? 0;
+    product += valueA * valueB;
+    squaresA += valueA * valueA;
+    squaresB += valueB * valueB;
+  }
+  const lengths = Math.sqrt(squaresA * squaresB);
+  // The centre of a loose cluster is near everything on its subject, so looseness costs it.
+  const tightness = lengths / (a.size * b.size);
+  return (product / lengths) * tightness ** LOOSENESS_COST;
+}
+
+/** The cosine of two sets of term weights. */
+export function termLikeness(
+  a: Map<string, number>,
+  b: Map<string, number>,
+  rarity: (term: string) => number = () => 1
+): number {
+  let product = 0;
+  let squaresA = 0;
+  let squaresB = 0;
+  a.forEach((weight, term) => {
+    const scale = rarity(term) ** 2;
+    squaresA += weight * weight * scale;
+    product += weight * (b.get(term) ?? 0) * scale;
+  });
+  b.forEach((weight, term) => (squaresB += (weight * rarity(term)) ** 2));
+  return product && product / Math.sqrt(squaresA * squaresB);
+}
+
+/** It needs shared terms, and an event that several titles have formed without it. */
+function bareTitlesAllowance(a: Cluster, b: Cluster, terms: number): number {
+  const bareShare = (a.bareTitles / a.size) * (b.bareTitles / b.size);
+  const formed = 1 - 1 / Math.max(a.size, b.size);
+  return BARE_TITLES_ALLOWANCE * bareShare * formed * Math.min(1, terms / TERMS_FOR_FULL_ALLOWANCE);
+}
+
+/** How surely two clusters are one event: meaning, names and terms, less the time between them. */
+export function likeness(
+  a: Cluster,
+  b: Cluster,
+  meaningWeight: number,
+  rarity: (term: string) => number
+): number {
+  const terms = termLikeness(a.terms, b.terms, rarity);
+  return (
+    meaningWeight * meaningLikeness(a, b) +
+    (1 - meaningWeight) * terms +
+    bareTitlesAllowance(a, b, terms) -
+    TIME_COST * Math.min(1, Math.abs(a.meanAt - b.meanAt) / DAY_MS)
+  );
+}
