@@ -1,0 +1,3 @@
+import { buildWebApp } from './webBuild.ts';
+
+export default (): Promise<void> => buildWebApp();
