@@ -1,0 +1,109 @@
+import { keyFormSchema } from '@/services/personal/key/keyForm';
+import { clearLeftoverKey, removeKey } from '@/services/personal/key/savedKey';
+import { validateKey } from '@/services/personal/key/validateKey';
+import { useIsCheckingKey, useKeyState } from '@/stores/keyState';
+
+import { followCity, installApp, installWithKey, KEY, model, refresh, SERVICE } from './newsroom';
+
+const OTHER = { url: 'https://other.example/v1', model: 'large', isCustom: true };
+
+describe('the form', () => {
+  const schema = keyFormSchema({
+    ...SERVICE,
+    name: 'Example AI',
+    keyPage: 'https://model.example',
+  });
+
+  test.each([
+    `  ${KEY}\n`,
+    `"${KEY}"`,
+    `Bearer ${KEY}`,
+    `\u200b${KEY}\u00a0`,
+    'reader-secret -4471',
+  ])('reads %j as the key', (key) => {
+    expect(schema.parse({ isCustom: false, url: '', model: '', key })).toEqual({
+      ...SERVICE,
+      key: KEY,
+    });
+  });
+
+  test('tidies another service’s address', () => {
+    const url = ' HTTPS://Other.example/v1/chat/completions/ ';
+    expect(schema.parse({ ...OTHER, url, key: KEY }).url).toBe(OTHER.url);
+  });
+
+  test.each([
+    'http://other.example/v1',
+    'other.example',
+    'https://model.example@other.example',
+    'https://other.example/v1?key=1',
+    '',
+  ])('refuses the address %j', (url) => {
+    expect(schema.safeParse({ ...OTHER, url, key: KEY }).error?.issues[0]?.message).toMatch(
+      /https:/
+    );
+  });
+});
+
+test('the saved key is checked again at its own address, and never sent to another', async () => {
+  await installWithKey();
+  expect(await validateKey({ ...OTHER, key: '' })).toEqual({ outcome: 'none' });
+  expect(await validateKey({ ...SERVICE, key: '' })).toEqual({ outcome: 'valid' });
+  expect(model.calls.map(({ connection }) => connection)).toEqual([
+    { url: SERVICE.url, model: SERVICE.model, key: KEY },
+  ]);
+});
+
+test.each([
+  ['cannot move the key', { url: OTHER.url, model: 'newer' }, SERVICE.model],
+  ['can name a newer model at the same address', { model: 'newer' }, 'newer'],
+])('an app update %s', async (_, update, expectedModel) => {
+  const { config } = await installWithKey();
+  Object.assign(config.keyService, update);
+  followCity('Leeds');
+  await refresh();
+  expect(model.calls[0]?.connection).toEqual({ url: SERVICE.url, model: expectedModel, key: KEY });
+});
+
+test('a check that times out leaves the saved key and its status alone', async () => {
+  const { secrets } = await installWithKey();
+  model.failWith('timeout', 'No answer');
+  expect(await validateKey({ ...OTHER, key: 'another' })).toMatchObject({ outcome: 'undecided' });
+  expect(useKeyState.getState()).toMatchObject({ status: 'valid', service: SERVICE });
+  expect(await secrets.read()).toContain(KEY);
+});
+
+test('a check that ends after a removal or reset saves nothing', async () => {
+  const { secrets } = await installApp();
+  const release = model.hold();
+  const validation = validateKey({ ...SERVICE, key: KEY });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(useIsCheckingKey.getState()).toBe(true);
+  await removeKey();
+  release();
+  expect(await validation).toEqual({ outcome: 'cancelled' });
+  expect([
+    await secrets.read(),
+    useKeyState.getState().status,
+    useIsCheckingKey.getState(),
+  ]).toEqual([null, 'none', false]);
+});
+
+test('a key that cannot be stored is not called valid', async () => {
+  const { secrets } = await installApp();
+  secrets.write = () => Promise.reject(new Error('Keystore failed'));
+  expect(await validateKey({ ...SERVICE, key: KEY })).toEqual({ outcome: 'not-saved' });
+  expect([useKeyState.getState().status, useIsCheckingKey.getState()]).toEqual(['none', false]);
+});
+
+test('a phone restored from a backup, which has no key, asks for it again', async () => {
+  const { secrets } = await installWithKey();
+  await secrets.clear();
+  await clearLeftoverKey();
+  followCity('Leeds');
+  await refresh();
+  expect(useKeyState.getState()).toMatchObject({
+    status: 'invalid',
+    reason: expect.stringMatching(/secure storage/),
+  });
+});
