@@ -17,7 +17,7 @@ const BAD_KEY =
   /api[ _-]?key[^.]{0,60}(not valid|invalid|expired|incorrect|not found|missing|revoked|leaked|disabled)|(valid|incorrect|wrong|bad|expired|missing|revoked|unknown)[ _-](x-)?(api[ _-]?key|auth\w* key|credentials)/i;
 const MODERATION = /moderation|flagged|content[ _](filter|policy|management)/i;
 const TOO_LARGE =
-  /(request|prompt|input|payload)( is)? too (large|long)|context[ _](length|size|window)|reduce the length|max completion tokens reached|too many (input )?tokens\b(?! per)/i;
+  /(request|prompt|input|payload)( is)? too (large|long)|context[ _](length|size|window)|_tokens\W? (is too large|must be (less|at most))|reduce the length|max completion tokens reached|too many (input )?tokens\b(?! per)/i;
 const NO_CREDIT = /insufficient[ _](quota|credit|balance|funds)|credit balance|RESOURCE_EXHAUSTED/i;
 const RATE_LIMIT = /rate[ _]limit|quota/i;
 const DAILY = /per[ _-]?day|\bdaily\b|\b[RT]PD\b/i;
@@ -102,7 +102,7 @@ export function readFailure(reply: ChatReply, key: string | undefined): ChatFail
 
   const text = JSON.stringify(body, (name, value: unknown) =>
     // These fields quote the news, which can be about keys, quotas or anything else.
-    name === 'flagged_input' || (name === 'failed_generation' && String(value).includes('{'))
+    name.endsWith('input') || (name === 'failed_generation' && String(value).includes('{'))
       ? ''
       : value
   ).slice(0, MAX_EXAMINED_LENGTH);
