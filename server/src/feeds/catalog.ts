@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { tidyText } from '@evenbrief/core/contract/fields';
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { foldText } from '@evenbrief/core/filtering/phrases';
+import JSON5 from 'json5';
 import { z } from 'zod';
 
 import { SetupError } from '../setupError.ts';
@@ -75,6 +76,12 @@ export interface PublisherFeed extends CatalogFeed {
   country: string;
 }
 
+function withPlainKeys(_key: string, value: unknown): unknown {
+  if (!value || typeof value !== 'object' || Array.isArray(value)) return value;
+  const fields = Object.entries(value).map(([key, field]) => [key.trim().toLowerCase(), field]);
+  return Object.fromEntries(fields);
+}
+
 /** Such as `publisher 3 (Harbour Post), feed 2: url is missing`. */
 function describeMistake(json: unknown, { path, message }: z.core.$ZodIssue): string {
   const [publisher, , feed] = path;
@@ -113,9 +120,9 @@ export async function loadCatalog(file: string): Promise<Catalog> {
   if (source.includes('\uFFFD')) throw refuse('has undecodable characters. Save it as UTF-8');
   let json: unknown;
   try {
-    json = JSON.parse(source);
+    json = JSON5.parse(source, withPlainKeys);
   } catch (error) {
-    throw refuse(`is not valid JSON (${tidyText((error as SyntaxError).message)})`);
+    throw refuse(`is not valid JSON (${(error as SyntaxError).message.replace('JSON5: ', '')})`);
   }
 
   const { data, error } = catalogSchema.safeParse(json);

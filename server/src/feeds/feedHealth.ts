@@ -9,11 +9,11 @@ import type { Context } from '../services.ts';
 import type { Database } from '../storage/database.ts';
 import type { FeedState } from '../storage/schema/feeds.ts';
 
-export const SILENT_DAYS = 3;
+const SILENT_DAYS = 3;
 /** A feed this long past its turn shows that no worker is polling. */
 const OVERDUE_MS = 10 * MINUTE_MS;
 
-export type FeedStatus = 'ok' | 'failing' | 'silent' | 'untried';
+type FeedStatus = 'ok' | 'failing' | 'silent' | 'untried';
 
 export interface FeedHealth extends Partial<Omit<FeedState, 'id' | 'version'>> {
   publisher: string;
@@ -67,23 +67,18 @@ export async function feedProblems(context: HealthContext): Promise<Problem[]> {
     problems.push({ code: 'feeds_not_polled', message, delaysStories: true });
   }
 
-  const count = (status: FeedStatus): number =>
-    health.filter((feed) => feed.status === status).length;
-  const failing = count('failing');
+  const failing = health.filter(({ status }) => status === 'failing').length;
   if (failing > 0) {
     const message = `${failing} of ${health.length} feeds cannot be read.`;
     // Some feeds are always down. It is an outage when next to none answer.
     const delaysStories = failing > 0.9 * health.length;
     problems.push({ code: 'feeds_failing', message, delaysStories });
   }
-  const silent = count('silent');
-  if (silent > 0) {
-    const message = `${silent} of ${health.length} feeds have had nothing new for ${SILENT_DAYS} days.`;
-    problems.push({
-      code: 'feeds_silent',
-      message,
-      delaysStories: failing + silent === health.length,
-    });
+  const answering = health.filter(({ failures }) => failures === 0);
+  const isStale = ({ lastNewItemAt }: FeedHealth): boolean => now - Number(lastNewItemAt) > DAY_MS;
+  if (answering.length > 0 && answering.every(isStale)) {
+    const message = 'No feed has had anything new for a day.';
+    problems.push({ code: 'feeds_silent', message, delaysStories: true });
   }
   return problems;
 }

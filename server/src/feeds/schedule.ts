@@ -17,7 +17,8 @@ export function waitAfterSuccess(
   quietForMs: number,
   freshForMs: number
 ): number {
-  const byPace = Math.min(quietForMs / POLLS_PER_SILENCE, QUIET_INTERVALS * intervalMs);
+  const quietIntervals = Math.floor(quietForMs / POLLS_PER_SILENCE / intervalMs);
+  const byPace = Math.min(quietIntervals, QUIET_INTERVALS) * intervalMs;
   const byCache = Math.min(freshForMs, CACHED_INTERVALS * intervalMs);
   return Math.min(Math.max(intervalMs, byPace, byCache), LONGEST_WAIT_MS);
 }

@@ -3,6 +3,7 @@ import { getTableColumns, or, sql } from 'drizzle-orm';
 
 import { articles } from '../../storage/schema/articles.ts';
 import { listings } from '../../storage/schema/feeds.ts';
+import { pageIdentity } from '../reading/links.ts';
 
 import type { Database } from '../../storage/database.ts';
 import type { Article } from '../../storage/schema/articles.ts';
@@ -60,15 +61,18 @@ export async function loadKnownArticles(
   byGuid.delete(null);
 
   return ({ keys, article }) => {
-    // Some feeds hand an old guid to a new article, so a guid alone is not believed.
-    const sameGuid = (byGuid.get(keys.guidKey) ?? []).filter(({ articleId }) => {
+    // Feeds hand old guids to new articles, so under another address the words must agree too.
+    const isSamePiece = ({ articleId }: Listing): boolean => {
       const earlier = byId.get(articleId);
-      return !earlier || sharesWords(earlier, article);
-    });
+      if (!earlier || earlier.url === article.url) return true;
+      return (
+        pageIdentity(earlier.url) === pageIdentity(article.url) || sharesWords(earlier, article)
+      );
+    };
     const found = [
-      ...(byPage.get(keys.pageKey) ?? []),
+      ...(byPage.get(keys.pageKey) ?? []).filter(isSamePiece),
       ...(byWording.get(keys.wordingKey) ?? []),
-      ...sameGuid,
+      ...(byGuid.get(keys.guidKey) ?? []).filter(isSamePiece),
     ];
     const match =
       byUrl.get(article.url) ?? found.map(({ articleId }) => byId.get(articleId)).find(Boolean);

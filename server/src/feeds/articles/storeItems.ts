@@ -1,10 +1,11 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { DAY_MS } from '@evenbrief/core/contract/time';
 import { eq, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
 
+import { bulkInsert } from '../../storage/bulkInsert.ts';
 import { articles } from '../../storage/schema/articles.ts';
 import { listings } from '../../storage/schema/feeds.ts';
+import { reviewEventsOf } from '../../stories/grouping/eventStore.ts';
 import { toCandidates } from './candidates.ts';
 import { loadKnownArticles } from './knownArticles.ts';
 import { mergeListing } from './mergeListing.ts';
@@ -16,21 +17,6 @@ import type { PublisherFeed } from '../catalog.ts';
 import type { FeedItem } from '../reading/readFeed.ts';
 import type { Candidate } from './candidates.ts';
 import type { Novelty } from './mergeListing.ts';
-import type { SQL, Table } from 'drizzle-orm';
-
-/** Sends all the rows as one parameter, which is several times quicker than one for each value. */
-function bulkInsert(table: Table, rows: object[]): SQL {
-  const names = Object.keys(rows[0] ?? {}).map((key) => [key, toSnakeCase(key)] as const);
-  const columns = sql.join(
-    names.map(([, column]) => sql.identifier(column)),
-    sql`, `
-  );
-  const records = rows.map((row) =>
-    Object.fromEntries(names.map(([key, column]) => [column, Reflect.get(row, key)]))
-  );
-  return sql`insert into ${table} (${columns})
-    select ${columns} from json_populate_recordset(null::${table}, ${JSON.stringify(records)})`;
-}
 
 function noveltyOf({ keys }: Candidate, earlier: Listing | undefined): Novelty {
   if (!earlier) return 'new-to-feed';
@@ -45,6 +31,8 @@ async function updateArticle(
   if (Object.keys(changes).length === 0) return;
   if (changes.title !== undefined) changes.revision = known.revision + 1;
   await db.update(articles).set(changes).where(eq(articles.id, known.id));
+  // A source that proves to be opinion has to leave its story.
+  if (changes.kind || changes.reach) await reviewEventsOf(db, [known.id]);
   Object.assign(known, changes);
 }
 
@@ -95,6 +83,7 @@ export async function storeItems(
   const candidates = toCandidates(feed, items, now);
   await lockArticles(transaction);
   const findKnown = await loadKnownArticles(transaction, candidates);
+  const pages = new Set(candidates.map(({ keys }) => keys.pageKey));
   const ageOf = (moment: Date): number => now.getTime() - moment.getTime();
 
   const fresh: Candidate[] = [];
@@ -103,7 +92,11 @@ export async function storeItems(
   for (const candidate of candidates) {
     const { keys, article } = candidate;
     const match = findKnown(candidate);
-    const earlier = match?.listings.find(({ feedId }) => feedId === feed.id);
+    // How this feed last listed the item, perhaps under an address that it has since dropped.
+    const [earlier] = (match?.listings ?? [])
+      .filter(({ feedId }) => feedId === feed.id)
+      .filter(({ pageKey }) => pageKey === keys.pageKey || !pages.has(pageKey))
+      .sort((a, b) => ageOf(a.lastListedAt) - ageOf(b.lastListedAt));
     const novelty = noveltyOf(candidate, earlier);
     if (!earlier) newItemDates.push(article.publishedAt);
 

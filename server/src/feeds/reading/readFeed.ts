@@ -45,7 +45,7 @@ const rebase = (base: string | undefined, outer: string | undefined): string | u
 
 function readLink(written: string | undefined, base: string | undefined): string | null {
   const link = written
-    ?.replace(/<!\[CDATA\[|\]\]>/g, '')
+    ?.replace(/<!\[CDATA\[|\]\]>|\p{Cc}/gu, '')
     .replace(/&(amp|#0?38);/g, '&')
     .trim();
   if (!link) return null;
@@ -79,12 +79,13 @@ function readItem(entry: Entry, base: string | undefined, homePage: string | und
   };
 }
 
-function findProblem(item: FeedItem, entry: Entry): string | undefined {
+function findProblem(item: FeedItem, entry: Entry, twin: FeedItem | undefined): string | undefined {
   if (!item.title) return 'has no title';
   if (isGarbled(item.title)) {
     return 'has a title that cannot be decoded: a wrong or missing encoding, or a custom entity';
   }
   if (!item.url) return 'has no http(s) link';
+  if (twin && twin.title !== item.title) return 'has the link of an earlier item';
   const date = entry.dates.find(Boolean);
   return date && !item.publishedAt
     ? `has an unreadable or ambiguous date (${shorten(plainLine(date), 40)})`
@@ -98,9 +99,11 @@ export function readFeed({ bytes, charset, url }: FeedSource): Feed {
   const homePage = rebase(document.homePage, base);
 
   const problems: string[] = [];
+  const byUrl = new Map<string | null, FeedItem>();
   const items = document.entries.map((entry, index) => {
     const item = readItem(entry, base, homePage);
-    const problem = findProblem(item, entry);
+    const problem = findProblem(item, entry, byUrl.get(item.url));
+    byUrl.set(item.url, item);
     if (problem) problems.push(`item ${index + 1} ${problem}`);
     return item;
   });
