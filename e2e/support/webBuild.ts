@@ -31,5 +31,5 @@ export async function serveWebApp(folder = WEB_BUILD_DIR): Promise<WebApp> {
   const host = fastify({ forceCloseConnections: true });
   await host.register(staticFiles, { root: folder });
   host.setNotFoundHandler((_request, reply) => reply.sendFile('index.html'));
-  return { url: await host.listen({ host: '127.0.0.1' }), stop: () => host.close() };
+  return { url: await host.listen({ host: '127.0.0.1', port: 0 }), stop: () => host.close() };
 }

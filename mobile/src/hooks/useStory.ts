@@ -7,6 +7,7 @@ import { useWithdrawnStories } from '@/stores/withdrawnStories';
 
 import { useIsOnline } from './useIsOnline';
 import { useMuteFilter } from './useMuteFilter';
+import { usePersonalStories } from './usePersonalStories';
 import { useSavedStories } from './useSavedStories';
 
 import type { ApiError } from '@/services/api';
@@ -26,7 +27,8 @@ function absenceFor(error: ApiError): StoryAbsence {
 /** A story as the reader's mutes leave it: from the phone if it is there, or else from the server. */
 export function useStory(id: string): StoryLookup {
   const { stories, isLoaded } = useSavedStories();
-  const saved = stories.find((story) => story.id === id);
+  // The merge drops a story that the phone wrote once the server tells it too, even while it is open.
+  const saved = [...stories, ...usePersonalStories().stories].find((story) => story.id === id);
   const isWithdrawn = useWithdrawnStories(({ ids }) => ids.includes(id));
   const { data, error, isFetching, refetch } = useQuery({
     ...storyQuery(id),

@@ -57,7 +57,7 @@ function Timeline(): ReactNode {
         isRefreshing={awaited !== undefined}
         onRefresh={refresh}
       />
-      <View style={styles.page} onTouchStart={arrivals.hold}>
+      <View style={styles.page} onTouchStart={arrivals.hold} onPointerDown={arrivals.hold}>
         <TimelineList
           key={openings}
           ref={list}
@@ -74,8 +74,8 @@ function Timeline(): ReactNode {
             )
           }
         />
-        {arrivals.count > 0 && (
-          <ArrivalsButton count={arrivals.count} onPress={() => openFromTop(chip)} />
+        {arrivals.added + arrivals.updated > 0 && (
+          <ArrivalsButton arrivals={arrivals} onPress={() => openFromTop(chip)} />
         )}
       </View>
       {days.connection === 'offline' && <OfflineStrip />}

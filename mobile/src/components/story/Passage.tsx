@@ -25,8 +25,8 @@ export function Passage({ quotes, fact, publisher, onOpen }: PassageProps): Reac
   return (
     <View testID="passage" style={styles.passage}>
       <View style={styles.rule} />
-      {quotes.map((quote) => (
-        <Text key={quote} selectable>
+      {quotes.map((quote, position) => (
+        <Text key={quote} selectable style={position > 0 && styles.further}>
           “
           {markSharedWords(quote, fact).map(({ text, isShared }, index) => (
             <Text key={index} style={isShared && styles.shared}>
@@ -68,6 +68,7 @@ const useStyles = themedStyles(({ colors }) => ({
     width: 3,
     backgroundColor: colors.action,
   },
+  further: { marginTop: SPACE.sm },
   shared: { backgroundColor: colors.tint },
   link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   publisher: { flexShrink: 1 },

@@ -8,17 +8,23 @@ import { SPACE, themedStyles } from '@/theme';
 
 import { Button } from '../Button';
 
+import type { Arrivals } from '@/hooks/timeline/useArrivals';
 import type { ReactNode } from 'react';
 
 interface ArrivalsButtonProps {
-  count: number;
+  arrivals: Arrivals;
   onPress: () => void;
 }
 
 /** Floats over the list while new stories wait to be let in. */
-export function ArrivalsButton({ count, onPress }: ArrivalsButtonProps): ReactNode {
+export function ArrivalsButton({
+  arrivals: { added, updated },
+  onPress,
+}: ArrivalsButtonProps): ReactNode {
   const styles = useStyles();
-  const label = t('timeline.arrivals', { count });
+  const label = t(added > 0 ? 'timeline.arrivals' : 'timeline.updates', {
+    count: added || updated,
+  });
   useAnnouncement(label);
   return (
     <View style={styles.layer}>

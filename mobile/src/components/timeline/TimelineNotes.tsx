@@ -50,4 +50,4 @@ export function TimelineNotes(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ notes: { gap: SPACE.md } });
+const styles = StyleSheet.create({ notes: { gap: SPACE.md, paddingTop: SPACE.xs } });

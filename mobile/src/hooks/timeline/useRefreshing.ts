@@ -11,8 +11,8 @@ import { refreshTimeline } from '@/services/timeline';
 import { showToast } from '@/stores/toast';
 import { beginVisit } from '@/stores/visits';
 
+import type { Arrivals } from './useArrivals';
 import type { Days } from './useDays';
-import type { Arrivals } from './useTimeline';
 
 const CHECK_EVERY_MS = 5 * MINUTE_MS;
 // A new server has no stories for its first minutes.

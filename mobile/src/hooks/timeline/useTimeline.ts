@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 
 import { applyMutes } from '@evenbrief/core/filtering/mutes';
 import { isInScope } from '@evenbrief/core/filtering/scope';
@@ -13,46 +13,15 @@ import { buildRows, NOTES_ROW } from '@/utils/timeline/rows';
 import { useBriefs } from '../useBriefs';
 import { useMuteFilter } from '../useMuteFilter';
 import { usePersonalStories } from '../usePersonalStories';
+import { useArrivals } from './useArrivals';
 import { useCoverage } from './useCoverage';
 
+import type { Arrivals } from './useArrivals';
 import type { Days } from './useDays';
-import type { TaggedStory } from '@/services/personal/mergeStories';
 import type { TimelineChip } from '@/utils/timeline/chips';
 import type { TimelineRow } from '@/utils/timeline/rows';
 
 const NO_STORIES = [NOTES_ROW];
-
-export interface Arrivals {
-  /** How many stories are waiting to be let in. */
-  count: number;
-  /** From now on, a story that would push others aside waits. */
-  hold(): void;
-  release(): void;
-}
-
-/** `view` stands for the reader's choices: a hold ends when they change. */
-function useArrivals(stories: TaggedStory[], view: object): [TaggedStory[], Arrivals] {
-  const [snapshot, setSnapshot] = useState<{ view: object; stories: TaggedStory[] }>();
-  const held = snapshot?.view === view ? snapshot.stories : undefined;
-
-  const shown = useMemo(() => {
-    const oldest = held?.at(-1);
-    if (!oldest) return stories;
-    const ids = new Set(held?.map((story) => story.id));
-    return stories.filter((story) => ids.has(story.id) || story.publishedAt < oldest.publishedAt);
-  }, [stories, held]);
-
-  return [
-    shown,
-    {
-      count: stories.length - shown.length,
-      hold() {
-        if (!held && stories.length > 0) setSnapshot({ view, stories });
-      },
-      release: () => setSnapshot(undefined),
-    },
-  ];
-}
 
 /** Turns the loaded days into the rows for one chip. */
 export function useTimeline(

@@ -8,6 +8,7 @@ export const timeline = {
   backToTimeline: 'See the latest news',
   failedToast: 'Couldn’t get the latest news.',
   arrivals: { one: '1 new story', other: '%{count} new stories' },
+  updates: { one: '1 story has changed', other: '%{count} stories have changed' },
   chips: {
     label: 'Stories to show',
     all: 'All',

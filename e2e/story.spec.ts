@@ -1,0 +1,146 @@
+import { expect, FAILED_REQUEST, test } from './support/fixtures.ts';
+import { beforeNoon, card, refresh } from './support/timeline.ts';
+
+const REOPENED = 'The Calder Bridge reopened to traffic on Monday.';
+const REPAIRS = 'The repairs took 14 months.';
+
+test('check 6: muting a publisher hides its source, and a story that has no other', async ({
+  page,
+  backend,
+}) => {
+  await backend.publish({
+    id: 'two',
+    headline: 'Bridge reopens',
+    publishers: ['Harbour Times', 'Meridian Wire'],
+  });
+  await backend.publish({
+    id: 'one',
+    headline: 'Library extends hours',
+    publishers: ['Meridian Wire'],
+  });
+  await page.goto('/');
+  await expect(card(page, 'Library extends hours')).toBeVisible();
+
+  await card(page, 'Bridge reopens').click();
+  await page.getByRole('button', { name: 'Mute publisher Meridian Wire' }).click();
+  await expect(page.getByTestId('source')).toHaveText([/Harbour Times/]);
+  await expect(page.getByTestId('fact')).toHaveText([new RegExp(REOPENED)]);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByTestId('card-headline')).toHaveText(['Bridge reopens']);
+
+  await page.goto('/story/one');
+  await expect(page.getByText('This story is muted')).toBeVisible();
+});
+
+test('a story opens by its id, shows its passages and leads to what came before', async ({
+  page,
+  backend,
+}) => {
+  await backend.publish({ id: 'closed', headline: 'Bridge closes', publishedAt: beforeNoon(21) });
+  await backend.publish({
+    id: 'bridge',
+    follows: 'closed',
+    publishedAt: beforeNoon(20),
+    evidence: [
+      [{ url: 'https://publisher0.example/bridge', quote: 'Cars crossed again on Monday.' }],
+      [{ url: 'https://publisher1.example/bridge', quote: 'Crews worked for <b>14 months</b>.' }],
+    ],
+  });
+  await page.goto('/story/bridge');
+  await expect(page.getByTestId('newsrooms')).toContainText('2 independent newsrooms');
+  await expect(page.getByTestId('passage')).toHaveCount(0);
+  await page.getByRole('button', { name: REPAIRS }).click();
+  await expect(page.getByTestId('passage')).toHaveText(
+    '“Crews worked for <b>14 months</b>.”Meridian Wire'
+  );
+
+  await page.getByTestId('earlier-developments').getByRole('button').click();
+  await expect(page.getByRole('heading', { name: 'Bridge closes' })).toBeVisible();
+});
+
+test('a read mark survives an added source, and new facts and a correction show once', async ({
+  page,
+  backend,
+}) => {
+  const { headline, publishedAt } = await backend.publish();
+  const revise = async (fields: Parameters<typeof backend.publish>[0]) => {
+    await backend.db.execute('delete from stories');
+    await backend.publish({
+      publishedAt,
+      publishers: ['Harbour Times', 'Meridian Wire', 'The Ledger'],
+      ...fields,
+    });
+    await refresh(page);
+  };
+  await page.goto('/');
+  await card(page, headline).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await revise({});
+  await expect(card(page, headline)).toContainText(/3 sources\s*Read/);
+
+  const corrected = 'The repairs took 16 months.';
+  await revise({
+    facts: [REOPENED, corrected, 'Tolls resume in June.'],
+    corrections: [
+      { correctedAt: publishedAt, previous: 'A fact that this reader never saw.', current: null },
+      { correctedAt: publishedAt, previous: REPAIRS, current: corrected },
+    ],
+  });
+  await card(page, 'Corrected').click();
+  await expect(page.getByTestId('correction')).toContainText(REPAIRS);
+  await expect(page.getByTestId('new-fact')).toHaveCount(2);
+
+  await page.reload();
+  await expect(page.getByTestId('fact')).toHaveCount(3);
+  await expect(page.getByTestId('correction')).toHaveCount(0);
+  await expect(page.getByTestId('new-fact')).toHaveCount(0);
+});
+
+test('search finds a saved story, and neither searching nor reading reaches the server', async ({
+  page,
+  backend,
+}) => {
+  await backend.publish({
+    id: 'tram',
+    headline: 'Zürich opens a tram line',
+    publishedAt: beforeNoon(3),
+  });
+  await backend.publish();
+  await page.goto('/');
+  await expect(card(page, 'Zürich')).toBeVisible();
+  const addresses: string[] = [];
+  page.on('request', (request) => addresses.push(request.url()));
+
+  await page.getByRole('button', { name: 'Search' }).click();
+  await page.getByRole('textbox').fill('zurich ferry');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await page.getByRole('textbox').fill(' TRAM zur');
+  await expect(page.getByText('1 story', { exact: true })).toBeVisible();
+  await card(page, 'Zürich').click();
+  await expect(page.getByTestId('story-headline')).toHaveText('Zürich opens a tram line');
+  expect(addresses.filter((address) => /tram|zur/i.test(address))).toEqual([]);
+});
+
+test.describe('a story that is gone', () => {
+  test.use({ expectedConsole: FAILED_REQUEST });
+
+  test('leaves the phone at the next refresh, and its link says why', async ({ page, backend }) => {
+    await backend.publish({
+      id: 'hoax',
+      headline: 'Whale seen in canal',
+      publishedAt: beforeNoon(4),
+    });
+    await page.goto('/');
+    await expect(card(page, 'Whale')).toBeVisible();
+
+    await backend.db.execute('update stories set withdrawn_at = now()');
+    await refresh(page);
+    await expect(card(page, 'Whale')).toHaveCount(0);
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Whale');
+
+    await page.goto('/story/hoax');
+    await expect(page.getByText('This story was withdrawn')).toBeVisible();
+    await page.goto('/story/never-was');
+    await expect(page.getByText('Story not found')).toBeVisible();
+  });
+});

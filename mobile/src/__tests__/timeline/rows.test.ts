@@ -1,0 +1,90 @@
+import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
+
+import { factsBesideHeadline, markSharedWords, searchStories } from '@/utils/storyText';
+import { followDays, storiesOf } from '@/utils/timeline/dayChain';
+import { buildRows } from '@/utils/timeline/rows';
+
+const TODAY = '2027-03-10';
+const [late, early, old] = [
+  ['late', '10T11'],
+  ['early', '10T07'],
+  ['old', '09T22'],
+].map(([id, time]) => sampleStory({ id, publishedAt: `2027-03-${time}:00:00.000Z` }));
+
+const outline = (sources = {}) =>
+  buildRows({
+    stories: [late, early, old],
+    briefDays: [],
+    today: TODAY,
+    hasToday: true,
+    lastVisit: null,
+    ...sources,
+  })
+    .slice(1)
+    .map(({ key }) => key.replace(/story |2027-03-/, ''))
+    .join(', ');
+
+test('a brief leads its day, even a day without stories', () => {
+  expect(outline({ briefDays: [TODAY, '2027-03-08'] })).toBe(
+    'day 10, brief 10, late, early, caught-up, day 09, old, day 08, brief 08'
+  );
+});
+
+test.each([
+  [early, 'day 10, late, caught-up, early, day 09, old'],
+  [old, 'day 10, late, early, caught-up, day 09, old'],
+  [late, 'day 10, late, early, caught-up, day 09, old'],
+])('the caught-up line follows what is new since $id, or else ends today', (seen, expected) => {
+  expect(outline({ lastVisit: seen.publishedAt })).toBe(expected);
+});
+
+test('nobody is caught up before today has loaded', () => {
+  expect(outline({ stories: [old], hasToday: false })).toBe('day 09, old');
+});
+
+test('saved days bridge a today that cannot load', () => {
+  const pages = new Map([
+    ['2027-03-08', { olderDay: '2027-03-05' }],
+    ['2027-03-05', { olderDay: '2027-02-20' }],
+  ]);
+  expect(followDays(pages, TODAY, '2027-03-04')).toEqual({
+    days: [TODAY, '2027-03-08', '2027-03-05'],
+    nextDay: '2027-02-20',
+  });
+});
+
+test('a story saved under two time zones shows once, as last fetched', () => {
+  const revised = { ...old, headline: 'Revised' };
+  expect(
+    storiesOf([
+      { stories: [revised], fetchedAt: 2 },
+      { stories: [old], fetchedAt: 1 },
+    ])
+  ).toEqual([revised]);
+});
+
+test('a fact that stands in as the headline is not shown twice', () => {
+  const story = sampleStory({ headline: 'The Calder Bridge reopened to traffic on Monday' });
+  expect(factsBesideHeadline(story)).toEqual(['The repairs took 14 months.']);
+});
+
+test('a passage keeps every character, and marks only the telling words that its fact shares', () => {
+  const quote = 'At the café, the mayor said the repairs took about 14 months 🌉.';
+  const parts = markSharedWords(quote, 'The repairs took 14 months.');
+  expect(parts.map(({ text }) => text).join('')).toBe(quote);
+  expect(parts.filter(({ isShared }) => isShared).map(({ text }) => text)).toEqual([
+    'the repairs took',
+    '14 months',
+  ]);
+});
+
+test.each([
+  ['us oneill', true],
+  ['  SAO  pau', true],
+  ['meridian', true],
+  ['aulo', false],
+  ['.*', false],
+])('searching for "%s" finds the story: %s', (query, isFound) => {
+  const story = sampleStory({ headline: 'U.S. envoy O’Neill visits São Paulo' });
+  expect(searchStories([story], query)).toEqual(isFound ? [story] : []);
+});

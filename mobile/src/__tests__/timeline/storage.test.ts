@@ -1,0 +1,92 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getLocales } from 'expo-localization';
+import { z } from 'zod';
+
+import { readStored, storedNames, writeStored } from '@/services/storage';
+import { usePreferences } from '@/stores/preferences';
+import { createSavedStore, resetSavedStores } from '@/stores/savedStore';
+
+const slot = (name: string, version = 1) => ({ name, version, schema: z.string() });
+
+async function openChoices() {
+  const store = createSavedStore({
+    name: 'choices',
+    version: 1,
+    schema: z.object({ theme: z.string() }),
+    initial: () => ({ theme: 'system' }),
+    spareCopy: true,
+  });
+  await store.load();
+  return store;
+}
+
+const setItem = jest.mocked(AsyncStorage.setItem);
+const setItemFreely = setItem.getMockImplementation();
+
+function allowKeys(limit: number) {
+  setItem.mockImplementation(async (key, value) => {
+    if (new Set([...(await AsyncStorage.getAllKeys()), key]).size > limit)
+      throw new Error('SQLITE_FULL');
+    return setItemFreely(key, value);
+  });
+}
+
+beforeEach(async () => {
+  setItem.mockImplementation(setItemFreely);
+  await usePreferences.load();
+  await storedNames('');
+  await AsyncStorage.clear();
+});
+
+test.each([
+  '{"version":1,"val',
+  'null',
+  '{"version":1,"value":7}',
+  '{"version":2,"value":"later"}',
+])('%s reads as nothing', async (text) => {
+  await AsyncStorage.setItem('evenbrief/note', text);
+  expect(await readStored(slot('note'))).toBeUndefined();
+});
+
+test('a full store gives up its oldest cached day for a preference', async () => {
+  await writeStored(slot('cache/day/2027-03-10'), 'newer');
+  await writeStored(slot('cache/day/2027-03-09'), 'older');
+  allowKeys(2);
+  expect(await writeStored(slot('note'), 'kept')).toBe(true);
+  expect(await storedNames('')).toEqual(['cache/day/2027-03-10', 'note']);
+});
+
+test('a full store gives up neither a preference nor a newer day for an older one', async () => {
+  await writeStored(slot('note'), 'kept');
+  await writeStored(slot('cache/day/2027-03-10'), 'newer');
+  allowKeys(2);
+  expect(await writeStored(slot('cache/day/2027-03-09'), 'older')).toBe(false);
+  expect(await storedNames('')).toEqual(['cache/day/2027-03-10', 'note']);
+});
+
+test('a damaged copy of the preferences is mended from the spare', async () => {
+  (await openChoices()).setState({ theme: 'dark' });
+  await storedNames('');
+  await AsyncStorage.setItem('evenbrief/choices', '\u0000garbage');
+  expect((await openChoices()).getState()).toEqual({ theme: 'dark' });
+  await storedNames('');
+  expect(await AsyncStorage.getItem('evenbrief/choices')).toContain('dark');
+});
+
+test('with no room at all, choices still hold until the app closes', async () => {
+  allowKeys(0);
+  const store = await openChoices();
+  store.setState({ theme: 'dark' });
+  expect(await storedNames('')).toEqual([]);
+  expect(store.getState()).toEqual({ theme: 'dark' });
+});
+
+test.each([
+  ['gb', 'GB'],
+  ['419', 'ZZ'],
+  [null, 'ZZ'],
+])('the region %s starts a reader in %s', async (regionCode, country) => {
+  jest.mocked(getLocales).mockReturnValueOnce([{ regionCode }]);
+  await resetSavedStores();
+  expect(usePreferences.getState()).toMatchObject({ scope: 'both', country });
+});

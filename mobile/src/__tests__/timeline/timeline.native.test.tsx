@@ -1,0 +1,118 @@
+import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getCalendars } from 'expo-localization';
+import { addNetworkStateListener } from 'expo-network';
+
+import { addMute, removeMute } from '@/stores/preferences';
+
+import { renderApp } from '../support/renderApp';
+import { testServer } from '../support/testServer';
+import { freshInstall } from '../support/testServices';
+
+import type { Services } from '@/services/services';
+import type { Story } from '@evenbrief/core/contract/story';
+
+const bridge = sampleStory();
+const ferry = sampleStory({
+  id: 'ferry',
+  headline: 'Ferry race won',
+  category: 'sports',
+  publishedAt: '2027-03-10T11:00:00.000Z',
+});
+
+const serve = (...stories: Story[]) =>
+  testServer.on('GET /stories', () => ({ body: { stories, olderDay: null } }));
+const wait = (seconds: number) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+const refreshControl = () => screen.getByTestId('timeline').props.refreshControl.props;
+const pullDown = () => act(() => void refreshControl().onRefresh());
+
+let services: Services;
+
+async function launch() {
+  await renderApp();
+  await screen.findByText(bridge.headline);
+  await wait(1);
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers({ now: new Date('2027-03-10T12:00:00Z') });
+  services = await freshInstall();
+  serve(bridge);
+});
+
+test('pull to refresh brings new stories, and gives the saved feed back after 8 s', async () => {
+  await launch();
+  serve(ferry, bridge);
+  await fireEvent(screen.getByTestId('timeline'), 'touchStart');
+  await pullDown();
+  expect(await screen.findByText(ferry.headline)).toBeOnTheScreen();
+
+  testServer.on('GET /stories', () => 'silent');
+  await pullDown();
+  await wait(7.9);
+  expect(refreshControl().refreshing).toBe(true);
+  await wait(0.2);
+  expect(refreshControl().refreshing).toBe(false);
+  expect(screen.getByText(ferry.headline)).toBeOnTheScreen();
+});
+
+test('a story that a retry brings in under the reader’s finger waits for a tap', async () => {
+  await launch();
+  testServer.on('GET /stories', () => ({ status: 500 }));
+  await pullDown();
+  await wait(1);
+  await fireEvent(screen.getByTestId('timeline'), 'touchStart');
+  serve(ferry, bridge);
+  await wait(2);
+  expect(screen.queryByText(ferry.headline)).toBeNull();
+  await fireEvent.press(screen.getByRole('button', { name: '1 new story' }));
+  expect(await screen.findByText(ferry.headline)).toBeOnTheScreen();
+});
+
+test('an unmute brings back what the server had left out, with no refresh', async () => {
+  const sports = { kind: 'category', value: 'sports' } as const;
+  addMute(sports);
+  testServer.on('POST /profile', ({ body }) => {
+    if (body.mutes.length === 0) serve(ferry, bridge);
+    return { status: 204 };
+  });
+  await launch();
+  await act(() => removeMute(sports));
+  expect(await screen.findByText(ferry.headline)).toBeOnTheScreen();
+});
+
+test('the days are asked for again in a new time zone', async () => {
+  await launch();
+  await jest.mocked(getCalendars).withImplementation(
+    () => [{ timeZone: 'Asia/Tokyo' }],
+    async () => void (await wait(60))
+  );
+  expect(testServer.requests('GET /stories').map(({ params }) => params.tz)).toEqual([
+    'UTC',
+    'Asia/Tokyo',
+  ]);
+});
+
+test('a story is shared as text with its sources, which open in the in-app browser only online', async () => {
+  await launch();
+  await fireEvent.press(screen.getByTestId('story-card'));
+  await fireEvent.press(await screen.findByRole('button', { name: 'Share' }));
+  expect(jest.mocked(services.system.shareText).mock.calls[0][0].split('\n')).toEqual([
+    'Calder Bridge reopens after repairs',
+    '',
+    '• The Calder Bridge reopened to traffic on Monday.',
+    '• The repairs took 14 months.',
+    '',
+    'Harbour Times: https://publisher0.example/bridge',
+    'Meridian Wire: https://publisher1.example/bridge',
+    '',
+    'Summarized by AI in Evenbrief',
+  ]);
+
+  await fireEvent.press(screen.getAllByTestId('source-link')[1]);
+  const [tellNetwork] = jest.mocked(addNetworkStateListener).mock.lastCall;
+  await act(() => tellNetwork({ isConnected: false }));
+  await fireEvent.press(screen.getAllByTestId('source-link')[0]);
+  expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
+  expect(jest.mocked(services.system.openPage).mock.calls).toEqual([[bridge.sources[1].url]]);
+});
