@@ -7,7 +7,7 @@ import { audibleParts } from '@/services/player';
 import { useBriefList, useDownloads } from '@/stores/briefs';
 import { isRunning, isSameEdition, useListening, usePlayback } from '@/stores/playback';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
-import { formatLength, speakLength } from '@/utils/briefTime';
+import { formatLength } from '@/utils/briefTime';
 import { formatDate } from '@/utils/formatTime';
 
 import { Card } from '../Card';
@@ -39,33 +39,25 @@ function ReadyBrief({ brief }: { brief: Brief }): ReactNode {
   const download = useDownloads((downloads) => downloads[brief.id]);
   const count = audibleParts(brief, useMuteFilter()).chapters.length;
   const stories = count > 0 ? t('player.stories', { count }) : t('player.card.allMuted');
-  const date = formatDate(brief.date);
+  const summary = `${formatDate(brief.date)} · ${formatLength(brief.durationSec)}`;
+  const detail = download === 'failed' ? t('player.download.failed') : (progress ?? stories);
 
   return (
     <Card testID="brief-card" style={[styles.card, styles.ready]}>
       <Touchable
         testID="brief-play"
         feedback="fade"
-        label={t(isRunning(status) ? 'player.card.pause' : 'player.card.play', {
-          date,
-          length: speakLength(brief.durationSec),
-        })}
+        label={t(isRunning(status) ? 'player.card.pause' : 'player.card.play', { summary, detail })}
         onPress={() => togglePlayback(brief, status)}
         style={styles.main}
       >
         <PlayDisc status={status} size={56} />
         <View style={styles.words}>
           <Text variant="heading">{t('player.title')}</Text>
-          <Text variant="meta">
-            {date} · {formatLength(brief.durationSec)}
+          <Text variant="meta">{summary}</Text>
+          <Text variant="tag" tone="action">
+            {detail}
           </Text>
-          {download === 'failed' ? (
-            <Text variant="tag">{t('player.download.failed')}</Text>
-          ) : (
-            <Text variant="tag" tone="action">
-              {progress ?? stories}
-            </Text>
-          )}
         </View>
       </Touchable>
       <DownloadControl brief={brief} state={download} />
@@ -85,9 +77,14 @@ export const BriefCard = memo(function BriefCard({ day }: { day: string }): Reac
   );
 });
 
-const useStyles = themedStyles(({ colors }) => ({
+const useStyles = themedStyles(({ colors, shadows }) => ({
   card: { flexDirection: 'row', alignItems: 'center', minHeight: 96 },
-  ready: { padding: 0, paddingRight: SPACE.sm, backgroundColor: colors.tint },
+  ready: {
+    padding: 0,
+    paddingRight: SPACE.sm,
+    backgroundColor: colors.tint,
+    boxShadow: `0 0 0 1px ${colors.line}, ${shadows.card}`,
+  },
   missing: { gap: SPACE.md },
   main: {
     flex: 1,

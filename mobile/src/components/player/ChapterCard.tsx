@@ -36,6 +36,7 @@ export const ChapterCard = memo(function ChapterCard({
   const { headline, lines } = chapter;
   const spoken = usePosition((positionSec) => spanAt(lines, positionSec));
   const time = formatPosition(entryOf(chapter));
+  const cue = isCurrent ? t('player.transcript.current', { time }) : time;
 
   function playFromHere(): void {
     tapFeedback();
@@ -49,14 +50,14 @@ export const ChapterCard = memo(function ChapterCard({
       style={[styles.card, isCurrent && styles.current]}
     >
       <Touchable
-        label={t('player.transcript.playFrom', { time, headline })}
+        label={t('player.transcript.playFrom', { cue, headline })}
         selected={isCurrent}
         onPress={playFromHere}
         style={styles.cue}
       >
         {isCurrent ? <SoundBars /> : <Icon as={Play} size={13} tone="action" filled />}
         <Text variant="tag" tone="action" style={styles.cueText}>
-          {isCurrent ? `${time} · ${t('player.transcript.current')}` : time}
+          {cue}
         </Text>
       </Touchable>
       <Touchable

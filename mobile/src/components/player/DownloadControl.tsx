@@ -1,14 +1,14 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { t } from '@/i18n';
 import { downloadAudio } from '@/services/briefs/downloads';
 import { TOUCH_TARGET, useTheme } from '@/theme';
 
-import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
 
@@ -23,36 +23,24 @@ interface DownloadControlProps {
 
 export function DownloadControl({ brief, state }: DownloadControlProps): ReactNode {
   const { colors } = useTheme();
-  const button = {
-    variant: 'plain',
-    disabled: !useIsOnline(),
-    onPress: () => void downloadAudio(brief),
-  } as const;
+  const isOnline = useIsOnline();
 
-  if (!state) {
+  if (!state || state === 'failed') {
     return (
       <IconButton
-        {...button}
-        icon={CircleArrowDown}
+        icon={state ? RefreshCw : CircleArrowDown}
+        label={t(state ? 'player.download.retry' : 'player.download.start')}
+        variant="plain"
         tone="action"
-        label={t('player.download.start')}
-      />
-    );
-  }
-  if (state === 'failed') {
-    return (
-      <Button
-        {...button}
-        compact
-        label={t('common.retry')}
-        spokenLabel={t('player.download.retry')}
+        disabled={!isOnline}
+        onPress={() => void downloadAudio(brief)}
       />
     );
   }
   return (
     <View accessible role="img" aria-label={t(`player.download.${state}`)} style={styles.mark}>
       {state === 'saved' ? (
-        <Icon as={CloudCheck} size={22} tone="secondary" />
+        <Icon as={CircleCheck} size={22} tone="secondary" />
       ) : (
         <ActivityIndicator aria-hidden color={colors.action} />
       )}

@@ -6,10 +6,9 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { t } from '@/i18n';
 import { skipBack, skipForward } from '@/services/player';
 import { SKIP_SEC } from '@/services/player/deck';
-import { RADIUS } from '@/theme';
+import { RADIUS, useTheme } from '@/theme';
 import { tapFeedback } from '@/utils/haptics';
 
-import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -21,7 +20,8 @@ const DIRECTIONS = {
 };
 
 export function SkipButton({ direction }: { direction: keyof typeof DIRECTIONS }): ReactNode {
-  const { icon, skip } = DIRECTIONS[direction];
+  const { colors } = useTheme();
+  const { icon: Arrow, skip } = DIRECTIONS[direction];
   return (
     <Touchable
       label={t(`player.controls.${direction}`, { seconds: SKIP_SEC })}
@@ -31,7 +31,7 @@ export function SkipButton({ direction }: { direction: keyof typeof DIRECTIONS }
       }}
       style={styles.button}
     >
-      <Icon as={icon} size={30} />
+      <Arrow aria-hidden size={32} strokeWidth={1.5} color={colors.text} />
       {/* Part of the icon, so it keeps the icon's size. */}
       <Text aria-hidden variant="tag" allowFontScaling={false} style={styles.figure}>
         {SKIP_SEC}
@@ -42,5 +42,5 @@ export function SkipButton({ direction }: { direction: keyof typeof DIRECTIONS }
 
 const styles = StyleSheet.create({
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
-  figure: { position: 'absolute', fontSize: 10, lineHeight: 12, paddingTop: 2 },
+  figure: { position: 'absolute', fontSize: 10, lineHeight: 12 },
 });

@@ -33,7 +33,8 @@ const loadStores = (): Promise<unknown> =>
 function tidyAudio(): Promise<void> {
   const { brief: docked } = usePlayback.getState();
   const kept = [...useBriefList.getState().briefs, ...(docked ? [docked] : [])];
-  return keepOnlyAudioOf(kept.map((brief) => brief.id));
+  // Files that cannot be read or deleted now are tried again at the next refresh.
+  return keepOnlyAudioOf(kept.map((brief) => brief.id)).catch(() => undefined);
 }
 
 async function downloadTodaysBrief(): Promise<void> {
