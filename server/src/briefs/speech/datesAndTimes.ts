@@ -11,7 +11,7 @@ const SHORT_MONTH = 'Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec';
 const DAY = String.raw`0?(3[01]|[12]\d|[1-9])(?:st|nd|rd|th)?`;
 const NOT_MORE_DIGITS = String.raw`(?![\p{L}\d%]|[.,:]\d)`;
 const YEAR = String.raw`1[5-9]\d\d|20\d\d`;
-const BEFORE_A_YEAR = `[Ii]n|[Ss]ince|[Uu]ntil|[Dd]uring|[Tt]he|early|late|mid|fiscal|${MONTH}`;
+const BEFORE_A_YEAR = `[Ii]n|[Ss]ince|[Uu]ntil|[Dd]uring|[Tt]he|early|late|mid|fiscal|year|${MONTH}`;
 const COUNTED = String.raw`people|men|women|children|staff|police|personnel|feet|yen|yuan|(?!(?:was|is|has|as|its|his|this|across|says|shows)\b)\p{Ll}+s`;
 
 const ZONES: Record<string, string> = {

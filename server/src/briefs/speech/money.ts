@@ -43,8 +43,8 @@ const CURRENCIES = Object.fromEntries(
 
 const MARKS_BY_SCALE = {
   thousand: ['k', 'K'],
-  million: ['m', 'M', 'mn', 'mln', 'Million'],
-  billion: ['b', 'B', 'bn', 'BN', 'bln', 'Billion'],
+  million: ['m', 'M', 'mn', 'mln', 'Million', 'MILLION'],
+  billion: ['b', 'B', 'bn', 'BN', 'bln', 'Billion', 'BILLION'],
   trillion: ['T', 'tn', 'tr', 'trn', 'Trillion'],
   lakh: ['lakhs', 'Lakh'],
   crore: ['cr', 'Cr', 'crores', 'Crore'],

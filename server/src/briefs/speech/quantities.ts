@@ -16,6 +16,7 @@ const UNITS: Record<string, string> = {
   'sq m': 'square metre',
   'm²': 'square metre',
   'sq ft': 'square foot|square feet',
+  ha: 'hectare',
   ft: 'foot|feet',
   mph: 'mile an hour|miles an hour',
   'km/h': 'kilometre an hour|kilometres an hour',

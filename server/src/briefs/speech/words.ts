@@ -82,7 +82,10 @@ export const WORD_RULES: Rule[] = [
   [pattern`${WORD_START}((?:\p{Lu}\.)+\p{Lu})${WORD_END}${INNER_STOP}`, spell],
   [pattern`(?<=(?:^| )\p{Lu})\.(?= \p{Lu})`, ''],
   [pattern`(?<=(?:Wall|Downing|High|Main|\d(?:st|nd|rd|th)) )St${WORD_END}${INNER_STOP}`, 'Street'],
-  [pattern`${WORD_START}(?<!Hun )(${anyKey(TITLES)})\.?(?= \p{Lu}[\p{L}'’-])`, lookUp(TITLES)],
+  [
+    pattern`${WORD_START}(?<!Hun )(?!Gen Alpha)(${anyKey(TITLES)})\.?(?= \p{Lu}[\p{L}'’-])`,
+    lookUp(TITLES),
+  ],
   [pattern`${WORD_START}(${anyKey(ABBREVIATIONS)})${WORD_END}${INNER_STOP}`, lookUp(ABBREVIATIONS)],
   [pattern`(?<= )v\.?(?= \p{Lu})`, 'versus'],
   [pattern`${WORD_START}WW(?=(?:II?|[12])\b)`, 'World War '],
