@@ -2,6 +2,7 @@ import { tidyText } from '@evenbrief/core/contract/fields';
 import { SECOND_MS } from '@evenbrief/core/contract/time';
 import { eq } from 'drizzle-orm';
 import pLimit from 'p-limit';
+import pg from 'pg';
 import { Counter } from 'prom-client';
 
 import { isDatabaseUnavailable } from '../storage/database.ts';
@@ -17,6 +18,7 @@ import type { Database } from '../storage/database.ts';
 import type { FeedState } from '../storage/schema/feeds.ts';
 import type { PublisherFeed } from './catalog.ts';
 import type { FetchedFeed } from './fetching/fetchFeed.ts';
+import type { Feed } from './reading/readFeed.ts';
 
 /** After this many failures a redirect is forgotten, in case it was the publisher's mistake. */
 const FAILURES_AT_NEW_ADDRESS = 3;
@@ -34,6 +36,9 @@ const articlesStored = new Counter({
 /** Writes queue on a database lock anyway. Queueing here leaves the connections to the API. */
 const oneAtATime = pLimit(1);
 
+const isDeadlock = (error: unknown): boolean =>
+  error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.code === '40P01';
+
 type StateChanges = Partial<Omit<FeedState, 'id'>> & Pick<FeedState, 'lastTriedAt' | 'nextPollAt'>;
 
 async function saveState(db: Database, url: string, changes: StateChanges): Promise<FeedState> {
@@ -47,50 +52,73 @@ async function saveState(db: Database, url: string, changes: StateChanges): Prom
   return saveState(db, url, changes);
 }
 
-/** The feed's version is saved with its articles, or a crash between the two would lose them. */
-async function recordSuccess(
-  context: Context,
-  feed: PublisherFeed,
-  { feed: content, version, permanentUrl, freshForMs }: FetchedFeed
-): Promise<void> {
-  const now = context.now();
-  await context.db.transaction(async (transaction) => {
-    const state = await saveState(transaction, feed.url, {
-      lastTriedAt: now,
-      nextPollAt: now,
-      lastSuccessAt: now,
-      failures: 0,
-      lastError: null,
-      movedTo: permanentUrl === feed.url ? null : permanentUrl,
-      version,
-      itemProblems: content && summariseProblems(content.problems),
-    });
-    let { newestItemAt } = state;
-    let lastNewItemAt = state.lastNewItemAt ?? now;
-    if (content) {
-      const stored = await storeItems(transaction, { ...feed, id: state.id }, content.items, now);
-      articlesStored.inc(stored.articlesAdded);
-      for (const date of stored.newItemDates) {
-        lastNewItemAt = now;
-        if (!newestItemAt || date > newestItemAt) newestItemAt = date;
-      }
-    }
-    const wait = waitAfterSuccess(
-      context.settings.FEED_POLL_SECONDS * SECOND_MS,
-      now.getTime() - lastNewItemAt.getTime(),
-      freshForMs
-    );
-    await transaction
-      .update(feeds)
-      .set({ lastNewItemAt, newestItemAt, nextPollAt: new Date(now.getTime() + wait) })
-      .where(eq(feeds.id, state.id));
-  });
+function afterSuccess(
+  { now, settings }: Context,
+  url: string,
+  { version, permanentUrl, freshForMs }: FetchedFeed,
+  lastNewItemAt: Date | null | undefined
+): StateChanges {
+  const at = now();
+  const quietForMs = at.getTime() - (lastNewItemAt ?? at).getTime();
+  const wait = waitAfterSuccess(settings.FEED_POLL_SECONDS * SECOND_MS, quietForMs, freshForMs);
+  return {
+    lastTriedAt: at,
+    lastSuccessAt: at,
+    nextPollAt: new Date(at.getTime() + wait),
+    failures: 0,
+    lastError: null,
+    movedTo: permanentUrl === url ? null : permanentUrl,
+    version,
+  };
 }
 
-function backOff(context: Context, failures: number, error?: FeedError): StateChanges {
+/** The feed's version is saved with its articles, or a crash between the two would lose them. */
+async function saveNewVersion(
+  context: Context,
+  feed: PublisherFeed,
+  fetched: FetchedFeed,
+  { items, problems }: Feed
+): Promise<void> {
+  context.signal.throwIfAborted();
   const now = context.now();
-  const wait = waitAfterFailure(context.settings.FEED_POLL_SECONDS * SECOND_MS, failures, error);
-  return { lastTriedAt: now, nextPollAt: new Date(now.getTime() + wait) };
+  const itemProblems = summariseProblems(problems);
+  const added = await context.db.transaction(async (transaction) => {
+    const state = await saveState(transaction, feed.url, { lastTriedAt: now, nextPollAt: now });
+    const stored = await storeItems(transaction, { ...feed, id: state.id }, items, now);
+    let { newestItemAt } = state;
+    let lastNewItemAt = state.lastNewItemAt ?? now;
+    for (const date of stored.newItemDates) {
+      lastNewItemAt = now;
+      if (!newestItemAt || date > newestItemAt) newestItemAt = date;
+    }
+    await saveState(transaction, feed.url, {
+      ...afterSuccess(context, feed.url, fetched, lastNewItemAt),
+      lastNewItemAt,
+      newestItemAt,
+      itemProblems,
+    });
+    if (itemProblems && !state.itemProblems) {
+      context.log.warn({ feed: feed.url, itemProblems }, 'a feed has broken items');
+    }
+    return stored.articlesAdded;
+  });
+  articlesStored.inc(added);
+}
+
+function afterFailure(
+  { now, settings }: Context,
+  failures: number,
+  error: FeedError
+): StateChanges {
+  const at = now();
+  const wait = waitAfterFailure(settings.FEED_POLL_SECONDS * SECOND_MS, failures, error);
+  return {
+    lastTriedAt: at,
+    nextPollAt: new Date(at.getTime() + wait),
+    failures,
+    lastError: tidyText(error.message),
+    ...(failures >= FAILURES_AT_NEW_ADDRESS && { movedTo: null }),
+  };
 }
 
 /** Rejects only when the database is away. Anything else is this feed's own failure. */
@@ -105,29 +133,21 @@ export async function pollFeed(
     signal.throwIfAborted();
     const address = state?.movedTo ?? feed.url;
     const fetched = await fetchFeed(address, settings, { known: state?.version, signal });
-    await oneAtATime(() => {
-      signal.throwIfAborted();
-      return recordSuccess(context, feed, fetched);
-    });
-    polls.inc({ outcome: fetched.feed ? 'read' : 'unchanged' });
-
-    const problems = fetched.feed && summariseProblems(fetched.feed.problems);
-    if (problems && !state?.itemProblems)
-      log.warn({ feed: feed.url, problems }, 'a feed has broken items');
+    const content = fetched.feed;
+    if (content) await oneAtATime(() => saveNewVersion(context, feed, fetched, content));
+    else
+      await saveState(db, feed.url, afterSuccess(context, feed.url, fetched, state?.lastNewItemAt));
+    polls.inc({ outcome: content ? 'read' : 'unchanged' });
     if (state?.failures) log.info({ feed: feed.url }, 'a feed recovered');
   } catch (err) {
-    if (signal.aborted) return;
+    // Neither is the feed's fault, so it stays due.
+    if (signal.aborted || isDeadlock(err)) return;
     if (!(err instanceof FeedError)) {
       if (isDatabaseUnavailable(err)) throw err;
       log.error({ err, feed: feed.url }, 'cannot store a feed');
     }
     const error = err instanceof FeedError ? err : new FeedError('could not be stored');
-    await saveState(db, feed.url, {
-      ...backOff(context, failures, error),
-      failures,
-      lastError: tidyText(error.message),
-      ...(failures >= FAILURES_AT_NEW_ADDRESS && { movedTo: null }),
-    });
+    await saveState(db, feed.url, afterFailure(context, failures, error));
     polls.inc({ outcome: 'failed' });
     log.warn({ feed: feed.url, reason: error.message, failures }, 'a feed failed');
   }

@@ -126,6 +126,15 @@ test('a day of 403s is backed off and shown as an outage, and then heals by itse
   assert.deepEqual(await delayingProblems(), ['feeds_not_polled']);
 });
 
+test('rests after a round that took longer than the interval', async () => {
+  addFeed('/quick', []);
+  addFeed('/slow', (request, response) => void setTimeout(answer(200), 1200, request, response));
+  const everySecond = { ...context, settings: { ...context.settings, FEED_POLL_SECONDS: 1 } };
+  await pollFeedsJob.run({ ...everySecond, now: () => new Date() });
+  context.setTime(Number(await lastIngestAt(context.db)));
+  assert.equal(await pollFeedsJob.isDue(everySecond), false);
+});
+
 test('a healthy feed is polled round after round while others on its host misbehave', async (t) => {
   const bad = await startBadFeeds();
   const healthy = { url: bad.serve('/rss', []), reach: 'global' as const };

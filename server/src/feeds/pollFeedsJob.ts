@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND_MS } from '@evenbrief/core/contract/time';
-import { and, gt, inArray, lte } from 'drizzle-orm';
+import { and, gt, inArray, lt, lte, notInArray } from 'drizzle-orm';
 
 import { feeds } from '../storage/schema/feeds.ts';
 import { removeExpiredArticles } from './articles/removeExpiredArticles.ts';
@@ -46,15 +46,35 @@ async function startRound(
   return new Map(states.map((state) => [state.url, state]));
 }
 
+/**
+ * With an interval shorter than a round, some feed would always be due and the server never idle.
+ * The returned function makes feeds that fell due during the round wait out the pause.
+ */
+function timeRound({ db, now }: Context): (unfinished: string[]) => Promise<void> {
+  const startedAt = now().getTime();
+  const stopwatch = performance.now();
+  return async (unfinished) => {
+    // A clock that was set forward meanwhile must not postpone what it made due.
+    const endedAt = Math.min(now().getTime(), startedAt + performance.now() - stopwatch);
+    const nextPollAt = new Date(endedAt + PAUSE_BETWEEN_ROUNDS_MS);
+    await db
+      .update(feeds)
+      .set({ nextPollAt })
+      .where(and(lt(feeds.nextPollAt, nextPollAt), notInArray(feeds.url, unfinished)));
+  };
+}
+
 /** Polls whatever is due, and while a slow feed is still answering, whatever else falls due. */
 async function run(context: Context): Promise<void> {
   const healthy = createTurns('healthy');
   const failing = createTurns('failing');
   const inFlight = new Map<string, Promise<unknown>>();
   const errors: unknown[] = [];
+  const isStopping = (): boolean => errors.length > 0 || context.signal.aborted;
 
   try {
     do {
+      const endRound = timeRound(context);
       const busy = new Set(inFlight.keys());
       const due = (await findDueFeeds(context)).filter(({ url }) => !busy.has(url));
       const states = await startRound(context, due);
@@ -67,9 +87,10 @@ async function run(context: Context): Promise<void> {
         inFlight.set(feed.url, poll);
       }
       await healthy.allTaken();
+      if (due.length > 0 && !isStopping()) await endRound([...busy, ...inFlight.keys()]);
       const pause = sleep(PAUSE_BETWEEN_ROUNDS_MS, undefined, { ref: false });
       await Promise.race([Promise.all(inFlight.values()), pause]);
-    } while (inFlight.size > 0 && errors.length === 0 && !context.signal.aborted);
+    } while (inFlight.size > 0 && !isStopping());
   } finally {
     await Promise.all(inFlight.values());
   }

@@ -27,7 +27,7 @@ export function waitAfterSuccess(
 export function waitAfterFailure(
   intervalMs: number,
   failures: number,
-  { status, retryAfterMs = 0 }: Partial<Pick<FeedError, 'status' | 'retryAfterMs'>> = {}
+  { status, retryAfterMs = 0 }: FeedError
 ): number {
   const intervals = status === 410 ? GONE_INTERVALS : Math.min(2 ** failures, FAILING_INTERVALS);
   return Math.min(Math.max(intervals * intervalMs, retryAfterMs), LONGEST_WAIT_MS);

@@ -45,7 +45,7 @@ function isSigned({ title, byline, text }: Item, publisher: string): boolean {
 }
 
 const REPORTING =
-  /\b(sa(ys?|id|ying)|t(ells?|old)|according to|announc|warn|urg(e|ing)|call(s|ed)? (for|on)|rul(e|ing)|order|report|stud(y|ies)|f(inds?|ound)|claim|demand|insist|argu|recommend|suggest|advis|vot(e|ing)|police|court|judge|officials?|laws?\b)|(:| [-–]) [\p{L}. ]{2,20}$/imu;
+  /\b(sa(ys?|id|ying)|t(ells?|old)|according to|announc|warn|urg(e|ing)|call(s|ed)? (for|on)|rul(e|ing)|order|report|stud(y|ies)|f(inds?|ound)|claim|demand|insist|argu|recommend|suggest|advis|vot(e|ing)|police|court|judge|officials?|laws?\b)|(:| [-–]) [\p{L}.-]+( [\p{L}.-]+){0,3}$/imu;
 const PRESCRIBING = /\b(should(n['’]t)?|ought to|must|needs? to|it(['’]s| is) time)\b/i;
 const PARTICULARS = /\d|\b(Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day\b/;
 const FIRST_PERSON =

@@ -20,7 +20,7 @@ const SIGN_OFF = new RegExp(
 const UNPUNCTUATED_SIGN_OFF =
   / (The post .{1,400} appeared first on .{1,100}|(Continue [Rr]eading|Read [Mm]ore)[\s.…»›→]*)$/;
 const PROMOTION =
-  /^(Get our |Follow (our|live|all the|the latest)|Download (our|the) .{0,30}app|Advertisement$|Share (this|on)\b|(Photo(graph)?|Image|Illustration|Credit|Tags|Filed under)( by|:)|(Read|Watch|Listen):)/i;
+  /^(Get our |Follow (our|live|all the|the latest)|Download (our|the) .{0,30}app|Advertisement$|Share (this|on)\b|\(?(Photo(graph)?|Image|Illustration|Credit|Tags|Filed under)( by| credit:|:)|(Read|Watch|Listen):)/i;
 const CUT_MARK = / ?(\[ ?(…|\.{3}) ?\]|\((…|\.{3})\)|\(more…\)|\.{3}|…)$/;
 
 function withoutBoilerplate(paragraph: string): string {

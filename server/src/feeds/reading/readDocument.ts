@@ -27,6 +27,8 @@ function readSeparately(text: string, pieces: string[]): Entry[] {
   });
 }
 
+const isCutOff = (text: string): boolean => ROOT.test(text) && !/<\/(rss|feed|rdf:RDF)/i.test(text);
+
 function whyUnreadable(text: string): string {
   if (!text.trim()) return 'is empty';
   if (ROOT.test(text)) return 'is malformed or cut-off XML';
@@ -54,7 +56,7 @@ export function readDocument(text: string): Document & { malformedItems: number 
     const separate = readSeparately(text, pieces);
     if (separate.length >= entries.length) entries = separate;
   }
-  if (entries.length === 0 && (!whole || pieces.length > 0)) {
+  if (entries.length === 0 && (!whole || pieces.length > 0 || isCutOff(text))) {
     throw new FeedError(whyUnreadable(text));
   }
   return { ...whole, entries, malformedItems: Math.max(0, pieces.length - entries.length) };

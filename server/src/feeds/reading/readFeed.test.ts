@@ -131,6 +131,7 @@ test('leaves only prose, one paragraph a line', () => {
       '<p>It sank near [&#8230;]</p><p>The post <a href="/">Ferry sinks</a> appeared first on <a href="/">Harbour Post</a>.</p>',
       'It sank near…',
     ],
+    ['<p>It sank.</p><p>(Image credit: Harbour Post)</p>', 'It sank.'],
     ['It sank. Read more at Harbour Post.', 'It sank.'],
     [
       'Pupils now read more books. Most continue reading at home.',
@@ -164,6 +165,7 @@ test('a broken item costs only itself, and is reported', () => {
   }
   const cutOff = read(rss(good('Ferry') + good('Bridge')).slice(0, -50));
   assert.deepEqual([cutOff.items.length, cutOff.problems.length], [1, 1]);
+  assert.throws(() => read('<rss version="2.0"><channel><title>News</title>'), /cut-off/);
 });
 
 function assertSound(bytes: Uint8Array): void {
