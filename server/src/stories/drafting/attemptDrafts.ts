@@ -73,7 +73,7 @@ export async function attemptDrafts(context: Context, dossiers: Dossier[]): Prom
 
     for (const [index, { dossier, reports }] of assignments.entries()) {
       const { stories: [checked] = [], refusals = [] } = results[index] ?? {};
-      const wasSkipped = wroteAny && refusals.length === 0;
+      const wasSkipped = wroteAny && refusals.length === 0 && reports.length > 0;
       if (!checked && (attempt.error || wasSkipped)) continue;
       await publishDraft(context, dossier, { given: reports, checked, refusals });
       attempt.unfinished = attempt.unfinished.filter((each) => each !== dossier);

@@ -12,6 +12,9 @@ import type { Line, StoryText } from './storyText.ts';
 /** So many new facts always get in, so that the rest of the story still says what happened. */
 const PLACES_FOR_NEWS = 2;
 
+/** "Dozens" corrects no count. */
+const VAGUE_AMOUNTS = /\b(?:tens|dozens|hundreds|thousands|millions|billions)\b/gi;
+
 export interface Merged extends StoryText {
   /** The facts that no reader has been told before. */
   news: Line[];
@@ -88,7 +91,9 @@ function correctFigures(
         : at
     );
   const changeOf = (previous: string): Line | undefined =>
-    fresh.find(({ text }) => compareFacts(previous, text) === 'changed-figure');
+    fresh.find(
+      ({ text }) => compareFacts(previous, text.replace(VAGUE_AMOUNTS, '')) === 'changed-figure'
+    );
 
   const corrections = current.corrections.map((each) => ({
     ...each,

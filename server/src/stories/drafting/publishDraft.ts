@@ -126,7 +126,7 @@ async function publishFirst(
     waitSeconds.observe({ major: String(isMajor(development.score)) }, waited);
     return;
   }
-  if (text && nearest) {
+  if (nearest && (text || given.length === 0)) {
     await foldInto(db, nearest, dossier, draft);
     await record(
       nearest.story.id,

@@ -6,6 +6,7 @@ import { HOUR_MS } from '@evenbrief/core/contract/time';
 import { stories } from '../../storage/schema/stories.ts';
 import { significanceOf } from '../ranking/assess.ts';
 import { settleCategory } from '../ranking/category.ts';
+import { independentReports } from '../ranking/reprints.ts';
 import { storable } from '../storable.ts';
 import { columnsOf, reportsBehind } from './storyText.ts';
 
@@ -74,16 +75,18 @@ export async function saveStory(
     (other) => other.story.publishedAt < development.happenedAt && !other.story.withdrawnAt
   );
   const isRestored = isShown && development.status === 'lapsed';
+  const columns = storable(columnsOf(text, reports));
+  const listed = reports.filter(({ url }) => columns.sources.some((source) => source.url === url));
   const row: StoryRow = {
     id: development.id,
-    ...storable(columnsOf(text, reports)),
+    ...columns,
     ...timesOf(dossier, text, now),
     category: settleCategory(category, filed),
-    // A world story stays one, because readers abroad already have it.
-    scope: scope === 'global' || story?.scope === 'global' ? 'global' : 'national',
-    country: country ?? story?.country ?? null,
+    ...(story && scope === 'local'
+      ? { scope: story.scope, country: story.country }
+      : { scope: scope === 'global' ? scope : 'national', country }),
     significance: significanceOf(development.score),
-    independentSources: arrivals.length,
+    independentSources: Math.max(arrivals.length, independentReports(listed).length),
     follows: story ? story.follows : (earlier?.story.id ?? null),
     withdrawnAt: isRestored ? null : (story?.withdrawnAt ?? (isShown ? null : now)),
   };

@@ -1,5 +1,7 @@
-import { findNames } from '@evenbrief/core/editorial/text/names';
 import { contentTerms } from '@evenbrief/core/editorial/text/terms';
+import { tokenise } from '@evenbrief/core/editorial/text/tokens';
+
+import { COUNTRY_NAMES } from '../ranking/countriesNamed.ts';
 
 import type { Embedder } from '../embedder.ts';
 
@@ -7,6 +9,18 @@ const LEAD_LENGTH = 400;
 const TERMS_KEPT = 80;
 const TITLE_WEIGHT = 2;
 const NAME_WEIGHT = 1.5;
+
+const NEWS_WORDS = `said told announced reported according statement spokesperson confirmed officials
+  authorities government ministry minister president police people man woman country national state
+  city local new news latest first last year month week day today, one, two, three, Monday Tuesday
+  Wednesday Thursday Friday Saturday Sunday`;
+/** Unrelated reports share these too, and a small catalogue has too few reports to show it. */
+const WEAK_TERMS = new Map([
+  ...contentTerms(COUNTRY_NAMES.flatMap(({ names }) => names).join(', ')).map(
+    (term) => [term, 0.7] as const
+  ),
+  ...contentTerms(NEWS_WORDS).map((term) => [term, 0.4] as const),
+]);
 
 /** What grouping knows of an event. A lone article is a cluster of one. */
 export interface Cluster {
@@ -35,14 +49,18 @@ const leadOf = (text: string): string => text.slice(0, LEAD_LENGTH);
 
 /** Term weights of unit length. Words of the title and names count for more. */
 export function weighTerms({ title, text }: { title: string; text: string }): Map<string, number> {
-  const lead = leadOf(text);
-  const weights = new Map(contentTerms(lead).map((term) => [term, 1]));
+  const weights = new Map<string, number>();
+  // Only the text can show a name, because many publishers capitalise every word of a title.
+  const names = new Set<string>();
+  for (const { term, kind } of tokenise(leadOf(text))) {
+    if (term && kind === 'capitalised' && weights.size > 0) names.add(term);
+    if (term) weights.set(term, 1);
+  }
   for (const term of new Set(contentTerms(title))) {
     weights.set(term, (weights.get(term) ?? 0) + TITLE_WEIGHT);
   }
-  // Titles are left out, because many publishers capitalise every word of them.
-  for (const term of new Set(contentTerms(findNames(lead).join(' ')))) {
-    weights.set(term, (weights.get(term) ?? 1) * NAME_WEIGHT);
+  for (const [term, weight] of weights) {
+    weights.set(term, weight * (WEAK_TERMS.get(term) ?? (names.has(term) ? NAME_WEIGHT : 1)));
   }
   const length = Math.hypot(...weights.values());
   for (const [term, weight] of weights) weights.set(term, weight / length);

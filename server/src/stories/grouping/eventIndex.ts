@@ -11,8 +11,8 @@ export const MAX_SILENCE_MS = 50 * HOUR_MS;
 /** However alike each article is to the last, an event ends this long after it began. */
 const MAX_SPAN_MS = 96 * HOUR_MS;
 /** Bounds the work for one article, however many events are open. */
-const MAX_POSTINGS_READ = 600;
-const MAX_CANDIDATES = 8;
+const MAX_POSTINGS_READ = 500;
+const MAX_CANDIDATES = 6;
 const LIKENESS_TO_JOIN = 0.53;
 const LIKENESS_TO_MERGE = 0.59;
 /** Keeps a shared term from looking common while only a few events are open. */
@@ -36,7 +36,7 @@ function canMeet(a: Cluster, b: Cluster): boolean {
 /** The open events, searchable by term. It knows nothing of the database or the clock. */
 export class EventIndex {
   readonly #events = new Map<number, Cluster>();
-  readonly #byTerm = new Map<string, Set<Cluster>>();
+  readonly #byTerm = new Map<string, Map<Cluster, number>>();
   readonly #meaningWeight: number;
 
   constructor(embedder: Embedder) {
@@ -50,9 +50,11 @@ export class EventIndex {
   put(event: Cluster): void {
     this.#remove(event.id);
     this.#events.set(event.id, event);
-    for (const term of event.terms.keys()) {
-      this.#byTerm.set(term, (this.#byTerm.get(term) ?? new Set<Cluster>()).add(event));
-    }
+    const length = Math.hypot(...event.terms.values());
+    event.terms.forEach((weight, term) => {
+      const holders = this.#byTerm.get(term) ?? new Map<Cluster, number>();
+      this.#byTerm.set(term, holders.set(event, weight / length));
+    });
   }
 
   forgetSilentBefore(time: number): void {
@@ -98,28 +100,32 @@ export class EventIndex {
   /** The few events that share the most weight in rare terms. */
   #candidates(wanted: Cluster): Cluster[] {
     const postings = [...wanted.terms]
-      .flatMap(([term, weight]) => {
-        const holders = this.#byTerm.get(term);
-        return holders ? [{ term, holders, weight: weight * this.#rarity(term) ** 2 }] : [];
-      })
-      .sort((a, b) => a.holders.size - b.holders.size);
+      .map(([term, weight]) => ({
+        holders: this.#byTerm.get(term),
+        weight: weight * this.#rarity(term) ** 2,
+      }))
+      .sort((a, b) => b.weight - a.weight);
 
     const shared = new Map<Cluster, number>();
     let read = 0;
-    for (const { term, holders, weight } of postings) {
+    for (const { holders, weight } of postings) {
+      holders?.forEach((held, event) =>
+        shared.set(event, (shared.get(event) ?? 0) + weight * held)
+      );
+      read += holders?.size ?? 0;
       if (read > MAX_POSTINGS_READ) break;
-      read += holders.size;
-      for (const event of holders) {
-        const share = (weight * (event.terms.get(term) ?? 0)) / event.size ** 0.8;
-        shared.set(event, (shared.get(event) ?? 0) + share);
-      }
     }
-    const floor = Math.max(...shared.values()) / 8;
-    return [...shared]
-      .filter(([event, share]) => share > floor && event.id !== wanted.id && canMeet(event, wanted))
-      .sort((a, b) => b[1] - a[1] || a[0].id - b[0].id)
-      .slice(0, MAX_CANDIDATES)
-      .map(([event]) => event);
+    const best: { event: Cluster; share: number }[] = [];
+    shared.forEach((share, event) => {
+      if (
+        share <= (best[MAX_CANDIDATES - 1]?.share ?? 0) ||
+        event.id === wanted.id ||
+        !canMeet(event, wanted)
+      )
+        return;
+      best.splice(best.findLastIndex((other) => other.share >= share) + 1, 0, { event, share });
+    });
+    return best.slice(0, MAX_CANDIDATES).map(({ event }) => event);
   }
 
   #bestMatch(wanted: Cluster, threshold: number): Cluster | undefined {

@@ -1,10 +1,12 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { isTeaser } from '@evenbrief/core/editorial/wording/teasers';
 
+import { mainThread, SAME_SUBJECT } from '../mainThread.ts';
 import { filedCategory } from './category.ts';
-import { consequenceOf, isLurid } from './consequence.ts';
+import { consequenceOf } from './consequence.ts';
 import { independentReports } from './reprints.ts';
 import { placeEvent } from './scope.ts';
+import { shareOf } from './shareOf.ts';
+import { isLurid, isPlain } from './tone.ts';
 
 import type { EventReport } from '../eventReports.ts';
 import type { Place, Press } from './scope.ts';
@@ -17,12 +19,16 @@ const POINTS = {
   countries: 5,
   consequence: [0, 10, 18, 35],
   light: -8,
+  tone: -10,
+  followUp: -6,
 } as const;
 const MANY_NEWSROOMS = 24;
 const MANY_COUNTRIES = 6;
 /** Even the biggest event misses part of a large press: all of 3 publishers, but 22 of 38. */
 const FULL_COVERAGE_EXPONENT = 0.85;
 const MAJOR_MIN_NEWSROOMS = 3;
+/** In a press this large, whatever matters in an event with so many newsrooms is reported twice. */
+const WIDE = { publishers: 20, newsrooms: 4 };
 const LIGHT_CATEGORIES: (Category | undefined)[] = ['sports', 'entertainment', 'celebrity'];
 
 export interface Assessment extends Place {
@@ -32,6 +38,8 @@ export interface Assessment extends Place {
   /** When each independent newsroom first reported, in milliseconds. */
   arrivals: number[];
   filed: Category | undefined;
+  /** So widely reported that it is judged and told by what several newsrooms agree on. */
+  isWide: boolean;
   /** Why it cannot be a story, whatever its score. */
   unfit: string | undefined;
 }
@@ -42,14 +50,10 @@ const towards = (count: number, full: number): number =>
 function whyUnfit(reports: EventReport[], newsrooms: number, { scope }: Place): string | undefined {
   if (scope === 'local') return 'Only local feeds report it.';
   if (newsrooms > 1) return undefined;
-  if (reports.every(({ text }) => text === ''))
-    return 'Its only newsroom gives nothing but a title.';
-  if (
-    consequenceOf(reports) < 2 &&
-    reports.every((report) => isLurid(report) || isTeaser(report.title))
-  ) {
-    return 'Its only newsroom gives it a lurid or teasing title.';
-  }
+  if (reports.every(({ text }) => /^(?:[^.]*…)?$/.test(text)))
+    return 'Its only newsroom gives no whole sentence beyond a title.';
+  if (consequenceOf(reports) < 2 && reports.every(isLurid))
+    return 'Its only newsroom gives it a lurid title.';
   return undefined;
 }
 
@@ -62,7 +66,10 @@ export function isMajor(score: number): boolean {
 }
 
 /** Weighs one or more reports of an event, oldest first, before any model is paid. */
-export function assess(reports: EventReport[], press: Press): Assessment {
+export function assess(all: EventReport[], press: Press, isFollowUp = false): Assessment {
+  const isWide =
+    press.publishers >= WIDE.publishers && independentReports(all).length >= WIDE.newsrooms;
+  const reports = isWide ? mainThread(all, SAME_SUBJECT).toSorted((a, b) => a.at - b.at) : all;
   const independent = independentReports(reports);
   // A reprint must not move any part of the score, so each text is read once.
   const originals = reports.filter(
@@ -77,6 +84,8 @@ export function assess(reports: EventReport[], press: Press): Assessment {
     countries: Math.round(POINTS.countries * towards(countries.size, MANY_COUNTRIES)),
     consequence: filed === 'sports' ? 0 : POINTS.consequence[consequenceOf(originals)],
     light: LIGHT_CATEGORIES.includes(filed) ? POINTS.light : 0,
+    tone: Math.round(POINTS.tone * shareOf(originals, (report) => !isPlain(report))),
+    followUp: isFollowUp ? POINTS.followUp : 0,
   };
 
   const dated = independentReports(reports.filter((report) => report.hasTrustedDate));
@@ -90,6 +99,7 @@ export function assess(reports: EventReport[], press: Press): Assessment {
     points,
     arrivals: independent.map(({ at }) => at),
     filed,
+    isWide,
     unfit: whyUnfit(reports, independent.length, place),
   };
 }

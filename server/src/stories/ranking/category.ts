@@ -42,6 +42,9 @@ function deskOf({ url, section }: Filed): Category | undefined {
 
 function readsAsSport({ title, text }: Filed): boolean {
   const lead = `${title}. ${text.slice(0, 300)}`;
+  // Deaths at a stadium are news to those who mute sport too.
+  if (/\b(?:kill(?:s|ed)|dead|stampede)\b/i.test(title) && !/\bdead at \d/i.test(title))
+    return false;
   return SPORT_NAMES.test(lead) || new Set(lead.toLowerCase().match(SPORT_WORDS)).size >= 2;
 }
 

@@ -1,3 +1,5 @@
+import { anyPhrase } from '@evenbrief/core/editorial/text/wordList';
+
 import type { Article } from '../../storage/schema/articles.ts';
 
 /** 0: none that the words show. 1: public affairs. 2: a nation is affected. 3: a grave turn. */
@@ -9,16 +11,14 @@ const LEAD_LENGTH = 200;
 const GRAVE_TOLL = 40;
 const NATIONAL_TOLL = 5;
 
-const anyOf = (...patterns: string[]): RegExp => new RegExp(`\\b(?:${patterns.join('|')})\\b`);
-
 const LEADER =
   '(?<!(?:former|ex|vice|deputy|club|university|company)[ -])(?:president|prime minister|pm|pope|monarch|supreme leader)';
 const RULERS = '(?:government|regime)';
 const NEARBY = '(?: \\S+){0,4} ';
 
-const GRAVE = anyOf(
+const GRAVE = anyPhrase(
   '(?:declar|impos)\\w+ (?:\\S+ ){0,3}(?:martial law|national emergency|state of emergency)',
-  '(?:martial law|state of emergency|war) (?:is )?declared|declares? war|coup|seizes? power',
+  '(?:martial law|state of emergency|war) (?:is )?declared|declares? war|(?:military|attempted|in|in a) coup|coup attempt|seizes? power',
   'invades|launch\\w* (?:\\S+ ){0,2}invasion|nuclear (?:strike|attack|test|accident|meltdown)',
   `${LEADER}${NEARBY}(?:dies|has died|assassinated|shot dead|resigns|has resigned|steps down|impeached|ousted|toppled|overthrown|deposed|flees|fled)`,
   `${RULERS} (?:\\S+ ){0,2}(?:falls|fallen|collapses|collapsed|toppled|overthrown|ousted)`,
@@ -29,7 +29,7 @@ const GRAVE = anyOf(
   'magnitude[ -][7-9](?:\\.\\d)?|[7-9]\\.\\d[ -]magnitude|tsunami|(?:airliner|passenger (?:plane|jet)) crash\\w*',
   'declar\\w+ (?:\\S+ ){0,3}(?:pandemic|famine|health emergency)'
 );
-const NATIONAL = anyOf(
+const NATIONAL = anyPhrase(
   'budget|interest rates?|central bank|inflation|recession|unemployment|tariffs?|sanctions?|trade deal',
   'elections?|referendum|impeach\\w*|no[ -]confidence|martial law|supreme court|constitutional court|shutdown',
   '(?:parliament|senate|congress|house|mps|lawmakers) (?:passe|approve|reject|vote|back)\\w*',
@@ -37,7 +37,7 @@ const NATIONAL = anyOf(
   '(?:earth)?quake|hurricane|typhoon|cyclone|floods?|flooding|wildfires?|eruption|erupts|outbreak|epidemic',
   'nationwide|blackout|general strike|evacuat\\w+ thousands|thousands evacuated'
 );
-const PUBLIC = anyOf(
+const PUBLIC = anyPhrase(
   'government|ministers?|ministry|president|parliament|senate|congress|lawmakers?|mps?|governor|cabinet',
   'laws?|bill|courts?|judges?|regulators?|watchdog|inquiry|bans?|tax(?:es)?|policy|treaty|summit',
   'econom\\w+|jobs|prices|wages|pensions?|exports?|merger|bankruptcy|strikes?|recalls?|cyber\\w+',
@@ -60,10 +60,10 @@ const VAGUE_COUNTS: Record<string, number> = {
   thousands: 2000,
 };
 
-const LURID = anyOf(
-  'naked|nude|topless|sex (?:toy|tape|act|doll|romp)s?|romps?|orgy|onlyfans|porn star|mistress|love rat',
-  'gruesome|grisly|horror|horrif\\w+|chilling|sickening|sick|vile|depraved|twisted|evil|monster|pervert',
-  'dismember\\w+|decapitat\\w+|cannibal\\w*|shocking|bombshell|bizarre|outrageous|heartbreaking'
+/** A line with one of these speaks of what may happen, or of what happened long ago. */
+const NOT_NOW = anyPhrase(
+  'could|may|might|would|will|if|set to|poised|expected|likely|risks?|faces?|facing|brink|looms?|fears?',
+  'calls? for|urges?|demands?|warns?|threatens?|denies|plot|drill|anniversary|years ago|since'
 );
 
 function tollOf(text: string): number {
@@ -75,20 +75,28 @@ function tollOf(text: string): number {
     : (VAGUE_COUNTS[count] ?? NATIONAL_TOLL);
 }
 
+function lineConsequence(line: string): Consequence {
+  const toll = tollOf(line);
+  const isGrave = toll >= GRAVE_TOLL || GRAVE.test(line);
+  if (isGrave && !NOT_NOW.test(line)) return 3;
+  if (isGrave || toll >= NATIONAL_TOLL || NATIONAL.test(line)) return 2;
+  return PUBLIC.test(line) ? 1 : 0;
+}
+
 function reportConsequence({ title, text }: Worded): Consequence {
-  const lead = `${title}\n${text.slice(0, LEAD_LENGTH)}`.toLowerCase();
-  const toll = tollOf(lead);
-  if (toll >= GRAVE_TOLL || GRAVE.test(lead)) return 3;
-  if (toll >= NATIONAL_TOLL || NATIONAL.test(lead)) return 2;
-  return PUBLIC.test(lead) ? 1 : 0;
+  const inTitle = lineConsequence(title.toLowerCase());
+  const inText = lineConsequence(
+    text
+      .slice(0, LEAD_LENGTH)
+      .split(/(?<=[a-z]{3}\.)\s/)[0]
+      ?.toLowerCase() ?? ''
+  );
+  // Any text may mention a war or an election in passing.
+  return Math.max(inTitle, inText === 2 ? 1 : inText) as Consequence;
 }
 
 /** The level that a third of the reports reach, so that one excited headline changes nothing. */
 export function consequenceOf(reports: Worded[]): Consequence {
   const levels = reports.map(reportConsequence).sort((a, b) => b - a);
   return levels[Math.floor(reports.length / 3)] ?? 0;
-}
-
-export function isLurid({ title }: Worded): boolean {
-  return LURID.test(title.toLowerCase());
 }

@@ -7,6 +7,14 @@ const LONGEST_NAME_WORDS = 4;
 const CAPITAL_MIN_AREA_KM2 = 10_000;
 const TERRITORIES = ['HK', 'TW', 'PS', 'XK', 'GL'];
 
+/** Each country's name, adjective and capital. */
+export const COUNTRY_NAMES = countries
+  .filter(({ cca2, independent }) => independent || TERRITORIES.includes(cca2))
+  .map(({ cca2, name, demonyms, capital, area }) => ({
+    code: cca2,
+    names: [name.common, demonyms.eng.m, ...(area > CAPITAL_MIN_AREA_KM2 ? capital : [])],
+  }));
+
 /** Case is kept, so that "US" is not "us" and "Turkey" is not the bird. "U.S." becomes "US". */
 function wordsOf(text: string): string[] {
   const plain = text.normalize('NFD').replace(/\p{M}|(?<=\b[A-Z])\.(?=[A-Z]\b)/gu, '');
@@ -21,10 +29,7 @@ function listNames(): Map<string, string | null> {
       for (const form of [name, `${name}s`, name.toUpperCase()]) names.set(form, code);
     }
   };
-  for (const { cca2, independent, name, demonyms, capital, area } of countries) {
-    if (!independent && !TERRITORIES.includes(cca2)) continue;
-    add([name.common, demonyms.eng.m, ...(area > CAPITAL_MIN_AREA_KM2 ? capital : [])], cca2);
-  }
+  for (const country of COUNTRY_NAMES) add(country.names, country.code);
   for (const [code, list] of Object.entries(PLACE_NAMES)) add(list.split(','), code);
   add(MISLEADING_NAMES.split(','), null);
   return names;

@@ -1,9 +1,12 @@
+import { crc32 } from 'node:zlib';
+
 import { foldText } from '@evenbrief/core/filtering/phrases';
+import { LRUCache } from 'lru-cache';
 
 import type { Article } from '../../storage/schema/articles.ts';
 
 const SHINGLE_WORDS = 5;
-const WORDS_COMPARED = 80;
+const LENGTH_COMPARED = 500;
 /** Fewer shared runs of words than this can be one quotation, or a stock phrase. */
 const MIN_SHARED_SHINGLES = 8;
 const MIN_SHARED_SHARE = 0.7;
@@ -40,12 +43,16 @@ export type Credited<Item> = Item & { newsroom: string };
 
 const wordsOf = (text: string): string[] => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
 
-function shinglesOf(text: string): Set<string> {
-  const words = wordsOf(text.slice(0, WORDS_COMPARED * 8)).slice(0, WORDS_COMPARED);
-  return new Set(
-    words.slice(SHINGLE_WORDS - 1).map((_, at) => words.slice(at, at + SHINGLE_WORDS).join(' '))
-  );
-}
+/** A big event is read again for each article that joins it. */
+const shinglesByText = new LRUCache<string, number[]>({
+  max: 2000,
+  memoMethod(text) {
+    const words = wordsOf(text);
+    const runs = words.slice(SHINGLE_WORDS - 1).map((_, at) => words.slice(at, at + SHINGLE_WORDS));
+    // Small integers are the quickest keys.
+    return [...new Set(runs.map((run) => crc32(run.join(' ')) >>> 2))];
+  },
+});
 
 function agencyOf({ byline, text }: Reprintable): string | undefined {
   const ends = text.length > 200 ? text.slice(0, 100) + text.slice(-100) : text;
@@ -68,7 +75,8 @@ export function creditNewsrooms<Item extends Reprintable>(articles: Item[]): Cre
   const traced = articles.map((article) => {
     const titleWords = wordsOf(article.title);
     const title = titleWords.join(' ');
-    const shingles = [...(articles.length > 1 ? shinglesOf(article.text) : [])];
+    const shingles =
+      articles.length > 1 ? shinglesByText.memo(article.text.slice(0, LENGTH_COMPARED)) : [];
     const sharers = Map.groupBy(
       shingles.flatMap((shingle) => byShingle.get(shingle) ?? []),
       (copy) => copy

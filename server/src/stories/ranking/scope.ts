@@ -17,7 +17,13 @@ const MIN_CITIES = 3;
 
 const WORLD_DESK = /\/(world|world-news|international|global)\//;
 
-export type Placeable = Pick<
+/** Other countries have these too, but a paper that means another's says whose. */
+const HOME_INSTITUTIONS: Record<string, RegExp> = {
+  US: /\b(Senate|Senator|Congress|House|Supreme Court|Medicare|[Ff]ederal)\b/,
+  GB: /\b(MPs?|Commons|Lords|Chancellor|Labour)\b/,
+};
+
+type Placeable = Pick<
   Article,
   'title' | 'text' | 'url' | 'publisher' | 'publisherCountry' | 'reach' | 'city'
 >;
@@ -44,8 +50,9 @@ function countryWeights(report: Placeable): Map<string, number> {
   for (const code of countriesNamed(report.text.slice(0, LEAD_LENGTH)))
     weights.set(code, WEIGHT_IN_TEXT);
   for (const code of countriesNamed(report.title)) weights.set(code, 1);
-  if (weights.size === 0 && !isWorldNews(report))
-    weights.set(report.publisherCountry, WEIGHT_OF_SILENCE);
+  const isHomeNews =
+    !isWorldNews(report) || HOME_INSTITUTIONS[report.publisherCountry]?.test(report.title);
+  if (weights.size === 0 && isHomeNews) weights.set(report.publisherCountry, WEIGHT_OF_SILENCE);
   return weights;
 }
 

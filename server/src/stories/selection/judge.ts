@@ -41,7 +41,8 @@ export function judge(candidate: Contender, pool: Contender[], now: number): Ver
     );
   return {
     isAdmitted:
-      isMajor(candidate.score) || (ahead < STORIES_PER_DAY && ahead + excess() < STORIES_PER_DAY),
+      isMajor(candidate.score) ||
+      (ahead < STORIES_PER_DAY && ahead + 2 * excess() < STORIES_PER_DAY),
     ahead,
     newsroomsNeeded: best[STORIES_PER_DAY - 1]?.newsrooms ?? 1,
   };

@@ -7,20 +7,23 @@ import { coveredCountries } from '../../feeds/catalog.ts';
 import { excluded } from '../../storage/excluded.ts';
 import { articles } from '../../storage/schema/articles.ts';
 import { developments, events } from '../../storage/schema/events.ts';
+import { reportsWithNews } from '../drafting/chooseReports.ts';
 import { queued } from '../drafting/queue.ts';
 import { loadReports, revisionsOf } from '../eventReports.ts';
 import { withEventsLocked } from '../lockEvents.ts';
-import { bringsNews, knowledgeOf } from '../novelty.ts';
+import { knowledgeOf } from '../novelty.ts';
 import { assess } from '../ranking/assess.ts';
-import { isAdmitted, splitEvent, UPDATE_WINDOW_MS } from './splitEvent.ts';
+import { independentReports } from '../ranking/reprints.ts';
+import { isAdmitted, splitEvent } from './splitEvent.ts';
 
 import type { Context } from '../../services.ts';
 import type { Development } from '../../storage/schema/events.ts';
+import type { EventReport } from '../eventReports.ts';
 import type { Press } from '../ranking/scope.ts';
 import type { Part } from './splitEvent.ts';
 
 const EVENTS_PER_PASS = 300;
-/** A widely reported story waits for this share of further reports with news, not for each one. */
+/** A widely reported story waits for this share of its newsrooms to give the same further news. */
 const REDRAFT_SHARE = 0.2;
 
 /** Counts who really published, so that dead feeds in the catalogue make no event look small. */
@@ -44,15 +47,16 @@ async function readPress({ db, catalog }: Context, times: number[]): Promise<Pre
   return { publishers: 0, countries: 0, ...active, covered: coveredCountries(catalog) };
 }
 
-function needsRedraft({ reports }: Part, stored: Development, siblings: Development[]): boolean {
-  const closesAt = stored.happenedAt.getTime() + UPDATE_WINDOW_MS;
-  const unread = reports.filter(
-    ({ id, revision, at }) => at < closesAt && stored.drafted[id]?.revision !== revision
+function needsRedraft(
+  development: Development,
+  reports: EventReport[],
+  siblings: Development[]
+): boolean {
+  const { isWide, arrivals } = development.assessment;
+  const news = reportsWithNews({ development, reports, knowledge: knowledgeOf(siblings) });
+  return (
+    independentReports(news).length >= (isWide ? Math.max(2, REDRAFT_SHARE * arrivals.length) : 1)
   );
-  const needed = Math.max(1, Math.floor(REDRAFT_SHARE * Object.keys(stored.drafted).length));
-  if (unread.length < needed) return false;
-  const knowledge = knowledgeOf(siblings);
-  return unread.filter((report) => bringsNews(report, knowledge)).length >= needed;
 }
 
 /** The development as its reports now make it, or nothing if they have not changed. */
@@ -70,7 +74,7 @@ function revise(
   if (!first)
     return stored ? [{ ...stored, reports, needsCheck: stored.status === 'published' }] : [];
 
-  const assessment = assess(part.reports, press);
+  const assessment = assess(part.reports, press, part.isFollowUp);
   const { unfit, scope, country, score } = assessment;
   const weighed = {
     reports,
@@ -80,7 +84,8 @@ function revise(
   };
   if (stored && isAdmitted(stored)) {
     const hasStory = stored.status === 'published' || stored.status === 'lapsed';
-    const redraft = hasStory && !stored.task && needsRedraft(part, stored, siblings);
+    const redraft =
+      hasStory && !stored.task && needsRedraft({ ...stored, ...weighed }, part.reports, siblings);
     return [{ ...stored, ...weighed, needsCheck: hasStory, ...(redraft && queued(score, now)) }];
   }
   const unwritten = {

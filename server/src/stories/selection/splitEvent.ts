@@ -3,6 +3,7 @@ import { hash } from 'node:crypto';
 import { HOUR_MS } from '@evenbrief/core/contract/time';
 
 import { bringsNews, knowledgeOf } from '../novelty.ts';
+import { independentReports } from '../ranking/reprints.ts';
 
 import type { Development } from '../../storage/schema/events.ts';
 import type { EventReport } from '../eventReports.ts';
@@ -14,6 +15,8 @@ export interface Part {
   id: string;
   reports: EventReport[];
   stored: Development | undefined;
+  /** Several newsrooms had reported the event before this part began. */
+  isFollowUp: boolean;
 }
 
 export function isAdmitted({ status }: Pick<Development, 'status'>): boolean {
@@ -51,7 +54,9 @@ export function splitEvent(reports: EventReport[], stored: Development[]): Part[
       anchors.find((each) => isNear(each, report.at));
     if (anchor) return anchor.id;
     const earlier = oldestFirst.findLast(({ happenedAt }) => happenedAt.getTime() < report.at);
-    if (earlier && knowledge.length > 0 && !bringsNews(report, knowledge)) return earlier.id;
+    const isUnplaced = !stored.some((each) => report.id in each.reports);
+    if (earlier && isUnplaced && knowledge.length > 0 && !bringsNews(report, knowledge))
+      return earlier.id;
     if (!open || report.at >= open.until) {
       open = { id: hash('sha256', report.url).slice(0, 16), until: report.at + UPDATE_WINDOW_MS };
     }
@@ -65,6 +70,8 @@ export function splitEvent(reports: EventReport[], stored: Development[]): Part[
   return [...parts].map(([id, members]) => ({
     id,
     reports: members,
+    isFollowUp:
+      independentReports(reports.filter(({ at }) => at < (members[0]?.at ?? 0))).length > 2,
     stored: stored.find((each) => each.id === id),
   }));
 }

@@ -1,0 +1,172 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { sampleArticle } from '@evenbrief/dev/testing/sampleArticle';
+import * as fc from 'fast-check';
+
+import { toReports } from '../eventReports.ts';
+import { assess } from './assess.ts';
+import { settleCategory } from './category.ts';
+import { consequenceOf } from './consequence.ts';
+import { countriesNamed } from './countriesNamed.ts';
+
+import type { Article } from '../../storage/schema/articles.ts';
+import type { Assessment } from './assess.ts';
+
+const weigh = (list: Article[], publishers = 12): Assessment =>
+  assess(toReports(list), { publishers, countries: 6, covered: ['US', 'GB'] });
+
+/** The same news from a publisher in each of these countries, each in words of its own. */
+const carriedIn = (countries: string, title: string, fields?: Partial<Article>): Article[] =>
+  countries
+    .split(' ')
+    .map((publisherCountry, index) =>
+      sampleArticle(8, `${title} (${index})`, `Report ${index}.`, { publisherCountry, ...fields })
+    );
+
+const WIRE =
+  'A dam burst above the town of Orsa in Chile on Wednesday and killed 60 people, the interior ministry said in a statement.';
+const original = sampleArticle(8, 'Dam burst kills 60 in Chile', WIRE);
+
+test('ten reprints, or two feeds of one paper, raise neither the count nor significance', () => {
+  const reprints = Array.from({ length: 10 }, (_, index) =>
+    sampleArticle(9, `Chile dam disaster, edition ${index}`, `ORSA, Chile — ${WIRE}`, {
+      publisherCountry: index % 2 ? 'US' : 'IN',
+    })
+  );
+  const otherFeed = sampleArticle(9, 'Sixty dead in Orsa', 'The dam was built in 1950.', {
+    publisher: original.publisher,
+  });
+  const { score, arrivals } = weigh([original]);
+
+  assert.partialDeepStrictEqual(weigh([original, ...reprints]), { score, arrivals });
+  assert.partialDeepStrictEqual(weigh([original, otherFeed]), { score, arrivals });
+  assert.equal(weigh([original, ...reprints, otherFeed]).arrivals.length, 1);
+  assert.deepEqual(
+    new Set(toReports([original, ...reprints]).map(({ newsroom }) => newsroom)),
+    new Set([original.publisher])
+  );
+});
+
+test('an agency is credited by byline or dateline, and not for being quoted', () => {
+  const credited = toReports([
+    sampleArticle(8, 'Dam fails', 'SANTIAGO (AP) — A dam failed.'),
+    sampleArticle(8, 'Town flooded', 'Orsa is under water.', { byline: 'Ana Ruiz, Reuters' }),
+    sampleArticle(8, 'Mayor speaks', 'The mayor told Reuters that help had come.', {
+      publisher: 'Post',
+    }),
+  ]);
+  assert.deepEqual(
+    credited.map(({ newsroom }) => newsroom),
+    ['Associated Press', 'Reuters', 'Post']
+  );
+});
+
+test('significance of 80 needs three independent newsrooms whose dates can be trusted', () => {
+  const title = 'President assassinated as army seizes power';
+  const holds = fc.property(
+    fc.array(fc.boolean(), { minLength: 1, maxLength: 30 }),
+    fc.integer({ min: 1, max: 400 }),
+    (trusted, publishers) => {
+      const list = trusted.map((hasTrustedDate, index) =>
+        sampleArticle(8, `${title} (${index})`, '', {
+          hasTrustedDate,
+          publisherCountry: `C${index}`,
+        })
+      );
+      const { score } = weigh(list, publishers);
+      assert.ok(score >= 0 && score < (trusted.filter(Boolean).length < 3 ? 80 : 101));
+    }
+  );
+  fc.assert(holds, { seed: 3 });
+  assert.ok(weigh(carriedIn('US GB FR', title), 3).score >= 80);
+  assert.ok(weigh(carriedIn('US GB FR', title), 200).score < 80);
+  assert.ok(weigh(carriedIn('US GB FR', 'Minister opens a bridge'), 3).score < 80);
+});
+
+test('a lurid single-source item is unfit, and a national budget outranks a pub fire', () => {
+  assert.match(
+    weigh(carriedIn('GB', 'Naked man in gruesome attack on neighbour')).unfit ?? '',
+    /lurid/
+  );
+  assert.ok(
+    weigh(carriedIn('GB GB', 'Chancellor sets out national budget')).score >
+      weigh(carriedIn('GB GB GB', 'Fire damages village pub')).score
+  );
+});
+
+test('a toll counts towards consequence, and an age does not', () => {
+  const levels = [
+    'Blast kills at least 85',
+    'Nine dead in pile-up',
+    'Man, 85, dies in fall',
+    'Lorry kills 85-year-old',
+  ].map((title) => consequenceOf([{ title, text: '' }]));
+  assert.deepEqual(levels, [3, 2, 0, 0]);
+});
+
+for (const [name, list, scope, country] of [
+  [
+    'US news in many US world feeds',
+    carriedIn('US US US US US US US GB', 'Ohio raises its minimum wage'),
+    'national',
+    'US',
+  ],
+  [
+    'home news that names no place',
+    carriedIn('US US US', 'Senate passes farm bill', { reach: 'national' }),
+    'national',
+    'US',
+  ],
+  [
+    'the same in feeds marked global',
+    carriedIn('US US US', 'Senate passes farm bill'),
+    'national',
+    'US',
+  ],
+  [
+    'home news that the world carries',
+    carriedIn('US US GB FR IN', 'US closes its airspace'),
+    'global',
+    'US',
+  ],
+  [
+    'foreign news in national feeds',
+    carriedIn('US US', 'Volcano erupts in Iceland', { reach: 'national' }),
+    'global',
+    'IS',
+  ],
+  ['news of two countries', carriedIn('US GB', 'India and Nepal open a railway'), 'global', null],
+  ['news of no country', carriedIn('US', 'Astronomers find a new comet'), 'global', null],
+  [
+    'a town paper’s item',
+    carriedIn('GB', 'Leeds library reopens', { reach: 'local', city: 'Leeds' }),
+    'local',
+    'GB',
+  ],
+] as const) {
+  test(`scope: ${name}`, () => assert.partialDeepStrictEqual(weigh(list), { scope, country }));
+}
+
+test('a name inside a longer one, or a common word, is no country', () => {
+  assert.deepEqual(
+    [...countriesNamed('Tell us about turkey farms in New Mexico and Latin America')],
+    ['US']
+  );
+  assert.deepEqual(
+    [...countriesNamed('U.K. and São Paulo officials met South Koreans')],
+    ['GB', 'BR', 'KR']
+  );
+});
+
+test('a sports story is sports whatever the model says', () => {
+  const categoryOf = (title: string, fields?: Partial<Article>): string =>
+    settleCategory('business', weigh(carriedIn('GB', title, fields)).filed);
+  assert.equal(categoryOf('Rovers sell Okafor', { section: 'sports' }), 'sports');
+  assert.equal(
+    categoryOf('Rovers sell Okafor', { url: 'https://post.example/sport/rovers-sell' }),
+    'sports'
+  );
+  assert.equal(categoryOf('Rovers sell striker Okafor before cup final'), 'sports');
+  assert.equal(categoryOf('Arab League agrees on tariffs'), 'business');
+});
