@@ -3,6 +3,7 @@ import DataLoader from 'dataloader';
 
 import { coveredCountries } from '../feeds/catalog.ts';
 import { lastIngestAt } from '../feeds/feedHealth.ts';
+import { hasWork } from '../jobs/job.ts';
 import { PIPELINE } from '../jobs/pipeline.ts';
 
 import type { Context } from '../services.ts';
@@ -12,12 +13,7 @@ import type { Health, Publishers } from '@evenbrief/core/contract/status';
 const HEALTH_BATCH_MS = 50;
 
 async function readHealth(context: Context): Promise<Health> {
-  // Asked in pipeline order, so work that moves on to the next step meanwhile is still seen.
-  let idle = true;
-  for (const job of PIPELINE) {
-    idle &&= !(await job.isWaiting?.(context)) && !(await job.isDue(context));
-  }
-
+  const idle = !(await hasWork(context, PIPELINE));
   const problems = (await Promise.all(PIPELINE.map((job) => job.problems?.(context) ?? []))).flat();
   return {
     status: problems.some((problem) => problem.delaysStories) ? 'delayed' : 'ok',

@@ -23,3 +23,11 @@ export interface Job {
   /** Deletes what this step stored and no longer needs. Called hourly. */
   removeExpired?(context: Context): Promise<void>;
 }
+
+/** Given jobs in pipeline order, it also sees work that moves on to the next step meanwhile. */
+export async function hasWork(context: Context, jobs: Job[]): Promise<boolean> {
+  for (const job of jobs) {
+    if ((await job.isWaiting?.(context)) || (await job.isDue(context))) return true;
+  }
+  return false;
+}
