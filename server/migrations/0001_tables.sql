@@ -48,6 +48,7 @@ CREATE TABLE "briefs" (
 	"chapters" jsonb NOT NULL,
 	"story_ids" text[] NOT NULL,
 	"story_versions" text[] NOT NULL,
+	"spoken_facts" jsonb NOT NULL,
 	"pool_characters" integer NOT NULL,
 	"pool_fresh_stories" integer NOT NULL,
 	"closes_at" timestamp with time zone NOT NULL,

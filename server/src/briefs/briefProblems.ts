@@ -1,4 +1,4 @@
-import { findOwedBriefs, loadSummaries } from './owedBriefs.ts';
+import { surveyBriefs } from './owedBriefs.ts';
 import { SHORTEST_SEC } from './runningOrder.ts';
 import { deadlineOf, todayOf } from './schedule.ts';
 
@@ -12,7 +12,7 @@ function problem(code: string, description: string, editions: string[]): Problem
 
 export async function findBriefProblems(context: PlanningContext): Promise<Problem[]> {
   const now = context.now();
-  const owed = await findOwedBriefs(context);
+  const { owed, published } = await surveyBriefs(context);
   const late = owed
     .filter(
       ({ slot, daysAgo, current }) =>
@@ -20,7 +20,7 @@ export async function findBriefProblems(context: PlanningContext): Promise<Probl
     )
     .map(({ slot }) => slot.country);
   const failed = owed.filter(({ order }) => order?.retryAt).map(({ slot }) => slot.country);
-  const short = (await loadSummaries(context.db))
+  const short = published
     .filter(
       (brief) => brief.durationSec < SHORTEST_SEC && brief.date === todayOf(brief.country, now)
     )

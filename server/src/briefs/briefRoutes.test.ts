@@ -124,6 +124,16 @@ describe('after publication', () => {
     assert.ok(transcript.includes(current) && !transcript.includes(previous));
   });
 
+  it('stays on the air while it drops a fact that newer ones pushed out of the story', async () => {
+    const [, first, second] = brief.chapters[0].lines.map((line) => line.text);
+    await changeStory('world-0', { facts: [first, 'Work began on Tuesday.'] });
+    assert.equal((await getAudio()).statusCode, 200);
+
+    await work();
+    const [{ transcript }] = await list('country=GB');
+    assert.ok(transcript.includes('Work began on Tuesday.') && !transcript.includes(second));
+  });
+
   it('leaves the brief alone when a story only grows', async () => {
     await changeStory('world-0', { significance: 90, independentSources: 5 });
     await work();

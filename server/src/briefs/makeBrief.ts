@@ -8,6 +8,7 @@ import { assembleBrief } from './assembleBrief.ts';
 import { audioPath, writeMedia } from './audio/mediaFolder.ts';
 import { createStudio } from './audio/studio.ts';
 import { inSlot, STORY_VERSION } from './briefRows.ts';
+import { needsRepair } from './owedBriefs.ts';
 import { recordRunningOrder, SHORTEST_SEC } from './runningOrder.ts';
 
 import type { Context } from '../services.ts';
@@ -24,8 +25,8 @@ async function recordBrief(context: Context, owed: OwedBrief): Promise<BriefRow 
     .where(and(inArray(stories.id, [...pool.fresh, ...pool.earlier]), isNull(stories.withdrawnAt)));
   if (rows.length === 0) return null;
 
-  // After a correction the other stories keep their places, so little has to be voiced again.
-  const kept = new Set(current && !current.isAccurate ? current.storyIds : []);
+  // In a repair the other stories keep their places, so little has to be voiced again.
+  const kept = new Set(current && needsRepair(current) ? current.storyIds : []);
   const storiesOf = (ids: string[]): typeof rows =>
     ids
       .toSorted((a, b) => Number(kept.has(b)) - Number(kept.has(a)))
@@ -42,6 +43,9 @@ async function recordBrief(context: Context, owed: OwedBrief): Promise<BriefRow 
   return {
     ...brief,
     storyVersions: storiesOf(brief.storyIds).map((story) => story.version),
+    spokenFacts: brief.chapters.map(({ lines }) =>
+      lines.flatMap((line) => (line.kind === 'fact' ? line.text : []))
+    ),
     poolCharacters: pool.characters,
     poolFreshStories: pool.fresh.length,
     closesAt,

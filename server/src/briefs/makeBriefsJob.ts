@@ -6,7 +6,7 @@ import { VoiceDownError } from './audio/studio.ts';
 import { findBriefProblems } from './briefProblems.ts';
 import { inSlot } from './briefRows.ts';
 import { makeBrief } from './makeBrief.ts';
-import { findOwedBriefs } from './owedBriefs.ts';
+import { surveyBriefs } from './owedBriefs.ts';
 import { removeExpiredBriefs } from './retention.ts';
 import { latestStart } from './schedule.ts';
 import { areStoriesOnTheirWay } from './upstream.ts';
@@ -52,7 +52,7 @@ async function makeOrPostpone(context: Context, owed: OwedBrief): Promise<void> 
 
 /** Briefs that are newly owed get an order first, which starts their wait for the pipeline. */
 async function nextStep(context: Context): Promise<(() => Promise<unknown>) | undefined> {
-  const owed = await findOwedBriefs(context);
+  const { owed } = await surveyBriefs(context);
   const orders = owed
     .filter(({ order }) => !order)
     .map(({ slot }) => ({ ...slot, startBy: latestStart(slot, context.now()) }));

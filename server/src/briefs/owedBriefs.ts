@@ -1,9 +1,10 @@
-import { addDays } from '@evenbrief/core/contract/time';
+import { addDays, MINUTE_MS } from '@evenbrief/core/contract/time';
 import { isInScope } from '@evenbrief/core/filtering/scope';
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 
 import { briefOrders, briefs } from '../storage/schema/briefs.ts';
-import { IS_ACCURATE } from './briefRows.ts';
+import { storyChanges } from '../storage/schema/storyChanges.ts';
+import { IS_ACCURATE, IS_UP_TO_DATE } from './briefRows.ts';
 import { SHORTEST_SEC } from './runningOrder.ts';
 import {
   closingTime,
@@ -28,8 +29,9 @@ const WORTHWHILE_STORIES = 3;
 
 export type PlanningContext = Pick<Context, 'db' | 'catalog' | 'now'>;
 
-export type BriefSummary = Omit<BriefRow, 'transcript' | 'chapters' | 'storyVersions'> & {
+type BriefSummary = Omit<BriefRow, 'transcript' | 'chapters' | 'storyVersions' | 'spokenFacts'> & {
   isAccurate: boolean;
+  isUpToDate: boolean;
 };
 
 export interface OwedBrief {
@@ -41,10 +43,18 @@ export interface OwedBrief {
   order: BriefOrder | undefined;
 }
 
-export function loadSummaries(db: Database): Promise<BriefSummary[]> {
-  const { transcript, chapters, storyVersions, ...summary } = getTableColumns(briefs);
+interface Survey {
+  published: BriefSummary[];
+  /** To make or make again: today's first, and of those the nearest deadline first. */
+  owed: OwedBrief[];
+}
+
+export const needsRepair = (brief: BriefSummary): boolean => !brief.isAccurate || !brief.isUpToDate;
+
+function loadSummaries(db: Database): Promise<BriefSummary[]> {
+  const { transcript, chapters, storyVersions, spokenFacts, ...summary } = getTableColumns(briefs);
   return db
-    .select({ ...summary, isAccurate: IS_ACCURATE })
+    .select({ ...summary, isAccurate: IS_ACCURATE, isUpToDate: IS_UP_TO_DATE })
     .from(briefs)
     .orderBy(briefs.date, briefs.country);
 }
@@ -66,11 +76,10 @@ function isOwed(candidate: OwedBrief, isNewEdition: boolean, now: Date): boolean
   // A new edition does not stay silent until morning. Its first brief is made again at that hour.
   if (!current) return pool.characters > 0 && (isNewEdition || now >= start);
   const wasEarly = current.madeAt < start && now >= start;
-  return !current.isAccurate || wasEarly || hasMuchMoreNews(current, pool);
+  return needsRepair(current) || wasEarly || hasMuchMoreNews(current, pool);
 }
 
-/** The briefs to make or make again: today's first, and of those the nearest deadline first. */
-export async function findOwedBriefs(context: PlanningContext): Promise<OwedBrief[]> {
+async function takeSurvey(context: PlanningContext): Promise<Survey> {
   const now = context.now();
   const oldest = oldestKeptDate(now);
   const orders = await context.db.select().from(briefOrders);
@@ -95,7 +104,32 @@ export async function findOwedBriefs(context: PlanningContext): Promise<OwedBrie
       if (isOwed(candidate, made.length === 0, now)) owed.push(candidate);
     }
   }
-  return owed.sort(
+  owed.sort(
     (a, b) => a.daysAgo - b.daysAgo || deadlineOf(a.slot).getTime() - deadlineOf(b.slot).getTime()
   );
+  return { owed, published: summaries.filter((brief) => brief.isAccurate && brief.date >= oldest) };
+}
+
+// A row's xmin is the transaction that last wrote it.
+const BRIEF_CHANGES = sql<string | null>`(
+  select md5(string_agg(xmin::text, ' '))
+  from (select xmin from briefs union all select xmin from brief_orders) as written)`;
+
+const lastSurveys = new WeakMap<Database, { key: string; survey: Survey }>();
+
+/** Asked for every second, so it is kept until a story or brief is written or the minute turns. */
+export async function surveyBriefs(context: PlanningContext): Promise<Survey> {
+  const { db, catalog, now } = context;
+  const changes = await db
+    .select({ stories: storyChanges.count, briefs: BRIEF_CHANGES })
+    .from(storyChanges);
+  const key = JSON.stringify([
+    changes,
+    editionsOf(catalog),
+    Math.floor(now().getTime() / MINUTE_MS),
+  ]);
+  const last = lastSurveys.get(db);
+  const survey = last?.key === key ? last.survey : await takeSurvey(context);
+  lastSurveys.set(db, { key, survey });
+  return survey;
 }

@@ -2,7 +2,6 @@ import { addDays, DAY_MS } from '@evenbrief/core/contract/time';
 import { and, desc, gte, isNull, sql } from 'drizzle-orm';
 
 import { stories } from '../storage/schema/stories.ts';
-import { storyChanges } from '../storage/schema/storyChanges.ts';
 import { oldestKeptDate, startOf } from './schedule.ts';
 
 import type { Database } from '../storage/database.ts';
@@ -36,17 +35,10 @@ export interface StoryPool {
 export const oldestNewsDate = (now: Date): string =>
   addDays(oldestKeptDate(now), -EARLIER_DAYS - 2);
 
-const lastLoaded = new WeakMap<Database, { key: string; headings: Heading[] }>();
-
-/** Every story that some brief could tell. Asked for each second, so kept until one changes. */
-export async function loadHeadings(db: Database, now: Date): Promise<Heading[]> {
+/** Every story that some brief could tell, the most significant first. */
+export function loadHeadings(db: Database, now: Date): Promise<Heading[]> {
   const since = oldestNewsDate(now);
-  const [changes] = await db.select().from(storyChanges);
-  const key = `${since} ${changes?.count}`;
-  const loaded = lastLoaded.get(db);
-  if (loaded?.key === key) return loaded.headings;
-
-  const headings = await db
+  return db
     .select({ ...HEADING, characters: sql<number>`length(${stories.facts}::text)` })
     .from(stories)
     .where(and(gte(stories.publishedAt, new Date(since)), isNull(stories.withdrawnAt)))
@@ -56,8 +48,6 @@ export async function loadHeadings(db: Database, now: Date): Promise<Heading[]> 
       desc(stories.publishedAt),
       stories.id
     );
-  lastLoaded.set(db, { key, headings });
-  return headings;
 }
 
 /** Of a story and its follow-up, which may give different figures, only the higher ranked stays. */

@@ -1,7 +1,7 @@
 import { daySchema } from '@evenbrief/core/contract/fields';
 
 import { moveClosingTime, orderAtOnce } from '../briefs/briefRows.ts';
-import { findOwedBriefs, loadSummaries } from '../briefs/owedBriefs.ts';
+import { surveyBriefs } from '../briefs/owedBriefs.ts';
 import { SHORTEST_SEC } from '../briefs/runningOrder.ts';
 import { closingTime, editionsOf, oldestKeptDate, todayOf } from '../briefs/schedule.ts';
 import { SetupError } from '../setupError.ts';
@@ -12,18 +12,18 @@ import type { AdminContext } from './adminContext.ts';
 import type { Command } from 'commander';
 
 async function listBriefs(context: AdminContext): Promise<void> {
-  const oldest = oldestKeptDate(context.now());
-  const published = (await loadSummaries(context.db))
-    .filter((brief) => brief.isAccurate && brief.date >= oldest)
-    .map(({ date, country, durationSec, storyIds, id }) => {
+  const { published, owed } = await surveyBriefs(context);
+  const lines = [
+    ...published.map(({ date, country, durationSec, storyIds, id }) => {
       const length = `${durationSec} s${durationSec < SHORTEST_SEC ? ' (short)' : ''}`;
       return `${date}  ${country}  ${id}  ${storyIds.length} stories  ${length}`;
-    });
-  const owed = (await findOwedBriefs(context)).map(
-    ({ slot, order }) =>
-      `${slot.date}  ${slot.country}  ${order?.retryAt ? 'failed, and will be tried again' : 'waiting for a worker'}`
-  );
-  console.log([...published, ...owed].sort().join('\n') || 'There are no briefs yet.');
+    }),
+    ...owed.map(({ slot, order }) => {
+      const state = order?.retryAt ? 'failed, and will be tried again' : 'waiting for a worker';
+      return `${slot.date}  ${slot.country}  ${state}`;
+    }),
+  ];
+  console.log(lines.sort().join('\n') || 'There are no briefs yet.');
 }
 
 function readSlot({ catalog, now }: AdminContext, edition: string, day?: string): Slot {

@@ -17,6 +17,8 @@ export const briefs = pgTable(
     storyIds: text().array().notNull(),
     /** Each story as it stood when it was voiced. A correction changes its version. */
     storyVersions: text().array().notNull(),
+    /** By chapter. */
+    spokenFacts: jsonb().$type<string[][]>().notNull(),
     /** How much news there was to choose from, to tell when much more has arrived. */
     poolCharacters: integer().notNull(),
     poolFreshStories: integer().notNull(),
