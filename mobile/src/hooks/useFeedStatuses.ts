@@ -18,7 +18,7 @@ import type { Feed, FeedKind } from '@/services/personal/feeds/feed';
 export type FeedStatus =
   | { state: 'needsKey' | 'updating' | 'queued' | 'offline' }
   | { state: 'failed'; reason: string }
-  /** `thin`: there were headlines, but no story came of them. */
+  /** `thin`: there were headlines, but no story came of them, or only muted ones. */
   | { state: 'quota' | 'quiet' | 'thin'; at: number }
   | { state: 'updated'; at: number; count: number };
 

@@ -54,6 +54,7 @@ export function CitiesScreen(): ReactNode {
     <Screen title={t('personal.cities.title')} testID="cities">
       <SearchField
         label={t('personal.cities.search')}
+        placeholder={t('personal.cities.placeholder')}
         hint={feeds.length < LIMITS.cities ? t('personal.cities.searchHint') : limitMessage}
         maxLength={LIMITS.queryMaxLength}
         value={typed}

@@ -20,6 +20,7 @@ import { useKeyForm } from '@/hooks/useKeyForm';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import { hostOf } from '@/services/personal/key/keyForm';
+import { getServices } from '@/services/services';
 import { useKeyState } from '@/stores/keyState';
 import { useIsLoaded } from '@/stores/savedStore';
 import { formatMoment } from '@/utils/formatTime';
@@ -28,6 +29,7 @@ import type { ReactNode } from 'react';
 
 function KeySetup(): ReactNode {
   const { status, service, checkedAt } = useKeyState();
+  const { keyService } = getServices().config;
   const today = useToday();
   const [isEditing, setIsEditing] = useState(false);
   const { form, problem, validate, clear } = useKeyForm(setIsEditing);
@@ -71,14 +73,18 @@ function KeySetup(): ReactNode {
           >
             <Row
               icon={Server}
-              label={t('personal.key.service')}
-              value={hostOf(service.url)}
-              detail={service.isCustom ? service.model : undefined}
+              label={
+                service.url === keyService.url && !service.isCustom
+                  ? keyService.name
+                  : service.model
+              }
+              detail={hostOf(service.url)}
             />
             <Row
               icon={RefreshCw}
               label={t('personal.key.checkAgain')}
               detail={t('personal.key.lastChecked', { time: formatMoment(checkedAt, today) })}
+              trailing={false}
               onPress={validate}
             />
             <Row

@@ -10,7 +10,7 @@ import { resetPersonal, startPersonalFeeds } from '@/services/personal';
 import { followedFeeds, keepStories, recordOf, unfollow } from '@/services/personal/feeds/ledger';
 import { refreshFeeds } from '@/services/personal/feeds/refresh';
 import { queryClient } from '@/services/queryClient';
-import { dayKey } from '@/services/timeline/dayQueries';
+import { prefetchTimeline } from '@/services/timeline';
 import { useBuiltStories, useFeedRecords } from '@/stores/feeds';
 import { addTopic } from '@/stores/follows';
 import { useKeyState } from '@/stores/keyState';
@@ -35,8 +35,11 @@ import {
 import type { Story } from '@evenbrief/core/contract/story';
 
 const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);
-const publish = (...stories: Story[]) =>
-  queryClient.setQueryData(dayKey('2027-03-10'), { stories, olderDay: null });
+function publish(...stories: Story[]) {
+  testServer.on('GET /stories', () => ({ body: { stories, olderDay: null } }));
+  queryClient.clear();
+  return prefetchTimeline();
+}
 const remove = (label: string) =>
   unfollow(followedFeeds().find((feed) => feed.label === label)?.id ?? '');
 const setbacks = () => followedFeeds().map((feed) => recordOf(feed).setback?.kind);
@@ -173,7 +176,7 @@ describe('stories', () => {
 
   test('one that is in the timeline already gains the tag, at no cost', async () => {
     const story = sampleStory();
-    publish(story, sampleStory({ id: 'other' }));
+    await publish(story, sampleStory({ id: 'other' }));
     serveHeadlines(() => [headline('Leeds', 0, { url: story.sources[1]?.url })]);
     followCity('Leeds');
     await refresh();
@@ -183,7 +186,7 @@ describe('stories', () => {
 
   test('another report of the same event gives the tag too, but a like event elsewhere does not', async () => {
     const { title, excerpt } = headline('Leeds');
-    publish(sampleStory({ headline: title, facts: excerpt.split(/(?<=\.) /) }));
+    await publish(sampleStory({ headline: title, facts: excerpt.split(/(?<=\.) /) }));
     followCity('Leeds');
     followCity('York');
     await refresh();
@@ -194,12 +197,22 @@ describe('stories', () => {
   test('the phone’s gives way to one that the server publishes later', async () => {
     followCity('Leeds');
     await refresh();
-    publish(sampleStory({ sources: [headline('Leeds')] }));
+    await publish(sampleStory({ sources: [headline('Leeds')] }));
     expect(timeline()).toMatchObject([{ id: 'bridge', tags: [{ label: 'Leeds' }] }]);
   });
 
-  test('a topic tags the timeline’s stories that hold its words', () => {
-    publish(sampleStory());
+  test('it also gives way, at the next refresh, to one from other sources', async () => {
+    const { title, excerpt } = headline('Leeds');
+    followCity('Leeds');
+    await refresh();
+    await publish(sampleStory({ headline: title, facts: excerpt.split(/(?<=\.) /) }));
+    await pass(30 * MINUTE_MS);
+    await refresh();
+    expect(timeline()).toMatchObject([{ id: 'bridge', tags: [{ label: 'Leeds' }] }]);
+  });
+
+  test('a topic tags the timeline’s stories that hold its words', async () => {
+    await publish(sampleStory());
     ['bridge repair', 'Bridges', 'ridge'].forEach(addTopic);
     expect(tagsShown()).toEqual(['bridge repair+Bridges']);
   });

@@ -1,11 +1,12 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import PenLine from 'lucide-react-native/icons/pen-line';
 import Trash from 'lucide-react-native/icons/trash';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 
@@ -18,19 +19,19 @@ import { showToast } from '@/stores/toast';
 import { SPACE, useTheme } from '@/theme';
 import { formatMoment } from '@/utils/formatTime';
 
+import { Icon } from '../Icon';
 import { IconButton } from '../IconButton';
-import { IconDisc } from '../IconDisc';
 import { Text } from '../Text';
 
 import type { FeedStatus, FeedWithStatus } from '@/hooks/useFeedStatuses';
 import type { Feed } from '@/services/personal/feeds/feed';
 import type { ReactNode } from 'react';
 
-const DISC_SIZE = 40;
 const LOOKS = {
-  updated: { icon: Check, tone: 'success' },
+  updated: { icon: CircleCheck, tone: 'success' },
   quiet: { icon: Newspaper, tone: 'secondary' },
   thin: { icon: Newspaper, tone: 'secondary' },
+  updating: { icon: PenLine, tone: 'action' },
   queued: { icon: Clock, tone: 'action' },
   offline: { icon: WifiOff, tone: 'secondary' },
   needsKey: { icon: KeyRound, tone: 'secondary' },
@@ -57,20 +58,24 @@ function remove({ id, label, city }: Feed): void {
 export function FeedRow({ feed, status }: FeedWithStatus): ReactNode {
   const { colors } = useTheme();
   const today = useToday();
+  const { icon, tone } = LOOKS[status.state];
   return (
     <View testID="feed-row" style={styles.row}>
-      {status.state === 'updating' ? (
-        <ActivityIndicator aria-hidden color={colors.action} style={styles.spinner} />
-      ) : (
-        <IconDisc size={DISC_SIZE} {...LOOKS[status.state]} />
-      )}
       <View accessible style={styles.words}>
         <Text variant="label">{feed.city?.name ?? feed.label}</Text>
-        {feed.city && <Text variant="meta">{whereIs(feed.city)}</Text>}
-        <Text variant="meta" tone={status.state === 'failed' ? 'danger' : 'secondary'}>
-          {describe(status, today)}
-        </Text>
+        {feed.city && (
+          <Text variant="meta" tone="secondary">
+            {whereIs(feed.city)}
+          </Text>
+        )}
+        <View style={styles.status}>
+          <Icon as={icon} size={16} tone={tone} />
+          <Text variant="meta" tone={tone} style={styles.statusText}>
+            {describe(status, today)}
+          </Text>
+        </View>
       </View>
+      {status.state === 'updating' && <ActivityIndicator aria-hidden color={colors.action} />}
       <IconButton
         icon={Trash}
         variant="plain"
@@ -90,6 +95,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
   },
-  spinner: { width: DISC_SIZE, height: DISC_SIZE },
-  words: { flex: 1, gap: 2, marginLeft: SPACE.md },
+  words: { flex: 1, gap: 2 },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, marginTop: 2 },
+  statusText: { flex: 1 },
 });

@@ -18,7 +18,7 @@ export function GuideStep({ number, title, detail, children }: GuideStepProps): 
   return (
     <View style={styles.step}>
       <View style={styles.number}>
-        <Text variant="label" tone="onAction">
+        <Text variant="label" tone="onAction" maxFontSizeMultiplier={1.3}>
           {number}
         </Text>
       </View>
@@ -40,9 +40,8 @@ export function GuideStep({ number, title, detail, children }: GuideStepProps): 
 const useStyles = themedStyles(({ colors }) => ({
   step: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACE.md },
   number: {
-    minWidth: SPACE.xxxl,
-    minHeight: SPACE.xxxl,
-    paddingHorizontal: SPACE.sm,
+    width: SPACE.xxxl,
+    height: SPACE.xxxl,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.pill,

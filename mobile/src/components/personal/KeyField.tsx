@@ -37,7 +37,7 @@ export function KeyField({ form, validate, labelHidden }: KeyFieldProps): ReactN
       name="key"
       labelHidden={labelHidden}
       label={t('personal.key.field')}
-      placeholder={t('personal.key.field')}
+      placeholder={t('personal.key.placeholder')}
       hint={hasSavedKey ? t('personal.key.keepSaved') : undefined}
       secureTextEntry={!isShown}
       autoCapitalize="none"

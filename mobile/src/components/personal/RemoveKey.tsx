@@ -30,6 +30,7 @@ export function RemoveKey({ onRemoved }: { onRemoved: () => void }): ReactNode {
           icon={Trash}
           tone="danger"
           label={t('personal.key.remove')}
+          trailing={false}
           onPress={() => setIsAsking(true)}
         />
       </RowGroup>

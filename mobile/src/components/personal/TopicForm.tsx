@@ -1,14 +1,15 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { topicLabelSchema } from '@evenbrief/core/contract/profile';
 import { zodResolver } from '@hookform/resolvers/zod';
+import Plus from 'lucide-react-native/icons/plus';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { t } from '@/i18n';
 import { addTopic } from '@/stores/follows';
 
-import { Button } from '../Button';
 import { FormField } from '../FormField';
+import { IconButton } from '../IconButton';
 
 import type { ReactNode } from 'react';
 
@@ -53,7 +54,13 @@ export function TopicForm(): ReactNode {
       enterKeyHint="done"
       onSubmitEditing={submit}
       trailing={
-        <Button compact variant="plain" label={t('personal.topics.follow')} onPress={submit} />
+        <IconButton
+          icon={Plus}
+          variant="plain"
+          tone="action"
+          label={t('personal.topics.follow')}
+          onPress={submit}
+        />
       }
     />
   );

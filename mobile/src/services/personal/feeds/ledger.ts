@@ -5,9 +5,11 @@ import { NEW_FEED, useBuiltStories, useFeedRecords, useUpdatingFeeds } from '@/s
 import { useFollows } from '@/stores/follows';
 
 import { articleMark, feedsOf } from './feed';
+import { isSameEvent } from './sameEvent';
 
 import type { Feed } from './feed';
 import type { BuiltStory, FeedRecord, Setback } from '@/stores/feeds';
+import type { Story } from '@evenbrief/core/contract/story';
 
 const SEEN_PER_FEED = 400;
 /** Android cannot read back a stored value of 2 MB. */
@@ -73,6 +75,24 @@ const isExpired = ({ builtAt }: BuiltStory): boolean =>
 export function dropExpiredStories(): void {
   const { stories } = useBuiltStories.getState();
   if (stories.some(isExpired)) keepStories(stories);
+}
+
+/** Drops the last day's stories that the server has told since, and hands their tags to its own. */
+export function yieldToPublished(published: Story[]): void {
+  const recent = published.filter((story) => Date.now() - Date.parse(story.updatedAt) < 2 * DAY_MS);
+  const { stories } = useBuiltStories.getState();
+  const records = { ...useFeedRecords.getState().records };
+  const kept = stories.filter((story) => {
+    const record = records[story.feedId];
+    const twin =
+      Date.now() - story.builtAt < DAY_MS && recent.find((other) => isSameEvent(story, other));
+    if (!twin || !record) return true;
+    records[story.feedId] = { ...record, seen: [...record.seen, ...twin.sources.map(articleMark)] };
+    return false;
+  });
+  if (kept.length === stories.length) return;
+  useFeedRecords.setState({ records });
+  keepStories(kept);
 }
 
 /** Removes a city or topic with its stories, except those that another one found too. */

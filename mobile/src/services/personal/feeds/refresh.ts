@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { t } from '@/i18n';
 import { isOnline } from '@/services/network';
+import { cachedStories, prefetchTimeline } from '@/services/timeline';
 import { useBuiltStories, useFeedRecords, useUpdatingFeeds } from '@/stores/feeds';
 import { useFollows } from '@/stores/follows';
 import { useKeyState } from '@/stores/keyState';
@@ -19,6 +20,7 @@ import {
   recordOf,
   recordRefresh,
   recordSetback,
+  yieldToPublished,
 } from './ledger';
 import { isDue, TRIGGERS } from './schedule';
 
@@ -58,8 +60,9 @@ function giveUp(error: ModelError, feeds: Feed[], batchSize: number, trigger: Tr
     return waitForQuota(feeds, trigger);
   }
   const paidFor = error.kind === 'bad-answer' || error.kind === 'too-large' ? batchSize : 0;
-  recordSetback(feeds.slice(0, paidFor), 'unusable', error.message);
-  recordSetback(feeds.slice(paidFor), 'failed', error.message);
+  const reason = error.kind === 'bad-answer' ? t('personal.feed.unreadable') : error.message;
+  recordSetback(feeds.slice(0, paidFor), 'unusable', reason);
+  recordSetback(feeds.slice(paidFor), 'failed', reason);
   showToast({
     message: t('personal.toasts.updateFailed'),
     action: { label: t('common.retry'), onPress: () => void refreshFeeds('retry') },
@@ -84,9 +87,7 @@ async function draftAll(
     countCall();
     const error = await draftBatch(batch, model, signal).catch((thrown: unknown) =>
       // Any other error's text is not known to be free of the key.
-      thrown instanceof ModelError
-        ? thrown
-        : new ModelError('bad-answer', t('personal.feed.unreadable'))
+      thrown instanceof ModelError ? thrown : new ModelError('bad-answer', '')
     );
     if (signal.aborted) return;
 
@@ -137,7 +138,10 @@ async function sweep(trigger: Trigger): Promise<void> {
 
   useUpdatingFeeds.setState({ ids: feeds.map(({ id }) => id) });
   try {
-    const backlogs = await fetchBacklogs(feeds, signal);
+    // The timeline comes first, so that the key never pays for a story that the server has told.
+    const [backlogs] = await Promise.all([fetchBacklogs(feeds, signal), prefetchTimeline()]);
+    if (signal.aborted) return;
+    yieldToPublished(cachedStories());
     await draftAll(backlogs, model, trigger, signal);
   } finally {
     useUpdatingFeeds.setState({ ids: [] });
