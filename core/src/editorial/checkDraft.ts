@@ -5,7 +5,7 @@ import { withCredit } from './credits.ts';
 import { weighClaims } from './evidence.ts';
 import { readReport } from './readReport.ts';
 import { readSentence } from './text/terms.ts';
-import { headlineFault, wordingFault } from './wording/wording.ts';
+import { judgeWording } from './wording/wording.ts';
 
 import type { Evidence, Source } from '../contract/story.ts';
 import type { Draft } from './answer.ts';
@@ -33,22 +33,22 @@ const TOO_FEW = `A story needs ${LIMITS.minFacts} different facts that its sourc
 
 async function sift(
   texts: string[],
-  faultIn: (text: string) => string | null,
+  kind: 'fact' | 'headline',
   reports: Report[],
   meaning?: MeaningCheck
 ): Promise<Sifted> {
   const refusals: Refusal[] = [];
-  const neutral = texts.filter((text) => {
-    const reason = faultIn(text);
+  const neutral: string[] = [];
+  for (const text of texts) {
+    const reason = await judgeWording(text, kind, meaning);
     if (reason) refusals.push({ text, reason });
-    return !reason;
-  });
-  const verdicts = await weighClaims(neutral, reports, meaning);
-  const lines = verdicts.flatMap(({ evidence, fault }, at) => {
-    const text = neutral[at] ?? '';
+    else neutral.push(text);
+  }
+  const lines: Line[] = [];
+  for (const { text, evidence, fault } of await weighClaims(neutral, reports, meaning)) {
     if (fault) refusals.push({ text, reason: fault });
-    return fault ? [] : { text, evidence };
-  });
+    else lines.push({ text, evidence });
+  }
   return { lines, refusals };
 }
 
@@ -87,7 +87,7 @@ export async function checkDraft(
   reports: Report[],
   meaning?: MeaningCheck
 ): Promise<DraftResult> {
-  const { lines, refusals } = await sift([...new Set(draft.facts)], wordingFault, reports, meaning);
+  const { lines, refusals } = await sift([...new Set(draft.facts)], 'fact', reports, meaning);
   const distinct: Line[] = [];
   for (const line of lines) {
     const isRepeat = distinct.some(({ text }) => compareFacts(text, line.text) === 'same');
@@ -105,7 +105,7 @@ export async function checkDraft(
   }
 
   const sources = reports.filter((report) => isQuoted(report, facts));
-  const headlines = await sift([draft.headline], headlineFault, sources, meaning);
+  const headlines = await sift([draft.headline], 'headline', sources, meaning);
   const headline = headlines.lines[0] ?? facts[0];
   return {
     story: {

@@ -47,6 +47,9 @@ export function readAssertions(fact: string, reports: Report[]): Assertion[] {
   return [readCredit(fact, reports) ?? { claim: readSentence(fact) }];
 }
 
-export function withCredit(fact: string, publisher: string): string {
-  return `${fact.replace(/\.$/, '')}, according to ${publisher}.`;
+export function withCredit(text: string, speaker: string): string {
+  return text.replace(
+    /(\.?)(["”’]?)$/,
+    (_, stop: string, mark: string) => `${mark}, according to ${speaker}${stop}`
+  );
 }

@@ -1,12 +1,6 @@
-import { readAssertions } from './credits.ts';
-import {
-  inContext,
-  isCopyOf,
-  LEAST_COVERAGE,
-  matchReport,
-  NO_PASSAGE,
-  quoteFrom,
-} from './passages.ts';
+import { NO_PASSAGE } from './checks/closeness.ts';
+import { readAssertions, withCredit } from './credits.ts';
+import { inContext, isCopyOf, matchReport, quoteFrom } from './passages.ts';
 import { readSentence } from './text/terms.ts';
 
 import type { Evidence } from '../contract/story.ts';
@@ -21,6 +15,8 @@ const SOURCES_PER_CLAIM = 3;
 const OTHER_MEANING = 'The closest passage of the sources does not mean this.';
 
 export interface Verdict {
+  /** The claim as it may be published: with its speaker put back, if it left one out. */
+  text: string;
   evidence: Evidence[];
   /** Why there is no evidence. */
   fault: string | null;
@@ -48,13 +44,13 @@ function rank(supports: Support[]): Support[] {
   return [...new Set([...firsts, ...sorted])];
 }
 
-function search(fact: string, reports: Report[], leastCoverage: number): Search[] {
+function search(fact: string, reports: Report[], hasMeaningCheck: boolean): Search[] {
   const whole = readSentence(fact);
   return readAssertions(fact, reports).map((assertion) => {
     const matches = reports.map((report): Support => {
       const isCredited = report.publisher === assertion.publisher;
       const claim = isCredited ? assertion.claim : whole;
-      return { ...matchReport(claim, report, { leastCoverage, isCredited }), claim };
+      return { ...matchReport(claim, report, { hasMeaningCheck, isCredited }), claim };
     });
     const supports = rank(matches.filter(({ fault }) => !fault));
     const [closest] = matches.sort((a, b) => b.coverage - a.coverage);
@@ -109,16 +105,20 @@ export async function weighClaims(
   reports: Report[],
   meaning?: MeaningCheck
 ): Promise<Verdict[]> {
-  const leastCoverage = meaning ? LEAST_COVERAGE.withMeaning : LEAST_COVERAGE.exactOnly;
-  const searchesByClaim = claims.map((claim) => search(claim, reports, leastCoverage));
+  const searchesByClaim = claims.map((claim) => search(claim, reports, meaning !== undefined));
   const confirmed = await confirm(shortlist(searchesByClaim.flat()), meaning);
   const standing = ({ supports }: Search): Support[] =>
     supports.filter((each) => confirmed.has(each));
 
-  return searchesByClaim.map((searches) => {
+  return searchesByClaim.map((searches, at) => {
+    const text = claims[at] ?? '';
     const failed = searches.find((each) => standing(each).length === 0);
-    if (failed) return { evidence: [], fault: failed.fault };
-    return { evidence: searches.flatMap(standing).flatMap(toEvidence), fault: null };
+    if (failed) return { text, evidence: [], fault: failed.fault };
+
+    const supports = searches.flatMap(standing);
+    const speaker = supports.every((each) => each.speaker) ? supports[0]?.speaker : undefined;
+    const evidence = supports.filter((each) => each.speaker === speaker).flatMap(toEvidence);
+    return { text: speaker ? withCredit(text, speaker) : text, evidence, fault: null };
   });
 }
 
@@ -131,5 +131,6 @@ export async function findEvidence(
   reports: Report[],
   meaning?: MeaningCheck
 ): Promise<Evidence[][]> {
-  return (await weighClaims(claims, reports, meaning)).map(({ evidence }) => evidence);
+  const verdicts = await weighClaims(claims, reports, meaning);
+  return verdicts.map(({ text, evidence }, at) => (text === claims[at] ? evidence : []));
 }

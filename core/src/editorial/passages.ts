@@ -1,22 +1,22 @@
 import { LIMITS } from '../contract/limits.ts';
-import { attributionFault } from './checks/attribution.ts';
+import { attributionFault, isAttributed, routineSpeakerOf } from './checks/attribution.ts';
+import { closenessFault, NO_PASSAGE } from './checks/closeness.ts';
 import { figureFault } from './checks/figures.ts';
 import { hedgeFault } from './checks/hedges.ts';
 import { dateFault, quotationFault } from './checks/literals.ts';
 import { actorFault, nameFault } from './checks/names.ts';
 import { negationFault } from './checks/negation.ts';
-import { outcomeFault } from './checks/outcomes.ts';
+import { GRAVE_TERMS, outcomeFault } from './checks/outcomes.ts';
 import { readReport } from './readReport.ts';
 import { allTerms, contentTerms, countShared, coverage } from './text/terms.ts';
 
 import type { Check, Passage } from './checks/check.ts';
 import type { Sentence } from './text/terms.ts';
+import type { Token } from './text/tokens.ts';
 import type { Report } from './types.ts';
 
-/** The share of a claim's terms that its passage must have. Less will do if meaning is checked. */
-export const LEAST_COVERAGE = { exactOnly: 0.75, withMeaning: 0.5 };
-
-export const NO_PASSAGE = 'No passage of the sources says this. Stay close to their words.';
+/** A report with less of a claim's terms than this is not looked at. */
+const LEAST_COVERAGE = 0.5;
 
 const CHECKS: Check[] = [
   nameFault,
@@ -28,7 +28,11 @@ const CHECKS: Check[] = [
   actorFault,
   hedgeFault,
 ];
+
+const KEY_WORD_WEIGHT = 3;
 const MAX_SENTENCES = 3;
+/** A sentence with this much of a claim is not joined by another for one ordinary word. */
+const ENOUGH_ALONE = 0.75;
 const OPENINGS_TRIED = 2;
 const CONTEXT_LENGTH = 900;
 
@@ -38,10 +42,12 @@ export interface Match {
   sentences: Sentence[];
   coverage: number;
   fault: string | null;
+  /** Who the source says this on the word of, if the claim must be given that back. */
+  speaker?: string;
 }
 
 interface MatchOptions {
-  leastCoverage: number;
+  hasMeaningCheck: boolean;
   /** The claim was given as this publisher's word, which is attribution enough. */
   isCredited: boolean;
 }
@@ -54,31 +60,46 @@ function closestFirst(sentences: Sentence[], weigh: (sentence: Sentence) => numb
     .map(({ sentence }) => sentence);
 }
 
-/** Adds the sentences that supply a name, figure or date, or several words, that `first` lacks. */
-function complete(first: Sentence, claim: Sentence, candidates: Sentence[]): Sentence[] {
+const isKey = ({ kind, term }: Token): boolean => kind !== 'word' || GRAVE_TERMS.has(term);
+
+/** Adds the sentences that supply what `first` lacks: a key word, or `leastWords` ordinary ones. */
+function complete(
+  first: Sentence,
+  claim: Sentence,
+  candidates: Sentence[],
+  leastWords: number
+): Sentence[] {
   const chosen = [first];
   while (chosen.length < MAX_SENTENCES) {
     const missing = claim.tokens.filter(
       ({ term }) => term && !chosen.some(({ terms }) => terms.has(term))
     );
     const [next] = closestFirst(candidates, ({ terms }) =>
-      missing.reduce(
-        (sum, { term, kind }) => sum + (terms.has(term) ? (kind === 'word' ? 1 : 3) : 0),
-        0
-      )
+      missing
+        .filter(({ term }) => terms.has(term))
+        .reduce((sum, token) => sum + (isKey(token) ? KEY_WORD_WEIGHT : 1), 1 - leastWords)
     );
     if (!next) break;
     chosen.push(next);
   }
-  return chosen;
+  return chosen.sort(
+    (a, b) => countShared(claim.terms, b.terms) - countShared(claim.terms, a.terms)
+  );
 }
 
-function firstFault(claim: Sentence, passage: Passage, isCredited: boolean): string | null {
-  for (const check of CHECKS) {
+function judge(
+  claim: Sentence,
+  passage: Passage,
+  options: MatchOptions
+): Pick<Match, 'fault' | 'speaker'> {
+  for (const check of options.hasMeaningCheck ? CHECKS : [...CHECKS, closenessFault]) {
     const fault = check(claim, passage);
-    if (fault) return fault;
+    if (fault) return { fault };
   }
-  return isCredited ? null : attributionFault(claim, passage);
+  const fault = options.isCredited ? null : attributionFault(claim, passage);
+  const [closest] = passage.sentences;
+  const speaker = fault && closest && !isAttributed(claim) && routineSpeakerOf(closest);
+  return speaker ? { fault: null, speaker } : { fault };
 }
 
 /** Whether the claim is a whole sentence of the source, which needs no further check. */
@@ -93,25 +114,30 @@ export function isCopyOf(claim: Sentence, { tokens }: Sentence): boolean {
 export function matchReport(claim: Sentence, report: Report, options: MatchOptions): Match {
   const reading = readReport(report);
   const unrelated: Match = { report, sentences: [], coverage: 0, fault: NO_PASSAGE };
-  if (coverage(claim.terms, reading.terms) < LEAST_COVERAGE.withMeaning) return unrelated;
+  if (coverage(claim.terms, reading.terms) < LEAST_COVERAGE) return unrelated;
 
   // A question asserts nothing.
   const statements = reading.sentences.filter(({ text }) => !text.endsWith('?'));
   const openings = closestFirst(statements, ({ terms }) => countShared(claim.terms, terms));
   let closest: Match | undefined;
   for (const opening of openings.slice(0, OPENINGS_TRIED)) {
-    const sentences = complete(opening, claim, statements).sort(
-      (a, b) => countShared(claim.terms, b.terms) - countShared(claim.terms, a.terms)
+    if (isCopyOf(claim, opening)) {
+      return { report, sentences: [opening], coverage: 1, fault: null };
+    }
+    const sentences = complete(
+      opening,
+      claim,
+      statements,
+      coverage(claim.terms, opening.terms) < ENOUGH_ALONE ? 1 : 2
     );
     const passage = { sentences, terms: allTerms(sentences), reportTerms: reading.terms };
-    const share = coverage(claim.terms, passage.terms);
-    const fault =
-      (isCopyOf(claim, opening)
-        ? quotationFault(claim, passage)
-        : firstFault(claim, passage, options.isCredited)) ??
-      (share < options.leastCoverage ? NO_PASSAGE : null);
-    const match = { report, sentences, coverage: share, fault };
-    if (!fault) return match;
+    const match = {
+      report,
+      sentences,
+      coverage: coverage(claim.terms, passage.terms),
+      ...judge(claim, passage, options),
+    };
+    if (!match.fault) return match;
     closest ??= match;
   }
   return closest ?? unrelated;

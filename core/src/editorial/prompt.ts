@@ -92,7 +92,8 @@ function openingOf(report: Report): string {
   let opening = '';
   for (const { text } of readReport(report).body) {
     if (opening && opening.length + text.length > TEXT_LENGTH) break;
-    opening += ` ${text}`;
+    // A paragraph with no full stop would otherwise run into the next.
+    opening += /[.!?"”]$/.test(text) ? `${text} ` : `${text}\n`;
   }
   return opening.trim();
 }

@@ -39,4 +39,7 @@ export interface AssignmentResult {
 export interface MeaningCheck {
   /** For each pair, whether the passage supports the claim. */
   supports(pairs: { passage: string; claim: string }[]): Promise<boolean[]>;
+  /** These two catch wording that no list of words can. */
+  isSlanted?(sentence: string): Promise<boolean>;
+  isTeaser?(headline: string): Promise<boolean>;
 }

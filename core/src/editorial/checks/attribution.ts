@@ -1,19 +1,36 @@
 import { countShared, termsIn } from '../text/terms.ts';
 import { restOfClause, takeUntil } from '../text/tokens.ts';
 import { termSet } from '../text/vocabulary.ts';
-import { wordSet } from '../text/wordList.ts';
+import { anyPhrase, wordSet } from '../text/wordList.ts';
 
 import type { Sentence } from '../text/terms.ts';
 import type { Token } from '../text/tokens.ts';
 import type { Passage } from './check.ts';
 
 const SAYING = wordSet(`say says said saying according claims claimed argues argued insists insisted
-  warns warned believes asserted alleges`);
-const OTHER_REPORTING = termSet(`tell report announce confirm accuse allege describe call deny admit
-  estimate claim warn argue suggest show find testify write predict forecast expect acknowledge
-  criticise condemn praise urge vow promise pledge believe rule conclude express emphasise`);
-const REPORTING_FORMS = wordSet('stated stating statement added noted cited citing');
+  warns warned believes asserted alleges maintains`);
+const OTHER_REPORTING = termSet(`tell report announce confirm accuse allege describe deny admit
+  estimate claim warn argue suggest testify write predict forecast expect acknowledge criticise
+  condemn praise urge vow promise pledge believe conclude express emphasise`);
+const REPORTING_FORMS =
+  wordSet(`stated stating statement added noted notes cited citing calls called
+  calling shows showed finds found ruled`);
 const LONGEST_SPEAKER = 8;
+
+// "Acme said it will close the plant" is Acme's own act, so "Acme will close the plant" stands.
+const OWN_PLAN = /\b(?:said|says) (?:on \w+ )?(?:that )?(?:it|he|she|they) (?:will|would|plans?)\b/;
+const SPEAKER_FORMS = [
+  /(?:^A|\ba)ccording to ([^,.;"“”]{3,60})(?:,|\.?$)/,
+  /, ([^,;"“”]{3,60}?) (?:ha(?:s|ve) )?(?:said|says?)(?: (?:on )?\w+day)?\.?$/,
+  /^([^,;:"“”]{3,40}?) (?:ha(?:s|ve) )?(?:said|says?) /,
+];
+/** Those whose job is to record what happened, unlike the parties to it. */
+const RECORD_KEEPER = anyPhrase(
+  'police|authorities|officials|firefighters|rescuers|coast ?guard|(?:fire|emergency|ambulance) services?',
+  'reports?|data|figures|records|documents|filing|study|survey|researchers|scientists|forecasters'
+);
+const ORDINARY_OPENER =
+  /^(?:The|An?|Police|Authorities|Officials|Local|Health|Fire\w*|Emergency|Rescuers|Researchers|Scientists|Forecasters|Reports?)\b/;
 
 /** Whether the sentence gives somebody's word for something. */
 export function isAttributed({ text, tokens }: Sentence): boolean {
@@ -27,6 +44,9 @@ interface Statement {
   content: Token[];
 }
 
+const meaningful = (tokens: Token[]): Token[] =>
+  tokens.filter(({ term, kind }) => term && kind !== 'date');
+
 /** Reads "Police said X", "X, police said", "X, said police" and "X, according to police". */
 function statementIn({ tokens }: Sentence): Statement | null {
   const at = tokens.findIndex(({ word }) => SAYING.has(word));
@@ -34,15 +54,21 @@ function statementIn({ tokens }: Sentence): Statement | null {
   const before = tokens.slice(0, at);
   const after = tokens.slice(at + 1);
   const next = restOfClause(tokens, at);
-  const isInverted = before.at(-1)?.word === ',' && termsIn(after).length < termsIn(before).length;
+  const isInverted =
+    before.at(-1)?.word === ',' &&
+    tokens[at]?.word !== 'saying' &&
+    meaningful(next).length <= 3 &&
+    termsIn(after).length < termsIn(before).length;
   if (tokens[at]?.word === 'according' || isInverted) {
-    return { speaker: next, content: [...before, ...after.slice(next.length)] };
+    return { speaker: meaningful(next), content: [...before, ...after.slice(next.length)] };
   }
   const speaker = takeUntil([...before].reverse(), ({ word }) => word === ',' || word === '—');
   const trails =
-    speaker.length < Math.min(before.length, LONGEST_SPEAKER) &&
-    next.filter(({ term, kind }) => term && kind !== 'date').length <= 1;
-  return { speaker, content: trails ? before.slice(0, at - speaker.length) : after };
+    speaker.length < Math.min(before.length, LONGEST_SPEAKER) && meaningful(next).length <= 1;
+  return {
+    speaker: meaningful(speaker).slice(0, 2),
+    content: trails ? before.slice(0, at - speaker.length) : after,
+  };
 }
 
 export function attributionFault(claim: Sentence, passage: Passage): string | null {
@@ -50,20 +76,28 @@ export function attributionFault(claim: Sentence, passage: Passage): string | nu
   const given = closest && statementIn(closest);
   if (!given) return null;
 
-  if (isAttributed(claim)) {
-    const [speaker] =
-      statementIn(claim)?.speaker.filter(({ term, kind }) => term && kind !== 'date') ?? [];
-    const isStranger = speaker && !passage.reportTerms.has(speaker.term);
-    return isStranger ? `The source does not attribute this to "${speaker.written}".` : null;
+  const speaker = statementIn(claim)?.speaker;
+  if (speaker?.[0] && !speaker.some(({ term }) => passage.reportTerms.has(term))) {
+    return `The source does not attribute this to "${speaker[0].written}".`;
   }
+  // A verb of the statement itself, as in "a body was found, police said", attributes nothing.
+  const stated = new Set(termsIn(given.content));
+  const ownWords = claim.tokens.filter(({ term }) => !stated.has(term));
+  if (speaker || isAttributed({ ...claim, tokens: ownWords }) || OWN_PLAN.test(closest.text))
+    return null;
 
-  // "Acme said it will close the plant" is Acme's own act, so "Acme will close the plant" stands.
-  const ownPlan =
-    /\b(?:said|says) (?:on \w+ )?(?:that )?(?:it|he|she|they) (?:will|would|plans?)\b/;
-  if (ownPlan.test(closest.text)) return null;
-
-  const retold = countShared(new Set(termsIn(given.content)), claim.terms);
-  return retold > claim.terms.size / 2
+  return countShared(stated, claim.terms) > claim.terms.size / 2
     ? 'The source gives this as somebody’s statement. Say who said it.'
     : null;
+}
+
+/**
+ * The speaker of a routine statement, in the source's words, which can be put back on a fact that
+ * left it out. A party's statement is never mended this way: the fact is refused.
+ */
+export function routineSpeakerOf({ text }: Sentence): string | undefined {
+  const speaker = SPEAKER_FORMS.map((form) => form.exec(text)?.[1]).find(Boolean);
+  if (!speaker || !RECORD_KEEPER.test(speaker) || /\b(?:and|but|after|who|as)\b/i.test(speaker))
+    return undefined;
+  return speaker.replace(ORDINARY_OPENER, (opener) => opener.toLowerCase());
 }

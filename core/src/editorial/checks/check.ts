@@ -1,3 +1,5 @@
+import { coverage } from '../text/terms.ts';
+
 import type { Sentence } from '../text/terms.ts';
 
 /** The sentences of one report that are offered in support of a claim, the closest first. */
@@ -10,3 +12,12 @@ export interface Passage {
 
 /** Says why the passage does not support the claim, in words that a model can act on. */
 export type Check = (claim: Sentence, passage: Passage) => string | null;
+
+const MAIN_SHARE = 0.4;
+
+/** The sentences that the claim retells, without those that only lend it a name or a date. */
+export function mainSentences(claim: Sentence, { sentences }: Passage): Sentence[] {
+  return sentences.filter(
+    ({ terms }, at) => at === 0 || coverage(claim.terms, terms) >= MAIN_SHARE
+  );
+}

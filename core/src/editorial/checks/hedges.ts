@@ -1,12 +1,13 @@
 import { restOfClause } from '../text/tokens.ts';
 import { AUXILIARIES } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
+import { mainSentences } from './check.ts';
 
 import type { Sentence } from '../text/terms.ts';
 import type { Token } from '../text/tokens.ts';
 import type { Passage } from './check.ts';
 
-type Hedge = 'an allegation' | 'a possibility' | 'a proposal' | 'still to come';
+type Hedge = 'an allegation' | 'a possibility' | 'a proposal' | 'a plan' | 'still to come';
 
 const CUES: [Hedge, ReadonlySet<string>][] = [
   [
@@ -18,8 +19,8 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
   ],
   [
     'a possibility',
-    wordSet(`may might could possible possibly potential potentially likely probably perhaps if
-      whether appears_to appeared_to`),
+    wordSet(`may might could possible possibly potential potentially likely probably perhaps
+      appears_to appeared_to`),
   ],
   [
     'a proposal',
@@ -30,20 +31,21 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
       trying_to attempt_to attempted attempting offered_to talks_to`),
   ],
   [
-    'still to come',
-    wordSet(`will would plan plans planned planning intends intend intention expected expects expect
-      forecast forecasts predicted predicts projected set_to due_to poised_to scheduled slated
-      prepares_to preparing_to going_to vow vows vowed promised promises pledged pledges agreed_to
-      agrees_to`),
+    'a plan',
+    wordSet(`plan plans planned planning intends intend intention expected expects expect forecast
+      forecasts predicted predicts projected set_to due_to poised_to scheduled slated prepares_to
+      preparing_to vow vows vowed promised promises pledged pledges`),
   ],
+  ['still to come', wordSet('will would going_to')],
 ];
 
 /** The hedges with which a claim may report each hedge of its source. */
 const KEPT_BY: Record<Hedge, Hedge[]> = {
   'an allegation': ['an allegation', 'a possibility'],
   'a possibility': ['a possibility', 'an allegation', 'a proposal'],
-  'a proposal': ['a proposal', 'a possibility'],
-  'still to come': ['still to come', 'a proposal', 'a possibility'],
+  'a proposal': ['a proposal', 'a possibility', 'a plan'],
+  'a plan': ['a plan', 'still to come', 'a proposal', 'a possibility'],
+  'still to come': ['still to come', 'a plan', 'a proposal', 'a possibility'],
 };
 const HEDGE_BY_CUE = new Map(CUES.flatMap(([hedge, cues]) => [...cues].map((cue) => [cue, hedge])));
 const HEADLINE_SUBJECT_WORDS = 4;
@@ -78,7 +80,7 @@ function hedgesIn(sentence: Sentence): { hedge: Hedge; cue: Token; scope: Token[
 
 /** Catches an allegation, a possibility or a plan that is retold as something that happened. */
 export function hedgeFault(claim: Sentence, passage: Passage): string | null {
-  const given = passage.sentences.flatMap(hedgesIn);
+  const given = mainSentences(claim, passage).flatMap(hedgesIn);
   if (given.length === 0) return null;
   const kept = hedgesIn(claim).map(({ hedge }) => hedge);
   const hedged = new Set(given.flatMap(({ scope }) => scope));

@@ -42,7 +42,8 @@ function actsIn({ tokens }: Sentence): Act[] {
         kind !== 'date' && !BETWEEN_ACTOR_AND_VERB.has(word) && !PASSIVE_MARKS.has(word)
     );
     const name = takeUntil(before.slice(gap.length), ({ kind }) => kind !== 'capitalised');
-    const isObject = PREPOSITIONS.has(before[gap.length + name.length]?.word ?? '');
+    const lead = before.slice(gap.length + name.length).find(({ word }) => word !== 'the');
+    const isObject = PREPOSITIONS.has(lead?.word ?? '') && lead?.word !== 'after';
     const isPassive =
       tokens[at + 1]?.word === 'by' ||
       (gap.some(({ word }) => PASSIVE_MARKS.has(word)) && !verb.word.endsWith('ing'));

@@ -2,6 +2,7 @@ import { termsIn } from '../text/terms.ts';
 import { restOfClause } from '../text/tokens.ts';
 import { termSet } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
+import { mainSentences } from './check.ts';
 
 import type { Sentence } from '../text/terms.ts';
 import type { Token } from '../text/tokens.ts';
@@ -36,7 +37,7 @@ export function negationFault(claim: Sentence, passage: Passage): string | null 
       tokens.some((token) => token.term === term && !deniedBySource.includes(token))
     );
 
-  for (const [head] of given) {
+  for (const [head] of mainSentences(claim, passage).flatMap(denialsIn)) {
     if (
       head &&
       claim.terms.has(head.term) &&
@@ -47,7 +48,13 @@ export function negationFault(claim: Sentence, passage: Passage): string | null 
     }
   }
   for (const [head] of claimed) {
-    if (head && affirms(head.term) && !termsIn(deniedBySource).includes(head.term)) {
+    const isOnlyDenied = claim.tokens.filter(({ term }) => term === head?.term).length === 1;
+    if (
+      head &&
+      isOnlyDenied &&
+      affirms(head.term) &&
+      !termsIn(deniedBySource).includes(head.term)
+    ) {
       return `The source does not negate "${head.written}".`;
     }
   }

@@ -5,7 +5,8 @@ import type { Sentence } from '../text/terms.ts';
 import type { Passage } from './check.ts';
 
 /** Words too grave to be a paraphrase of anything else: a warrant is not an arrest. */
-const GRAVE_TERMS = termSet(`kill injure murder manslaughter rape kidnap assassinate arrest charge
+export const GRAVE_TERMS =
+  termSet(`kill injure murder manslaughter rape kidnap assassinate arrest charge
   indict convict guilty acquit sentence jail execute deport extradite pardon impeach resign sack
   bankrupt terrorist genocide suicide confess former`);
 
@@ -51,4 +52,8 @@ export function outcomeFault(claim: Sentence, passage: Passage): string | null {
     if (isReversed) return `The source says the opposite of "${written}".`;
   }
   return null;
+}
+
+export function areOnSameSide(term: string, other: string): boolean {
+  return OPPOSITES.some(({ side }) => side.has(term) && side.has(other));
 }

@@ -26,6 +26,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/['’]ll\b/g, ' will'],
   [/\b([A-Za-z])\.([A-Za-z])\b\.?(?:([A-Z])\.)?/g, '$1$2$3'],
   [/\bper cent\b/gi, '%'],
+  [/\bm(ay|arch)(?= \d)/g, 'M$1'],
   [/\bNo\.? ?(?=\d)/g, 'number '],
   [/\bUnited States\b/g, 'US'],
   [/\bUnited Kingdom\b/g, 'UK'],
@@ -33,6 +34,8 @@ const SPELLINGS: [RegExp, string][] = [
   [/\bEuropean Union\b/g, 'EU'],
   [/(^|[^\d\s]\s)PM\b/g, '$1prime minister'],
   [/\bCEO\b/g, 'chief executive'],
+  [/\bclaim(?:s|ed|ing)? (?=(?:\S+ ){0,4}(?:win|victory|title|gold|lives)\b)/g, 'took '],
+  [/\bstep(?:s|ped|ping)? down\b/g, 'resign'],
   [/ [-–]+ /g, ' — '],
 ];
 const CLAUSE_ENDS = wordSet(`, ; : ( ) — and but while whereas although though after before because

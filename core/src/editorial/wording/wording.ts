@@ -3,29 +3,70 @@ import { isInstruction } from '../checks/instructions.ts';
 import { withoutQuotations } from '../text/quotations.ts';
 import { readSentence } from '../text/terms.ts';
 import { anyPhrase } from '../text/wordList.ts';
+import { judgementScore } from './judgement.ts';
 import { isTeaser } from './teasers.ts';
 
-const JUDGEMENT = anyPhrase(
-  'shocking|stunning|outrageous|disgraceful|horrific|slams?|slammed|disastrous|reckless'
+import type { MeaningCheck } from '../types.ts';
+
+const JUDGEMENT = 'This passes judgement. Say only what happened, in plain words.';
+const TEASER = 'This headline is a teaser. Say what happened.';
+
+const MAX_LENGTH = 300;
+const LEAST_TERMS = 2;
+
+const MARKUP = /https?:|www\.|<\/?[a-z][^>]*>|&(?:[a-z]+|#\d+);|[{}|`]|\]\(/i;
+const CUT_SHORT =
+  /(?:…|\.\.\.)\W*$|[,;:–—-]$|\b(?:the|an?|of|and|or|Mrs?|Ms|Dr|Lt|Gen|Sen|Rep|Gov)\.?$/;
+const ABOUT_THE_TEXT = anyPhrase(
+  '(?:the|this) (?:provided |given )?(?:article|passage|text|summary|sources?) (?:does|do|discusses|describes|mentions?|provides?)',
+  'as an ai|here (?:is|are) (?:the|a)|no (?:further|other|additional) (?:facts|information) (?:is|are)',
+  'read more|continue reading|click here|appeared first on|this story (?:is|will)|^(?:watch|listen|sign up|subscribe)'
 );
-const SPECULATION = /\b(?:could|might|may|likely|perhaps|probably)\b/;
+const DANGLING_OPENER =
+  /^(?:He|She|They|His|Her|Their|Its|It(?! (?:is|was) (?:not |un)?(?:clear|known))|Th(?:is|at)(?! (?:year|month|week))|These|Those(?! who)|Such|But|And|However|Yet|Instead|Also|Here)\b(?! \p{Lu}\p{Ll}+ (?:said|has|was))/u;
+const PERSONAL =
+  /\b(?:(?:we|our|ours|us|you|your|me|my)\b(?![.-]\w)|^(?:We|Our|You|Your|My|Let)\b)|(?:^|\b\p{Ll}+,? )I(?:['’]| \p{Ll})/u;
+const SPECULATION =
+  /\b(?:could(?! not|n['’]t)|might|may(?! not)|(?<!more |less |as )(?:un)?likely|perhaps|probably|possibly|seem(?:s|ed|ingly)?|should|ought|remains to be seen|time will tell|rais(?:es|ing) (?:\w+ )?(?:questions|fears|concerns|doubts))\b/;
 
 export function readsAsOpinion(text: string): boolean {
-  return JUDGEMENT.test(withoutQuotations(text));
+  return judgementScore(text) >= 1;
 }
 
+/** Why a sentence cannot stand as a neutral fact, whatever its sources say. */
 export function wordingFault(text: string): string | null {
+  if (text.length > MAX_LENGTH) return 'This is too long. Give one fact in one short sentence.';
   const sentence = readSentence(text);
-  const own = withoutQuotations(text);
-  if (sentence.terms.size < 2 || text.length > 300) return 'Write one short, whole sentence.';
-  if (isInstruction(text) || /https?:|<\/?\w|\?$|(?:…|\.\.\.)\W*$/.test(text))
-    return 'This is not a fact.';
-  if (/^(?:He|She|It|They|This|These|His|Her|Their|But)\b/.test(text)) return 'Name the subject.';
-  if (/\b(?:[Ww]e|[Oo]ur|[Yy]our?)\b/.test(own)) return 'Write in the third person.';
-  if (readsAsOpinion(text)) return 'Leave out judgement.';
-  return SPECULATION.test(own) && !isAttributed(sentence) ? 'Leave out speculation.' : null;
+  const unquoted = withoutQuotations(text);
+
+  if (isInstruction(text) || MARKUP.test(text) || ABOUT_THE_TEXT.test(unquoted)) {
+    return 'This is not a fact about the event.';
+  }
+  if (sentence.terms.size < LEAST_TERMS || CUT_SHORT.test(text) || /["“”]/.test(unquoted)) {
+    return 'This is not a whole sentence.';
+  }
+  if (/\?|!$/.test(unquoted)) return 'A question or an exclamation is not a fact.';
+  if (!/\p{L}/u.test(unquoted)) return 'Say who said this.';
+  if (DANGLING_OPENER.test(text))
+    return 'Start with the subject’s name, so that this can be read alone.';
+  if (PERSONAL.test(unquoted)) return 'Write in the third person, and do not address the reader.';
+  if (readsAsOpinion(text)) return JUDGEMENT;
+  const guess = isAttributed(sentence) ? null : SPECULATION.exec(unquoted);
+  return guess && `"${guess[0]}" is speculation unless you say who said it.`;
 }
 
 export function headlineFault(text: string): string | null {
-  return wordingFault(text) ?? (isTeaser(text) ? 'The headline is a teaser.' : null);
+  return wordingFault(text) ?? (isTeaser(text) ? TEASER : null);
+}
+
+/** The rules for a fact or a headline, and then the model's judgement where there is one. */
+export async function judgeWording(
+  text: string,
+  kind: 'fact' | 'headline',
+  meaning?: MeaningCheck
+): Promise<string | null> {
+  const fault = kind === 'fact' ? wordingFault(text) : headlineFault(text);
+  if (fault) return fault;
+  if (kind === 'headline' && (await meaning?.isTeaser?.(text))) return TEASER;
+  return (await meaning?.isSlanted?.(text)) ? JUDGEMENT : null;
 }

@@ -1,0 +1,35 @@
+import { withoutQuotations } from '../text/quotations.ts';
+import { COLOURED_PHRASE, COLOURED_WORDS, LOADED_PHRASE, LOADED_WORDS } from './loadedWords.ts';
+
+const REPORTED_SPEECH =
+  /\b(?:said|says?|saying|told|warn(?:s|ed)?|argue[sd]?|claim(?:s|ed)|wrote|(?<!so.)call(?:s|ed|ing)|describe[sd]|accuse[sd]|urge[sd]|ruled)\b(?= \S+ \S)/i;
+const TRAILING_SPEAKER =
+  /, (?:according to [^,]+|[^,]{2,60} (?:said|says?|warn(?:s|ed)?)(?: on \w+)?)\.?$/;
+const ENDINGS: [RegExp, string][] = [
+  [/(?:ally|ness|es|ed|ing)$/, ''],
+  [/(?:ly|s|d)$/, ''],
+  [/(?:y|ing)$/, 'e'],
+];
+
+/** The part of a sentence for which the writer answers: no quotations and no reported speech. */
+function ownVoice(text: string): string {
+  const unquoted = withoutQuotations(text);
+
+  const speech = REPORTED_SPEECH.exec(unquoted);
+  return speech && !TRAILING_SPEAKER.test(unquoted) ? unquoted.slice(0, speech.index) : unquoted;
+}
+
+/** 1 for each loaded word or phrase in the writer's own voice, and a half for each coloured one. */
+export function judgementScore(text: string): number {
+  // A capital after the first word marks a name, as in "Great Britain".
+  const voice = ownVoice(text)
+    .replace(/(?:^\p{Lu}\p{L}*)? \p{Lu}\p{Ll}*\b/gu, ' _')
+    .toLowerCase();
+  let score = Number(LOADED_PHRASE.test(voice)) + Number(COLOURED_PHRASE.test(voice)) / 2;
+  for (const word of new Set(voice.match(/\p{L}+/gu))) {
+    const forms = [word, ...ENDINGS.map(([ending, base]) => word.replace(ending, base))];
+    if (forms.some((form) => LOADED_WORDS.has(form))) score += 1;
+    else if (forms.some((form) => COLOURED_WORDS.has(form))) score += 0.5;
+  }
+  return score;
+}

@@ -1,0 +1,50 @@
+import { judgementScore } from '@evenbrief/core/editorial/wording/judgement';
+
+import slantProbe from './slantProbe.json' with { type: 'json' };
+import teaserProbe from './teaserProbe.json' with { type: 'json' };
+
+import type { ModelThread } from '../models/modelThread.ts';
+import type { EntailmentInput, EntailmentOutput } from './entailmentTask.ts';
+import type { MeaningCheck } from '@evenbrief/core/editorial/types';
+
+const TASK = new URL('./entailmentTask.ts', import.meta.url);
+
+// Chosen on the scorecard's tuning half. See docs/scorecard.md.
+const LEAST_ENTAILMENT = 0.5;
+const MOST_CONTRADICTION = 0.1;
+const MOST_SLANT = 0;
+const JUDGEMENT_WEIGHT = 1;
+const MOST_TEASING = 0;
+
+export function readWithModel(
+  thread: ModelThread,
+  input: EntailmentInput
+): Promise<EntailmentOutput> {
+  return thread.run(TASK, input);
+}
+
+/**
+ * Judges support and wording with one in-process entailment model, which downloads on first use.
+ * Inputs go one at a time, so that a failed download is tried once and other models get their turn.
+ */
+export function createMeaningCheck(thread: ModelThread): Required<MeaningCheck> {
+  async function applyProbe(
+    { weights, bias }: typeof slantProbe,
+    passage: string
+  ): Promise<number> {
+    const { state } = await readWithModel(thread, { passage });
+    return weights.reduce((sum, weight, at) => sum + weight * (state[at] ?? 0), bias);
+  }
+
+  return {
+    supports: (pairs) =>
+      Array.fromAsync(pairs, async (pair) => {
+        const { entailment, contradiction } = await readWithModel(thread, pair);
+        return entailment >= LEAST_ENTAILMENT && contradiction <= MOST_CONTRADICTION;
+      }),
+    isSlanted: async (sentence) =>
+      (await applyProbe(slantProbe, sentence)) + JUDGEMENT_WEIGHT * judgementScore(sentence) >
+      MOST_SLANT,
+    isTeaser: async (headline) => (await applyProbe(teaserProbe, headline)) > MOST_TEASING,
+  };
+}
