@@ -10,23 +10,23 @@ const CLUES: Partial<Record<Category, string>> = {
   conflict:
     'war ceasefire truce troops rebel military army airstrike missile militia militant insurgent hostage soldier offensive fighting fighter shelling landmine nato hamas hezbollah weapon',
   disaster:
-    'earthquake quake flood flooding storm hurricane typhoon cyclone wildfire fire blaze crash eruption volcano landslide avalanche evacuated evacuation rescue rescued explosion derailment tsunami blackout',
+    'earthquake quake flood flooding storm hurricane typhoon cyclone wildfire fire blaze crash eruption volcano landslide avalanche evacuated evacuation rescue rescued explosion derailment tsunami blackout tornado aground capsized',
   crime:
-    'police arrest arrested murder charged jailed sentenced convicted prosecutor fraud suspect shooting stabbing theft stolen guilty trial smuggling seize seized prison gunman assault bribery',
+    'police arrest arrested murder charged jailed sentenced convicted prosecutor fraud suspect shooting stabbing theft stolen guilty trial smuggling seize seized prison gunman shooter shot killing manhunt assault bribery',
   health:
     'health hospital vaccine virus disease outbreak cancer patient doctor nurse drug medical medicine clinic infection malaria measles dengue nhs surgery screening',
   science:
-    'scientist researcher study space telescope astronomer fossil species archaeologist planet orbit moon lunar probe rocket physicist nasa laboratory comet genome',
+    'scientist researcher spacecraft astronaut telescope astronomer fossil species archaeologist ancient mosaic planet orbit moon lunar probe rocket physicist nasa laboratory comet genome',
   environment:
-    'climate emissions carbon pollution wildlife forest conservation plastic renewable solar turbine reef coral drought recycling wetland mangrove glacier habitat sewage bee beekeeper hive',
+    'climate emissions carbon pollution wildlife forest conservation plastic renewable solar geothermal turbine reef coral drought recycling wetland mangrove glacier habitat sewage beaver bee beekeeper hive',
   technology:
     'ai software app chip cyber cyberattack hacker internet smartphone robot computer online broadband ransomware tiktok openai google microsoft digital battery',
   business:
-    'company shares stock market economy inflation bank profit revenue merger trade tariff investor price sales jobs export import factory airline retailer takeover bitcoin ceo firm union bankruptcy',
+    'company shares stock market economy inflation bank profit revenue merger trade tariff investor price sales jobs export import factory airline restaurant retailer takeover bitcoin ceo firm union bankruptcy refund',
   politics:
     'president minister election parliament senate senator congress government vote voter party lawmaker bill law cabinet governor coalition impeachment referendum treaty summit ambassador republican democrat pardon nominee',
   society:
-    'school student university teacher housing library museum census train railway bus bridge church heritage resident park council',
+    'school student university teacher housing library museum census train railway bus bridge church heritage resident council',
 };
 
 const PATTERNS = Object.entries(CLUES).map(([category, words]) => ({
