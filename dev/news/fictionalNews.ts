@@ -13,7 +13,7 @@ import { FICTIONAL_FEEDS } from './feeds.ts';
 import type { News, Posting } from '../publishers/standInFeed.ts';
 
 /** latest.yaml fills this much time before now, so that Today has stories in every time zone. */
-const LATEST_SPAN_MS = 90 * MINUTE_MS;
+export const LATEST_SPAN_MS = 90 * MINUTE_MS;
 const REPORT_GAP_MS = 7 * MINUTE_MS;
 
 const PUBLISHERS = new Map(FICTIONAL_FEEDS.map((feed) => [feed.id, feed.publisher]));

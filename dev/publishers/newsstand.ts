@@ -5,8 +5,10 @@ import type { Catalog } from '@evenbrief/server/feeds/catalog';
 export interface Newsstand {
   post(postings: Posting[]): void;
   feed(id: string): StandInFeed | undefined;
-  /** Newest first. */
-  itemsOf(feedId: string): Posting[];
+  /** A feed's items, newest first. */
+  read(feedId: string): Posting[];
+  /** The ids of the feeds that have changed since they were last read. */
+  unread: ReadonlySet<string>;
   item(link: string): Posting | undefined;
   catalog(origin: string): Catalog;
 }
@@ -17,15 +19,22 @@ export function feedUrl(origin: string, feedId: string): string {
 
 export function createNewsstand(feeds: StandInFeed[]): Newsstand {
   const items = new Map<string, Posting>();
+  const unread = new Set<string>();
   return {
+    unread,
     post(postings) {
-      for (const posting of postings) items.set(posting.link, posting);
+      for (const posting of postings) {
+        items.set(posting.link, posting);
+        unread.add(posting.feedId);
+      }
     },
     feed: (id) => feeds.find((feed) => feed.id === id),
-    itemsOf: (feedId) =>
-      [...items.values()]
+    read(feedId) {
+      unread.delete(feedId);
+      return [...items.values()]
         .filter((item) => item.feedId === feedId)
-        .sort((a, b) => b.publishedAt.getTime() - a.publishedAt.getTime()),
+        .sort((a, b) => b.publishedAt.getTime() - a.publishedAt.getTime());
+    },
     item: (link) => items.get(link),
     catalog(origin) {
       const countries = new Map(feeds.map((feed) => [feed.publisher, feed.country]));

@@ -22,7 +22,7 @@ export async function publisherRoutes(
     if (!feed) return reply.callNotFound();
     const origin = `http://${request.host}`;
     const items = newsstand
-      .itemsOf(feed.id)
+      .read(feed.id)
       .map((item) => (item.link.startsWith('/') ? { ...item, link: origin + item.link } : item));
     const { type, write } = FEED_DOCUMENTS[feed.format];
     return reply

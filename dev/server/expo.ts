@@ -3,11 +3,10 @@ import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { resolve } from 'node:path';
 
-import { listen } from '@evenbrief/server/listen';
 import { stopOnSignal } from '@evenbrief/server/stopOnSignal';
-import fastify from 'fastify';
 
 import { readPort } from './devSettings.ts';
+import { findFreePort } from './ports.ts';
 
 import type { ChildProcess } from 'node:child_process';
 
@@ -21,10 +20,8 @@ interface Backend {
 }
 
 /** Expo would ask about a busy port, and give up where there is no terminal to ask in. */
-export async function findAppPort(): Promise<number> {
-  await using probe = fastify();
-  const port = readPort(process.env, 'APP_PORT', DEFAULT_APP_PORT);
-  return await listen(probe, '0.0.0.0', port, 'APP_PORT');
+export function findAppPort(): Promise<number> {
+  return findFreePort('0.0.0.0', readPort(process.env, 'APP_PORT', DEFAULT_APP_PORT), 'APP_PORT');
 }
 
 function startExpo(backend: Backend, port: number): ChildProcess {

@@ -2,13 +2,13 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { makeBriefsJob } from '@evenbrief/server/briefs/makeBriefsJob';
 import { pollFeedsJob } from '@evenbrief/server/feeds/pollFeedsJob';
+import { hasWork } from '@evenbrief/server/jobs/job';
 import { PIPELINE } from '@evenbrief/server/jobs/pipeline';
 import { articles } from '@evenbrief/server/storage/schema/articles';
 import { briefs } from '@evenbrief/server/storage/schema/briefs';
 import { stories } from '@evenbrief/server/storage/schema/stories';
-import { and, eq, lt } from 'drizzle-orm';
-
-import { areStoriesPending } from './newsDesk.ts';
+import { draftStoriesJob } from '@evenbrief/server/stories/draftStoriesJob';
+import { UNGROUPED } from '@evenbrief/server/stories/groupArticlesJob';
 
 import type { Context } from '@evenbrief/server/services';
 
@@ -30,19 +30,16 @@ async function readProgress(context: Context): Promise<Progress> {
   if ((await db.$count(stories)) === 0 && (await pollFeedsJob.isDue(context))) {
     return { stage: 'Reading feeds', detail: read };
   }
-  const ungrouped = await db.$count(
-    articles,
-    and(eq(articles.kind, 'news'), lt(articles.groupedRevision, articles.revision))
-  );
+  const ungrouped = await db.$count(articles, UNGROUPED);
   if (ungrouped > 0) {
     return { stage: 'Grouping', detail: `${read}, ${ungrouped.toLocaleString('en')} to go` };
   }
 
-  const isWriting = await areStoriesPending({ ...context, catalog: [] });
+  const isWriting = await hasWork(context, [draftStoriesJob]);
   const written = counted(await db.$count(stories), 'story', 'stories');
   if (isWriting) return { stage: 'Writing stories', detail: `${written} so far` };
 
-  const isRecording = await makeBriefsJob.isDue(context);
+  const isRecording = await hasWork(context, [makeBriefsJob]);
   const recorded = counted(await db.$count(briefs), 'brief');
   if (isRecording) {
     return { stage: 'Recording briefs', detail: `${written} to read, ${recorded} so far` };

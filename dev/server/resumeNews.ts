@@ -32,18 +32,11 @@ async function moveForward(db: Database, shiftMs: number, now: Date): Promise<vo
     await db.update(table).set(Object.fromEntries(changes));
   }
 
-  const later = (time: number): number => Math.min(time + shiftMs, now.getTime());
-  const laterText = (time: string): string => new Date(later(Date.parse(time))).toISOString();
-  for (const { id, arrivals } of await db.select().from(developments)) {
-    await db
-      .update(developments)
-      .set({ arrivals: arrivals.map(later) })
-      .where(eq(developments.id, id));
-  }
+  const later = (time: string): string =>
+    new Date(Math.min(Date.parse(time) + shiftMs, now.getTime())).toISOString();
   for (const { id, sources, corrections } of await db.select().from(stories)) {
-    for (const source of sources) source.publishedAt = laterText(source.publishedAt);
-    for (const correction of corrections)
-      correction.correctedAt = laterText(correction.correctedAt);
+    for (const source of sources) source.publishedAt = later(source.publishedAt);
+    for (const correction of corrections) correction.correctedAt = later(correction.correctedAt);
     await db.update(stories).set({ sources, corrections }).where(eq(stories.id, id));
   }
   // A brief speaks its date, so it has to be recorded again.

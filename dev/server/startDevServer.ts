@@ -14,7 +14,7 @@ import { fictionalNews } from '../news/fictionalNews.ts';
 import { archivedNews, readArchive } from '../publishers/archive.ts';
 import { createDatabaseIfMissing } from './databases.ts';
 import { readDevSettings } from './devSettings.ts';
-import { breakStory, publishNow, waitForStories } from './newsDesk.ts';
+import { breakStory, promptPolls, waitForStories } from './newsDesk.ts';
 import { resumeNews } from './resumeNews.ts';
 import { startStandIns } from './standIns.ts';
 
@@ -106,10 +106,11 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   running.resolve(server);
 
   const { context } = server;
+  started.use(promptPolls(context, standIns));
   async function publishUpdates(): Promise<void> {
     if (settings.ROLE === 'api' || news.updates.length === 0) return;
-    await waitForStories(context);
-    await publishNow(context, standIns, news.updates);
+    await waitForStories(context, standIns);
+    standIns.newsstand.post(news.updates);
   }
   const updated = publishUpdates().catch((err: unknown) => {
     if (!context.signal.aborted) context.log.error({ err }, 'cannot publish the fictional updates');
@@ -122,7 +123,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     server,
     modelService: standIns.modelService,
     publishers: { url: standIns.url, breakStory: breakNext },
-    storiesReady: () => updated.then(() => waitForStories(context)),
+    storiesReady: () => updated.then(() => waitForStories(context, standIns)),
     stop: () => resources.disposeAsync(),
   };
 }

@@ -91,3 +91,11 @@
 - - feed: wire
     title: Former port director in Panama jailed for 12 years over bribes
     text: A court in Panama sentenced a former director of the Bahia Clara container port to 12 years in prison for bribery. Prosecutors showed that he took $9 million from three dredging contractors. The trial heard 58 witnesses over seven months. Defence lawyers said they will appeal.
+
+- - feed: courier-world
+    title: Cable car line opens between hillside districts in Quito
+    text: A cable car line began carrying commuters from four hillside districts to a metro station in Quito, Ecuador. The ride takes 14 minutes, compared with about an hour by bus. Each of the 160 cabins holds ten passengers and has room for a wheelchair. Residents pay the same fare as on city buses.
+
+- - feed: compass
+    title: Thailand replants 9,000 hectares of mangrove on abandoned shrimp ponds
+    text: Coastal villages in Thailand have restored mangrove forest on 9,000 hectares of abandoned shrimp ponds in eight years. Workers broke the pond walls to let the tide bring in seeds. The Tidal Roots Foundation counted 61 kinds of fish in the restored habitat, up from 14. Crab catches in nearby villages have doubled.

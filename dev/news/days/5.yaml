@@ -89,3 +89,11 @@
 - - feed: lantern
     title: Avalanche closes pass between Tajikistan and Kyrgyzstan
     text: An avalanche covered 400 metres of road on the Ak-Tash pass between Tajikistan and Kyrgyzstan. Rescue workers dug out 17 lorries and took their drivers to a nearby village. Two people were treated for frostbite. Road crews expect to reopen one lane within three days.
+
+- - feed: compass
+    title: Police in Cambodia free 340 people from telephone scam compound
+    text: Police in Cambodia freed 340 people who had been forced to make fraudulent calls from a guarded compound near the coast. Officers arrested 22 suspects and seized 4,000 phones. The workers come from 13 countries and had answered advertisements for office jobs. Embassies are issuing emergency travel documents.
+
+- - feed: signal
+    title: Botswana and Namibia let citizens cross border without passports
+    text: Citizens of Botswana and Namibia can now cross their shared border with only a national identity card. The two governments installed card readers at five crossings. A visit may last up to 90 days. About 700,000 people crossed between the countries last year, the home affairs ministers said.

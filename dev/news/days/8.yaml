@@ -89,3 +89,7 @@
 - - feed: wire-business
     title: Toy maker Brikka reports record annual sales
     text: The Finnish toy company Brikka reported annual sales of 3.2 billion euros, a rise of 11 percent. Profit grew more slowly, at 4 percent, because of higher prices for wood. Adults buying for themselves accounted for a quarter of revenue. The company will open a factory in Vietnam next year.
+
+- - feed: signal
+    title: Rwanda trains 600 midwives to use handheld ultrasound scanners
+    text: Six hundred midwives in rural Rwanda have completed training on ultrasound scanners that plug into a phone. The health ministry said 71 percent of pregnant women in their districts now have a scan, up from 19 percent. Midwives referred 4,300 patients to hospital with complications in the first year. Each scanner costs about $2,000.

@@ -85,3 +85,11 @@
 - - feed: wire-business
     title: Rice exporters lift limits as Asian stocks recover
     text: Three of Asia's largest rice exporters lifted limits on sales abroad after a strong harvest. The benchmark export price fell 8 percent to $470 a tonne, according to the Grain Trade Monitor. Stocks in the region are at their highest in four years. West African countries import about 40 percent of their rice.
+
+- - feed: lumen
+    title: Antarctic ice core reaches layers 1.4 million years old
+    text: Scientists from 12 countries drilled 2,950 metres into the Antarctic ice sheet and recovered ice 1.4 million years old. Bubbles in the core hold samples of ancient air. The drilling at Dome Lisse took four summers. The ice is travelling by ship to a laboratory in Germany in containers kept at minus 50 degrees.
+
+- - feed: dispatch-world
+    title: Maritime archive in Lisbon reopens after two years of repairs
+    text: The Ribeira archive in Lisbon, Portugal, reopened to the public two years after a burst pipe soaked its basement. Library staff freeze-dried 180,000 documents and saved all but 400. The collection includes ships' logs from the 16th century. Students from a nearby university photographed every page during the work.
