@@ -1,0 +1,89 @@
+import { glob, readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import { briefsSchema } from '@evenbrief/core/contract/brief';
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { WORLD } from '@evenbrief/core/contract/protocol';
+import { articles } from '@evenbrief/server/storage/schema/articles';
+import { developments, eventArticles } from '@evenbrief/server/storage/schema/events';
+import { stories } from '@evenbrief/server/storage/schema/stories';
+import { eq } from 'drizzle-orm';
+
+import { expectAll, expectNone } from './scenario.ts';
+
+import type { Posting } from '../publishers/standInFeed.ts';
+import type { Rig } from './rig/createRig.ts';
+import type { Phone } from './rig/phone.ts';
+import type { Finding } from './scenario.ts';
+import type { Brief } from '@evenbrief/core/contract/brief';
+
+const EDITION_ZONES = { US: 'America/New_York', GB: 'Europe/London', [WORLD]: 'Pacific/Auckland' };
+/** At 48 kbit/s and 24 kHz. Each frame opens with a byte of ones. */
+const MP3_FRAME_BYTES = 144;
+
+const repeated = (values: string[]): string[] =>
+  values.filter((value, index) => values.indexOf(value) !== index);
+
+/** The fictional days are quiet enough that each world and national report belongs in a story. */
+export async function auditStories({ db }: Rig, published: Posting[]): Promise<Finding[]> {
+  const stored = await db.select().from(articles);
+  const storedLinks = stored.map(({ url }) => new URL(url).pathname);
+  const links = new Set(published.map(({ link }) => link));
+  const written = await db.select().from(stories);
+  const sources = written.flatMap((story) => story.sources.map(({ url }) => url));
+  const reports = stored.filter(({ kind, reach }) => kind === 'news' && reach !== 'local');
+  const covered = await db
+    .selectDistinct({ id: eventArticles.articleId })
+    .from(eventArticles)
+    .innerJoin(developments, eq(developments.eventId, eventArticles.eventId))
+    .innerJoin(stories, eq(stories.id, developments.id));
+  const untold = reports.filter((report) => !covered.some(({ id }) => id === report.id));
+  return [
+    expectAll('Articles stored', links.intersection(new Set(storedLinks)).size, links.size),
+    expectNone('Articles stored twice', repeated(storedLinks)),
+    expectNone(
+      `Of ${reports.length} world and national reports, left without a story`,
+      untold.map(({ title }) => title)
+    ),
+    { measure: 'Stories', result: written.length },
+    expectNone(
+      'Stories that share a source or a headline',
+      repeated([...sources, ...written.map(({ headline }) => headline)])
+    ),
+  ];
+}
+
+function isWholeMp3(audio: Buffer): boolean {
+  for (let offset = 0; offset < audio.length; offset += MP3_FRAME_BYTES) {
+    if (audio[offset] !== 0xff) return false;
+  }
+  return audio.length > 0 && audio.length % MP3_FRAME_BYTES === 0;
+}
+
+export async function auditBriefs(rig: Rig, phone: Phone, apiUrl: string): Promise<Finding[]> {
+  const briefs: Brief[] = [];
+  for (const [country, zone] of Object.entries(EDITION_ZONES)) {
+    const { body } = await phone.request(`/briefs?country=${country}&tz=${zone}`);
+    briefs.push(...briefsSchema.parse(body).briefs);
+  }
+  let playable = 0;
+  for (const { audioUrl, audioBytes } of briefs) {
+    const audio = Buffer.from(await (await fetch(apiUrl + audioUrl)).arrayBuffer());
+    if (audio.length === audioBytes && isWholeMp3(audio)) playable += 1;
+  }
+  const files = await Array.fromAsync(glob('{briefs,clips}/*', { cwd: rig.mediaDir }));
+  let whole = 0;
+  for (const file of files) if (isWholeMp3(await readFile(join(rig.mediaDir, file)))) whole += 1;
+
+  // Before dawn, an edition does not have that day's brief yet.
+  const fewest = Object.keys(EDITION_ZONES).length * (LIMITS.briefDays - 1);
+  return [
+    { measure: 'Briefs listed', result: briefs.length, passed: briefs.length >= fewest },
+    expectNone(
+      'Duplicate briefs',
+      repeated(briefs.map(({ country, date }) => `${country} ${date}`))
+    ),
+    expectAll('Briefs served whole', playable, briefs.length),
+    expectAll('Audio files made of whole frames', whole, files.length),
+  ];
+}
