@@ -20,7 +20,12 @@ export function Icon({ as: Shape, size = 20, tone = 'text', filled }: IconProps)
   const color = useTheme().colors[tone];
   return (
     <View aria-hidden>
-      <Shape size={size} color={color} fill={filled ? color : 'none'} />
+      <Shape
+        size={size}
+        strokeWidth={size > 24 ? 1.6 : 2}
+        color={color}
+        fill={filled ? color : 'none'}
+      />
     </View>
   );
 }

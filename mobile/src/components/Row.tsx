@@ -89,10 +89,11 @@ export function Row({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingRight: SPACE.lg },
-  withControl: { paddingRight: SPACE.sm },
+  // A control that large text makes wider than its share drops below the words.
+  withControl: { flexWrap: 'wrap', justifyContent: 'flex-end', gap: 0, paddingRight: SPACE.xs },
   lead: {
     flexGrow: 1,
-    flexShrink: 1,
+    flexBasis: '65%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,

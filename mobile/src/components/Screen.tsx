@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
 import { useDockHeight } from '@/stores/dock';
-import { COLUMN, SPACE, themedStyles } from '@/theme';
+import { COLUMN, MAX_TITLE_SCALE, SPACE, themedStyles } from '@/theme';
 import { goBack } from '@/utils/goBack';
 
 import { IconButton } from './IconButton';
@@ -57,7 +57,7 @@ export function Screen({
         <IconButton icon={ChevronLeft} label={t('common.back')} onPress={goBack} testID="back" />
         <View style={styles.title}>
           {!!title && (
-            <Text heading variant="title">
+            <Text heading variant="title" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
               {title}
             </Text>
           )}

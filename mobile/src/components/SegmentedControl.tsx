@@ -62,8 +62,8 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.md,
     borderWidth: 2,
-    borderColor: colors.field,
-    backgroundColor: colors.field,
+    borderColor: colors.page,
+    backgroundColor: colors.page,
   },
   chosen: { borderColor: colors.action, backgroundColor: colors.tint },
 }));

@@ -80,7 +80,7 @@ export function Sheet({ title, closeLabel, onClosed, testID, children }: SheetPr
           animatedIndex={index}
           animationConfigs={SLIDE}
           enableDynamicSizing={false}
-          enableOverDrag={false}
+          overDragResistanceFactor={0}
           enablePanDownToClose
           onClose={onClosed}
         >

@@ -53,5 +53,5 @@ export function SwitchRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.lg },
-  words: { flex: 1, paddingRight: SPACE.md },
+  words: { flex: 1, flexDirection: 'row', paddingRight: SPACE.md },
 });

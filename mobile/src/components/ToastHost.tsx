@@ -9,7 +9,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/i18n';
 import { useDockHeight } from '@/stores/dock';
 import { hideToast, useToast } from '@/stores/toast';
-import { COLUMN, NATIVE_DRIVER, RADIUS, SPACE, themedStyles } from '@/theme';
+import { COLUMN, NATIVE_DRIVER, RADIUS, SPACE, ThemeContext, themedStyles, THEMES } from '@/theme';
 
 import { Button } from './Button';
 import { Icon } from './Icon';
@@ -76,7 +76,10 @@ export function ToastHost(): ReactNode {
   const marginBottom = Math.max(useSafeAreaInsets().bottom, useDockHeight());
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
-      <View style={[styles.slot, { marginBottom }]}>{toast && <ToastCard toast={toast} />}</View>
+      <View style={[styles.slot, { marginBottom }]}>
+        {/* Navy in both themes, so that it stands out from white cards. */}
+        <ThemeContext value={THEMES.dark}>{toast && <ToastCard toast={toast} />}</ThemeContext>
+      </View>
     </KeyboardAvoidingView>
   );
 }

@@ -20,7 +20,7 @@ import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { usePublishers } from '@/hooks/usePublishers';
 import { t } from '@/i18n';
-import { SPACE } from '@/theme';
+import { MAX_TITLE_SCALE, SPACE } from '@/theme';
 
 import type { ReactNode } from 'react';
 
@@ -56,7 +56,7 @@ export function AboutScreen(): ReactNode {
     <Screen title={t('about.title')} testID="about-screen">
       <View style={styles.masthead}>
         <Logo size={64} />
-        <Text variant="largeTitle" maxFontSizeMultiplier={1.5}>
+        <Text variant="largeTitle" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {t('common.appName')}
         </Text>
         <Text tone="secondary" centered>

@@ -8,10 +8,10 @@ const light = {
   /** The edge of a control, which needs 3:1 where a dividing line does not. */
   outline: '#6B89A8',
   text: '#0A1628',
-  secondary: '#4A6785',
+  secondary: '#405C7A',
   action: '#006C99',
   onAction: '#FFFFFF',
-  tint: '#D6EEFA',
+  tint: '#CDE9F9',
   danger: '#BE1D26',
   onDanger: '#FFFFFF',
   dangerTint: '#FDE8E8',

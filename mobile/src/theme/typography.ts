@@ -8,6 +8,9 @@ export const FONTS = {
 
 export const MAX_TEXT_SCALE = 2;
 
+/** Beyond this, a screen's one-word title would break in the middle on a small phone. */
+export const MAX_TITLE_SCALE = 1.5;
+
 export const TYPE = {
   largeTitle: { fontFamily: FONTS.extrabold, fontSize: 32, lineHeight: 40, letterSpacing: -0.6 },
   headline: { fontFamily: FONTS.bold, fontSize: 25, lineHeight: 34, letterSpacing: -0.3 },

@@ -20,7 +20,7 @@ export function CategoryMutes(): ReactNode {
       footer={t('mutes.categories.hint')}
       testID="category-mutes"
     >
-      <Card style={styles.cloud}>
+      <Card style={styles.grid}>
         {CATEGORIES.map((category) => {
           const rule = { kind: 'category', value: category } as const;
           return (
@@ -38,5 +38,5 @@ export function CategoryMutes(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  cloud: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm, paddingVertical: SPACE.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.md },
 });

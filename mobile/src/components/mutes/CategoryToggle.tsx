@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 
 import { t } from '@/i18n';
@@ -19,44 +18,51 @@ interface CategoryToggleProps {
   onPress: () => void;
 }
 
-/** A pill that loses its colour when muted. It keeps its width, so its neighbours never move. */
+/** A tile that loses its colour when muted. It keeps its size, so its neighbours never move. */
 export function CategoryToggle({ category, muted, onPress }: CategoryToggleProps): ReactNode {
   const styles = useStyles();
-  const color = CATEGORY_COLORS[category][useTheme().scheme];
+  const backgroundColor = CATEGORY_COLORS[category][useTheme().scheme];
   const name = t(`categories.${category}`);
-  const tone = muted ? 'secondary' : 'onAction';
   return (
     <Touchable
       role="checkbox"
       label={t('mutes.muteNamed', { name })}
       checked={muted}
-      feedback="fade"
       onPress={onPress}
-      style={styles.target}
+      style={[styles.tile, muted && styles.muted]}
     >
-      <View style={[styles.pill, !muted && { backgroundColor: color, borderColor: color }]}>
-        <Icon as={muted ? EyeOff : Eye} size={16} tone={tone} />
-        <Text variant="label" tone={tone} style={[styles.name, muted && styles.struck]}>
-          {name}
-        </Text>
-      </View>
+      {muted ? (
+        <Icon as={EyeOff} size={16} tone="action" />
+      ) : (
+        <View style={[styles.dot, { backgroundColor }]} />
+      )}
+      <Text
+        variant="label"
+        tone={muted ? 'secondary' : 'text'}
+        style={[styles.name, muted && styles.struck]}
+      >
+        {name}
+      </Text>
     </Touchable>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACE.xs },
-  pill: {
+  tile: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 6,
-    minHeight: 36,
-    paddingHorizontal: SPACE.md,
-    borderRadius: RADIUS.pill,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.field,
+    gap: SPACE.sm,
+    minWidth: '48%',
+    maxWidth: '100%',
+    padding: SPACE.sm,
+    borderRadius: RADIUS.md,
+    borderWidth: 2,
+    borderColor: colors.page,
+    backgroundColor: colors.page,
   },
+  muted: { borderColor: colors.action, backgroundColor: colors.tint },
+  dot: { width: 12, height: 12, margin: 2, borderRadius: RADIUS.pill },
   name: { flexShrink: 1 },
   struck: { textDecorationLine: 'line-through' },
 }));

@@ -53,8 +53,8 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingRight: SPACE.xs,
     borderRadius: RADIUS.lg,
     borderWidth: 1,
-    borderColor: colors.action,
-    backgroundColor: colors.tint,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
   },
-  offer: { flex: 1 },
+  offer: { flex: 1, flexDirection: 'row' },
 }));
