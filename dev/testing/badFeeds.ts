@@ -55,7 +55,7 @@ const FAULTS = {
 
 export type FeedFault = keyof typeof FAULTS;
 
-export interface BadFeeds extends FeedServer {
+interface BadFeeds extends FeedServer {
   urls: Record<FeedFault, string>;
   /** A catalogue entry that lists them all. */
   publisher: CatalogPublisher;

@@ -4,7 +4,7 @@ import { createServer } from 'node:http';
 import type { IncomingHttpHeaders, RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
-export interface TestItem {
+interface TestItem {
   title?: string;
   link?: string;
   guid?: string;

@@ -26,7 +26,7 @@ CREATE TABLE "articles" (
 	"first_seen_at" timestamp with time zone NOT NULL,
 	"revision" integer DEFAULT 1 NOT NULL,
 	"grouped_revision" integer DEFAULT 0 NOT NULL,
-	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('news_english', title), 'A') || setweight(to_tsvector('news_english', left(text, 600)), 'B')) STORED,
+	"search" "tsvector" GENERATED ALWAYS AS (setweight(to_tsvector('news_english', title), 'A') || setweight(to_tsvector('news_english', left(text, 600)), 'B') || array_to_tsvector(array['@' || floor(extract(epoch from published_at at time zone 'UTC') / 43200)::text])) STORED,
 	CONSTRAINT "articles_url_unique" UNIQUE("url")
 );
 --> statement-breakpoint
@@ -200,7 +200,7 @@ CREATE INDEX "articles_published_at_index" ON "articles" USING btree ("published
 CREATE INDEX "articles_title_index" ON "articles" USING hash ("title");--> statement-breakpoint
 CREATE INDEX "articles_ungrouped_index" ON "articles" USING btree ("published_at") WHERE kind = 'news' and grouped_revision < revision;--> statement-breakpoint
 CREATE INDEX "articles_city_published_at_index" ON "articles" USING btree ("city","published_at") WHERE city is not null;--> statement-breakpoint
-CREATE INDEX "articles_search_index" ON "articles" USING gin ("search") WHERE kind = 'news';--> statement-breakpoint
+CREATE INDEX "articles_search_index" ON "articles" USING gin ("search") WITH (gin_pending_list_limit=256) WHERE kind = 'news';--> statement-breakpoint
 CREATE INDEX "developments_event_id_index" ON "developments" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "developments_pool_happened_at_index" ON "developments" USING btree ("pool","happened_at");--> statement-breakpoint
 CREATE INDEX "developments_task_happened_at_index" ON "developments" USING btree ("task","happened_at") WHERE task is not null;--> statement-breakpoint

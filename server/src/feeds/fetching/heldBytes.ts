@@ -3,7 +3,7 @@ import { FEED_LIMITS, MEGABYTE } from '../feedLimits.ts';
 
 const holders = new Set<{ size: number; eviction: AbortController }>();
 
-export interface HeldBytes extends Disposable {
+interface HeldBytes extends Disposable {
   /** Aborts when this download has to make room for others. */
   signal: AbortSignal;
   collect(chunks: AsyncIterable<Uint8Array> | Uint8Array[]): Promise<Buffer>;

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { bigint, boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { instant, tsvector } from '../columns.ts';
+import { PERIOD_WORD } from '../searchPeriod.ts';
 
 export type ArticleKind = 'news' | 'opinion' | 'review' | 'advertising' | 'live' | 'feature';
 
@@ -31,7 +32,7 @@ export const articles = pgTable(
     /** The revision that grouping last read. */
     groupedRevision: integer().notNull().default(0),
     search: tsvector().generatedAlwaysAs(
-      sql`setweight(to_tsvector('news_english', title), 'A') || setweight(to_tsvector('news_english', left(text, 600)), 'B')`
+      sql`setweight(to_tsvector('news_english', title), 'A') || setweight(to_tsvector('news_english', left(text, 600)), 'B') || ${PERIOD_WORD}`
     ),
   },
   (table) => [
@@ -45,6 +46,8 @@ export const articles = pgTable(
       .where(sql`city is not null`),
     index()
       .using('gin', table.search)
+      // Every search reads through the pending list, so it is kept short (in kB).
+      .with({ gin_pending_list_limit: 256 })
       .where(sql`kind = 'news'`),
   ]
 );
