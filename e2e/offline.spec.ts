@@ -1,4 +1,5 @@
 import { expect, FAILED_REQUEST, test } from './support/fixtures.ts';
+import { goBack } from './support/taps.ts';
 import { beforeNoon, card, NOON, publishDays, scrollTo } from './support/timeline.ts';
 
 test.use({ expectedConsole: FAILED_REQUEST });
@@ -40,7 +41,7 @@ test('on a flapping connection, no row moves and saved stories open', async ({
     const headline = `Day 0 report ${1 + (turn % 2)}.`;
     await card(page, headline).click();
     await expect(page.getByTestId('story-headline')).toHaveText(headline);
-    await page.getByRole('button', { name: 'Back' }).click();
+    await goBack(page);
   }
 });
 

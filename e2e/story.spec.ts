@@ -1,4 +1,5 @@
 import { expect, FAILED_REQUEST, test } from './support/fixtures.ts';
+import { goBack } from './support/taps.ts';
 import { beforeNoon, card, refresh } from './support/timeline.ts';
 
 const REOPENED = 'The Calder Bridge reopened to traffic on Monday.';
@@ -25,7 +26,7 @@ test('check 6: muting a publisher hides its source, and a story that has no othe
   await page.getByRole('button', { name: 'Mute publisher Meridian Wire' }).click();
   await expect(page.getByTestId('source')).toHaveText([/Harbour Times/]);
   await expect(page.getByTestId('fact')).toHaveText([new RegExp(REOPENED)]);
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
   await expect(page.getByTestId('card-headline')).toHaveText(['Bridge reopens']);
 
   await page.goto('/story/one');
@@ -56,6 +57,8 @@ test('a story opens by its id, shows its passages and leads to what came before'
 
   await page.getByTestId('earlier-developments').getByRole('button').click();
   await expect(page.getByRole('heading', { name: 'Bridge closes' })).toBeVisible();
+  await goBack(page);
+  await expect(page.getByTestId('passage')).toBeVisible();
 });
 
 test('a read mark survives an added source, and new facts and a correction show once', async ({
@@ -74,7 +77,7 @@ test('a read mark survives an added source, and new facts and a correction show 
   };
   await page.goto('/');
   await card(page, headline).click();
-  await page.getByRole('button', { name: 'Back' }).click();
+  await goBack(page);
   await revise({});
   await expect(card(page, headline)).toContainText(/3 sources\s*Read/);
 
@@ -131,12 +134,16 @@ test.describe('a story that is gone', () => {
       publishedAt: beforeNoon(4),
     });
     await page.goto('/');
-    await expect(card(page, 'Whale')).toBeVisible();
+    await card(page, 'Whale').click();
+    await goBack(page);
 
     await backend.db.execute('update stories set withdrawn_at = now()');
     await refresh(page);
     await expect(card(page, 'Whale')).toHaveCount(0);
-    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Whale');
+    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Whale|Calder/);
+    await expect(page.getByTestId('withdrawal-note')).toContainText(
+      'that you read has been withdrawn'
+    );
 
     await page.goto('/story/hoax');
     await expect(page.getByText('This story was withdrawn')).toBeVisible();

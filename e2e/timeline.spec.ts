@@ -1,4 +1,5 @@
 import { expect, FULL_PIPELINE, test } from './support/fixtures.ts';
+import { goBack } from './support/taps.ts';
 import { beforeNoon, card, NOON, publishDays, refresh, scrollTo } from './support/timeline.ts';
 
 test.describe('with news from the whole pipeline', () => {
@@ -42,12 +43,21 @@ test.describe('with news from the whole pipeline', () => {
 test.describe('at noon', () => {
   test.beforeEach(({ page }) => page.clock.install({ time: NOON }));
 
-  test('scrolls back day by day, past empty days and the saved week, to the end', async ({
+  test('scrolls back day by day, past empty and muted days and the saved week, to the end', async ({
     page,
     backend,
   }) => {
     await publishDays(backend, [0, 1, 9, 20], 3);
-    await page.goto('/');
+    for (const day of [0, 12, 13]) {
+      await backend.publish({
+        id: `tout${day}`,
+        publishers: ['Tout'],
+        publishedAt: beforeNoon(day),
+      });
+    }
+    await page.goto('/story/tout0');
+    await page.getByTestId('mute-publisher').click();
+    await goBack(page);
     await scrollTo(page, page.getByText('That’s all 3 of today’s stories so far.'));
     await scrollTo(page, card(page, 'Day 20 report 3.'));
     await expect(page.getByTestId('timeline-end')).toContainText('That’s everything');
@@ -107,7 +117,7 @@ test.describe('at noon', () => {
     const opened = page.waitForEvent('popup');
     await page.getByTestId('source-link').first().click();
     await (await opened).close();
-    await page.getByRole('button', { name: 'Back' }).click();
+    await goBack(page);
     await expect.poll(() => reading.boundingBox()).toEqual(place);
 
     await page.getByRole('button', { name: '1 new story' }).click();

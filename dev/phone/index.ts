@@ -13,6 +13,10 @@ import { browserSystem } from './browserSystem';
 import { devConfig, onDevMachine } from './devConfig';
 import { createLocalAlertChannel } from './localAlertChannel';
 
+// Phones and Chromium have these, and Safari does not.
+globalThis.requestIdleCallback ??= (callback) => window.setTimeout(callback);
+globalThis.cancelIdleCallback ??= (handle) => clearTimeout(handle);
+
 start({
   config: devConfig,
   createModelClient: createChatClient,

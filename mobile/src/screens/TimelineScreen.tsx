@@ -12,7 +12,7 @@ import { TimelineEnd } from '@/components/timeline/TimelineEnd';
 import { TimelineHeader } from '@/components/timeline/TimelineHeader';
 import { TimelineList } from '@/components/timeline/TimelineList';
 import { useDays } from '@/hooks/timeline/useDays';
-import { useIsDelayed } from '@/hooks/timeline/useIsDelayed';
+import { useFreshness } from '@/hooks/timeline/useFreshness';
 import { useRefreshing } from '@/hooks/timeline/useRefreshing';
 import { useTimeline } from '@/hooks/timeline/useTimeline';
 import { usePreferences } from '@/stores/preferences';
@@ -35,7 +35,7 @@ function Timeline(): ReactNode {
   const days = useDays();
   const { rows, isEmpty, arrivals } = useTimeline(days, chip);
   const { awaited, refresh } = useRefreshing(days, arrivals, isAtTop);
-  const isDelayed = useIsDelayed();
+  const { isDelayed } = useFreshness();
 
   /** A new list starts at the top, whereas the old one would hold on to the row in view. */
   function openFromTop(chosen: TimelineChip): void {
@@ -54,7 +54,7 @@ function Timeline(): ReactNode {
         chip={chip}
         onChipPress={openFromTop}
         connection={days.connection}
-        isRefreshing={awaited !== undefined}
+        isRefreshing={awaited !== undefined || (!days.hasToday && days.connection === 'ok')}
         onRefresh={refresh}
       />
       <View style={styles.page} onTouchStart={arrivals.hold} onPointerDown={arrivals.hold}>

@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@evenbrief/core/contract/time';
+
 import { useCalendar, watchCalendar } from '@/stores/calendar';
 import { usePreferences } from '@/stores/preferences';
 import { useReadingHistory } from '@/stores/readingHistory';
@@ -29,11 +31,8 @@ export async function prepareLaunch(): Promise<void> {
 
 /** Starts what runs for as long as the app has a screen. Returns a way to stop it. */
 export function startUpkeep(): () => void {
-  void restoreTimeline();
   const running = [
     watchCalendar(),
-    startProfileSync(),
-    startPersonalFeeds(),
     usePreferences.subscribe((now, before) => {
       if (now.scope !== before.scope || now.country !== before.country) void reloadAllDays();
     }),
@@ -41,5 +40,16 @@ export function startUpkeep(): () => void {
       if (now.timeZone !== before.timeZone) void reloadAllDays();
     }),
   ];
-  return () => running.forEach((stop) => stop());
+  // The first card needs none of this.
+  const idle = requestIdleCallback(
+    () => {
+      void restoreTimeline();
+      running.push(startProfileSync(), startPersonalFeeds());
+    },
+    { timeout: 2 * SECOND_MS }
+  );
+  return () => {
+    cancelIdleCallback(idle);
+    running.forEach((stop) => stop());
+  };
 }

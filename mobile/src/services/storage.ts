@@ -13,6 +13,8 @@ export interface Slot<T> {
   schema: z.ZodType<T>;
 }
 
+/** Values that the store refused to read. They may well be intact, so they are not overwritten. */
+const unreadable = new Set<string>();
 let lastOperation: Promise<unknown> = Promise.resolve();
 
 /** One operation at a time, so that a write can never land after a wipe that followed it. */
@@ -30,8 +32,10 @@ async function namesUnder(prefix: string): Promise<string[]> {
     .sort();
 }
 
-const remove = (names: string[]): Promise<void> =>
-  names.length > 0 ? AsyncStorage.multiRemove(names.map((n) => PREFIX + n)) : Promise.resolve();
+async function remove(names: string[]): Promise<void> {
+  if (names.length > 0) await AsyncStorage.multiRemove(names.map((name) => PREFIX + name));
+  names.forEach((name) => unreadable.delete(name));
+}
 
 export function storedNames(prefix: string): Promise<string[]> {
   return inTurn(() => namesUnder(prefix), []);
@@ -40,7 +44,10 @@ export function storedNames(prefix: string): Promise<string[]> {
 /** Undefined if the value is missing, unreadable, damaged or of another version. */
 export function readStored<T>({ name, version, schema }: Slot<T>): Promise<T | undefined> {
   return inTurn(async () => {
-    const saved = JSON.parse((await AsyncStorage.getItem(PREFIX + name)) ?? '{}');
+    if (!name.startsWith(DISPOSABLE)) unreadable.add(name);
+    const text = await AsyncStorage.getItem(PREFIX + name);
+    unreadable.delete(name);
+    const saved = JSON.parse(text ?? '{}');
     return saved.version === version ? schema.parse(saved.value) : undefined;
   }, undefined);
 }
@@ -51,6 +58,7 @@ export function readStored<T>({ name, version, schema }: Slot<T>): Promise<T | u
  */
 export function writeStored<T>({ name, version }: Slot<T>, value: T): Promise<boolean> {
   return inTurn(async () => {
+    if (unreadable.has(name)) return false;
     const text = JSON.stringify({ version, value });
     const write = (): Promise<boolean> =>
       AsyncStorage.setItem(PREFIX + name, text).then(

@@ -49,3 +49,9 @@ export function markRead(story: Story): void {
     ),
   }));
 }
+
+export function forgetRead(storyIds: string[]): void {
+  useReadingHistory.setState(({ read }) => ({
+    read: read.filter(({ id }) => !storyIds.includes(id)),
+  }));
+}

@@ -23,4 +23,7 @@ jest.mock('expo-audio', () => ({}));
 // The router's test library swaps in a Reanimated mock that the bottom sheet cannot run on.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 
+globalThis.requestIdleCallback = (callback) => setTimeout(callback);
+globalThis.cancelIdleCallback = (handle) => clearTimeout(handle);
+
 require('axios').defaults.adapter = require('./testServer').testAdapter;

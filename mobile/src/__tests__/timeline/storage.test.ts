@@ -73,6 +73,15 @@ test('a damaged copy of the preferences is mended from the spare', async () => {
   expect(await AsyncStorage.getItem('evenbrief/choices')).toContain('dark');
 });
 
+test('preferences that cannot be read at one launch are still there at the next', async () => {
+  (await openChoices()).setState({ theme: 'dark' });
+  await jest.mocked(AsyncStorage.getItem).withImplementation(
+    () => Promise.reject(new Error('The phone is locked.')),
+    async () => expect((await openChoices()).getState()).toEqual({ theme: 'system' })
+  );
+  expect((await openChoices()).getState()).toEqual({ theme: 'dark' });
+});
+
 test('with no room at all, choices still hold until the app closes', async () => {
   allowKeys(0);
   const store = await openChoices();

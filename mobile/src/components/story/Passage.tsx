@@ -24,7 +24,6 @@ export function Passage({ quotes, fact, publisher, onOpen }: PassageProps): Reac
   const styles = useStyles();
   return (
     <View testID="passage" style={styles.passage}>
-      <View style={styles.rule} />
       {quotes.map((quote, position) => (
         <Text key={quote} selectable style={position > 0 && styles.further}>
           “
@@ -54,19 +53,9 @@ export function Passage({ quotes, fact, publisher, onOpen }: PassageProps): Reac
 const useStyles = themedStyles(({ colors }) => ({
   passage: {
     paddingTop: SPACE.md,
-    paddingLeft: SPACE.lg,
-    paddingRight: SPACE.md,
+    paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.md,
     backgroundColor: colors.field,
-    overflow: 'hidden',
-  },
-  rule: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    left: 0,
-    width: 3,
-    backgroundColor: colors.action,
   },
   further: { marginTop: SPACE.sm },
   shared: { backgroundColor: colors.tint },

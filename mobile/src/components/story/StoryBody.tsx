@@ -24,6 +24,8 @@ import type { ReactNode } from 'react';
 
 /** A whole fact can stand in as the headline, and would fill the screen at full size. */
 const LONG_HEADLINE = 90;
+/** Still larger than facts at 200%, and small enough that its words are not split. */
+const HEADLINE_MAX_SCALE = 1.6;
 
 function CorrectionLine({ corrections }: { corrections: Correction[] }): ReactNode {
   const [first] = corrections;
@@ -40,10 +42,12 @@ function CorrectionLine({ corrections }: { corrections: Correction[] }): ReactNo
 export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
   const today = useToday();
   // Fixed for this visit, so that marking the story as read does not clear what it points out.
-  const [seenBefore] = useState(() => factsRead(story.id) ?? story.facts);
-  const [shownFirst] = useState(story.facts);
-  const { newFacts } = changesSince(seenBefore, story);
-  const { corrections } = changesSince([...seenBefore, ...shownFirst], story);
+  const [opening] = useState(() => ({
+    seen: factsRead(story.id) ?? story.facts,
+    facts: story.facts,
+  }));
+  const { newFacts } = changesSince(opening.seen, story);
+  const { corrections } = changesSince([...opening.seen, ...opening.facts], story);
 
   const isFocused = useIsFocused();
   useEffect(() => {
@@ -57,6 +61,7 @@ export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
           heading
           selectable
           variant={story.headline.length > LONG_HEADLINE ? 'title' : 'headline'}
+          maxFontSizeMultiplier={HEADLINE_MAX_SCALE}
           testID="story-headline"
         >
           {story.headline}

@@ -25,16 +25,23 @@ interface StoryLabelsProps {
 export function StoryLabels({ story, time, compact }: StoryLabelsProps): ReactNode {
   const category = CATEGORIES.find((known) => known === story.category);
   return (
-    <View style={styles.labels}>
-      {category ? (
-        <CategoryPill category={category} compact={compact} />
-      ) : (
-        <Tag label={story.category} tone="secondary" />
-      )}
-      {story.developing && <Tag label={t('story.developing')} tone="warning" icon={Activity} />}
-      {story.tags?.map(({ kind, label }, index) => (
-        <Tag key={index} label={label} icon={kind === 'local' ? MapPin : Hash} testID="story-tag" />
-      ))}
+    <View style={styles.line}>
+      <View style={styles.labels}>
+        {category ? (
+          <CategoryPill category={category} compact={compact} />
+        ) : (
+          <Tag label={story.category} tone="secondary" />
+        )}
+        {story.developing && <Tag label={t('story.developing')} tone="warning" icon={Activity} />}
+        {story.tags?.map(({ kind, label }, index) => (
+          <Tag
+            key={index}
+            label={label}
+            icon={kind === 'local' ? MapPin : Hash}
+            testID="story-tag"
+          />
+        ))}
+      </View>
       <Text variant="meta" tone="secondary" style={styles.time}>
         {time}
       </Text>
@@ -42,7 +49,15 @@ export function StoryLabels({ story, time, compact }: StoryLabelsProps): ReactNo
   );
 }
 
+const WRAPPING_ROW = {
+  flexDirection: 'row',
+  flexWrap: 'wrap',
+  alignItems: 'center',
+  gap: SPACE.sm,
+} as const;
+
 const styles = StyleSheet.create({
-  labels: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
-  time: { marginLeft: 'auto', maxWidth: '100%' },
+  line: { ...WRAPPING_ROW, justifyContent: 'space-between' },
+  labels: { ...WRAPPING_ROW, maxWidth: '100%' },
+  time: { maxWidth: '100%' },
 });

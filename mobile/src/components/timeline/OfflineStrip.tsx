@@ -16,13 +16,11 @@ import type { ReactNode } from 'react';
 /** Sits below the list, so that a connection that comes and goes moves no row. */
 export function OfflineStrip(): ReactNode {
   const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const dock = useDockHeight();
-  const clearance = dock > 0 ? { marginBottom: dock } : { paddingBottom: bottom + SPACE.sm };
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, useDockHeight()) + SPACE.sm;
   useAnnouncement(t('timeline.offline.title'));
 
   return (
-    <View accessible role="status" testID="offline-strip" style={[styles.strip, clearance]}>
+    <View accessible role="status" testID="offline-strip" style={[styles.strip, { paddingBottom }]}>
       <Icon as={WifiOff} size={16} tone="warning" />
       <Text variant="label" tone="warning">
         {t('timeline.offline.title')}

@@ -60,7 +60,13 @@ export const StoryCard = memo(function StoryCard({ story }: { story: TaggedStory
         <Text variant="tag" tone={seen ? 'secondary' : 'action'} style={styles.sources}>
           {t('timeline.card.sources', { count: story.sources.length })}
         </Text>
-        {seen && <ReadMark {...changesSince(seen, story)} />}
+        {seen ? (
+          <ReadMark {...changesSince(seen, story)} />
+        ) : (
+          <Text variant="meta" tone="secondary" style={styles.sources}>
+            {story.sources[0]?.publisher}
+          </Text>
+        )}
       </View>
     </Card>
   );
@@ -73,7 +79,12 @@ const useStyles = themedStyles(({ colors }) => ({
   fact: { flexDirection: 'row', gap: SPACE.sm },
   bullet: { fontFamily: FONTS.extrabold },
   words: { flex: 1 },
-  foot: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
+  },
   // As tall as the read mark, so that gaining one does not resize the card.
-  sources: { paddingVertical: 2 },
+  sources: { paddingVertical: 2, maxWidth: '100%' },
 }));

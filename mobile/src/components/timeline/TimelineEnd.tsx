@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 import { SPACE } from '@/theme';
 
 import { Button } from '../Button';
-import { Skeleton, SkeletonCard } from '../Skeleton';
+import { SkeletonCard } from '../Skeleton';
 import { Text } from '../Text';
 
 import type { Days } from '@/hooks/timeline/useDays';
@@ -21,10 +21,11 @@ interface TimelineEndProps {
 export function TimelineEnd({ days, onRefresh }: TimelineEndProps): ReactNode {
   const state = days.loadedTo ? days.connection : 'reached';
   if (state === 'ok' || state === 'retrying') {
+    // It does not pulse, because it is mounted far below the screen for most of a scroll.
     return (
-      <Skeleton testID="older-loading">
+      <View accessible role="progressbar" aria-label={t('common.loading')} testID="older-loading">
         <SkeletonCard />
-      </Skeleton>
+      </View>
     );
   }
   return (

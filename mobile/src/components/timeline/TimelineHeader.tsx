@@ -72,7 +72,7 @@ export function TimelineHeader({ chip, onChipPress, ...status }: TimelineHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { ...COLUMN, gap: SPACE.xs, paddingTop: SPACE.sm, paddingBottom: SPACE.xs },
+  header: { ...COLUMN, gap: SPACE.xs, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
   bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
   masthead: { flex: 1 },
   wordmark: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

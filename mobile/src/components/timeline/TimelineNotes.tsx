@@ -1,16 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 
 import { WORLD } from '@evenbrief/core/contract/protocol';
-import { useQuery } from '@tanstack/react-query';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Globe from 'lucide-react-native/icons/globe';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 
 import { useCoverage } from '@/hooks/timeline/useCoverage';
+import { useFreshness } from '@/hooks/timeline/useFreshness';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import { countryName } from '@/i18n/countries';
-import { healthQuery } from '@/services/serverStatus';
 import { usePreferences } from '@/stores/preferences';
+import { dismissWithdrawal, useWithdrawnStories } from '@/stores/withdrawnStories';
 import { SPACE } from '@/theme';
 import { formatMoment } from '@/utils/formatTime';
 
@@ -20,13 +21,28 @@ import { PersonalizeBanner } from '../settings/PersonalizeBanner';
 import type { ReactNode } from 'react';
 
 function DelayNote(): ReactNode {
-  const health = useQuery(healthQuery).data;
-  const today = useToday();
-  if (health?.status !== 'delayed') return null;
-  const message = health.lastIngestAt
-    ? t('timeline.delayed.since', { time: formatMoment(health.lastIngestAt, today) })
+  const { updated, isDelayed } = useFreshness();
+  if (!isDelayed) return null;
+  const message = updated
+    ? t('timeline.delayed.since', { time: updated })
     : t('timeline.delayed.fromStart');
   return <Notice icon={ClockAlert} tone="warning" message={message} testID="delay-note" />;
+}
+
+function WithdrawalNote(): ReactNode {
+  const story = useWithdrawnStories(({ untold }) => untold[0]);
+  const today = useToday();
+  if (!story) return null;
+  const time = formatMoment(story.publishedAt, today);
+  return (
+    <Notice
+      icon={PencilLine}
+      tone="secondary"
+      message={t('timeline.withdrawal.message', { category: story.category, time })}
+      action={{ label: t('timeline.withdrawal.dismiss'), onPress: dismissWithdrawal }}
+      testID="withdrawal-note"
+    />
+  );
 }
 
 function CoverageNote(): ReactNode {
@@ -44,10 +60,11 @@ export function TimelineNotes(): ReactNode {
   return (
     <View style={styles.notes}>
       <DelayNote />
+      <WithdrawalNote />
       <PersonalizeBanner />
       <CoverageNote />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ notes: { gap: SPACE.md, paddingTop: SPACE.xs } });
+const styles = StyleSheet.create({ notes: { gap: SPACE.md, paddingTop: SPACE.sm } });

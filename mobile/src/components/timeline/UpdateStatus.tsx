@@ -1,13 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useQuery } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 
-import { useToday } from '@/hooks/useToday';
+import { useFreshness } from '@/hooks/timeline/useFreshness';
 import { t } from '@/i18n';
-import { healthQuery } from '@/services/serverStatus';
 import { SPACE, TOUCH_TARGET, TYPE } from '@/theme';
-import { formatMoment } from '@/utils/formatTime';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -28,18 +25,16 @@ export function UpdateStatus({
   isRefreshing,
   onRefresh,
 }: UpdateStatusProps): ReactNode {
-  const { data: health, isLoading } = useQuery(healthQuery);
-  const today = useToday();
+  const { updated, isDelayed } = useFreshness();
 
   function describe(): [status: string, tone: 'secondary' | 'warning'] {
     if (connection === 'retrying' || connection === 'failed') {
       return [t(`timeline.status.${connection}`), 'warning'];
     }
-    if (isRefreshing || isLoading) return [t('timeline.status.checking'), 'secondary'];
-    if (health?.status === 'delayed') return [t('timeline.status.delayed'), 'warning'];
-    if (!health?.lastIngestAt) return [t('timeline.status.unknown'), 'secondary'];
-    const time = formatMoment(health.lastIngestAt, today);
-    return [t('timeline.status.updated', { time }), 'secondary'];
+    if (isRefreshing) return [t('timeline.status.checking'), 'secondary'];
+    if (isDelayed) return [t('timeline.status.delayed'), 'warning'];
+    if (!updated) return [t('timeline.status.unknown'), 'secondary'];
+    return [t('timeline.status.updated', { time: updated }), 'secondary'];
   }
   const [status, tone] = describe();
 

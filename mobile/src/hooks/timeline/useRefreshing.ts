@@ -8,7 +8,7 @@ import { refreshBriefs } from '@/services/briefs';
 import { onForeground } from '@/services/network';
 import { refreshPersonalFeeds } from '@/services/personal';
 import { refreshTimeline } from '@/services/timeline';
-import { showToast } from '@/stores/toast';
+import { hideToast, showToast, useToast } from '@/stores/toast';
 import { beginVisit } from '@/stores/visits';
 
 import type { Arrivals } from './useArrivals';
@@ -40,7 +40,7 @@ export function useRefreshing(days: Days, arrivals: Arrivals, isAtTop: () => boo
     setAwaited(gesture);
     void refreshBriefs();
     void refreshPersonalFeeds();
-    await refreshTimeline();
+    await refreshTimeline({ wholeWeek: true });
     setAwaited(undefined);
   }
 
@@ -72,6 +72,7 @@ export function useRefreshing(days: Days, arrivals: Arrivals, isAtTop: () => boo
   });
   useEffect(() => {
     if (failedAt > 0) offerRetry();
+    else if (useToast.getState().toast?.message === t('timeline.failedToast')) hideToast();
   }, [failedAt]);
 
   // Nobody watches a spinner through the retries: the saved feed is there to read.

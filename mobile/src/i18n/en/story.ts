@@ -11,9 +11,8 @@ export const story = {
     readAt: 'Read at %{publisher}',
   },
   correction: {
-    changed: 'Correction: this story said “%{previous}” when you read it. That has been changed.',
-    withdrawn:
-      'Correction: this story said “%{previous}” when you read it. That has been withdrawn.',
+    changed: 'Correction: a fact that you read has changed. It used to say: “%{previous}”',
+    withdrawn: 'Correction: a fact that you read has been withdrawn: “%{previous}”',
     several: 'Correction: %{count} facts that you read here have since been changed or withdrawn.',
   },
   sources: {

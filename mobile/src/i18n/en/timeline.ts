@@ -6,7 +6,7 @@ export const timeline = {
   openSearch: 'Search',
   openSettings: 'Settings',
   backToTimeline: 'See the latest news',
-  failedToast: 'Couldn’t get the latest news.',
+  failedToast: 'Couldn’t get the news.',
   arrivals: { one: '1 new story', other: '%{count} new stories' },
   updates: { one: '1 story has changed', other: '%{count} stories have changed' },
   chips: {
@@ -20,17 +20,20 @@ export const timeline = {
   status: {
     spoken: '%{status}. Refresh',
     updated: 'Updated %{time}',
-    checking: 'Checking for news…',
-    unknown: 'Not updated yet',
+    checking: 'Checking…',
+    unknown: 'Check for news',
     delayed: 'Updates delayed',
     retrying: 'Still trying…',
     failed: 'Couldn’t update',
   },
   offline: { title: 'Offline', message: 'Showing what’s saved' },
   delayed: {
-    since:
-      'News is held up on our side, so recent stories may be missing. Publishers were last read: %{time}.',
+    since: 'News is held up on our side, so recent stories may be missing. Last updated %{time}.',
     fromStart: 'News is held up on our side, so recent stories may be missing.',
+  },
+  withdrawal: {
+    message: 'Correction: the %{category} story from %{time} that you read has been withdrawn.',
+    dismiss: 'Got it',
   },
   uncovered: {
     country: 'There’s no national coverage for %{country} yet, so you’re seeing world news.',

@@ -5,7 +5,7 @@ import { shallow } from 'zustand/shallow';
 
 import { currentMuteFilter, usePreferences } from '@/stores/preferences';
 import { noteRetrying } from '@/stores/retryingDays';
-import { useWithdrawnStories } from '@/stores/withdrawnStories';
+import { noteWithdrawals } from '@/stores/withdrawnStories';
 import { currentDay, currentTimeZone } from '@/utils/days';
 import { storiesOf } from '@/utils/timeline/dayChain';
 
@@ -42,9 +42,7 @@ export function cachedStories(): Story[] {
 }
 
 function removeWithdrawn(ids: string[]): void {
-  if (ids.join() !== useWithdrawnStories.getState().ids.join()) {
-    useWithdrawnStories.setState({ ids });
-  }
+  noteWithdrawals(ids, cachedStories());
   for (const [day, page] of cachedDays()) {
     const stories = page.stories.filter((story) => !ids.includes(story.id));
     if (stories.length === page.stories.length) continue;

@@ -7,7 +7,7 @@ import { healthQuery, publishersQuery } from '../serverStatus';
 import { sessionSignal } from '../session';
 import { dayKey, dayQuery, DAYS_KEY, isRecent } from './dayQueries';
 import { restoreTimeline } from './restore';
-import { isKeptOffline } from './savedDays';
+import { isKeptOffline, pruneSavedDays } from './savedDays';
 import { STORIES_KEY } from './storyQuery';
 
 import type { DayPage } from './savedDays';
@@ -23,6 +23,8 @@ export async function prefetchTimeline(): Promise<void> {
     await queryClient.prefetchQuery(dayQuery(day));
     day = dayBefore(day);
   }
+  // Storage works in order, so this also waits for the days to be written.
+  await pruneSavedDays();
 }
 
 function dayBefore(day: string): string | null {
@@ -34,7 +36,7 @@ function dayBefore(day: string): string | null {
  * Asks again for today, and once the server has answered, for the other days that can have changed.
  * Never rejects.
  */
-export async function refreshTimeline(): Promise<void> {
+export async function refreshTimeline({ wholeWeek = false } = {}): Promise<void> {
   const today = currentDay();
   void queryClient.invalidateQueries({ queryKey: healthQuery.queryKey });
   await queryClient.invalidateQueries({ queryKey: dayKey(today) });
@@ -45,7 +47,7 @@ export async function refreshTimeline(): Promise<void> {
     queryKey: DAYS_KEY,
     predicate(query) {
       const day = String(query.queryKey[1]);
-      return day !== today && (isRecent(day) || query.isStale());
+      return day !== today && ((wholeWeek ? isKeptOffline : isRecent)(day) || query.isStale());
     },
   });
 }
