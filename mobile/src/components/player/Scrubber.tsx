@@ -51,7 +51,8 @@ export function Scrubber({ brief }: { brief: Brief }): ReactNode {
       <View
         accessible
         focusable
-        role="slider"
+        // iOS makes a view adjustable only under this name, not with role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('player.controls.position')}
         aria-valuemin={0}
         aria-valuemax={durationSec}
@@ -98,8 +99,8 @@ export function Scrubber({ brief }: { brief: Brief }): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  time: { fontVariant: ['tabular-nums'], userSelect: 'none' },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, userSelect: 'none' },
+  time: { fontVariant: ['tabular-nums'] },
   target: { flex: 1, height: TOUCH_TARGET, justifyContent: 'center', pointerEvents: 'box-only' },
   track: { height: 4, borderRadius: RADIUS.pill, overflow: 'hidden', backgroundColor: colors.line },
   draggedTrack: { height: 6 },

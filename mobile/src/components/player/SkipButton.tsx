@@ -6,9 +6,10 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { t } from '@/i18n';
 import { skipBack, skipForward } from '@/services/player';
 import { SKIP_SEC } from '@/services/player/deck';
-import { RADIUS, useTheme } from '@/theme';
+import { RADIUS } from '@/theme';
 import { tapFeedback } from '@/utils/haptics';
 
+import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
@@ -20,8 +21,7 @@ const DIRECTIONS = {
 };
 
 export function SkipButton({ direction }: { direction: keyof typeof DIRECTIONS }): ReactNode {
-  const { colors } = useTheme();
-  const { icon: Arrow, skip } = DIRECTIONS[direction];
+  const { icon, skip } = DIRECTIONS[direction];
   return (
     <Touchable
       label={t(`player.controls.${direction}`, { seconds: SKIP_SEC })}
@@ -31,7 +31,7 @@ export function SkipButton({ direction }: { direction: keyof typeof DIRECTIONS }
       }}
       style={styles.button}
     >
-      <Arrow aria-hidden size={32} strokeWidth={1.5} color={colors.text} />
+      <Icon as={icon} size={32} />
       {/* Part of the icon, so it keeps the icon's size. */}
       <Text aria-hidden variant="tag" allowFontScaling={false} style={styles.figure}>
         {SKIP_SEC}

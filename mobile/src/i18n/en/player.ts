@@ -5,7 +5,7 @@ export const player = {
   length: '%{minutes}\u00a0min\u00a0%{seconds}\u00a0s',
   minutes: { one: '1 minute', other: '%{count} minutes' },
   seconds: { one: '1 second', other: '%{count} seconds' },
-  stories: { one: '1 story', other: '%{count} stories' },
+  stories: { one: '1\u00a0story', other: '%{count}\u00a0stories' },
   updated: 'This brief was just updated.',
   pulled: 'This brief is being corrected. It will be back shortly.',
   card: {
@@ -42,7 +42,7 @@ export const player = {
   },
   error: {
     failed: "Couldn't play the brief.",
-    offline: "This brief isn't saved on your phone. Connect to play it.",
+    offline: 'Not saved. Connect to play it.',
   },
   transcript: {
     current: '%{time} · Now playing',
