@@ -22,7 +22,7 @@ export const story = {
     mute: 'Mute publisher',
     muteNamed: 'Mute publisher %{publisher}',
     newsrooms: { one: 'One newsroom reported this', other: '%{count} independent newsrooms' },
-    andMore: '%{names} and %{count} more',
+    andMore: '%{names}, and %{count} more not quoted here',
   },
   developments: {
     earlier: 'Earlier developments',
