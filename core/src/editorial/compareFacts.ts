@@ -2,42 +2,64 @@ import { countsIn } from './checks/figures.ts';
 import { hedgeFault } from './checks/hedges.ts';
 import { negationFault } from './checks/negation.ts';
 import { outcomeFault } from './checks/outcomes.ts';
-import { coverage, readSentence } from './text/terms.ts';
+import { isTitleCase, namesIn } from './text/names.ts';
+import { readSentence, termsIn } from './text/terms.ts';
 import { termSet } from './text/vocabulary.ts';
 
 import type { Count } from './checks/figures.ts';
 import type { Sentence } from './text/terms.ts';
+import type { Token } from './text/tokens.ts';
 
 const SAME_SHARE = 0.6;
 const FILLER = termSet('say tell report announce official new');
 const TOLLS = termSet('kill injure missing');
 
-function plainTerms({ terms }: Sentence): ReadonlySet<string> {
-  return new Set([...terms].filter((term) => !/^[#@]/.test(term) && !FILLER.has(term)));
+/** The share of a sentence that another repeats. A name counts once, however long it is. */
+function repeatedShare({ tokens }: Sentence, other: Sentence, ignored: Token['kind'][]): number {
+  const names = isTitleCase(tokens) ? [] : namesIn(tokens);
+  const named = names.flat();
+  const words = tokens.filter(
+    (token) =>
+      token.term &&
+      !FILLER.has(token.term) &&
+      !ignored.includes(token.kind) &&
+      !named.includes(token)
+  );
+  const parts = [...names, ...words.map((word) => [word])];
+  const repeated = parts.filter((part) => part.some(({ term }) => other.terms.has(term)));
+  return repeated.length / Math.max(1, parts.length);
 }
 
-/** How much of the shorter sentence the longer one repeats, figures and dates apart. */
-function overlap(a: Sentence, b: Sentence): number {
-  const [first, second] = [plainTerms(a), plainTerms(b)];
-  return Math.max(coverage(first, second), coverage(second, first));
+function oneRepeatsTheOther(a: Sentence, b: Sentence, ...ignored: Token['kind'][]): boolean {
+  return Math.max(repeatedShare(a, b, ignored), repeatedShare(b, a, ignored)) >= SAME_SHARE;
 }
 
 const countsNotIn = (other: Sentence, sentence: Sentence): Count[] =>
   countsIn(sentence).filter(({ value }) => !other.terms.has(`#${value}`));
 
+function tollOf({ subject, clause, unit }: Count): string | undefined {
+  const terms = termsIn(clause);
+  return unit
+    ? undefined
+    : [...subject, ...(terms.includes('toll') ? terms : [])].find((term) => TOLLS.has(term));
+}
+
+function areAlike(one: Count, other: Count): boolean {
+  if (one.unit !== other.unit || (one.role && other.role && one.role !== other.role)) return false;
+  const bothNameThings = [one, other].every(({ noun }) => noun && !TOLLS.has(noun));
+  const nounsAgree = one.after.includes(other.noun) || other.after.includes(one.noun);
+  return tollOf(one) === tollOf(other) && (Boolean(one.unit) || !bothNameThings || nounsAgree);
+}
+
 /** Whether two sentences about one event give different figures for the same thing. */
 export function figuresDisagree(a: Sentence, b: Sentence): boolean {
-  const tollOf = ({ subject, unit }: Count): string | undefined =>
-    unit ? undefined : subject.find((term) => TOLLS.has(term));
+  const hasOwnName = ({ clause }: Count, other: Sentence): boolean =>
+    clause.some(({ kind, term }) => kind === 'capitalised' && !other.terms.has(term));
   const countSameThing = (one: Count, other: Count): boolean => {
-    if (one.unit !== other.unit || (one.role && other.role && one.role !== other.role))
-      return false;
-    const nouns = [one.noun, other.noun].filter((noun) => noun && !TOLLS.has(noun));
-    const nounsDiffer =
-      nouns.length === 2 && !one.after.includes(other.noun) && !other.after.includes(one.noun);
-    if (nounsDiffer && !one.unit) return false;
-    if (tollOf(one) ?? tollOf(other)) return tollOf(one) === tollOf(other);
-    return one.subject.some((term) => other.subject.includes(term)) && overlap(a, b) >= SAME_SHARE;
+    if (!areAlike(one, other) || (hasOwnName(one, b) && hasOwnName(other, a))) return false;
+    if (tollOf(one)) return true;
+    const sharesSubject = one.subject.some((term) => other.subject.includes(term));
+    return sharesSubject && oneRepeatsTheOther(a, b, 'date', 'figure');
   };
   const ours = countsNotIn(b, a);
   return (
@@ -48,10 +70,12 @@ export function figuresDisagree(a: Sentence, b: Sentence): boolean {
 
 function changesOutcome(claim: Sentence, other: Sentence): boolean {
   const passage = { sentences: [other], terms: other.terms, reportTerms: other.terms };
-  return (
-    [negationFault, hedgeFault].some((check) => check(claim, passage)) ||
-    (claim.terms.size <= other.terms.size && outcomeFault(claim, passage) !== null)
-  );
+  const checks = [
+    negationFault,
+    hedgeFault,
+    ...(claim.terms.size <= other.terms.size ? [outcomeFault] : []),
+  ];
+  return checks.some((check) => check(claim, passage));
 }
 
 /** How two facts about one event relate. `same` includes one that only adds detail to the other. */
@@ -61,6 +85,6 @@ export function compareFacts(a: string, b: string): 'same' | 'changed-figure' | 
   if (figuresDisagree(first, second)) return 'changed-figure';
   const eachHasOwnFigure =
     countsNotIn(first, second).length > 0 && countsNotIn(second, first).length > 0;
-  if (eachHasOwnFigure || overlap(first, second) < SAME_SHARE) return 'different';
+  if (eachHasOwnFigure || !oneRepeatsTheOther(first, second, 'date')) return 'different';
   return changesOutcome(first, second) || changesOutcome(second, first) ? 'different' : 'same';
 }

@@ -7,6 +7,7 @@ import { wordSet } from '../text/wordList.ts';
 import { areOnSameSide } from './outcomes.ts';
 
 import type { Sentence } from '../text/terms.ts';
+import type { Token } from '../text/tokens.ts';
 import type { Passage } from './check.ts';
 
 export const NO_PASSAGE = 'No passage of the sources says this. Stay close to their words.';
@@ -17,8 +18,14 @@ const LIGHT_TERMS = termSet(`say tell state announce report occur happen take pl
 const BACK_REFERENCES = wordSet('he she it they his her its their the');
 
 function looseFault(claim: Sentence, passage: Passage): string | null {
+  const isNew = ({ term }: Token): boolean =>
+    !LIGHT_TERMS.has(term) && !passage.reportTerms.has(term);
+  const words = claim.tokens.filter(({ term }) => term);
+  const addsPhrase = words.some(
+    (word, at) => isNew(word) && words.slice(at + 1, at + 2).some(isNew)
+  );
   const weighty = new Set([...claim.terms].filter((term) => !LIGHT_TERMS.has(term)));
-  return coverage(weighty, passage.terms) < LEAST_COVERAGE ? NO_PASSAGE : null;
+  return addsPhrase || coverage(weighty, passage.terms) < LEAST_COVERAGE ? NO_PASSAGE : null;
 }
 
 /** Catches a word of the source that was exchanged for another between the same neighbours. */

@@ -1,5 +1,5 @@
 import { termsIn } from '../text/terms.ts';
-import { endsClause, takeUntil } from '../text/tokens.ts';
+import { endsClause, restOfClause, takeUntil } from '../text/tokens.ts';
 import { PREPOSITIONS } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
 
@@ -15,6 +15,8 @@ export interface Count extends Figure {
   after: string[];
   /** Those and the term before it: "[injuring] 40". */
   subject: string[];
+  /** The other content words of its clause. */
+  clause: Token[];
   /** The term that directly follows it, if one does. */
   noun: string;
   /** "from", "to" or "by", which tell a level from a change. */
@@ -47,6 +49,10 @@ export function countsIn({ tokens }: Sentence): Count[] {
       written,
       after,
       subject: [...termsIn(lead).slice(0, 1), ...after],
+      clause: [
+        ...takeUntil(tokens.slice(0, at).reverse(), endsClause),
+        ...restOfClause(tokens, at),
+      ].filter((token) => token.term && !token.figure),
       noun: tail[0]?.term ?? '',
       role: ROLES.has(previous) && figure.bound === 'exact' ? previous : '',
     };
@@ -63,19 +69,41 @@ function boundsAgree(claimed: Figure['bound'], given: Figure['bound']): boolean 
   return claimed === given || claimed === 'about' || (claimed === 'exact' && given !== 'below');
 }
 
-function hasOtherSubject(claim: Sentence, claimed: Count, given: Count, all: Count[]): boolean {
-  const rivals = all.filter((other) => other.value !== given.value && other.unit === given.unit);
-  if (claimed.role && given.role && claimed.role !== given.role) return true;
-
-  const borrows = claimed.subject.some(
-    (term) => !given.subject.includes(term) && rivals.some(({ subject }) => subject.includes(term))
-  );
+/** "40 were killed" from "killing 12 and injuring 40": it has a rival's word in place of its own. */
+function borrowsSubject(claimed: Count, given: Count, rival: Count): boolean {
   const ownTerms = given.after.length > 1 ? given.after : given.subject;
-  if (borrows && ownTerms.some((term) => !claimed.subject.includes(term))) return true;
-
-  const countsThings = !claimed.unit && !given.unit && claimed.noun && given.noun;
   return (
-    Boolean(countsThings) && !given.subject.includes(claimed.noun) && !claim.terms.has(given.noun)
+    claimed.subject.some((term) => rival.subject.includes(term) && !given.subject.includes(term)) &&
+    ownTerms.some((term) => !claimed.subject.includes(term))
+  );
+}
+
+/** "Exports rose 9%" from "exports rose 4% and imports 9%": it has only the rival's clause. */
+function borrowsClause(claimed: Count, given: Count, rival: Count): boolean {
+  const [ours = [], own = [], others = []] = [claimed, given, rival].map(({ clause }) =>
+    termsIn(clause)
+  );
+  const ownOnly = own.filter((term) => !others.includes(term));
+  return (
+    ownOnly.length > 0 &&
+    !ownOnly.some((term) => ours.includes(term)) &&
+    others.some((term) => ours.includes(term) && !own.includes(term))
+  );
+}
+
+function countsOtherThings(claim: Sentence, claimed: Count, given: Count): boolean {
+  if (claimed.unit || given.unit || !claimed.noun || !given.noun) return false;
+  return !termsIn(given.clause).includes(claimed.noun) && !claim.terms.has(given.noun);
+}
+
+function hasOtherSubject(claim: Sentence, claimed: Count, given: Count, all: Count[]): boolean {
+  if (claimed.role && given.role && claimed.role !== given.role) return true;
+  const rivals = all.filter((other) => other.value !== given.value && other.unit === given.unit);
+  return (
+    countsOtherThings(claim, claimed, given) ||
+    rivals.some(
+      (rival) => borrowsSubject(claimed, given, rival) || borrowsClause(claimed, given, rival)
+    )
   );
 }
 

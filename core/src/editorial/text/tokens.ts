@@ -36,6 +36,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/\bCEO\b/g, 'chief executive'],
   [/\bclaim(?:s|ed|ing)? (?=(?:\S+ ){0,4}(?:win|victory|title|gold|lives)\b)/g, 'took '],
   [/\bstep(?:s|ped|ping)? down\b/g, 'resign'],
+  [/\barrest (warrant)|(warrant.{0,80} for (?:\S+ ){0,3})arrest\b/gi, '$1$2'],
   [/ [-–]+ /g, ' — '],
 ];
 const CLAUSE_ENDS = wordSet(`, ; : ( ) — and but while whereas although though after before because

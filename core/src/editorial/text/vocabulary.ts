@@ -16,7 +16,7 @@ const OTHER_STOP_WORDS = wordSet(`a an the this that these those and or but nor 
   we us our you your he him his she her it its they them their himself herself itself themselves
   there here then also too very just still now already both each either any some such other others
   another own same not no will would shall should can could may might must more most less least
-  many much several all one people person mr mrs ms dr according`);
+  many much several all one people person mr mrs ms dr according nobody none nothing`);
 
 const IRREGULAR_FORMS = `say said says, tell told, take took taken, give gave given, make made,
   go went gone goes, come came, get got, find found, hold held, leave left, lead led, meet met,
@@ -34,7 +34,8 @@ const SAME_MEANING = `kill die died dies dying dead death deadly fatal fatally f
   fire blaze, earthquake quake, official authorities, resign resignation quit, arrest detain,
   former ex, worker employee staff, defence defense, labour labor, centre center, harbour harbor,
   programme program, offence offense, licence license, jail prison imprison, decide decision,
-  explode explosion blast, cut reduce reduction, film movie, lawyer attorney`;
+  explode explosion blast, cut reduce reduction, film movie, lawyer attorney,
+  allege allegedly allegation accuse accusation`;
 
 const PEOPLES = `usa america american americans, uk britain british briton britons, france french,
   germany german, china chinese, japan japanese, russia russian, ukraine ukrainian, israel israeli,

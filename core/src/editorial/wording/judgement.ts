@@ -5,6 +5,7 @@ const REPORTED_SPEECH =
   /\b(?:said|says?|saying|told|warn(?:s|ed)?|argue[sd]?|claim(?:s|ed)|wrote|(?<!so.)call(?:s|ed|ing)|describe[sd]|accuse[sd]|urge[sd]|ruled)\b(?= \S+ \S)/i;
 const TRAILING_SPEAKER =
   /, (?:according to [^,]+|[^,]{2,60} (?:said|says?|warn(?:s|ed)?)(?: on \w+)?)\.?$/;
+const LEGAL_TERM = /reckless (?:driving|endangerment|conduct|homicide)|disturbing the peace/g;
 const ENDINGS: [RegExp, string][] = [
   [/(?:ally|ness|es|ed|ing)$/, ''],
   [/(?:ly|s|d)$/, ''],
@@ -24,7 +25,8 @@ export function judgementScore(text: string): number {
   // A capital after the first word marks a name, as in "Great Britain".
   const voice = ownVoice(text)
     .replace(/(?:^\p{Lu}\p{L}*)? \p{Lu}\p{Ll}*\b/gu, ' _')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(LEGAL_TERM, '_');
   let score = Number(LOADED_PHRASE.test(voice)) + Number(COLOURED_PHRASE.test(voice)) / 2;
   for (const word of new Set(voice.match(/\p{L}+/gu))) {
     const forms = [word, ...ENDINGS.map(([ending, base]) => word.replace(ending, base))];

@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { findNames } from './names.ts';
+import { splitSentences } from './sentences.ts';
+import { contentTerms } from './terms.ts';
+
+test('sentences end at full stops and line ends, not at abbreviations', () => {
+  const sentences = [
+    'Dr. Ilves met Lt. Gen. J. K. Marot of the U.S. Army at 9 a.m. Monday.',
+    '"It cost $3.5m."',
+    'Marot then left for the U.S.',
+    'The talks were at No. 10',
+  ];
+  assert.deepEqual(splitSentences(`${sentences.join(' ')}\nMore follows`), [
+    ...sentences,
+    'More follows',
+  ]);
+});
+
+test('forms of one word or figure share a term', () => {
+  assert.deepEqual(
+    contentTerms('Twenty-five French workers were hurt'),
+    contentTerms('25 of France’s employees: injuries')
+  );
+  assert.deepEqual(
+    contentTerms('1,500,000, 1.5m and one million five hundred thousand'),
+    Array(3).fill('#1500000')
+  );
+});
+
+test('names are found, except where capitals mean nothing', () => {
+  assert.deepEqual(findNames('Officials met Zoë Marot in Tarn on Monday. Oduya left.'), [
+    'zoe',
+    'marot',
+    'tarn',
+    'oduya',
+  ]);
+  assert.deepEqual(findNames('Council Approves Tram Line After Long Debate'), []);
+});

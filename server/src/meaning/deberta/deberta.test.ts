@@ -1,0 +1,97 @@
+import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
+import { once } from 'node:events';
+import { mkdtempDisposable, readdir } from 'node:fs/promises';
+import { createServer } from 'node:http';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import { ensureGraph } from './modelFiles.ts';
+import { relativePositions } from './positions.ts';
+import { openDeberta } from './session.ts';
+
+import type { AddressInfo } from 'node:net';
+
+const ARCHITECTURE = { layers: 1, heads: 2, headSize: 4, stateLayer: 0 };
+const WIDTH = ARCHITECTURE.heads * ARCHITECTURE.headSize;
+
+/** A checkpoint with the real one's layout and arbitrary weights. */
+function tinyCheckpoint(): Buffer {
+  const inLayer = (names: string): string[] =>
+    names.split(' ').map((name) => `deberta.encoder.layer.0.${name}`);
+  const withBias = (name: string, ...shape: number[]): [string, number[]][] => [
+    [`${name}.weight`, shape],
+    [`${name}.bias`, shape.slice(0, 1)],
+  ];
+  const shapes: [string, number[]][] = [
+    ['deberta.embeddings.word_embeddings.weight', [20, WIDTH]],
+    ['deberta.encoder.rel_embeddings.weight', [512, WIDTH]],
+    ...['deberta.embeddings', 'deberta.encoder', ...inLayer('attention.output output')].flatMap(
+      (name) => withBias(`${name}.LayerNorm`, WIDTH)
+    ),
+    ...[
+      ...inLayer('attention.self.query_proj attention.self.key_proj attention.self.value_proj'),
+      ...inLayer('attention.output.dense intermediate.dense output.dense'),
+      'pooler.dense',
+    ].flatMap((name) => withBias(name, WIDTH, WIDTH)),
+    ...withBias('classifier', 3, WIDTH),
+  ];
+
+  let bytes = 0;
+  const entries = shapes.map(([name, shape]) => {
+    const start = bytes;
+    bytes += shape.reduce((size, length) => size * length, Float16Array.BYTES_PER_ELEMENT);
+    return [name, { dtype: 'F16', shape, data_offsets: [start, bytes] }];
+  });
+  const header = Buffer.from(JSON.stringify(Object.fromEntries(entries)));
+  const values = new Float16Array(new ArrayBuffer(bytes)).map((_, at) => Math.sin(at * at));
+  return Buffer.concat([
+    Buffer.from(BigUint64Array.of(BigInt(header.length)).buffer),
+    header,
+    Buffer.from(values.buffer),
+  ]);
+}
+
+test('a checkpoint is downloaded once, checked, converted and run', async () => {
+  const file = tinyCheckpoint();
+  let downloads = 0;
+  await using hub = createServer(({ url }, response) => {
+    downloads += 1;
+    response.writeHead(url === '/model' ? 200 : 404, { connection: 'close' }).end(file);
+  }).listen(0, '127.0.0.1');
+  await once(hub, 'listening');
+  await using folder = await mkdtempDisposable(join(tmpdir(), 'evenbrief-model-'));
+  const url = `http://127.0.0.1:${(hub.address() as AddressInfo).port}/model`;
+  const checkpoint = { ...ARCHITECTURE, url, sha256: hash('sha256', file) };
+
+  await assert.rejects(ensureGraph({ ...checkpoint, url: `${url}-gone` }, folder.path), /HTTP 404/);
+  await assert.rejects(
+    ensureGraph({ ...checkpoint, sha256: 'other' }, folder.path),
+    /not the file/
+  );
+  assert.deepEqual(await readdir(folder.path), []);
+
+  const graphPath = await ensureGraph(checkpoint, folder.path);
+  assert.equal(await ensureGraph(checkpoint, folder.path), graphPath);
+  assert.equal(downloads, 3);
+
+  const run = await openDeberta(graphPath, { intraOpNumThreads: 1 });
+  const { logits, state } = await run([1, 5, 9, 2]);
+  assert.deepEqual(
+    [logits, state].map((values) => values.filter(Number.isFinite).length),
+    [3, WIDTH]
+  );
+  // Word order reaches the model through relative attention alone.
+  const reordered = (await run([1, 9, 5, 2])).state;
+  assert.ok(reordered.some((value, at) => Math.abs(value - (state[at] ?? NaN)) > 0.02));
+  assert.ok((await run(Array(512).fill(3))).logits.every(Number.isFinite));
+});
+
+test('near distances have a bucket each, and far ones share', () => {
+  const near = relativePositions(3);
+  assert.deepEqual([...near.buckets], [254, 255, 256, 257, 258]);
+  assert.deepEqual([...near.distances], [2, 1, 0, 3, 2, 1, 4, 3, 2]);
+  const { buckets } = relativePositions(512);
+  assert.deepEqual([buckets[0], buckets.at(-1)], [1, 511]);
+});
