@@ -13,7 +13,6 @@ import { toneVoice } from './toneVoice.ts';
 
 import type { TestContext } from './testContext.ts';
 import type { Brief } from '@evenbrief/core/contract/brief';
-import type { Story } from '@evenbrief/core/contract/story';
 import type { Api } from '@evenbrief/server/api/route';
 
 export interface BriefDesk {
@@ -22,7 +21,11 @@ export interface BriefDesk {
   /** Forgets every story and brief. The catalogue then covers these countries, its feeds just read. */
   restart(moment: string, ...countries: string[]): Promise<void>;
   /** Publishes stories `name-0`, `name-1` and so on, each less significant than the last. */
-  publish(name: string, count: number, fields: Partial<Story>): Promise<void>;
+  publish(
+    name: string,
+    count: number,
+    fields: NonNullable<Parameters<typeof sampleStory>[0]>
+  ): Promise<void>;
   /** Makes whatever is due, at this moment if one is given. */
   work(moment?: string): Promise<void>;
   list(query: string): Promise<Brief[]>;

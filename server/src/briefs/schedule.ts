@@ -10,7 +10,7 @@ import { editionZone } from './editionZone.ts';
 import type { Catalog } from '../feeds/catalog.ts';
 
 const DEADLINE = '06:00';
-/** Enough to voice 22 editions that share a deadline on two cores. `bench/voice.ts` checks it. */
+/** About twice what two cores need for 22 editions with one deadline. See `bench/voice.ts`. */
 export const VOICING_MS = 75 * MINUTE_MS;
 const LONGEST_WAIT_MS = 15 * MINUTE_MS;
 const LEAD_MS = VOICING_MS + LONGEST_WAIT_MS;
