@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
 
 import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
 
 import { AlertsHost } from '@/components/alerts/AlertsHost';
+import { ScreenStack } from '@/components/ScreenStack';
 import { ToastHost } from '@/components/ToastHost';
 import { startUpkeep } from '@/services/launch';
 import { queryClient } from '@/services/queryClient';
@@ -16,7 +16,7 @@ function Screens(): ReactNode {
   useEffect(() => startUpkeep(), []);
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }} />
+      <ScreenStack />
       <AlertsHost />
       <ToastHost />
     </>
