@@ -31,19 +31,20 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const chosen = option.value === value;
         return (
-          <Touchable
-            key={option.value}
-            role="radio"
-            label={option.label}
-            checked={chosen}
-            onPress={() => onChange(option.value)}
-            style={[styles.option, chosen && styles.chosen]}
-          >
-            {option.icon && <Icon as={option.icon} tone={chosen ? 'action' : 'secondary'} />}
-            <Text variant="label" tone={chosen ? 'text' : 'secondary'} centered>
-              {option.label}
-            </Text>
-          </Touchable>
+          <View key={option.value} style={styles.cell}>
+            <Touchable
+              role="radio"
+              label={option.label}
+              checked={chosen}
+              onPress={() => onChange(option.value)}
+              style={[styles.option, chosen && styles.chosen]}
+            >
+              {option.icon && <Icon as={option.icon} tone={chosen ? 'action' : 'secondary'} />}
+              <Text variant="label" tone={chosen ? 'text' : 'secondary'} centered>
+                {option.label}
+              </Text>
+            </Touchable>
+          </View>
         );
       })}
     </View>
@@ -51,10 +52,9 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACE.xs },
+  cell: { flexGrow: 1, minWidth: '33.3%', maxWidth: '100%', padding: SPACE.xs },
   option: {
-    flexGrow: 1,
-    minWidth: '30%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACE.xs,

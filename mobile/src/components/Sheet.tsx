@@ -17,7 +17,9 @@ import { Text } from './Text';
 
 import type { ReactNode } from 'react';
 
-const SNAP_POINTS = ['94%'];
+const SNAP_POINTS = ['100%'];
+/** Keeps a strip of the screen in view above the sheet, even where there is no status bar. */
+const LEAST_TOP_GAP = 48;
 const SLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
 
 interface SheetProps {
@@ -76,7 +78,7 @@ export function Sheet({ title, closeLabel, onClosed, testID, children }: SheetPr
           backgroundComponent={null}
           handleComponent={null}
           snapPoints={SNAP_POINTS}
-          topInset={top}
+          topInset={Math.max(top + SPACE.md, LEAST_TOP_GAP)}
           animatedIndex={index}
           animationConfigs={SLIDE}
           enableDynamicSizing={false}

@@ -6,9 +6,10 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { EmptyState } from '@/components/EmptyState';
 import { GroupedList } from '@/components/GroupedList';
 import { MuteRow } from '@/components/mutes/MuteRow';
+import { RowGroup, RowInset } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
-import { Skeleton, SkeletonCard } from '@/components/Skeleton';
+import { Skeleton, SkeletonBar } from '@/components/Skeleton';
 import { useMuteFilter } from '@/hooks/useMuteFilter';
 import { usePublishers } from '@/hooks/usePublishers';
 import { t } from '@/i18n';
@@ -16,6 +17,8 @@ import { usePreferences } from '@/stores/preferences';
 import { groupPublishers } from '@/utils/groupPublishers';
 
 import type { ReactElement, ReactNode } from 'react';
+
+const NAME_WIDTHS = ['55%', '70%', '40%', '65%', '50%', '60%'] as const;
 
 function whyEmpty({ data, isFetching, refetch }: ReturnType<typeof usePublishers>): ReactElement {
   if (data) {
@@ -30,8 +33,13 @@ function whyEmpty({ data, isFetching, refetch }: ReturnType<typeof usePublishers
   if (isFetching) {
     return (
       <Skeleton label={t('mutes.publishers.loading')}>
-        <SkeletonCard />
-        <SkeletonCard />
+        <RowGroup>
+          {NAME_WIDTHS.map((width) => (
+            <RowInset key={width}>
+              <SkeletonBar width={width} height={24} />
+            </RowInset>
+          ))}
+        </RowGroup>
       </Skeleton>
     );
   }

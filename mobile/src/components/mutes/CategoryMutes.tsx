@@ -38,5 +38,5 @@ export function CategoryMutes(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm, padding: SPACE.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACE.sm },
 });

@@ -24,37 +24,38 @@ export function CategoryToggle({ category, muted, onPress }: CategoryToggleProps
   const backgroundColor = CATEGORY_COLORS[category][useTheme().scheme];
   const name = t(`categories.${category}`);
   return (
-    <Touchable
-      role="checkbox"
-      label={t('mutes.muteNamed', { name })}
-      checked={muted}
-      onPress={onPress}
-      style={[styles.tile, muted && styles.muted]}
-    >
-      {muted ? (
-        <Icon as={EyeOff} size={16} tone="action" />
-      ) : (
-        <View style={[styles.dot, { backgroundColor }]} />
-      )}
-      <Text
-        variant="label"
-        tone={muted ? 'secondary' : 'text'}
-        style={[styles.name, muted && styles.struck]}
+    <View style={styles.cell}>
+      <Touchable
+        role="checkbox"
+        label={t('mutes.muteNamed', { name })}
+        checked={muted}
+        onPress={onPress}
+        style={[styles.tile, muted && styles.muted]}
       >
-        {name}
-      </Text>
-    </Touchable>
+        {muted ? (
+          <Icon as={EyeOff} size={16} tone="action" />
+        ) : (
+          <View style={[styles.dot, { backgroundColor }]} />
+        )}
+        <Text
+          variant="label"
+          tone={muted ? 'secondary' : 'text'}
+          style={[styles.name, muted && styles.struck]}
+        >
+          {name}
+        </Text>
+      </Touchable>
+    </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  // Two to a line, unless a name needs more than half.
+  cell: { flexGrow: 1, minWidth: '50%', maxWidth: '100%', padding: SPACE.xs },
   tile: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minWidth: '48%',
-    maxWidth: '100%',
     padding: SPACE.sm,
     borderRadius: RADIUS.md,
     borderWidth: 2,

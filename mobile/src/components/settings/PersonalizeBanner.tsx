@@ -32,7 +32,7 @@ export function PersonalizeBanner(): ReactNode {
   const message = t('settings.banner.message');
   return (
     <View testID="personalize-banner" style={styles.banner}>
-      <Touchable label={title} hint={message} feedback="fade" onPress={accept} style={styles.offer}>
+      <Touchable feedback="fade" onPress={accept} style={styles.offer}>
         <RowWords icon={SlidersHorizontal} label={title} detail={message} />
       </Touchable>
       <IconButton

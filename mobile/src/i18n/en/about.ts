@@ -32,7 +32,7 @@ export const about = {
     },
     model: {
       title: 'To your AI service',
-      text: 'If you add a key: that key, and the headlines for your cities and topics. The key never goes to our server.',
+      text: 'If you add a key: that key, your cities and topics, and their headlines. The key never goes to our server.',
     },
     nobody: {
       title: 'To nobody else',

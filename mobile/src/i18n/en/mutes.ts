@@ -31,7 +31,7 @@ export const mutes = {
     loading: 'Loading publishers',
     noMatch: 'No publisher found',
     noMatchHint: 'Try part of its name, or its country.',
-    failed: 'Publishers did not load',
+    failed: 'Publishers didn’t load',
     failedHint: 'Check your connection. You can also mute a publisher from any of its stories.',
   },
 } as const;
