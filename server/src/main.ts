@@ -4,6 +4,7 @@ import { createLog } from './log.ts';
 import { createDraftingModel } from './models/draftingModel.ts';
 import { createLocalModels } from './models/localModels.ts';
 import { createModelThread } from './models/modelThread.ts';
+import { loadGazetteer } from './places/cities/gazetteer.ts';
 import { readSettings } from './settings.ts';
 import { exitWithError } from './setupError.ts';
 import { stopOnSignal } from './stopOnSignal.ts';
@@ -23,6 +24,8 @@ async function main(): Promise<void> {
     await server.stop();
     await thread.close();
   });
+  // Requests are answered meanwhile, and the first city search need not wait for it.
+  if (settings.ROLE !== 'worker') await loadGazetteer();
 }
 
 await main().catch(exitWithError);

@@ -57,7 +57,7 @@ export async function registerPlaceRoutes(api: Api, context: Context): Promise<v
     {
       schema: {
         summary: 'Places of 5,000 people or more, best match first',
-        description: 'Place data © GeoNames (geonames.org), under CC BY.',
+        description: 'Place data © GeoNames (geonames.org), under CC BY 4.0.',
         querystring: z.object({ q: textSchema }),
         response: { 200: citiesSchema },
       },

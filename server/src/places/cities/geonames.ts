@@ -34,7 +34,7 @@ async function readDivisions(list: string): Promise<[code: string, name: string]
   ]);
 }
 
-/** Streams the places of 5,000 people or more. The data is © GeoNames, under CC BY. */
+/** Streams the places of 5,000 people or more. The data is © GeoNames, under CC BY 4.0. */
 export async function* readTowns(): AsyncGenerator<{ town: Town; otherNames: string }> {
   const divisions = new Map([
     ...(await readDivisions('admin1')),

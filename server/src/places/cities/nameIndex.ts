@@ -38,21 +38,30 @@ export function createSortedIndex(keysById: string[][]): SortedIndex {
   };
 }
 
+const COMMA = ','.charCodeAt(0);
+
 export const packNames = (commaSeparatedKeys: string): Buffer =>
   Buffer.from(`,${commaSeparatedKeys},`);
 
-/** Scans one buffer, so that half a million names take 6 MB and no time to sort. */
+/** One buffer, so that half a million names take 10 MB and no time to sort. */
 export function createPackedIndex(packedById: Buffer[]): PackedIndex {
   const bytes = Buffer.concat(packedById);
   let length = 0;
   const ends = packedById.map((packed) => (length += packed.length));
+  const startsByFirstByte: number[][] = [];
+  bytes.forEach((byte, at) => {
+    if (bytes[at - 1] === COMMA) (startsByFirstByte[byte] ??= []).push(at);
+  });
 
   return (key) => {
-    const start = Buffer.from(`,${key}`);
+    const wanted = Buffer.from(key);
     const found: ReturnType<PackedIndex> = { named: [], startingWith: [] };
-    for (let at = bytes.indexOf(start); at >= 0; at = bytes.indexOf(start, at + 1)) {
-      const isWhole = bytes[at + start.length] === start[0];
-      found[isWhole ? 'named' : 'startingWith'].push(countBefore(ends, (end) => end <= at));
+    for (const at of startsByFirstByte[wanted[0] ?? 0] ?? []) {
+      let same = 1;
+      while (same < wanted.length && bytes[at + same] === wanted[same]) same++;
+      if (same < wanted.length) continue;
+      const list = bytes[at + same] === COMMA ? found.named : found.startingWith;
+      list.push(countBefore(ends, (end) => end <= at));
     }
     return found;
   };

@@ -3,7 +3,7 @@ import { feedsOf } from '../cities/localFeeds.ts';
 import { bareAreaName, nameKey, newsName } from '../cities/placeNames.ts';
 import { findMention, namePattern, plainLetters } from './mentions.ts';
 import { createNamesakeTest } from './namesakes.ts';
-import { newsFrom, newsWithAnyName, titlesCarriedElsewhere } from './recentNews.ts';
+import { carriedElsewhere, newsFrom, newsWithAnyName } from './recentNews.ts';
 import { createWiderNewsTest } from './widerNews.ts';
 
 import type { Context } from '../../services.ts';
@@ -54,12 +54,11 @@ export function createCityNews(
       else if (!isWiderNews(article, text))
         unnamed.push({ ...article, relevance: RELEVANCE.local });
     }
-    const syndicated = await titlesCarriedElsewhere(
+    const shared = await carriedElsewhere(
       context,
-      unnamed.map(({ title }) => title),
-      feeds
+      unnamed.map(({ id }) => id)
     );
-    return [...named, ...unnamed.filter(({ title }) => !syndicated.has(title))];
+    return [...named, ...unnamed.filter(({ id }) => !shared.has(id))];
   }
 
   async function fromOtherFeeds({ address, town, names }: City): Promise<Candidate[]> {

@@ -1,8 +1,10 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { DAY_MS } from '@evenbrief/core/contract/time';
-import { and, desc, eq, gt, inArray, isNull, or, sql } from 'drizzle-orm';
+import { DAY_MS, SECOND_MS } from '@evenbrief/core/contract/time';
+import { and, desc, eq, gt, isNull, or, sql } from 'drizzle-orm';
 
 import { articles } from '../../storage/schema/articles.ts';
+import { eventArticles } from '../../storage/schema/events.ts';
+import { SEARCH_PERIOD_SECONDS } from '../../storage/searchPeriod.ts';
 
 import type { Context } from '../../services.ts';
 import type { Article } from '../../storage/schema/articles.ts';
@@ -10,71 +12,74 @@ import type { FeedPlace } from '../cities/localFeeds.ts';
 import type { SQL } from 'drizzle-orm';
 
 /** Only the newest matches are ranked, so a common word costs no more than a rare one. */
-const MAX_CANDIDATES = 150;
+const MAX_MATCHES = 150;
+const MAX_LOCAL_ITEMS = 60;
 /** A little more than an excerpt, so that we can tell whether its last sentence is whole. */
 const TEXT_LENGTH = 700;
 
-export type Candidate = Pick<
-  Article,
-  | 'url'
-  | 'publisher'
-  | 'publisherCountry'
-  | 'section'
-  | 'city'
-  | 'region'
-  | 'title'
-  | 'text'
-  | 'byline'
-  | 'publishedAt'
-> & {
-  /** From 0 to 1. */
-  relevance: number;
+const { id, url, publisher, publisherCountry, section, city, region, title, byline, publishedAt } =
+  articles;
+const COLUMNS = {
+  id,
+  url,
+  publisher,
+  publisherCountry,
+  section,
+  city,
+  region,
+  title,
+  byline,
+  publishedAt,
+  text: sql<string>`left(${articles.text}, ${TEXT_LENGTH})`,
 };
 
-const isRecent = (context: Context): SQL =>
-  gt(articles.publishedAt, new Date(context.now().getTime() - LIMITS.phoneDays * DAY_MS));
-
-function isFrom(places: FeedPlace[]): SQL {
-  const tests = places.map(({ city, region, country }) =>
-    and(
-      eq(articles.city, city),
-      region === null ? isNull(articles.region) : eq(articles.region, region),
-      eq(articles.publisherCountry, country)
-    )
-  );
-  return or(...tests) ?? sql`false`;
+export interface Candidate extends Pick<Article, keyof typeof COLUMNS> {
+  /** From 0 to 1. */
+  relevance: number;
 }
 
-function newest(context: Context, test: SQL, relevance: SQL<number>): Promise<Candidate[]> {
-  const { url, publisher, publisherCountry, section, city, region, title, byline, publishedAt } =
-    articles;
-  const text = sql<string>`left(${articles.text}, ${TEXT_LENGTH})`;
+const oldestWanted = (context: Context): Date =>
+  new Date(context.now().getTime() - LIMITS.phoneDays * DAY_MS);
+
+const periodOf = (moment: Date): number =>
+  Math.floor(moment.getTime() / SECOND_MS / SEARCH_PERIOD_SECONDS);
+
+/** Queries for the latest period, the two before it, the four before those, and so on. */
+function spansBetween(since: Date, now: Date): string[] {
+  const spans = [];
+  for (
+    let newest = periodOf(now), length = 1;
+    newest >= periodOf(since);
+    newest -= length, length *= 2
+  ) {
+    spans.push(Array.from({ length }, (_, age) => `@${newest - age}`).join('|'));
+  }
+  return spans;
+}
+
+/**
+ * Asks the text index for one span after another, newest first, until there is enough. Given a plain
+ * range of dates, PostgreSQL reads either every match or the whole week, so `offset 0` keeps that
+ * range from it. A query of stop words alone has no nodes, and would match the whole span.
+ */
+function matching(context: Context, query: SQL): Promise<Candidate[]> {
+  const since = oldestWanted(context);
+  const newestIds = sql`
+    select found.id
+    from unnest(${sql.param(spansBetween(since, context.now()))}::tsquery[])
+      with ordinality as spans (span, turn),
+    lateral (
+      select id, published_at from ${articles}
+      where kind = 'news' and search @@ ((${query}) && span) offset 0
+    ) found
+    where numnode(${query}) > 0 and found.published_at > ${since}
+    order by turn, found.published_at desc limit ${MAX_MATCHES}`;
   return context.db
-    .select({
-      url,
-      publisher,
-      publisherCountry,
-      section,
-      city,
-      region,
-      title,
-      text,
-      byline,
-      publishedAt,
-      relevance,
-    })
+    .select({ ...COLUMNS, relevance: sql<number>`ts_rank(${articles.search}, ${query})` })
     .from(articles)
-    .where(and(eq(articles.kind, 'news'), isRecent(context), test))
-    .orderBy(desc(publishedAt))
-    .limit(MAX_CANDIDATES);
+    .where(sql`${id} = any(array(${newestIds}))`)
+    .orderBy(id);
 }
-
-const matching = (context: Context, query: SQL): Promise<Candidate[]> =>
-  newest(
-    context,
-    sql`${articles.search} @@ (${query})`,
-    sql`ts_rank(${articles.search}, ${query})`
-  );
 
 /** PostgreSQL reads "heat-pump" as a word of its own, which "heat pump" would not match. */
 const unhyphenated = (text: string): string => text.replace(/(?<=\p{L})-(?=\p{L})/gu, ' ');
@@ -85,26 +90,54 @@ export function newsWithWords(context: Context, text: string): Promise<Candidate
 }
 
 export function newsWithAnyName(context: Context, names: string[]): Promise<Candidate[]> {
-  const phrases = names.map((name) => sql`phraseto_tsquery('news_english', ${unhyphenated(name)})`);
+  const spellings = names.flatMap((name) =>
+    ['St. ', 'Saint '].map((saint) => name.replace(/^(St\.?|Saint) /, saint))
+  );
+  const phrases = [...new Set(spellings)].map(
+    (name) => sql`phraseto_tsquery('news_english', ${unhyphenated(name)})`
+  );
   return matching(context, sql.join(phrases, sql` || `));
 }
 
 export function newsFrom(context: Context, places: FeedPlace[]): Promise<Candidate[]> {
-  return newest(context, isFrom(places), sql`0`);
-}
-
-/** Those of the titles that feeds from beyond these places carried too. */
-export async function titlesCarriedElsewhere(
-  context: Context,
-  titles: string[],
-  places: FeedPlace[]
-): Promise<Set<string>> {
-  if (titles.length === 0) return new Set();
-  const rows = await context.db
-    .select({ title: articles.title })
+  const tests = places.map((place) =>
+    and(
+      eq(city, place.city),
+      place.region === null ? isNull(region) : eq(region, place.region),
+      eq(publisherCountry, place.country)
+    )
+  );
+  return context.db
+    .select({ ...COLUMNS, relevance: sql<number>`0` })
     .from(articles)
     .where(
-      and(inArray(articles.title, titles), isRecent(context), sql`(${isFrom(places)}) is not true`)
-    );
-  return new Set(rows.map((row) => row.title));
+      and(
+        eq(articles.kind, 'news'),
+        gt(publishedAt, oldestWanted(context)),
+        or(sql`false`, ...tests)
+      )
+    )
+    .orderBy(desc(publishedAt))
+    .limit(MAX_LOCAL_ITEMS);
+}
+
+/**
+ * Those of a town's articles that are not its own: another town's feed has the same title, or a
+ * national or world feed reports the same event.
+ */
+export async function carriedElsewhere({ db }: Context, ids: number[]): Promise<Set<number>> {
+  if (ids.length === 0) return new Set();
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select own.id from ${articles} own
+    where own.id in ${ids} and exists (
+      select from ${articles} other
+      where other.title = own.title and other.city is distinct from own.city
+        and other.published_at > own.published_at - interval '2 days'
+      union all
+      select from ${eventArticles} link
+      join ${eventArticles} sibling using (event_id)
+      join ${articles} other on other.id = sibling.article_id
+      where link.article_id = own.id and other.reach <> 'local'
+    )`);
+  return new Set(rows.map((row) => Number(row.id)));
 }
