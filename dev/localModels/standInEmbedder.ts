@@ -9,7 +9,7 @@ const WORD_ROOT = /(?<!\p{L})\p{L}{5}/gu;
  * A real model finds two reports of one event far more alike than their shared words do. Giving
  * every pair this much likeness lets the shipped thresholds serve both.
  */
-const COMMON_LIKENESS = 0.71;
+const COMMON_LIKENESS = 0.75;
 
 function embed(text: string): Float32Array {
   const counts = new Map<number, number>();

@@ -85,6 +85,19 @@ test('five unrelated events in one country on one day stay five', async () => {
   );
 });
 
+test('two earthquakes in two countries stay two', async () => {
+  const quake = (country: string, toll: number): Article =>
+    sampleArticle(
+      8,
+      `Earthquake kills ${toll} in ${country}`,
+      `An earthquake killed ${toll} people in northern ${country} on Wednesday. Rescue teams are searching collapsed buildings.`
+    );
+  assert.deepEqual(
+    (await receive(quake('Chile', 12), quake('Nepal', 30))).map(({ country }) => country).sort(),
+    ['CL', 'NP']
+  );
+});
+
 test('six differently worded reports of one event give one story, whose id and time stay', async () => {
   const seen = new Set<string>();
   for (const article of ferry(0.5)) {

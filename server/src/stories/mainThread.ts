@@ -6,8 +6,15 @@ import { isPlain } from './ranking/tone.ts';
 
 import type { EventReport } from './eventReports.ts';
 
+/** Reports this alike are on one subject. */
+export const SAME_SUBJECT = 0.3;
+/** Reports this alike give the same news. */
+export const SAME_NEWS = 0.42;
+/** Closer than this is a rewritten copy, which shows no more agreement. */
+const FULL_AGREEMENT = 0.55;
 /** Comparing each report with each other is quadratic, so only the newest so many may lead. */
 const MAX_COMPARED = 50;
+const CORE_REPORTS = 3;
 
 /** A big event is read again for each article that joins it. */
 const termsByText = new LRUCache<string, Map<string, number>, EventReport>({
@@ -51,16 +58,13 @@ export function mainThread(reports: EventReport[], leastLikeness: number): Event
   for (const [index, one] of peers.entries()) {
     for (const other of peers.slice(0, index)) {
       if (one.report.newsroom === other.report.newsroom) continue;
-      const agreement = termLikeness(one.terms, other.terms) ** 3;
+      const agreement = Math.min(FULL_AGREEMENT, termLikeness(one.terms, other.terms)) ** 3;
       one.agreement += agreement;
       other.agreement += agreement;
     }
   }
   const lead = peers.reduce((best, peer) => (peer.agreement >= best.agreement ? peer : best));
-  return reportsLike(lead.report, reports, leastLikeness);
+  // A report in other words than the lead's may still be close to those that agree with it.
+  const core = reportsLike(lead.report, reports, SAME_NEWS).slice(0, CORE_REPORTS);
+  return [...new Set(core.flatMap((report) => reportsLike(report, reports, leastLikeness)))];
 }
-
-/** Reports this alike are on one subject. */
-export const SAME_SUBJECT = 0.3;
-/** Reports this alike give the same news. */
-export const SAME_NEWS = 0.42;

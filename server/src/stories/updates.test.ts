@@ -17,7 +17,7 @@ const { context, prompts, receive, edit, wait } = await useTestNewsroom();
 
 const INJURED = 'A fire at the Halden paper mill in Sweden injured 12 workers on Wednesday.';
 const SMOKE = 'Smoke from the Halden mill closed the coast road.';
-const OWNER = 'The mill belongs to Norrskog Paper.';
+const OWNER = 'The site belongs to Norrskog Group.';
 const CREWS = 'Crews from three towns fought the flames.';
 
 const fire = (fields?: Partial<Article>): Article =>
@@ -210,7 +210,7 @@ test('a withdrawn story comes back neither by a redraft in progress nor by a lat
     sampleArticle(
       22,
       'Halden paper mill to close after fire',
-      `${INJURED} Norrskog Paper will close the Halden mill for good in June. About 300 jobs will go.`
+      `${INJURED} Norrskog Group will close the Halden mill for good in June. About 300 jobs will go.`
     )
   );
 

@@ -1,5 +1,6 @@
 import { mainThread, reportsLike, SAME_NEWS, SAME_SUBJECT } from '../mainThread.ts';
 import { bringsNews } from '../novelty.ts';
+import { isWide } from '../ranking/assess.ts';
 import { UPDATE_WINDOW_MS } from '../selection/splitEvent.ts';
 
 import type { EventReport } from '../eventReports.ts';
@@ -7,8 +8,6 @@ import type { Dossier } from './dossier.ts';
 
 /** After each failure alone, fewer reports: one of them may be too long, or upset the model. */
 const REPORTS_AFTER_FAILURES = [16, 3, 2];
-/** Among so few, nothing shows which one is the stray. */
-const FEW_REPORTS = 2;
 
 /** The reports that no draft has read and that hold something new, best first. */
 export function reportsWithNews({
@@ -23,8 +22,8 @@ export function reportsWithNews({
         drafted[id]?.revision !== revision && at < happenedAt.getTime() + UPDATE_WINDOW_MS
     )
     .filter((report) => knowledge.length === 0 || bringsNews(report, knowledge));
-  if (assessment.isWide) return mainThread(news, status === 'admitted' ? SAME_SUBJECT : SAME_NEWS);
-  return mainThread(news, news.length > FEW_REPORTS ? SAME_SUBJECT * (2 / 3) : 0);
+  if (!assessment.isLargePress) return mainThread(news, 0);
+  return mainThread(news, isWide(assessment) && status !== 'admitted' ? SAME_NEWS : SAME_SUBJECT);
 }
 
 /**

@@ -1,8 +1,9 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
-import { contentTerms, readSentence } from '@evenbrief/core/editorial/text/terms';
+import { contentTerms, coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
 
 import { isNews } from '../novelty.ts';
+import { isWide } from '../ranking/assess.ts';
 import { independentReports } from '../ranking/reprints.ts';
 import { reportsBehind } from './storyText.ts';
 
@@ -11,6 +12,7 @@ import type { Line, StoryText } from './storyText.ts';
 
 /** So many new facts always get in, so that the rest of the story still says what happened. */
 const PLACES_FOR_NEWS = 2;
+const ECHO_SHARE = 0.8;
 
 /** "Dozens" corrects no count. */
 const VAGUE_AMOUNTS = /\b(?:tens|dozens|hundreds|thousands|millions|billions)\b/gi;
@@ -22,6 +24,10 @@ export interface Merged extends StoryText {
 
 const repeats = (line: Line, told: string[]): boolean =>
   told.some((text) => compareFacts(text, line.text) === 'same');
+
+/** Stricter than `repeats`, because one word can be all that is new in a headline. */
+const echoes = (headline: Line, earlier: string): boolean =>
+  coverage(readSentence(headline.text).terms, readSentence(earlier).terms) > ECHO_SHARE;
 
 const figuresOf = (text: string): Set<string> =>
   new Set(contentTerms(text).filter((term) => term.startsWith('#')));
@@ -64,10 +70,7 @@ export function firstText(drafted: StoryText, dossier: Dossier): Merged {
     0,
     Math.max(LIMITS.minFacts, untold.length)
   );
-  const isOldHeadline = repeats(
-    draft.headline,
-    dossier.others.map(({ story }) => story.headline)
-  );
+  const isOldHeadline = dossier.others.some(({ story }) => echoes(draft.headline, story.headline));
   return {
     ...draft,
     headline: isOldHeadline ? { ...draft.headline, evidence: [] } : draft.headline,
@@ -133,8 +136,11 @@ export function mergeDraft(
   const added = fresh
     .filter(isDifferent)
     .slice(0, Math.max(PLACES_FOR_NEWS, LIMITS.maxFacts - corrected.facts.length));
+  const firstReported = (line: Line): number =>
+    reportsBehind(line, dossier.reports)[0]?.at ?? Infinity;
+  const [founding] = corrected.facts.toSorted((a, b) => firstReported(a) - firstReported(b));
   const worth = (fact: Line): number =>
-    fresh.includes(fact) || fact === corrected.facts[0]
+    fresh.includes(fact) || fact === founding
       ? Number.MAX_VALUE
       : newsrooms(fact) +
         Number(
@@ -148,12 +154,14 @@ export function mergeDraft(
     .slice(0, LIMITS.maxFacts - added.length);
   const kept = corrected.facts.filter((fact) => best.includes(fact));
 
-  // The event has moved on when as many newsrooms report the new headline as reported the old.
+  // In a wide event, several newsrooms gave the news before it was drafted at all.
   const hasMovedOn =
     added.length > 0 &&
-    isNewLine(draft.headline, dossier) &&
-    !repeats(draft.headline, [current.headline.text]) &&
-    newsrooms(draft.headline) >= newsrooms(current.headline);
+    !echoes(draft.headline, current.headline.text) &&
+    (isWide(dossier.development.assessment)
+      ? draft.headline.text !== draft.facts[0]?.text
+      : isNewLine(draft.headline, dossier) &&
+        newsrooms(draft.headline) >= newsrooms(current.headline));
   const facts = hasMovedOn ? [...added, ...kept] : [...kept, ...added];
   const spare = draft.facts.filter((fact) => !facts.includes(fact) && isDifferent(fact));
   facts.push(...spare.slice(0, Math.max(0, LIMITS.minFacts - facts.length)));

@@ -4,7 +4,7 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { HOUR_MS } from '@evenbrief/core/contract/time';
 
 import { stories } from '../../storage/schema/stories.ts';
-import { significanceOf } from '../ranking/assess.ts';
+import { isWide, significanceOf } from '../ranking/assess.ts';
 import { settleCategory } from '../ranking/category.ts';
 import { independentReports } from '../ranking/reprints.ts';
 import { storable } from '../storable.ts';
@@ -23,41 +23,43 @@ type Times = Pick<StoryRow, 'publishedAt' | 'updatedAt' | 'developedAt' | 'newsA
 
 /** Every time comes from the reports, so that old news is never breaking or developing. */
 function timesOf({ development, story, reports, others }: Dossier, text: Merged, now: Date): Times {
-  const latest = (...times: (number | Date | null | undefined)[]): Date | null => {
-    const known = times
-      .filter((time) => time !== null)
-      .map(Number)
-      .filter(Number.isFinite);
-    return known.length > 0 ? new Date(Math.min(now.getTime(), Math.max(...known))) : null;
-  };
-  const firstReported = (counts: (report: EventReport) => boolean): number[] =>
-    text.news.map((fact) =>
-      Math.min(
-        ...reportsBehind(fact, reports)
-          .filter(counts)
-          .map(({ at }) => at)
-      )
-    );
+  function latest(before: Date | null | undefined, times: number[]): Date | null {
+    const all = before ? [before.getTime(), ...times] : times;
+    return all.length > 0 ? new Date(Math.min(now.getTime(), Math.max(...all))) : null;
+  }
+  const sources = text.news.map((fact) => reportsBehind(fact, reports));
+  const isEdit = ({ id }: EventReport): boolean => id in development.drafted;
+  // An edit is no new report, and an undated one may be of any age.
+  const reported = sources.flatMap(
+    (list) => list.find((report) => report.hasTrustedDate && !isEdit(report))?.at ?? []
+  );
+  const added = sources.map((list) => list.find((report) => !isEdit(report))?.at ?? now.getTime());
+  const corrected = text.corrections.map(({ correctedAt }) => Date.parse(correctedAt));
 
   const publishedAt = development.happenedAt;
-  // An edit is no new report, and an undated one may be of any age.
-  const dated = firstReported(
-    ({ id, hasTrustedDate }) => hasTrustedDate && !(id in development.drafted)
-  );
-  const isFirst = !story && others.length === 0;
-  const developedAt = latest(
-    story?.developedAt,
-    ...dated.filter((time) => !isFirst || time > publishedAt.getTime() + LATE_FACT_MS)
-  );
-  const corrected = text.corrections.map(({ correctedAt }) => Date.parse(correctedAt));
+  const developsAfter = story || others.length > 0 ? 0 : publishedAt.getTime() + LATE_FACT_MS;
   return {
     publishedAt,
-    developedAt,
-    newsAt: latest(story?.newsAt, ...dated),
-    updatedAt:
-      latest(publishedAt, story?.updatedAt, ...firstReported(() => true), ...corrected) ??
-      publishedAt,
+    updatedAt: latest(story?.updatedAt ?? publishedAt, [...added, ...corrected]) ?? publishedAt,
+    developedAt: latest(
+      story?.developedAt,
+      reported.filter((time) => time > developsAfter)
+    ),
+    newsAt: latest(story?.newsAt, reported),
   };
+}
+
+/** A story that got in as national news needs more than one report from abroad to become world news. */
+function placeOf({ development, story }: Dossier): Pick<StoryRow, 'scope' | 'country'> {
+  const { scope, country, isLargePress } = development.assessment;
+  const isUnearned =
+    scope === 'global' &&
+    story?.scope === 'national' &&
+    isLargePress &&
+    !isWide(development.assessment);
+  if (story && (isUnearned || scope === 'local'))
+    return { scope: story.scope, country: story.country };
+  return { scope: scope === 'global' ? scope : 'national', country };
 }
 
 /** Writes a development's story. One with too few facts is hidden. Returns whether it is shown. */
@@ -69,7 +71,7 @@ export async function saveStory(
   now: Date
 ): Promise<boolean> {
   const { development, story, reports, others } = dossier;
-  const { scope, country, arrivals, filed } = development.assessment;
+  const { arrivals, filed } = development.assessment;
   const isShown = text.facts.length >= LIMITS.minFacts;
   const earlier = others.findLast(
     (other) => other.story.publishedAt < development.happenedAt && !other.story.withdrawnAt
@@ -82,9 +84,7 @@ export async function saveStory(
     ...columns,
     ...timesOf(dossier, text, now),
     category: settleCategory(category, filed),
-    ...(story && scope === 'local'
-      ? { scope: story.scope, country: story.country }
-      : { scope: scope === 'global' ? scope : 'national', country }),
+    ...placeOf(dossier),
     significance: significanceOf(development.score),
     independentSources: Math.max(arrivals.length, independentReports(listed).length),
     follows: story ? story.follows : (earlier?.story.id ?? null),

@@ -1,7 +1,7 @@
 import { contentTerms } from '@evenbrief/core/editorial/text/terms';
 import { tokenise } from '@evenbrief/core/editorial/text/tokens';
 
-import { COUNTRY_NAMES } from '../ranking/countriesNamed.ts';
+import { countriesNamed, COUNTRY_NAMES } from '../ranking/countriesNamed.ts';
 
 import type { Embedder } from '../embedder.ts';
 
@@ -9,6 +9,9 @@ const LEAD_LENGTH = 400;
 const TERMS_KEPT = 80;
 const TITLE_WEIGHT = 2;
 const NAME_WEIGHT = 1.5;
+/** Each country that an article points to is a term too: this mark and its code. */
+export const COUNTRY_MARK = '~';
+const COUNTRY_WEIGHT = 0.7;
 
 const NEWS_WORDS = `said told announced reported according statement spokesperson confirmed officials
   authorities government ministry minister president police people man woman country national state
@@ -62,6 +65,8 @@ export function weighTerms({ title, text }: { title: string; text: string }): Ma
   for (const [term, weight] of weights) {
     weights.set(term, weight * (WEAK_TERMS.get(term) ?? (names.has(term) ? NAME_WEIGHT : 1)));
   }
+  for (const code of countriesNamed(`${title}. ${leadOf(text)}`))
+    weights.set(COUNTRY_MARK + code, COUNTRY_WEIGHT);
   const length = Math.hypot(...weights.values());
   for (const [term, weight] of weights) weights.set(term, weight / length);
   return weights;

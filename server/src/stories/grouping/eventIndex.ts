@@ -13,8 +13,8 @@ const MAX_SPAN_MS = 96 * HOUR_MS;
 /** Bounds the work for one article, however many events are open. */
 const MAX_POSTINGS_READ = 500;
 const MAX_CANDIDATES = 6;
-const LIKENESS_TO_JOIN = 0.53;
-const LIKENESS_TO_MERGE = 0.59;
+const LIKENESS_TO_JOIN = 0.52;
+const LIKENESS_TO_MERGE = 0.56;
 /** Keeps a shared term from looking common while only a few events are open. */
 const ASSUMED_EVENTS = 200;
 

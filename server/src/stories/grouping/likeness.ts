@@ -1,10 +1,16 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
 
+import { COUNTRY_MARK } from './cluster.ts';
+
 import type { Cluster } from './cluster.ts';
 
 const LOOSENESS_COST = 0.5;
 /** What a day or more between two clusters takes from their likeness. */
 const TIME_COST = 0.1;
+/** Two earthquakes, or two cuts in interest rates, differ in little but the place. */
+const OTHER_COUNTRY_COST = 0.25;
+/** Unrelated events can share one weighty term, such as a town or a company. */
+const ONE_TERM_DISCOUNT = 0.6;
 /** Titles alone have less in common than titles with text. This makes up for it. */
 const BARE_TITLES_ALLOWANCE = 0.22;
 const TERMS_FOR_FULL_ALLOWANCE = 0.1;
@@ -26,22 +32,37 @@ function meaningLikeness(a: Cluster, b: Cluster): number {
   return (product / lengths) * tightness ** LOOSENESS_COST;
 }
 
-/** The cosine of two sets of term weights. */
+/** The cosine of two sets of term weights, less `discount` of what its weightiest term adds. */
 export function termLikeness(
   a: Map<string, number>,
   b: Map<string, number>,
-  rarity: (term: string) => number = () => 1
+  rarity: (term: string) => number = () => 1,
+  discount = 0
 ): number {
   let product = 0;
+  let largest = 0;
   let squaresA = 0;
   let squaresB = 0;
   a.forEach((weight, term) => {
     const scale = rarity(term) ** 2;
+    const shared = weight * (b.get(term) ?? 0) * scale;
     squaresA += weight * weight * scale;
-    product += weight * (b.get(term) ?? 0) * scale;
+    product += shared;
+    largest = Math.max(largest, shared);
   });
   b.forEach((weight, term) => (squaresB += (weight * rarity(term)) ** 2));
-  return product && product / Math.sqrt(squaresA * squaresB);
+  return product && (product - discount * largest) / Math.sqrt(squaresA * squaresB);
+}
+
+function areInOtherCountries(a: Cluster, b: Cluster): boolean {
+  const countriesOf = ({ terms }: Cluster): string[] =>
+    [...terms.keys()].filter((term) => term[0] === COUNTRY_MARK);
+  const countries = countriesOf(a);
+  return (
+    countries.length > 0 &&
+    !countries.some((term) => b.terms.has(term)) &&
+    countriesOf(b).length > 0
+  );
 }
 
 /** It needs shared terms, and an event that several titles have formed without it. */
@@ -58,11 +79,12 @@ export function likeness(
   meaningWeight: number,
   rarity: (term: string) => number
 ): number {
-  const terms = termLikeness(a.terms, b.terms, rarity);
+  const terms = termLikeness(a.terms, b.terms, rarity, ONE_TERM_DISCOUNT);
   return (
     meaningWeight * meaningLikeness(a, b) +
     (1 - meaningWeight) * terms +
     bareTitlesAllowance(a, b, terms) -
+    (areInOtherCountries(a, b) ? OTHER_COUNTRY_COST : 0) -
     TIME_COST * Math.min(1, Math.abs(a.meanAt - b.meanAt) / DAY_MS)
   );
 }

@@ -9,12 +9,13 @@ import { assess } from './assess.ts';
 import { settleCategory } from './category.ts';
 import { consequenceOf } from './consequence.ts';
 import { countriesNamed } from './countriesNamed.ts';
+import { learnNames } from './press.ts';
 
 import type { Article } from '../../storage/schema/articles.ts';
 import type { Assessment } from './assess.ts';
 
-const weigh = (list: Article[], publishers = 12): Assessment =>
-  assess(toReports(list), { publishers, countries: 6, covered: ['US', 'GB'] });
+const weigh = (list: Article[], publishers = 12, names = learnNames([])): Assessment =>
+  assess(toReports(list), { publishers, countries: 6, covered: ['US', 'GB'], names });
 
 /** The same news from a publisher in each of these countries, each in words of its own. */
 const carriedIn = (countries: string, title: string, fields?: Partial<Article>): Article[] =>
@@ -147,6 +148,20 @@ for (const [name, list, scope, country] of [
 ] as const) {
   test(`scope: ${name}`, () => assert.partialDeepStrictEqual(weigh(list), { scope, country }));
 }
+
+test('a name that fills one country’s news places another country’s report there', () => {
+  const abroad = carriedIn('GB', 'Aides say Harlow will pick a judge', { reach: 'national' });
+  const names = learnNames(carriedIn('US US US US US US US US', 'President Harlow signs an order'));
+  assert.deepEqual([weigh(abroad).country, weigh(abroad, 12, names).country], ['GB', 'US']);
+});
+
+test('in a large press, a stray report in an event is not counted', () => {
+  const stray = sampleArticle(8, 'Chile wine exports grow', 'Sales to Japan rose by a tenth.');
+  assert.equal(
+    weigh([...carriedIn('US GB FR', 'Dam bursts in Chile'), stray], 40).arrivals.length,
+    3
+  );
+});
 
 test('a name inside a longer one, or a common word, is no country', () => {
   assert.deepEqual(

@@ -9,7 +9,8 @@ import { shareOf } from './shareOf.ts';
 import { isLurid, isPlain } from './tone.ts';
 
 import type { EventReport } from '../eventReports.ts';
-import type { Place, Press } from './scope.ts';
+import type { Press } from './press.ts';
+import type { Place } from './scope.ts';
 import type { Category } from '@evenbrief/core/contract/categories';
 
 /** The rubric that docs/stories.md describes. */
@@ -27,8 +28,9 @@ const MANY_COUNTRIES = 6;
 /** Even the biggest event misses part of a large press: all of 3 publishers, but 22 of 38. */
 const FULL_COVERAGE_EXPONENT = 0.85;
 const MAJOR_MIN_NEWSROOMS = 3;
-/** In a press this large, whatever matters in an event with so many newsrooms is reported twice. */
-const WIDE = { publishers: 20, newsrooms: 4 };
+/** From so many publishers on, whatever matters is reported more than once. */
+const LARGE_PRESS = 20;
+const WIDE_NEWSROOMS = 4;
 const LIGHT_CATEGORIES: (Category | undefined)[] = ['sports', 'entertainment', 'celebrity'];
 
 export interface Assessment extends Place {
@@ -38,8 +40,7 @@ export interface Assessment extends Place {
   /** When each independent newsroom first reported, in milliseconds. */
   arrivals: number[];
   filed: Category | undefined;
-  /** So widely reported that it is judged and told by what several newsrooms agree on. */
-  isWide: boolean;
+  isLargePress: boolean;
   /** Why it cannot be a story, whatever its score. */
   unfit: string | undefined;
 }
@@ -65,11 +66,17 @@ export function isMajor(score: number): boolean {
   return score >= LIMITS.alertSignificance;
 }
 
+/** So widely reported that a new fact counts only when several newsrooms give it. */
+export function isWide({ isLargePress, arrivals }: Assessment): boolean {
+  return isLargePress && arrivals.length >= WIDE_NEWSROOMS;
+}
+
 /** Weighs one or more reports of an event, oldest first, before any model is paid. */
 export function assess(all: EventReport[], press: Press, isFollowUp = false): Assessment {
-  const isWide =
-    press.publishers >= WIDE.publishers && independentReports(all).length >= WIDE.newsrooms;
-  const reports = isWide ? mainThread(all, SAME_SUBJECT).toSorted((a, b) => a.at - b.at) : all;
+  const isLargePress = press.publishers >= LARGE_PRESS;
+  const reports = isLargePress
+    ? mainThread(all, SAME_SUBJECT).toSorted((a, b) => a.at - b.at)
+    : all;
   const independent = independentReports(reports);
   // A reprint must not move any part of the score, so each text is read once.
   const originals = reports.filter(
@@ -78,11 +85,14 @@ export function assess(all: EventReport[], press: Press, isFollowUp = false): As
   const filed = filedCategory(reports);
   const fullCoverage = Math.max(MAJOR_MIN_NEWSROOMS, press.publishers ** FULL_COVERAGE_EXPONENT);
   const countries = new Set(independent.map((report) => report.publisherCountry));
+  // Grave words that the rest of a large press ignores are mostly a feature's.
+  const credence = isLargePress ? Math.min(1, independent.length / MAJOR_MIN_NEWSROOMS) : 1;
   const points = {
     share: Math.round(POINTS.share * towards(1 + independent.length, 1 + fullCoverage)),
     newsrooms: Math.round(POINTS.newsrooms * towards(independent.length, MANY_NEWSROOMS)),
     countries: Math.round(POINTS.countries * towards(countries.size, MANY_COUNTRIES)),
-    consequence: filed === 'sports' ? 0 : POINTS.consequence[consequenceOf(originals)],
+    consequence:
+      filed === 'sports' ? 0 : Math.round(credence * POINTS.consequence[consequenceOf(originals)]),
     light: LIGHT_CATEGORIES.includes(filed) ? POINTS.light : 0,
     tone: Math.round(POINTS.tone * shareOf(originals, (report) => !isPlain(report))),
     followUp: isFollowUp ? POINTS.followUp : 0,
@@ -99,7 +109,7 @@ export function assess(all: EventReport[], press: Press, isFollowUp = false): As
     points,
     arrivals: independent.map(({ at }) => at),
     filed,
-    isWide,
+    isLargePress,
     unfit: whyUnfit(reports, independent.length, place),
   };
 }

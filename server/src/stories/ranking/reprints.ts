@@ -70,7 +70,7 @@ export function creditNewsrooms<Item extends Reprintable>(articles: Item[]): Cre
     shingleCount: number;
   }
   const byTitle = new Map<string, Copy>();
-  const byShingle = new Map<string, Copy[]>();
+  const byShingle = new Map<number, Copy[]>();
 
   const traced = articles.map((article) => {
     const titleWords = wordsOf(article.title);

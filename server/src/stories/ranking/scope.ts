@@ -1,7 +1,9 @@
 import { countriesNamed } from './countriesNamed.ts';
+import { wordsOfTitle } from './press.ts';
 import { shareOf } from './shareOf.ts';
 
 import type { Article } from '../../storage/schema/articles.ts';
+import type { Press } from './press.ts';
 
 const LEAD_LENGTH = 300;
 const WEIGHT_IN_TEXT = 0.7;
@@ -23,18 +25,12 @@ const HOME_INSTITUTIONS: Record<string, RegExp> = {
   GB: /\b(MPs?|Commons|Lords|Chancellor|Labour)\b/,
 };
 
+const FOREIGN_MONEY: Record<string, RegExp> = { US: /[£€]/, GB: /[$€]/ };
+
 type Placeable = Pick<
   Article,
   'title' | 'text' | 'url' | 'publisher' | 'publisherCountry' | 'reach' | 'city'
 >;
-
-/** Who is publishing, against which an event's coverage is measured. */
-export interface Press {
-  publishers: number;
-  countries: number;
-  /** The countries that have national coverage. */
-  covered: readonly string[];
-}
 
 export interface Place {
   /** Local news is left to the phone, which builds it for the reader's own cities. */
@@ -45,21 +41,33 @@ export interface Place {
 const isWorldNews = ({ reach, url }: Placeable): boolean =>
   reach === 'global' || WORLD_DESK.test(url);
 
-function countryWeights(report: Placeable): Map<string, number> {
+/** `homeShare` gives the share of the event's publishers that are in a country. */
+function countryWeights(
+  report: Placeable,
+  press: Press,
+  homeShare: (code: string) => number
+): Map<string, number> {
+  const { title, publisherCountry } = report;
+  const lead = report.text.slice(0, LEAD_LENGTH);
   const weights = new Map<string, number>();
-  for (const code of countriesNamed(report.text.slice(0, LEAD_LENGTH)))
-    weights.set(code, WEIGHT_IN_TEXT);
-  for (const code of countriesNamed(report.title)) weights.set(code, 1);
+  for (const code of countriesNamed(lead)) weights.set(code, WEIGHT_IN_TEXT);
+  for (const code of countriesNamed(title)) weights.set(code, 1);
+  if (weights.size > 0) return weights;
+
   const isHomeNews =
-    !isWorldNews(report) || HOME_INSTITUTIONS[report.publisherCountry]?.test(report.title);
-  if (weights.size === 0 && isHomeNews) weights.set(report.publisherCountry, WEIGHT_OF_SILENCE);
-  return weights;
+    (!isWorldNews(report) || HOME_INSTITUTIONS[publisherCountry]?.test(title)) &&
+    homeShare(publisherCountry) > 0.5 &&
+    !FOREIGN_MONEY[publisherCountry]?.test(title);
+  const [implied = isHomeNews && publisherCountry] = wordsOfTitle(title).flatMap(
+    (word) => press.names.get(word) ?? []
+  );
+  return implied ? weights.set(implied, WEIGHT_OF_SILENCE) : weights;
 }
 
 /** The countries that the event is mainly about, the likeliest first. */
-function subjectCountries(reports: Placeable[]): string[] {
+function subjectCountries(reports: Map<string, number>[]): string[] {
   const shares = new Map<string, number>();
-  for (const [code, weight] of reports.flatMap((report) => [...countryWeights(report)])) {
+  for (const [code, weight] of reports.flatMap((weights) => [...weights])) {
     shares.set(code, (shares.get(code) ?? 0) + weight / reports.length);
   }
   const least = Math.max(MIN_COUNTRY_SHARE, RIVAL_SHARE * Math.max(...shares.values()));
@@ -70,11 +78,13 @@ function subjectCountries(reports: Placeable[]): string[] {
 }
 
 export function placeEvent(reports: Placeable[], press: Press): Place {
-  const subjects = subjectCountries(reports);
   const homes = [
     ...new Map(reports.map((each) => [each.publisher, each.publisherCountry])).values(),
   ];
   const homeShare = (code: string): number => shareOf(homes, (home) => home === code);
+  const subjects = subjectCountries(
+    reports.map((report) => countryWeights(report, press, homeShare))
+  );
   const country =
     (subjects.length === 1 ? subjects[0] : subjects.find((code) => homeShare(code) > 1 / 3)) ??
     null;

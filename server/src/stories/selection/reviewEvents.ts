@@ -1,62 +1,49 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { DAY_MS } from '@evenbrief/core/contract/time';
-import { and, between, countDistinct, eq, inArray, ne } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 
-import { coveredCountries } from '../../feeds/catalog.ts';
 import { excluded } from '../../storage/excluded.ts';
-import { articles } from '../../storage/schema/articles.ts';
 import { developments, events } from '../../storage/schema/events.ts';
 import { reportsWithNews } from '../drafting/chooseReports.ts';
 import { queued } from '../drafting/queue.ts';
 import { loadReports, revisionsOf } from '../eventReports.ts';
 import { withEventsLocked } from '../lockEvents.ts';
 import { knowledgeOf } from '../novelty.ts';
-import { assess } from '../ranking/assess.ts';
+import { assess, isMajor, isWide } from '../ranking/assess.ts';
+import { readPress } from '../ranking/press.ts';
 import { independentReports } from '../ranking/reprints.ts';
 import { isAdmitted, splitEvent } from './splitEvent.ts';
 
 import type { Context } from '../../services.ts';
 import type { Development } from '../../storage/schema/events.ts';
 import type { EventReport } from '../eventReports.ts';
-import type { Press } from '../ranking/scope.ts';
+import type { Press } from '../ranking/press.ts';
 import type { Part } from './splitEvent.ts';
 
 const EVENTS_PER_PASS = 300;
 /** A widely reported story waits for this share of its newsrooms to give the same further news. */
 const REDRAFT_SHARE = 0.2;
 
-/** Counts who really published, so that dead feeds in the catalogue make no event look small. */
-async function readPress({ db, catalog }: Context, times: number[]): Promise<Press> {
-  const [active] = await db
-    .select({
-      publishers: countDistinct(articles.publisher),
-      countries: countDistinct(articles.publisherCountry),
-    })
-    .from(articles)
-    .where(
-      and(
-        between(
-          articles.publishedAt,
-          new Date(Math.min(...times) - DAY_MS),
-          new Date(Math.max(...times) + DAY_MS)
-        ),
-        ne(articles.reach, 'local')
-      )
-    );
-  return { publishers: 0, countries: 0, ...active, covered: coveredCountries(catalog) };
-}
-
-function needsRedraft(
+/** An admitted development whose reports have changed, with what must now be done about it. */
+function withWorkDue(
   development: Development,
   reports: EventReport[],
-  siblings: Development[]
-): boolean {
-  const { isWide, arrivals } = development.assessment;
+  siblings: Development[],
+  now: Date
+): Development {
+  const { status, task, score, failures, assessment } = development;
+  const needsCheck = status === 'published' || status === 'lapsed';
+  if (task)
+    return { ...development, needsCheck, ...(isMajor(score) && failures === 0 && { dueAt: now }) };
+  if (!needsCheck) return development;
+
   const news = reportsWithNews({ development, reports, knowledge: knowledgeOf(siblings) });
-  return (
-    independentReports(news).length >= (isWide ? Math.max(2, REDRAFT_SHARE * arrivals.length) : 1)
-  );
+  const needed = isWide(assessment) ? Math.max(2, REDRAFT_SHARE * assessment.arrivals.length) : 1;
+  return {
+    ...development,
+    needsCheck,
+    ...(independentReports(news).length >= needed && queued(score, now)),
+  };
 }
 
 /** The development as its reports now make it, or nothing if they have not changed. */
@@ -82,12 +69,8 @@ function revise(
     score,
     pool: unfit ? null : scope === 'global' ? scope : country,
   };
-  if (stored && isAdmitted(stored)) {
-    const hasStory = stored.status === 'published' || stored.status === 'lapsed';
-    const redraft =
-      hasStory && !stored.task && needsRedraft({ ...stored, ...weighed }, part.reports, siblings);
-    return [{ ...stored, ...weighed, needsCheck: hasStory, ...(redraft && queued(score, now)) }];
-  }
+  if (stored && isAdmitted(stored))
+    return [withWorkDue({ ...stored, ...weighed }, part.reports, siblings, now)];
   const unwritten = {
     needsCheck: false,
     checked: {},
@@ -128,7 +111,8 @@ export function reviewEvents(context: Context): Promise<void> {
 
     const ids = changed.map(({ id }) => id);
     const press = await readPress(
-      { ...context, db },
+      context,
+      db,
       changed.map(({ lastAt }) => lastAt.getTime())
     );
     const reports = await loadReports(db, ids);
