@@ -18,22 +18,23 @@ const nameOf = (url: string): string => decodeURIComponent(new URL(url).pathname
 
 /** The address of a database on DATABASE_URL's server, or else on the local one. */
 export function databaseUrl(name: string): string {
-  return withName(process.env.DATABASE_URL || LOCAL_SERVER, name);
+  return withName(process.env.DATABASE_URL?.trim() || LOCAL_SERVER, name);
 }
 
 async function execute(url: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
+  let client: pg.Client | undefined;
   try {
+    client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
     await client.connect();
     await client.query(statement);
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new SetupError(
-      `Cannot use PostgreSQL at ${new URL(url).host} (${message || code}). Start it and create the role that the README names, or set DATABASE_URL.`,
+      `Cannot use PostgreSQL at ${URL.parse(url)?.host || 'DATABASE_URL'} (${message || code}). Start it and create the role that the README names, or set DATABASE_URL.`,
       { cause: code }
     );
   } finally {
-    await client.end();
+    await client?.end();
   }
 }
 

@@ -33,6 +33,8 @@ function startExpo(backend: Backend, port: number): ChildProcess {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Or Expo downloads a desktop shell for its debugger.
+      EXPO_UNSTABLE_HEADLESS: '1',
       ...process.env,
       EXPO_PUBLIC_API_PORT: new URL(backend.apiUrl).port,
       EXPO_PUBLIC_STANDIN_PORT: new URL(backend.modelUrl).port,
@@ -53,6 +55,6 @@ export function runUntilInterrupted(backend: Backend, appPort: number | undefine
     await (stopping ??= Promise.all([expoEnded, backend.stop()]));
   }
   stopOnSignal(stop);
-  // In a terminal Expo reads the keyboard, so Ctrl-C reaches it alone.
+  // When Expo is reading the keyboard, Ctrl-C reaches it alone.
   void expoEnded?.then(stop).then(() => process.exit(expo?.exitCode));
 }

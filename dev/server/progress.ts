@@ -23,7 +23,7 @@ interface Progress {
 const counted = (count: number, one: string, many = `${one}s`): string =>
   `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 
-async function readProgress(context: Context): Promise<Progress> {
+async function readProgress(context: Context): Promise<Progress | undefined> {
   const { db } = context;
   const read = counted(await db.$count(articles), 'article');
   // Feeds fall due all day, and only the first reading is worth a line.
@@ -44,6 +44,8 @@ async function readProgress(context: Context): Promise<Progress> {
   if (isRecording) {
     return { stage: 'Recording briefs', detail: `${written} to read, ${recorded} so far` };
   }
+  // Work can reach an earlier step while the later ones are being asked.
+  if (await hasWork(context, PIPELINE)) return undefined;
   const problems = await Promise.all(PIPELINE.map((job) => job.problems?.(context) ?? []));
   const delay = problems.flat().find((problem) => problem.delaysStories);
   return delay
@@ -55,10 +57,11 @@ async function readProgress(context: Context): Promise<Progress> {
 export async function showProgress(context: Context): Promise<void> {
   let shown = { stage: '', detail: '', at: 0 };
   while (!context.signal.aborted) {
-    const { stage, detail } = await readProgress(context).catch(() => ({
+    const progress = await readProgress(context).catch(() => ({
       stage: 'Waiting',
       detail: 'the database is not answering',
     }));
+    const { stage, detail } = progress ?? shown;
     const isRepeatDue = detail !== shown.detail && Date.now() - shown.at >= REPEAT_AFTER_MS;
     if (!context.signal.aborted && (stage !== shown.stage || isRepeatDue)) {
       console.log(`${stage}: ${detail}`);
