@@ -19,7 +19,7 @@ const FIRST_TIMEOUT_MS = 8 * SECOND_MS;
 const RETRY_TIMEOUT_MS = 15 * SECOND_MS;
 const NOT_MODIFIED = 304;
 
-export type ApiFailure = 'unreachable' | 'refused' | 'invalid' | 'cancelled';
+type ApiFailure = 'unreachable' | 'refused' | 'invalid' | 'cancelled';
 
 export class ApiError extends Error {
   readonly kind: ApiFailure;
@@ -37,7 +37,7 @@ export class ApiError extends Error {
   }
 }
 
-export interface ApiRequest<T> {
+interface ApiRequest<T> {
   path: string;
   /** What the answer must look like. Without it, the answer is ignored. */
   schema?: z.ZodType<T>;

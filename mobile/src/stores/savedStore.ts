@@ -13,7 +13,7 @@ interface SavedStoreOptions<T> extends Slot<T> {
   survivesReset?: boolean;
 }
 
-export type SavedStore<T> = UseBoundStore<StoreApi<T>> & {
+type SavedStore<T> = UseBoundStore<StoreApi<T>> & {
   /** Resolves once the saved state has been read. */
   load(): Promise<void>;
   loaded: UseBoundStore<StoreApi<boolean>>;

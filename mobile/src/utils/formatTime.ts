@@ -12,15 +12,17 @@ function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat 
   return new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
 }
 
-function preferredHourCycle(): Intl.DateTimeFormatOptions['hourCycle'] {
+function preferredHours(): Intl.DateTimeFormatOptions {
   const { uses24hourClock } = getCalendars()[0];
-  if (uses24hourClock === null) return undefined;
-  return uses24hourClock ? 'h23' : 'h12';
+  if (uses24hourClock === null) return { hour: 'numeric' };
+  return uses24hourClock
+    ? { hour: '2-digit', hourCycle: 'h23' }
+    : { hour: 'numeric', hourCycle: 'h12' };
 }
 
 const WEEKDAY = createFormat({ weekday: 'long' });
 const DATE = createFormat({ day: 'numeric', month: 'long' });
-const CLOCK = createFormat({ timeStyle: 'short', hourCycle: preferredHourCycle() });
+const CLOCK = createFormat({ ...preferredHours(), minute: '2-digit' });
 
 /** "Today", "Yesterday" or the weekday. */
 export function formatDayName(day: string, today: string): string {
@@ -33,7 +35,7 @@ export function formatDate(day: string): string {
   return DATE.format(new Date(day));
 }
 
-export function formatClock(moment: string | number): string {
+function formatClock(moment: string | number): string {
   return CLOCK.format(wallClock(moment));
 }
 

@@ -15,7 +15,7 @@ export function factsBesideHeadline({ headline, facts }: Story): string[] {
   return facts.filter((fact) => bare(fact) !== bare(headline));
 }
 
-export interface QuotePart {
+interface QuotePart {
   text: string;
   isShared: boolean;
 }

@@ -2,7 +2,7 @@ import { AxiosError } from 'axios';
 
 import type { AxiosAdapter, InternalAxiosRequestConfig } from 'axios';
 
-export interface TestRequest {
+interface TestRequest {
   /** As in `GET /stories`. */
   route: string;
   params: Record<string, string>;

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/i18n';
 import { useDockHeight } from '@/stores/dock';
-import { SPACE, themedStyles } from '@/theme';
+import { COLUMN, RADIUS, SPACE, themedStyles } from '@/theme';
 
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -34,12 +34,15 @@ export function OfflineStrip(): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   strip: {
+    ...COLUMN,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: SPACE.sm,
     padding: SPACE.sm,
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
     backgroundColor: colors.warningTint,
   },
 }));

@@ -20,7 +20,7 @@ const CHECK_WHILE_EMPTY_MS = 15 * SECOND_MS;
 
 type Gesture = 'pull' | 'tap';
 
-export interface Refreshing {
+interface Refreshing {
   /** How the reader asked for the refresh that they are waiting for, if they are. */
   awaited: Gesture | undefined;
   refresh(gesture?: Gesture): void;

@@ -1,7 +1,7 @@
 import type { DayPage } from '@/services/timeline/savedDays';
 import type { Story } from '@evenbrief/core/contract/story';
 
-export interface DayChain {
+interface DayChain {
   /** Today and the older days in reach, newest first, whether or not they have loaded. */
   days: string[];
   /** The day that scrolling further would add. */
