@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { briefsSchema } from '@evenbrief/core/contract/brief';
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { WORLD } from '@evenbrief/core/contract/protocol';
+import { BITRATE_KBPS } from '@evenbrief/server/briefs/audio/mp3';
 import { articles } from '@evenbrief/server/storage/schema/articles';
 import { developments, eventArticles } from '@evenbrief/server/storage/schema/events';
 import { stories } from '@evenbrief/server/storage/schema/stories';
@@ -18,8 +19,7 @@ import type { Finding } from './scenario.ts';
 import type { Brief } from '@evenbrief/core/contract/brief';
 
 const EDITION_ZONES = { US: 'America/New_York', GB: 'Europe/London', [WORLD]: 'Pacific/Auckland' };
-/** At 48 kbit/s and 24 kHz. Each frame opens with a byte of ones. */
-const MP3_FRAME_BYTES = 144;
+const MPEG_2_SAMPLE_RATES = [22_050, 24_000, 16_000];
 
 const repeated = (values: string[]): string[] =>
   values.filter((value, index) => values.indexOf(value) !== index);
@@ -53,11 +53,17 @@ export async function auditStories({ db }: Rig, published: Posting[]): Promise<F
   ];
 }
 
+/** Follows the frame headers, which must lead exactly to the end of the file. */
 function isWholeMp3(audio: Buffer): boolean {
-  for (let offset = 0; offset < audio.length; offset += MP3_FRAME_BYTES) {
-    if (audio[offset] !== 0xff) return false;
+  let offset = 0;
+  while (audio[offset] === 0xff) {
+    const [, version = 0, format = 0] = audio.subarray(offset, offset + 3);
+    // MPEG 2.5 halves the rates of MPEG 2.
+    const sampleRate = (MPEG_2_SAMPLE_RATES[(format >> 2) & 3] ?? NaN) / (version & 0x10 ? 1 : 2);
+    const padding = (format >> 1) & 1;
+    offset += Math.floor((72_000 * BITRATE_KBPS) / sampleRate) + padding;
   }
-  return audio.length > 0 && audio.length % MP3_FRAME_BYTES === 0;
+  return offset > 0 && offset === audio.length;
 }
 
 export async function auditBriefs(rig: Rig, phone: Phone, apiUrl: string): Promise<Finding[]> {
@@ -82,6 +88,10 @@ export async function auditBriefs(rig: Rig, phone: Phone, apiUrl: string): Promi
     expectNone(
       'Duplicate briefs',
       repeated(briefs.map(({ country, date }) => `${country} ${date}`))
+    ),
+    expectNone(
+      'Stories told twice in an edition',
+      repeated(briefs.flatMap(({ country, storyIds }) => storyIds.map((id) => `${country} ${id}`)))
     ),
     expectAll('Briefs served whole', playable, briefs.length),
     expectAll('Audio files made of whole frames', whole, files.length),
