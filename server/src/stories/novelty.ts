@@ -18,7 +18,7 @@ const MIN_NEW_TERMS = 4;
 /** One such word can be the whole news: "Police arrest suspect" after "Police seek suspect". */
 const TURNS = termSet(`arrest charge indict convict acquit sentence pardon release rescue die kill
   resign oust impeach appoint elect flee capture surrender withdraw lift cancel approve reject veto
-  sign overturn reopen evacuate collapse ceasefire`);
+  sign overturn reopen evacuate collapse topple overthrow seize ceasefire`);
 
 /** The terms of each report that earlier drafts read. */
 export type Knowledge = ReadonlySet<string>[];
@@ -50,6 +50,14 @@ export function isNews({ terms, tokens }: Sentence, knowledge: Knowledge): boole
   return hasNewName
     ? added.length >= NEW_SHARE_WITH_NAME * terms.size
     : added.length >= Math.max(MIN_NEW_TERMS, NEW_SHARE * terms.size);
+}
+
+/** Whether a title gives a turn or a figure that none of the earlier ones has. */
+export function takesTurn({ terms }: Sentence, earlier: Sentence[]): boolean {
+  return [...terms].some(
+    (term) =>
+      (TURNS.has(term) || term.startsWith('#')) && !earlier.some((title) => title.terms.has(term))
+  );
 }
 
 export function bringsNews(report: Report, knowledge: Knowledge): boolean {

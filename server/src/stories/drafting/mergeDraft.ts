@@ -2,7 +2,7 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 import { contentTerms, coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
 
-import { isNews } from '../novelty.ts';
+import { isNews, takesTurn } from '../novelty.ts';
 import { isWide } from '../ranking/assess.ts';
 import { independentReports } from '../ranking/reprints.ts';
 import { reportsBehind } from './storyText.ts';
@@ -14,7 +14,7 @@ import type { Line, StoryText } from './storyText.ts';
 const PLACES_FOR_NEWS = 2;
 const ECHO_SHARE = 0.8;
 
-/** "Dozens" corrects no count. */
+/** "Dozens" neither corrects a count nor is corrected by one. */
 const VAGUE_AMOUNTS = /\b(?:tens|dozens|hundreds|thousands|millions|billions)\b/gi;
 
 export interface Merged extends StoryText {
@@ -95,7 +95,9 @@ function correctFigures(
     );
   const changeOf = (previous: string): Line | undefined =>
     fresh.find(
-      ({ text }) => compareFacts(previous, text.replace(VAGUE_AMOUNTS, '')) === 'changed-figure'
+      ({ text }) =>
+        compareFacts(previous.replace(VAGUE_AMOUNTS, ''), text.replace(VAGUE_AMOUNTS, '')) ===
+        'changed-figure'
     );
 
   const corrections = current.corrections.map((each) => ({
@@ -154,17 +156,22 @@ export function mergeDraft(
     .slice(0, LIMITS.maxFacts - added.length);
   const kept = corrected.facts.filter((fact) => best.includes(fact));
 
-  // In a wide event, several newsrooms gave the news before it was drafted at all.
   const hasMovedOn =
     added.length > 0 &&
     !echoes(draft.headline, current.headline.text) &&
     (isWide(dossier.development.assessment)
-      ? draft.headline.text !== draft.facts[0]?.text
+      ? draft.headline.text !== draft.facts[0]?.text &&
+        (newsrooms(draft.headline) > 1 ||
+          takesTurn(readSentence(draft.headline.text), [readSentence(current.headline.text)]))
       : isNewLine(draft.headline, dossier) &&
         newsrooms(draft.headline) >= newsrooms(current.headline));
   const facts = hasMovedOn ? [...added, ...kept] : [...kept, ...added];
   const spare = draft.facts.filter((fact) => !facts.includes(fact) && isDifferent(fact));
   facts.push(...spare.slice(0, Math.max(0, LIMITS.minFacts - facts.length)));
+
+  // One new figure can take the place of two facts. The story then waits for more.
+  if (facts.length < Math.min(LIMITS.minFacts, current.facts.length))
+    return { ...current, news: [] };
 
   const merged = { ...corrected, facts };
   const headline = (

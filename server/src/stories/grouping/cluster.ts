@@ -11,6 +11,8 @@ const TITLE_WEIGHT = 2;
 const NAME_WEIGHT = 1.5;
 /** Each country that an article points to is a term too: this mark and its code. */
 export const COUNTRY_MARK = '~';
+/** A term of each article whose title names a country. A text may name one in passing. */
+export const PLACED_BY_TITLE = '!placed';
 const COUNTRY_WEIGHT = 0.7;
 
 const NEWS_WORDS = `said told announced reported according statement spokesperson confirmed officials
@@ -67,6 +69,7 @@ export function weighTerms({ title, text }: { title: string; text: string }): Ma
   }
   for (const code of countriesNamed(`${title}. ${leadOf(text)}`))
     weights.set(COUNTRY_MARK + code, COUNTRY_WEIGHT);
+  if (countriesNamed(title).size > 0) weights.set(PLACED_BY_TITLE, COUNTRY_WEIGHT);
   const length = Math.hypot(...weights.values());
   for (const [term, weight] of weights) weights.set(term, weight / length);
   return weights;

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
 
-import { COUNTRY_MARK } from './cluster.ts';
+import { COUNTRY_MARK, PLACED_BY_TITLE } from './cluster.ts';
 
 import type { Cluster } from './cluster.ts';
 
@@ -55,13 +55,10 @@ export function termLikeness(
 }
 
 function areInOtherCountries(a: Cluster, b: Cluster): boolean {
-  const countriesOf = ({ terms }: Cluster): string[] =>
-    [...terms.keys()].filter((term) => term[0] === COUNTRY_MARK);
-  const countries = countriesOf(a);
   return (
-    countries.length > 0 &&
-    !countries.some((term) => b.terms.has(term)) &&
-    countriesOf(b).length > 0
+    a.terms.has(PLACED_BY_TITLE) &&
+    b.terms.has(PLACED_BY_TITLE) &&
+    !a.terms.keys().some((term) => term[0] === COUNTRY_MARK && b.terms.has(term))
   );
 }
 

@@ -96,6 +96,19 @@ test('a lurid single-source item is unfit, and a national budget outranks a pub 
   );
 });
 
+test('a grave turn counts when it has happened, and not as a prospect or as background', () => {
+  const titles = [
+    'Soldiers overthrow Varga',
+    'Government collapses',
+    'Government could be toppled',
+    'Schools reopen after fall of Varga regime',
+  ];
+  assert.deepEqual(
+    titles.map((title) => consequenceOf([{ title, text: '' }])),
+    [3, 3, 2, 2]
+  );
+});
+
 test('a toll counts towards consequence, and an age does not', () => {
   const levels = [
     'Blast kills at least 85',

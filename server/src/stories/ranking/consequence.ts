@@ -24,6 +24,8 @@ const GRAVE = anyPhrase(
   `${RULERS} (?:\\S+ ){0,2}(?:falls|fallen|collapses|collapsed|toppled|overthrown|ousted)`,
   `(?:topples?|overthrows?|ousts?)${NEARBY}(?:${RULERS}|${LEADER})`,
   `(?:rebels|insurgents|army|troops|forces)${NEARBY}(?:seize|capture|take|enter)\\w*${NEARBY}capital`,
+  `(?:fall|collapse|overthrow|toppling|ouster|end) of${NEARBY}(?:${RULERS}|rule|dictatorship)`,
+  `(?:rebels|insurgents|army|military|soldiers|protesters)${NEARBY}(?:toppl|overthr|oust|depos)\\w*`,
   'wins (?:\\S+ ){0,2}(?:presidency|(?:presidential|general) election)|elected (?:president|pope)',
   '(?:agree|sign|reach)\\w* (?:\\S+ ){0,2}(?:cease-?fire|peace (?:deal|treaty|agreement))',
   'magnitude[ -][7-9](?:\\.\\d)?|[7-9]\\.\\d[ -]magnitude|tsunami|(?:airliner|passenger (?:plane|jet)) crash\\w*',
@@ -66,6 +68,9 @@ const NOT_NOW = anyPhrase(
   'calls? for|urges?|demands?|warns?|threatens?|denies|plot|drill|anniversary|years ago|since'
 );
 
+/** For days after a grave turn, reports of other things mention it in such a clause. */
+const BACKGROUND = /\b(?:after|following|amid|over|who|whose)\b[^,]*/g;
+
 function tollOf(text: string): number {
   const [, after, before] = TOLL.exec(text) ?? [];
   const count = after ?? before;
@@ -77,7 +82,7 @@ function tollOf(text: string): number {
 
 function lineConsequence(line: string): Consequence {
   const toll = tollOf(line);
-  const isGrave = toll >= GRAVE_TOLL || GRAVE.test(line);
+  const isGrave = toll >= GRAVE_TOLL || GRAVE.test(line.replace(BACKGROUND, ''));
   if (isGrave && !NOT_NOW.test(line)) return 3;
   if (isGrave || toll >= NATIONAL_TOLL || NATIONAL.test(line)) return 2;
   return PUBLIC.test(line) ? 1 : 0;
@@ -95,8 +100,12 @@ function reportConsequence({ title, text }: Worded): Consequence {
   return Math.max(inTitle, inText === 2 ? 1 : inText) as Consequence;
 }
 
-/** The level that a third of the reports reach, so that one excited headline changes nothing. */
+/**
+ * The level that a third of the reports reach, so that one excited headline changes nothing. Of
+ * many, a sixth will do, because a turn late in a story is outnumbered by the reports before it.
+ */
 export function consequenceOf(reports: Worded[]): Consequence {
   const levels = reports.map(reportConsequence).sort((a, b) => b - a);
-  return levels[Math.floor(reports.length / 3)] ?? 0;
+  const { length } = reports;
+  return levels[Math.floor(Math.min(length / 3, Math.max(3, length / 6)))] ?? 0;
 }

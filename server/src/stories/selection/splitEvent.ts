@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 import { HOUR_MS } from '@evenbrief/core/contract/time';
 
+import { reportsLike, SAME_SUBJECT } from '../mainThread.ts';
 import { bringsNews, knowledgeOf } from '../novelty.ts';
 import { independentReports } from '../ranking/reprints.ts';
 
@@ -38,6 +39,20 @@ function anchorsOf(stored: Development[]): Development[] {
   return anchors;
 }
 
+/** Events that merged late can have several stories at once, each on its own side of the news. */
+function closestAnchor(
+  report: EventReport,
+  reports: EventReport[],
+  anchors: Development[]
+): Development | undefined {
+  const near = anchors.filter((anchor) => isNear(anchor, report.at));
+  if (near.length < 2) return near[0];
+  const ownerOf = ({ id }: EventReport): Development | undefined =>
+    near.find((anchor) => id in anchor.reports);
+  const [closest] = reportsLike(report, reports.filter(ownerOf), SAME_SUBJECT);
+  return closest ? ownerOf(closest) : near[0];
+}
+
 /**
  * Divides an event's reports, given oldest first, among its developments. Only the reports' own
  * dates matter, so a backlog divides as it would have done live.
@@ -50,8 +65,7 @@ export function splitEvent(reports: EventReport[], stored: Development[]): Part[
 
   function partId(report: EventReport): string {
     const anchor =
-      anchors.find((each) => report.id in each.reports) ??
-      anchors.find((each) => isNear(each, report.at));
+      anchors.find((each) => report.id in each.reports) ?? closestAnchor(report, reports, anchors);
     if (anchor) return anchor.id;
     const earlier = oldestFirst.findLast(({ happenedAt }) => happenedAt.getTime() < report.at);
     const isUnplaced = !stored.some((each) => report.id in each.reports);
