@@ -78,7 +78,7 @@ test('acceptance check 12: a reset empties everything and makes a new identifier
   await page.getByRole('checkbox', { name: 'Mute Celebrity' }).check();
   await goBack(page);
 
-  const stored = () => page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+  const stored = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
   const personal = [oldId, 'Leeds', 'beekeeping', 'celebrity', 'test-key-valid'];
   await tap(page, 'Reset identifier', 'Cancel');
   await expect(page.getByRole('button', { name: /^(Cities|Topics|Mutes), 1$/ })).toHaveCount(3);

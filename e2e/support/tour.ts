@@ -15,7 +15,7 @@ const said = (page: Page, text: string | RegExp) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 async function tourNews(page: Page, look: Look): Promise<void> {
-  const play = page.getByRole('button', { name: /^Play daily brief/ }).first();
+  const play = shown(page, 'brief-play');
   await shown(page, 'story-card').waitFor();
   await play.waitFor();
   await look('timeline');
@@ -41,14 +41,15 @@ async function tourNews(page: Page, look: Look): Promise<void> {
   await play.click();
   await page.getByRole('button', { name: 'Pause', exact: true }).click();
   await look('player-bar');
-  await tap(page, /^Open the player/, 'Next story');
+  await shown(page, 'open-player').click();
+  await tap(page, 'Next story');
   await said(page, 'Now playing');
   await look('player');
   await goBack(page);
 }
 
 async function tourSettings(page: Page, look: Look): Promise<void> {
-  await tap(page, 'Personalize your feed');
+  await tap(page, /^Personalize your feed/);
   await page.getByRole('radio', { name: 'Both' }).click();
   await look('settings');
 
@@ -91,6 +92,10 @@ async function tourOwnKey(page: Page, look: Look): Promise<void> {
   await look('key-guide');
   await saveKey(page);
   await look('key-saved');
+  await tap(page, 'Remove key');
+  await said(page, 'Remove your key?');
+  await look('key-removal');
+  await tap(page, 'Cancel');
   await goBack(page);
 
   await tap(page, /^Cities/);
@@ -127,7 +132,7 @@ async function tourDeadEnds(page: Page, look: Look): Promise<void> {
   await look('not-found');
 }
 
-/** Takes a new reader through every screen, sheet and dialog of the app. */
+/** Takes a new reader through every screen, sheet and dialog that a working app can show. */
 export async function tourApp(page: Page, look: Look): Promise<void> {
   await page.context().grantPermissions(['notifications']);
   await page.goto('/');

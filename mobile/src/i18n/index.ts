@@ -27,7 +27,7 @@ const en = {
 
 const i18n = new I18n({ en });
 
-export type MessageKey = KeysOf<typeof en>;
+type MessageKey = KeysOf<typeof en>;
 
 /** The text for a key. An unknown key or a missing `%{value}` is a type error. */
 export function t<Key extends MessageKey>(

@@ -56,7 +56,7 @@ export function AboutScreen(): ReactNode {
     <Screen title={t('about.title')} testID="about-screen">
       <View style={styles.masthead}>
         <Logo size={64} />
-        <Text variant="largeTitle" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
+        <Text variant="largeTitle" testID="wordmark" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
           {t('common.appName')}
         </Text>
         <Text tone="secondary" centered>

@@ -3,11 +3,9 @@ import type { Category } from '@evenbrief/core/contract/categories';
 export const common = {
   appName: 'Evenbrief',
   back: 'Back',
-  close: 'Close',
   cancel: 'Cancel',
   retry: 'Retry',
   undo: 'Undo',
-  add: 'Add',
   remove: 'Remove',
   clear: 'Clear',
   loading: 'Loading',

@@ -1,0 +1,60 @@
+import { AccessibilityInfo, Animated } from 'react-native';
+
+import { act, render, screen } from '@testing-library/react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+
+import { Skeleton, SkeletonCard } from '@/components/Skeleton';
+import { ToastHost } from '@/components/ToastHost';
+import { t } from '@/i18n';
+import { setDockHeight } from '@/stores/dock';
+import { showToast } from '@/stores/toast';
+
+jest.useFakeTimers();
+
+const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+function renderToasts() {
+  return render(
+    <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+      <ToastHost />
+    </SafeAreaInsetsContext>
+  );
+}
+
+test('a toast clears the home bar, and the player bar when that shows', async () => {
+  await renderToasts();
+  await act(() => showToast({ message: 'Muted Sports' }));
+  expect(screen.getByTestId('toast').parent).toHaveStyle({ marginBottom: 34 });
+
+  await act(() => setDockHeight(130));
+  expect(screen.getByTestId('toast').parent).toHaveStyle({ marginBottom: 130 });
+});
+
+test('a second toast replaces the first and gets its full time', async () => {
+  await renderToasts();
+  await act(() => showToast({ message: 'First' }));
+  await wait(4000);
+  await act(() => showToast({ message: 'Second' }));
+  await wait(4000);
+  expect(screen.getByTestId('toast')).toHaveTextContent('Second');
+
+  await wait(1000);
+  expect(screen.queryByTestId('toast')).toBeNull();
+});
+
+test.each([true, false])('with Reduce Motion %s, a skeleton stops to match', async (reduced) => {
+  const pulse = { start: jest.fn(), stop: jest.fn(), reset: jest.fn() };
+  jest.spyOn(Animated, 'loop').mockReturnValue(pulse);
+  jest.spyOn(AccessibilityInfo, 'isReduceMotionEnabled').mockResolvedValue(reduced);
+  await render(
+    <Skeleton>
+      <SkeletonCard />
+    </Skeleton>
+  );
+  const running = pulse.start.mock.calls.length - pulse.stop.mock.calls.length;
+  expect(running).toBe(reduced ? 0 : 1);
+});
+
+test("a reader's text stays as typed inside a message", () => {
+  expect(t('mutes.added', { name: "$& $' %{name} <b>" })).toBe("Muted $& $' %{name} <b>");
+});
