@@ -1,13 +1,17 @@
-import type { SecretStore } from '@evenbrief/mobile/src/services/secretStore';
+import { createStore, del, get, set } from 'idb-keyval';
 
-const ENTRY = 'evenbrief-stand-in-keychain';
+import type { SecretStore } from '@/services/secretStore';
+
+const ENTRY = 'ai-key';
+
+const keychain = createStore('evenbrief-stand-in-keychain', 'secrets');
 
 /**
- * A browser has no keychain. Session storage keeps the key apart from the app's ordinary storage,
- * and forgets it when the tab closes.
+ * A browser has no keychain. Like one, this database is apart from the app's ordinary storage and
+ * outlives it. Unlike one, it is not encrypted.
  */
 export const browserSecretStore: SecretStore = {
-  read: async () => sessionStorage.getItem(ENTRY),
-  write: async (secret) => sessionStorage.setItem(ENTRY, secret),
-  clear: async () => sessionStorage.removeItem(ENTRY),
+  read: async () => (await get<string>(ENTRY, keychain)) ?? null,
+  write: (secret) => set(ENTRY, secret, keychain),
+  clear: () => del(ENTRY, keychain),
 };

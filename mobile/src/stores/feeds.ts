@@ -19,18 +19,20 @@ const feedRecordSchema = z.object({
   setback: setbackSchema.nullable(),
 });
 
-const builtStorySchema = storySchema
-  .pick({
-    id: true,
-    headline: true,
-    headlineEvidence: true,
-    facts: true,
-    evidence: true,
-    category: true,
-    sources: true,
-  })
-  .extend({ feedId: z.string(), kind: z.enum(['local', 'topic']), builtAt: z.number() });
+/** Each quote with its source's position, which takes far less room than its address. */
+const quotesSchema = z.array(z.tuple([z.int(), z.string()]));
 
+const builtStorySchema = storySchema
+  .pick({ id: true, headline: true, facts: true, category: true, sources: true })
+  .extend({
+    headlineQuotes: quotesSchema,
+    factQuotes: z.array(quotesSchema),
+    feedId: z.string(),
+    kind: z.enum(['local', 'topic']),
+    builtAt: z.number(),
+  });
+
+export type Quotes = z.infer<typeof quotesSchema>;
 export type Setback = z.infer<typeof setbackSchema>;
 export type FeedRecord = z.infer<typeof feedRecordSchema>;
 /** By the id of the city or topic. */

@@ -5,8 +5,8 @@ import { matchesTopic } from '@evenbrief/core/filtering/topics';
 import { articleMark } from './feeds/feed';
 
 import type { Feed } from './feeds/feed';
-import type { BuiltStory, FeedRecords } from '@/stores/feeds';
-import type { Story } from '@evenbrief/core/contract/story';
+import type { BuiltStory, FeedRecords, Quotes } from '@/stores/feeds';
+import type { Evidence, Story } from '@evenbrief/core/contract/story';
 
 export type StoryTag = Pick<Feed, 'kind' | 'id' | 'label'>;
 
@@ -57,11 +57,18 @@ function isOnTopic(story: Story, topic: Feed): boolean {
   return matches;
 }
 
-const asStory = once(({ feedId, kind, builtAt, ...story }: BuiltStory): Story => {
+const asStory = once((built: BuiltStory): Story => {
+  const { feedId, kind, builtAt, headlineQuotes, factQuotes, ...story } = built;
+  const passages = (quotes: Quotes): Evidence[] =>
+    quotes.flatMap(([at, quote]) =>
+      story.sources[at] ? { url: story.sources[at].url, quote } : []
+    );
   const newest = Math.max(...story.sources.map((source) => Date.parse(source.publishedAt)));
   const publishedAt = new Date(Math.min(newest, builtAt)).toISOString();
   return {
     ...story,
+    headlineEvidence: passages(headlineQuotes),
+    evidence: factQuotes.map(passages),
     scope: kind,
     country: null,
     cityId: kind === 'local' ? feedId : null,

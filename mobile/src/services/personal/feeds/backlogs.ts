@@ -1,4 +1,6 @@
 import { headlinesSchema } from '@evenbrief/core/contract/places';
+import { isTeaser } from '@evenbrief/core/editorial/wording/teasers';
+import { readsAsOpinion } from '@evenbrief/core/editorial/wording/wording';
 
 import { t } from '@/i18n';
 import { request } from '@/services/api';
@@ -30,11 +32,11 @@ async function fetchBacklog(feed: Feed, signal: AbortSignal): Promise<Backlog> {
     ({ publisher, title }) => !mutes.mutesPublisher(publisher) && !mutes.mutesText(title)
   );
   const seen = new Set(recordOf(feed).seen);
-  return {
-    feed,
-    unseen: wanted.filter((headline) => !seen.has(articleMark(headline))),
-    marks: wanted.map(articleMark),
-  };
+  const unseen = wanted.filter((headline) => !seen.has(articleMark(headline)));
+  // A call has room for a few, and these seldom survive the checks.
+  const doubtful = unseen.filter(({ title }) => isTeaser(title) || readsAsOpinion(title));
+  const plain = unseen.filter((headline) => !doubtful.includes(headline));
+  return { feed, unseen: [...plain, ...doubtful], marks: wanted.map(articleMark) };
 }
 
 /** Asks our server for each feed's headlines. A feed that gets none is marked as failed. */

@@ -4,7 +4,7 @@ import type { Headline } from '@evenbrief/core/contract/places';
 // With the instructions and room for the answer, a call stays under 8,000 tokens, which is the
 // tightest limit a minute among free tiers.
 const STORIES_PER_CALL = 12;
-const CHARACTERS_PER_CALL = 11_000;
+const CHARACTERS_PER_CALL = 10_000;
 /** A feed's share when a call is full, which puts six busy feeds in one. */
 const LEAST_STORIES_PER_FEED = 2;
 /** The JSON around a report. */

@@ -9,7 +9,10 @@ import { isFollowed, keepStories, recordRefresh } from './ledger';
 import { isSameEvent } from './sameEvent';
 
 import type { Share } from './batches';
-import type { Assignment } from '@evenbrief/core/editorial/types';
+import type { Feed } from './feed';
+import type { BuiltStory, Quotes } from '@/stores/feeds';
+import type { Evidence } from '@evenbrief/core/contract/story';
+import type { Assignment, CheckedStory } from '@evenbrief/core/editorial/types';
 import type { ModelClient } from '@evenbrief/core/model/modelClient';
 
 function assignmentFor({ feed: { city, label }, sent, maxStories }: Share): Assignment {
@@ -17,6 +20,26 @@ function assignmentFor({ feed: { city, label }, sent, maxStories }: Share): Assi
     subject: city ? `${city.name}, ${whereIs(city)}` : label,
     maxStories,
     reports: sent.map(({ excerpt, ...source }) => ({ ...source, text: excerpt })),
+  };
+}
+
+function forStorage(
+  { headlineEvidence, evidence, ...story }: CheckedStory,
+  feed: Feed
+): BuiltStory {
+  const quotes = (passages: Evidence[]): Quotes =>
+    passages.map(({ url, quote }) => [
+      story.sources.findIndex((source) => source.url === url),
+      quote,
+    ]);
+  return {
+    ...story,
+    id: randomUUID(),
+    headlineQuotes: quotes(headlineEvidence),
+    factQuotes: evidence.map(quotes),
+    feedId: feed.id,
+    kind: feed.kind,
+    builtAt: Date.now(),
   };
 }
 
@@ -38,14 +61,7 @@ export async function draftBatch(
       const earlier = [...published, ...built].find((other) => isSameEvent(story, other));
       // Marking the earlier story's sources as this feed's gives that story the tag.
       if (earlier) retold.push(...earlier.sources.map(articleMark));
-      else
-        built.unshift({
-          ...story,
-          id: randomUUID(),
-          feedId: feed.id,
-          kind: feed.kind,
-          builtAt: Date.now(),
-        });
+      else built.unshift(forStorage(story, feed));
     }
     return { feed, marks: [...new Set([...marks, ...retold])] };
   });

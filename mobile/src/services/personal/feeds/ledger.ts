@@ -13,7 +13,7 @@ import type { Story } from '@evenbrief/core/contract/story';
 
 const SEEN_PER_FEED = 400;
 /** Android cannot read back a stored value of 2 MB. */
-const STORIES_MAX_BYTES = 1_300_000;
+const STORIES_MAX_BYTES = 1_400_000;
 
 export const followedFeeds = (): Feed[] => feedsOf(useFollows.getState());
 
