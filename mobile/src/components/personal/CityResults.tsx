@@ -28,10 +28,11 @@ import type { ReactNode } from 'react';
 
 function ResultRow({ place, onPress }: { place: Place; onPress: () => void }): ReactNode {
   const isAdded = useFollows(({ cities }) => cities.some((city) => isSamePlace(city, place)));
-  const name = `${place.name}, ${whereIs(place)}`;
   const spoken = [
-    isAdded ? `${name}, ${t('personal.cities.added')}` : t('personal.cities.add', { name }),
+    isAdded ? place.name : t('personal.cities.add', { name: place.name }),
     place.hasLocalFeed && t('personal.cities.hasPublisher'),
+    whereIs(place),
+    isAdded && t('personal.cities.added'),
   ];
   return (
     <Touchable

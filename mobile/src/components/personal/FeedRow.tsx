@@ -1,4 +1,4 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -16,7 +16,7 @@ import { whereIs } from '@/services/personal/feeds/feed';
 import { unfollow } from '@/services/personal/feeds/ledger';
 import { addCity, addTopic } from '@/stores/follows';
 import { showToast } from '@/stores/toast';
-import { SPACE, useTheme } from '@/theme';
+import { SPACE } from '@/theme';
 import { formatMoment } from '@/utils/formatTime';
 
 import { Icon } from '../Icon';
@@ -56,7 +56,6 @@ function remove({ id, label, city }: Feed): void {
 }
 
 export function FeedRow({ feed, status }: FeedWithStatus): ReactNode {
-  const { colors } = useTheme();
   const today = useToday();
   const { icon, tone } = LOOKS[status.state];
   return (
@@ -75,7 +74,6 @@ export function FeedRow({ feed, status }: FeedWithStatus): ReactNode {
           </Text>
         </View>
       </View>
-      {status.state === 'updating' && <ActivityIndicator aria-hidden color={colors.action} />}
       <IconButton
         icon={Trash}
         variant="plain"
