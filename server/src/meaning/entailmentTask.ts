@@ -15,7 +15,7 @@ export interface EntailmentInput {
 
 export interface EntailmentOutput {
   entailment: number;
-  contradiction: number;
+
   state: number[];
 }
 
@@ -44,6 +44,6 @@ export default async function readPair({
   // An overlong pair loses the start of its passage, never the end of its claim.
   tokens.splice(1, tokens.length - MAX_TOKENS);
   const { logits, state } = await run(tokens);
-  const [entailment = 0, , contradiction = 0] = softmax(logits);
-  return { entailment, contradiction, state };
+  const [entailment = 0] = softmax(logits);
+  return { entailment, state };
 }

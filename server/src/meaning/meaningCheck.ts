@@ -1,4 +1,6 @@
+import { coverage } from '@evenbrief/core/editorial/text/terms';
 import { judgementScore } from '@evenbrief/core/editorial/wording/judgement';
+import { foldText } from '@evenbrief/core/filtering/phrases';
 
 import slantProbe from './slantProbe.json' with { type: 'json' };
 import teaserProbe from './teaserProbe.json' with { type: 'json' };
@@ -10,11 +12,23 @@ import type { MeaningCheck } from '@evenbrief/core/editorial/types';
 const TASK = new URL('./entailmentTask.ts', import.meta.url);
 
 // Chosen on the scorecard's tuning half. See docs/scorecard.md.
-const LEAST_ENTAILMENT = 0.5;
-const MOST_CONTRADICTION = 0.1;
-const MOST_SLANT = 0;
-const JUDGEMENT_WEIGHT = 1;
-const MOST_TEASING = 0;
+const LEAST_SUPPORT = 3.1;
+const PHRASING_WEIGHT = 5;
+const MOST_SLANT = 0.1;
+const JUDGEMENT_WEIGHT = 2;
+const MOST_TEASING = -0.4;
+
+/**
+ * The share of the claim's word pairs that the passage has. The model doubts even a near copy in a
+ * long passage, and a free rewording needs it to be surer.
+ */
+function sharedPhrasing(claim: string, passage: string): number {
+  const pairsIn = (text: string): Set<string> => {
+    const words = foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+    return new Set(words.slice(1).map((word, at) => `${words[at]} ${word}`));
+  };
+  return coverage(pairsIn(claim), pairsIn(passage));
+}
 
 export function readWithModel(
   thread: ModelThread,
@@ -39,8 +53,11 @@ export function createMeaningCheck(thread: ModelThread): Required<MeaningCheck> 
   return {
     supports: (pairs) =>
       Array.fromAsync(pairs, async (pair) => {
-        const { entailment, contradiction } = await readWithModel(thread, pair);
-        return entailment >= LEAST_ENTAILMENT && contradiction <= MOST_CONTRADICTION;
+        const { entailment } = await readWithModel(thread, pair);
+        const logOdds = Math.log(entailment / (1 - entailment));
+        return (
+          logOdds + PHRASING_WEIGHT * sharedPhrasing(pair.claim, pair.passage) >= LEAST_SUPPORT
+        );
       }),
     isSlanted: async (sentence) =>
       (await applyProbe(slantProbe, sentence)) + JUDGEMENT_WEIGHT * judgementScore(sentence) >

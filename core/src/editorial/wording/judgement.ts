@@ -5,6 +5,7 @@ const REPORTED_SPEECH =
   /\b(?:said|says?|saying|told|warn(?:s|ed)?|argue[sd]?|claim(?:s|ed)|wrote|(?<!so.)call(?:s|ed|ing)|describe[sd]|accuse[sd]|urge[sd]|ruled)\b(?= \S+ \S)/i;
 const TRAILING_SPEAKER =
   /, (?:according to [^,]+|[^,]{2,60} (?:said|says?|warn(?:s|ed)?)(?: on \w+)?)\.?$/;
+const COLOURED_WEIGHT = 0.4;
 const LEGAL_TERM = /reckless (?:driving|endangerment|conduct|homicide)|disturbing the peace/g;
 const ENDINGS: [RegExp, string][] = [
   [/(?:ally|ness|es|ed|ing)$/, ''],
@@ -20,18 +21,19 @@ function ownVoice(text: string): string {
   return speech && !TRAILING_SPEAKER.test(unquoted) ? unquoted.slice(0, speech.index) : unquoted;
 }
 
-/** 1 for each loaded word or phrase in the writer's own voice, and a half for each coloured one. */
+/** 1 for each loaded word or phrase in the writer's own voice, and less for each coloured one. */
 export function judgementScore(text: string): number {
   // A capital after the first word marks a name, as in "Great Britain".
   const voice = ownVoice(text)
     .replace(/(?:^\p{Lu}\p{L}*)? \p{Lu}\p{Ll}*\b/gu, ' _')
     .toLowerCase()
     .replace(LEGAL_TERM, '_');
-  let score = Number(LOADED_PHRASE.test(voice)) + Number(COLOURED_PHRASE.test(voice)) / 2;
+  let score =
+    Number(LOADED_PHRASE.test(voice)) + Number(COLOURED_PHRASE.test(voice)) * COLOURED_WEIGHT;
   for (const word of new Set(voice.match(/\p{L}+/gu))) {
     const forms = [word, ...ENDINGS.map(([ending, base]) => word.replace(ending, base))];
     if (forms.some((form) => LOADED_WORDS.has(form))) score += 1;
-    else if (forms.some((form) => COLOURED_WORDS.has(form))) score += 0.5;
+    else if (forms.some((form) => COLOURED_WORDS.has(form))) score += COLOURED_WEIGHT;
   }
   return score;
 }

@@ -41,7 +41,7 @@ export const LOADED_WORDS = wordSet(`
   unthinkable useless vicious vile vindictive vitriol vitriolic wacky warmonger whine whopping
   wicked woeful woke wonderful worrying worthless wretched zealot zealotry`);
 
-/** These colour a sentence, but plain reports use them too, so it takes two. */
+/** These colour a sentence, but plain reports use them too, so it takes three. */
 export const COLOURED_WORDS = wordSet(`
   absolutely actually agenda aggressive alien amnesty anger angry anyway apparently authoritarian
   awkward backlash bad beautiful betray betrayal bias biased bitter blast blind boast brag brave
