@@ -17,7 +17,8 @@ const loadKokoro = loadOnce(
       await StyleTextToSpeech2Model.from_pretrained(MODEL, {
         // On a CPU the 8-bit model is the slower one.
         dtype: 'fp32',
-        session_options: SESSION_OPTIONS,
+        // Sentences vary in length, so a memory plan for each length only takes up room.
+        session_options: { ...SESSION_OPTIONS, enableMemPattern: false },
       }),
       await AutoTokenizer.from_pretrained(MODEL)
     )

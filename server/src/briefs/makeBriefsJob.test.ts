@@ -78,6 +78,18 @@ describe('what a brief says', () => {
     assert.match(brief.transcript, /last few days\.\n\nFlood defences approved in GB 0/);
   });
 
+  it('does not read out a headline that a fact repeats', async () => {
+    await restart(MORNING);
+    const facts = ['The council met on Monday.', 'Flood defences were approved in Port 0.'];
+    await publish('echo', 1, { ...EVENING_BEFORE, facts });
+    await work();
+    const [{ lines }] = (await latest('ZZ')).chapters;
+    assert.deepEqual(
+      lines.map(({ kind }) => kind),
+      ['fact', 'fact', 'credit']
+    );
+  });
+
   it('gives an event one chapter when a story and its follow-up are both new', async () => {
     await restart(MORNING);
     await publish('first', 1, EVENING_BEFORE);

@@ -15,7 +15,7 @@ export const SECTION_OPENINGS = {
 export const CLOSE = 'That is all for today. The source of every fact is in the app.';
 
 const NAMED_AT_LEAST = 2;
-/** A headline is not read out when the first fact has this share of its words. */
+/** A headline is not read out when a spoken fact has this share of its words. */
 const REPEATED_SHARE = 0.6;
 
 export type Section = keyof typeof SECTION_OPENINGS;
@@ -61,9 +61,8 @@ export function storyLines(story: ScriptStory, factCount: number): ScriptLine[] 
     text: asSentence(story.headline),
     publishers: publishersBehind(story, story.headlineEvidence),
   };
-  const lines = repeatsHeadline(story.facts[0] ?? '', story.headline)
-    ? facts
-    : [headline, ...facts];
+  const isRepeated = facts.some((fact) => repeatsHeadline(fact.text, story.headline));
+  const lines = isRepeated ? facts : [headline, ...facts];
   return lines.filter((line) => line.publishers.length > 0);
 }
 
