@@ -123,7 +123,7 @@ test('ticks move the scrubber and save the place, and redraw no card', async () 
   onCardDrawn.mockClear();
   await settle(() => nativePlayer.playFor(13));
 
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 13 });
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 13 });
   expect(onCardDrawn).not.toHaveBeenCalled();
   const saved = JSON.parse(await AsyncStorage.getItem('evenbrief/listening'));
   expect(saved.value.bookmarks[0]).toMatchObject({ briefId: 'today', positionSec: 12 });
@@ -136,7 +136,7 @@ test('a screen reader moves the scrubber 15 s at a time', async () => {
     ['increment', 30],
     ['decrement', 15],
   ]) {
-    await fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    await fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName },
     });
     expect(nativePlayer.seekTo).toHaveBeenLastCalledWith(position, 0, 0);
