@@ -204,6 +204,7 @@ CREATE INDEX "articles_search_index" ON "articles" USING gin ("search") WITH (gi
 CREATE INDEX "developments_event_id_index" ON "developments" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "developments_pool_happened_at_index" ON "developments" USING btree ("pool","happened_at");--> statement-breakpoint
 CREATE INDEX "developments_task_happened_at_index" ON "developments" USING btree ("task","happened_at") WHERE task is not null;--> statement-breakpoint
+CREATE INDEX "developments_to_draft_index" ON "developments" USING btree ("score" DESC NULLS FIRST,"id") WHERE task = 'draft';--> statement-breakpoint
 CREATE INDEX "developments_to_check_index" ON "developments" USING btree ("id") WHERE needs_check;--> statement-breakpoint
 CREATE INDEX "event_articles_event_id_index" ON "event_articles" USING btree ("event_id");--> statement-breakpoint
 CREATE INDEX "events_last_at_index" ON "events" USING btree ("last_at");--> statement-breakpoint

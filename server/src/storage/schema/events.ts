@@ -107,6 +107,9 @@ export const developments = pgTable(
     index()
       .on(table.task, table.happenedAt)
       .where(sql`task is not null`),
+    index('developments_to_draft_index')
+      .on(table.score.desc().nullsFirst(), table.id)
+      .where(sql`task = 'draft'`),
     index('developments_to_check_index')
       .on(table.id)
       .where(sql`needs_check`),

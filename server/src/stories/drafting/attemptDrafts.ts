@@ -4,11 +4,12 @@ import { Counter } from 'prom-client';
 
 import { isDatabaseUnavailable } from '../../storage/database.ts';
 import { addUsage } from '../usage.ts';
+import { changeFromDraft } from './changeFromDraft.ts';
 import { chooseReports } from './chooseReports.ts';
-import { publishDraft } from './publishDraft.ts';
+import { commit } from './dossier.ts';
 
 import type { Context } from '../../services.ts';
-import type { Dossier } from './dossier.ts';
+import type { Change, Dossier } from './dossier.ts';
 import type { ModelClient, ModelUsage } from '@evenbrief/core/model/modelClient';
 
 const calls = new Counter({
@@ -71,13 +72,17 @@ export async function attemptDrafts(context: Context, dossiers: Dossier[]): Prom
     const results = await writeStories(assignments, { model, meaning, repair: true, signal });
     const wroteAny = results.some(({ stories, refusals }) => stories.length + refusals.length > 0);
 
+    const changes: Change[] = [];
     for (const [index, { dossier, reports }] of assignments.entries()) {
       const { stories: [checked] = [], refusals = [] } = results[index] ?? {};
       const wasSkipped = wroteAny && refusals.length === 0 && reports.length > 0;
       if (!checked && (attempt.error || wasSkipped)) continue;
-      await publishDraft(context, dossier, { given: reports, checked, refusals });
-      attempt.unfinished = attempt.unfinished.filter((each) => each !== dossier);
+      changes.push(await changeFromDraft(context, dossier, { given: reports, checked, refusals }));
     }
+    await commit(context, ...changes);
+    attempt.unfinished = dossiers.filter(
+      (each) => !changes.some(({ dossier }) => dossier === each)
+    );
   } catch (error) {
     signal.throwIfAborted();
     if (!(error instanceof ModelError) && isDatabaseUnavailable(error)) throw error;

@@ -17,32 +17,36 @@ const redraftAt = (now: Date) => ({ task: 'draft', queuedAt: now, dueAt: now }) 
 async function checkStory(context: Context, dossier: Dossier): Promise<void> {
   const { story, development, reports } = dossier;
   if (!story)
-    return commit(context, dossier, (db) =>
-      updateDevelopment(db, development.id, { needsCheck: false, task: null })
-    );
+    return commit(context, {
+      dossier,
+      write: (db) => updateDevelopment(db, development.id, { needsCheck: false, task: null }),
+    });
 
   const text = await recheckText(context, dossier, story);
   const now = context.now();
   const lost = text.corrections.slice(story.corrections.length);
-  await commit(context, dossier, async (db) => {
-    const isShown = await saveStory(db, dossier, { ...text, news: [] }, story.category, now);
-    await updateDevelopment(db, story.id, {
-      status: isShown ? 'published' : 'lapsed',
-      needsCheck: false,
-      checked: revisionsOf(reports),
-      ...(lost.length > 0 && redraftAt(now)),
-    });
-    if (lost.length === 0) return;
-    await recordDecision(db, story.id, now, {
-      outcome: 'Corrected',
-      detail: isShown
-        ? 'a source was edited.'
-        : 'a source was edited, and the story is hidden until it has enough facts.',
-      refusals: lost.map(({ previous }) => ({
-        text: previous,
-        reason: 'No source says this any more.',
-      })),
-    });
+  await commit(context, {
+    dossier,
+    write: async (db) => {
+      const isShown = await saveStory(db, dossier, { ...text, news: [] }, story.category, now);
+      await updateDevelopment(db, story.id, {
+        status: isShown ? 'published' : 'lapsed',
+        needsCheck: false,
+        checked: revisionsOf(reports),
+        ...(lost.length > 0 && redraftAt(now)),
+      });
+      if (lost.length === 0) return;
+      await recordDecision(db, story.id, now, {
+        outcome: 'Corrected',
+        detail: isShown
+          ? 'a source was edited.'
+          : 'a source was edited, and the story is hidden until it has enough facts.',
+        refusals: lost.map(({ previous }) => ({
+          text: previous,
+          reason: 'No source says this any more.',
+        })),
+      });
+    },
   });
 }
 
@@ -64,12 +68,14 @@ export async function checkStories(context: Context): Promise<void> {
       // The fault lies with this story. A redraft checks it too, and backs off if it fails.
       const { id, task } = dossier.development;
       log.warn({ err, story: id }, 'cannot check a story against its sources');
-      await commit(context, dossier, (transaction) =>
-        updateDevelopment(transaction, id, {
-          needsCheck: false,
-          ...(!task && redraftAt(context.now())),
-        })
-      );
+      await commit(context, {
+        dossier,
+        write: (transaction) =>
+          updateDevelopment(transaction, id, {
+            needsCheck: false,
+            ...(!task && redraftAt(context.now())),
+          }),
+      });
     }
   }
 }

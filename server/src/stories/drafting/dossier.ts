@@ -65,21 +65,23 @@ export async function loadDossiers(db: Database, wanted: Development[]): Promise
   });
 }
 
+/** The result of slow work on a dossier, ready to be committed. */
+export interface Change {
+  dossier: Dossier;
+  write(transaction: Database): Promise<void>;
+}
+
 /**
- * Writes the result of slow work, unless the development changed meanwhile: it was withdrawn, its
- * event merged, or another worker got there first. Whatever is then still due is done again.
+ * Writes each change, unless its development changed meanwhile: it was withdrawn, its event merged,
+ * or another worker got there first. Whatever is then still due is done again.
  */
-export function commit(
-  context: Context,
-  { development }: Dossier,
-  write: (transaction: Database) => Promise<void>
-): Promise<void> {
+export function commit(context: Context, ...changes: Change[]): Promise<void> {
   return withEventsLocked(context.db, async (db) => {
-    const [current] = await db
-      .select()
-      .from(developments)
-      .where(eq(developments.id, development.id));
-    if (isDeepStrictEqual(current, development)) await write(db);
+    const ids = changes.map(({ dossier }) => dossier.development.id);
+    const current = await db.select().from(developments).where(inArray(developments.id, ids));
+    for (const { dossier, write } of changes) {
+      if (current.some((row) => isDeepStrictEqual(row, dossier.development))) await write(db);
+    }
   });
 }
 

@@ -53,9 +53,12 @@ function backOff(context: Context, dossier: Dossier, error: unknown): Promise<vo
     now.getTime() + Math.min(3 ** (failures + 1) * SECOND_MS, LONGEST_BACKOFF_MS)
   );
   context.log.warn({ err: error, story: id }, 'a draft failed and will be tried again');
-  return commit(context, dossier, async (db) => {
-    await updateDevelopment(db, id, { failures: failures + 1, dueAt });
-    await recordDecision(db, id, now, { outcome: 'Failed', detail: reasonOf(error) });
+  return commit(context, {
+    dossier,
+    write: async (db) => {
+      await updateDevelopment(db, id, { failures: failures + 1, dueAt });
+      await recordDecision(db, id, now, { outcome: 'Failed', detail: reasonOf(error) });
+    },
   });
 }
 

@@ -67,9 +67,11 @@ export function weighTerms({ title, text }: { title: string; text: string }): Ma
   for (const [term, weight] of weights) {
     weights.set(term, weight * (WEAK_TERMS.get(term) ?? (names.has(term) ? NAME_WEIGHT : 1)));
   }
-  for (const code of countriesNamed(`${title}. ${leadOf(text)}`))
+  const inTitle = countriesNamed(title);
+  for (const code of inTitle.union(countriesNamed(leadOf(text)))) {
     weights.set(COUNTRY_MARK + code, COUNTRY_WEIGHT);
-  if (countriesNamed(title).size > 0) weights.set(PLACED_BY_TITLE, COUNTRY_WEIGHT);
+  }
+  if (inTitle.size > 0) weights.set(PLACED_BY_TITLE, COUNTRY_WEIGHT);
   const length = Math.hypot(...weights.values());
   for (const [term, weight] of weights) weights.set(term, weight / length);
   return weights;

@@ -11,8 +11,10 @@ export const MAX_SILENCE_MS = 50 * HOUR_MS;
 /** However alike each article is to the last, an event ends this long after it began. */
 const MAX_SPAN_MS = 96 * HOUR_MS;
 /** Bounds the work for one article, however many events are open. */
-const MAX_POSTINGS_READ = 500;
-const MAX_CANDIDATES = 6;
+const MAX_POSTINGS_READ = 250;
+const MAX_CANDIDATES = 5;
+/** An event that shares less than this of what the best one does is not worth comparing. */
+const LEAST_SHARE_OF_BEST = 0.4;
 const LIKENESS_TO_JOIN = 0.52;
 const LIKENESS_TO_MERGE = 0.56;
 /** Keeps a shared term from looking common while only a few events are open. */
@@ -125,7 +127,10 @@ export class EventIndex {
         return;
       best.splice(best.findLastIndex((other) => other.share >= share) + 1, 0, { event, share });
     });
-    return best.slice(0, MAX_CANDIDATES).map(({ event }) => event);
+    const least = LEAST_SHARE_OF_BEST * (best[0]?.share ?? 0);
+    return best
+      .slice(0, MAX_CANDIDATES)
+      .flatMap(({ event, share }) => (share >= least ? event : []));
   }
 
   #bestMatch(wanted: Cluster, threshold: number): Cluster | undefined {

@@ -1,6 +1,7 @@
 import { and, eq, gt, gte, inArray, lt, lte, or, sql } from 'drizzle-orm';
 
-import { excluded } from '../../storage/excluded.ts';
+import { bulkInsert } from '../../storage/bulkInsert.ts';
+import { bulkUpsert } from '../../storage/bulkUpsert.ts';
 import { developments, eventArticles, eventChanges, events } from '../../storage/schema/events.ts';
 import { EventIndex, MAX_SILENCE_MS } from './eventIndex.ts';
 
@@ -31,23 +32,15 @@ function clusterFromRow(row: typeof events.$inferSelect): Cluster {
   };
 }
 
-function rowFromCluster({
-  id,
-  size,
-  bareTitles,
-  vector,
-  terms,
-  ...times
-}: Cluster): typeof events.$inferInsert {
+function rowFromCluster({ vector, terms, firstAt, meanAt, lastAt, ...counts }: Cluster): object {
   return {
-    id,
-    size,
-    bareTitles,
-    vector: Buffer.from(vector.buffer, vector.byteOffset, vector.byteLength),
+    ...counts,
+    vector: `\\x${Buffer.from(vector.buffer, vector.byteOffset, vector.byteLength).toString('hex')}`,
     terms: [...terms],
-    firstAt: new Date(times.firstAt),
-    meanAt: new Date(times.meanAt),
-    lastAt: new Date(times.lastAt),
+    firstAt: new Date(firstAt),
+    meanAt: new Date(meanAt),
+    lastAt: new Date(lastAt),
+    needsReview: true,
   };
 }
 
@@ -95,22 +88,7 @@ export async function saveGrouping(
   transaction: Database,
   { changed, eventOf, absorbed }: Grouping
 ): Promise<void> {
-  await transaction
-    .insert(events)
-    .values(changed.map(rowFromCluster))
-    .onConflictDoUpdate({
-      target: events.id,
-      set: excluded(
-        'size',
-        'bareTitles',
-        'vector',
-        'terms',
-        'firstAt',
-        'meanAt',
-        'lastAt',
-        'needsReview'
-      ),
-    });
+  await bulkUpsert(transaction, events, changed.map(rowFromCluster));
   for (const [absorbedId, eventId] of absorbed) {
     await transaction
       .update(eventArticles)
@@ -122,9 +100,8 @@ export async function saveGrouping(
       .where(eq(developments.eventId, absorbedId));
     await transaction.delete(events).where(eq(events.id, absorbedId));
   }
-  await transaction
-    .insert(eventArticles)
-    .values([...eventOf].map(([articleId, eventId]) => ({ articleId, eventId })));
+  const members = [...eventOf].map(([articleId, eventId]) => ({ articleId, eventId }));
+  await transaction.execute(bulkInsert(eventArticles, members));
 }
 
 /** Has the stories of these articles weighed and checked again, after a change to text, kind or reach. */

@@ -17,7 +17,7 @@ export const COUNTRY_NAMES = countries
 
 /** Case is kept, so that "US" is not "us" and "Turkey" is not the bird. "U.S." becomes "US". */
 function wordsOf(text: string): string[] {
-  const plain = text.normalize('NFD').replace(/\p{M}|(?<=\b[A-Z])\.(?=[A-Z]\b)/gu, '');
+  const plain = text.normalize('NFD').replace(/[\u0300-\u036f]|\.(?=[A-Z]\b)(?<=\b[A-Z]\.)/g, '');
   return plain.match(/[A-Za-z]+/g) ?? [];
 }
 

@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@evenbrief/core/contract/time';
+import { DAY_MS } from '@evenbrief/core/contract/time';
 import { and, between, countDistinct, desc, eq, ne } from 'drizzle-orm';
 
 import { coveredCountries } from '../../feeds/catalog.ts';
@@ -10,7 +10,6 @@ import type { Database } from '../../storage/database.ts';
 import type { Article } from '../../storage/schema/articles.ts';
 
 const TITLES_READ = 3000;
-const NAMES_KEPT_MS = 6 * HOUR_MS;
 const MIN_MENTIONS = 8;
 const MIN_COUNTRY_SHARE = 0.55;
 /** A name is seldom written without its capital, even though many titles capitalise every word. */
@@ -70,7 +69,7 @@ export async function readPress(
     .from(articles)
     .where(and(around, ne(articles.reach, 'local')));
 
-  const key = `${Math.floor(newest / NAMES_KEPT_MS)} ${Math.round(Math.log2(active.publishers))}`;
+  const key = `${Math.floor(newest / DAY_MS)} ${Math.round(Math.log2(active.publishers))}`;
   let known = learned.get(context.db);
   if (known?.key !== key) {
     const titles = await transaction

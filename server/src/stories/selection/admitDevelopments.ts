@@ -1,7 +1,9 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { DAY_MS } from '@evenbrief/core/contract/time';
-import { and, between, desc, eq, gt, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, gt, inArray, isNull, ne, sql } from 'drizzle-orm';
 
+import { bulkInsert } from '../../storage/bulkInsert.ts';
+import { bulkUpsert } from '../../storage/bulkUpsert.ts';
 import { developments, events, storyDecisions } from '../../storage/schema/events.ts';
 import { queued } from '../drafting/queue.ts';
 import { withEventsLocked } from '../lockEvents.ts';
@@ -55,26 +57,37 @@ function admissionTime(
 
 async function admit(
   db: Database,
-  candidate: Development,
-  verdict: Verdict,
+  winners: { candidate: Development; verdict: Verdict }[],
   now: Date
 ): Promise<void> {
-  const { id, eventId, score, pool, reports } = candidate;
-  const happenedAt = new Date(Math.min(now.getTime(), admissionTime(candidate, verdict)));
-  await db
-    .update(developments)
-    .set({ status: 'admitted', happenedAt, ...queued(score, now) })
-    .where(eq(developments.id, id));
-  await db.insert(storyDecisions).values({
+  if (winners.length === 0) return;
+  const rows = winners.map(({ candidate, verdict }): Development => ({
+    ...candidate,
+    ...queued(candidate.score, now),
+    status: 'admitted',
+    happenedAt: new Date(Math.min(now.getTime(), admissionTime(candidate, verdict))),
+  }));
+  const decisions = winners.map(({ candidate: { id, score, pool }, verdict }) => ({
     storyId: id,
     decidedAt: now,
     outcome: `Admitted with significance ${significanceOf(score)}, behind ${verdict.ahead} others in 24 hours of ${pool} news.`,
-  });
-  // Its twelve hours now have their place, which can take in reports of the event's other parts.
-  await db
-    .update(events)
-    .set({ needsReview: true })
-    .where(and(eq(events.id, eventId), gt(events.size, Object.keys(reports).length)));
+  }));
+  await bulkUpsert(db, developments, rows);
+  await db.execute(bulkInsert(storyDecisions, decisions));
+
+  // A story's twelve hours now have their place, which can take in reports of its event's other parts.
+  const divided = db
+    .select({ id: developments.eventId })
+    .from(developments)
+    .where(
+      inArray(
+        developments.eventId,
+        rows.map(({ eventId }) => eventId)
+      )
+    )
+    .groupBy(developments.eventId)
+    .having(gt(count(), 1));
+  await db.update(events).set({ needsReview: true }).where(inArray(events.id, divided));
 }
 
 /** Admits or passes over some waiting developments, oldest first, as if they had come one by one. */
@@ -92,6 +105,7 @@ export function admitDevelopments(context: Context): Promise<void> {
     const pools = await loadPools(db, candidates);
     const contenders = new Map([...pools.values()].flat().map((each) => [each.id, each]));
     const dividedAnew = new Set<number>();
+    const winners = [];
     const passedOver = [];
     for (const candidate of candidates) {
       if (dividedAnew.has(candidate.eventId)) continue;
@@ -106,9 +120,10 @@ export function admitDevelopments(context: Context): Promise<void> {
       if (verdict.isAdmitted && at > now.getTime() - LIMITS.serverDays * DAY_MS) {
         contender.isAdmitted = true;
         dividedAnew.add(candidate.eventId);
-        await admit(db, candidate, verdict, now);
+        winners.push({ candidate, verdict });
       } else passedOver.push(candidate.id);
     }
+    await admit(db, winners, now);
     if (passedOver.length === 0) return;
     await db
       .update(developments)

@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { eq, inArray } from 'drizzle-orm';
 
-import { excluded } from '../../storage/excluded.ts';
+import { bulkUpsert } from '../../storage/bulkUpsert.ts';
 import { developments, events } from '../../storage/schema/events.ts';
 import { reportsWithNews } from '../drafting/chooseReports.ts';
 import { queued } from '../drafting/queue.ts';
@@ -129,22 +129,6 @@ export function reviewEvents(context: Context): Promise<void> {
     });
 
     if (gone.size > 0) await db.delete(developments).where(inArray(developments.id, [...gone]));
-    if (revised.length > 0) {
-      const set = excluded(
-        'task',
-        'needsCheck',
-        'happenedAt',
-        'pool',
-        'score',
-        'assessment',
-        'reports',
-        'queuedAt',
-        'dueAt'
-      );
-      await db
-        .insert(developments)
-        .values(revised)
-        .onConflictDoUpdate({ target: developments.id, set });
-    }
+    await bulkUpsert(db, developments, revised);
   });
 }

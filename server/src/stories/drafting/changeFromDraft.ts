@@ -8,7 +8,7 @@ import { developments } from '../../storage/schema/events.ts';
 import { revisionsOf } from '../eventReports.ts';
 import { isMajor } from '../ranking/assess.ts';
 import { reconsiderRunnerUp } from '../selection/admitDevelopments.ts';
-import { commit, recordDecision, updateDevelopment } from './dossier.ts';
+import { recordDecision, updateDevelopment } from './dossier.ts';
 import { firstText, mergeDraft } from './mergeDraft.ts';
 import { recheckText } from './recheckText.ts';
 import { saveStory } from './saveStory.ts';
@@ -19,7 +19,7 @@ import type { Database } from '../../storage/database.ts';
 import type { Drafted } from '../../storage/schema/events.ts';
 import type { StoryRow } from '../../storage/schema/stories.ts';
 import type { EventReport } from '../eventReports.ts';
-import type { Decision, Dossier } from './dossier.ts';
+import type { Change, Decision, Dossier } from './dossier.ts';
 import type { CheckedStory, Refusal } from '@evenbrief/core/editorial/types';
 
 /** The model reads so many of the reports that it is given. */
@@ -59,28 +59,31 @@ async function update(
   dossier: Dossier,
   story: StoryRow,
   draft: Draft
-): Promise<void> {
+): Promise<Change> {
   const current = await recheckText(context, dossier, story);
   const now = context.now();
   const text = draft.checked
     ? mergeDraft(current, textOf(draft.checked), dossier, now)
     : { ...current, news: [] };
   const corrections = text.corrections.length - story.corrections.length;
-  await commit(context, dossier, async (db) => {
-    const isShown = await saveStory(db, dossier, text, story.category, now);
-    await updateDevelopment(db, story.id, {
-      ...DONE,
-      status: isShown ? 'published' : 'lapsed',
-      needsCheck: false,
-      checked: revisionsOf(dossier.reports),
-      drafted: markDrafted(dossier, draft),
-    });
-    await recordDecision(db, story.id, now, {
-      outcome: corrections > 0 ? 'Corrected' : text.news.length > 0 ? 'Updated' : 'Unchanged',
-      detail: `redrafted. New facts: ${text.news.length}. Corrections: ${corrections}.`,
-      refusals: draft.refusals,
-    });
-  });
+  return {
+    dossier,
+    write: async (db) => {
+      const isShown = await saveStory(db, dossier, text, story.category, now);
+      await updateDevelopment(db, story.id, {
+        ...DONE,
+        status: isShown ? 'published' : 'lapsed',
+        needsCheck: false,
+        checked: revisionsOf(dossier.reports),
+        drafted: markDrafted(dossier, draft),
+      });
+      await recordDecision(db, story.id, now, {
+        outcome: corrections > 0 ? 'Corrected' : text.news.length > 0 ? 'Updated' : 'Unchanged',
+        detail: `redrafted. New facts: ${text.news.length}. Corrections: ${corrections}.`,
+        refusals: draft.refusals,
+      });
+    },
+  };
 }
 
 /** A development that proves to hold no new fact gives its reports to the story before it. */
@@ -108,6 +111,8 @@ async function publishFirst(
   const { checked, given, refusals } = draft;
   const record = (id: string, outcome: Decision['outcome'], detail: string): Promise<void> =>
     recordDecision(db, id, now, { outcome, detail, refusals });
+  // After a failure the model gets fewer reports, and the rest may yet become sources.
+  const wasCutDown = development.failures > 0;
   const text = checked && firstText(textOf(checked), dossier);
   const nearest =
     others.findLast(({ story }) => story.publishedAt < development.happenedAt) ?? others[0];
@@ -117,8 +122,8 @@ async function publishFirst(
     await updateDevelopment(db, development.id, {
       ...DONE,
       status: 'published',
-      needsCheck: given.length < reports.length,
-      checked: revisionsOf(given),
+      needsCheck: wasCutDown,
+      checked: revisionsOf(wasCutDown ? given : reports),
       drafted: markDrafted(dossier, draft),
     });
     await record(development.id, 'Published', `${text.facts.length} facts passed the checks.`);
@@ -144,9 +149,13 @@ async function publishFirst(
   await reconsiderRunnerUp(db, development);
 }
 
-/** Publishes, updates or refuses a development's story, given what the model and the checks made of it. */
-export function publishDraft(context: Context, dossier: Dossier, draft: Draft): Promise<void> {
+/** What publishes, updates or refuses a story, given what the model and the checks made of it. */
+export async function changeFromDraft(
+  context: Context,
+  dossier: Dossier,
+  draft: Draft
+): Promise<Change> {
   return dossier.story
     ? update(context, dossier, dossier.story, draft)
-    : commit(context, dossier, (db) => publishFirst(db, dossier, draft, context.now()));
+    : { dossier, write: (db) => publishFirst(db, dossier, draft, context.now()) };
 }
