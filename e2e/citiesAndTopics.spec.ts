@@ -3,6 +3,7 @@ import { insertArticles } from '@evenbrief/dev/testing/insertArticles';
 
 import { expect, FAILED_REQUEST, test } from './support/fixtures.ts';
 import { addCity, addTopic, feedRow, openSetting, saveKey, submitKey } from './support/personal.ts';
+import { tap } from './support/taps.ts';
 
 import type { Page } from '@playwright/test';
 
@@ -146,6 +147,31 @@ test('the key goes to the model service alone, and into no log, error or ordinar
   await page.getByRole('button', { name: 'Remove', exact: true }).click();
   await expect(page.getByTestId('key-status')).toContainText('No key yet');
   await expect.poll(withKeychain).not.toContain(key);
+});
+
+test('another service gets only a key that the reader pastes for it', async ({ page, context }) => {
+  const received: (string | undefined)[] = [];
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await context.route('https://other.example/**', (route) => {
+    received.push(route.request().headers().authorization);
+    return route.fulfill({
+      json: { choices: [{ finish_reason: 'stop', message: { content: 'OK' } }] },
+    });
+  });
+  await page.goto('/key-setup');
+  await saveKey(page);
+  await tap(page, 'Change key or service', 'Use another service');
+  await page.getByLabel('Service address').fill('https://other.example/v1/');
+  await page.getByLabel('Model').fill('large');
+  await tap(page, 'Validate');
+  await expect(page.getByRole('alert')).toContainText('Paste a key for this address');
+
+  await page.evaluate(() => navigator.clipboard.writeText(' second-key\n'));
+  await tap(page, 'Paste');
+  await expect(page.getByLabel('Your key', { exact: true })).toHaveValue('second-key');
+  await tap(page, 'Validate');
+  await expect(page.getByText('sent only to other.example')).toBeVisible();
+  expect(received).toEqual(['Bearer second-key']);
 });
 
 test('Validate tells a timeout, a fault and a spent quota from a bad key', async ({

@@ -21,7 +21,6 @@ export function useCitySearch(q: string): UseQueryResult<Place[]> {
           params: { q },
           schema: citiesSchema,
           signal,
-          retry: false,
         })
       ).cities;
     },

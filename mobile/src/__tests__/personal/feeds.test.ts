@@ -62,6 +62,13 @@ function serveBusyNews() {
 
 beforeEach(installWithKey);
 
+test('a city is followed once, and an eleventh is refused', () => {
+  followTheMost();
+  expect([followCity('Leeds'), followCity('Ely')]).toEqual(['duplicate', 'limit']);
+  remove('Leeds');
+  expect(followCity('Ely')).toBe('added');
+});
+
 describe('thrift', () => {
   test('10 busy cities and 20 busy topics refresh in 5 calls of under 8,000 tokens', async () => {
     serveBusyNews();
