@@ -115,6 +115,36 @@ test('a backlog that arrives feed by feed is judged as a whole', async (t) => {
   );
 });
 
+test('in a large press, later reports under the old news make no second story, and a lone claim no update', async () => {
+  const quake = [
+    ...earthquake(9),
+    sampleArticle(
+      9,
+      'Tacora earthquake: Peru counts 240 dead',
+      'The earthquake in Peru struck Tacora at dawn.'
+    ),
+  ];
+  const before = await receive(...minorItems(20), ...quake);
+  const calls = prompts.length;
+  await receive(
+    sampleArticle(
+      10,
+      'Peru earthquake kills 240 in Tacora',
+      'A zoo in Tacora lost 17 parrots in the earthquake.'
+    )
+  );
+  const after = await receive(
+    sampleArticle(
+      23,
+      'Earthquake in Peru kills 240',
+      'The earthquake cracked 58 houses in Tacora. Schools in southern Peru stay shut.'
+    )
+  );
+
+  assert.deepEqual(after.map(({ facts }) => facts).sort(), before.map(({ facts }) => facts).sort());
+  assert.deepEqual([before.length, prompts.length], [21, calls]);
+});
+
 test('on a busy day a story waits under 15 minutes for company, and a major one not at all', async () => {
   await addUsage(context, { calls: 100 });
   assert.deepEqual(await receive(...fromPost([minorItem(1)])), []);

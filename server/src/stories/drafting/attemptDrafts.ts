@@ -3,10 +3,12 @@ import { ModelError } from '@evenbrief/core/model/modelClient';
 import { Counter } from 'prom-client';
 
 import { isDatabaseUnavailable } from '../../storage/database.ts';
+import { endOutage } from '../outages.ts';
 import { addUsage } from '../usage.ts';
 import { changeFromDraft } from './changeFromDraft.ts';
 import { chooseReports } from './chooseReports.ts';
 import { commit } from './dossier.ts';
+import { whyNotToDraft } from './whyNotToDraft.ts';
 
 import type { Context } from '../../services.ts';
 import type { Change, Dossier } from './dossier.ts';
@@ -28,9 +30,11 @@ export interface Attempt {
   unfinished: Dossier[];
   /** Undefined if the model merely left them out of its answer. */
   error?: unknown;
+  /** Not so if no draft needed the model, which then says nothing of whether it works. */
+  wasAnswered?: boolean;
 }
 
-function meteredModel(context: Context, onFailure: (error: unknown) => void): ModelClient {
+function meteredModel(context: Context, attempt: Attempt): ModelClient {
   async function count(outcome: string, usage?: ModelUsage): Promise<void> {
     const [inputTokens = 0, outputTokens = 0] = [usage?.inputTokens, usage?.outputTokens].map(
       (used = 0) => Math.max(0, Math.round(used))
@@ -47,11 +51,12 @@ function meteredModel(context: Context, onFailure: (error: unknown) => void): Mo
   return {
     async complete(request) {
       const answer = await context.model.complete(request).catch(async (error: unknown) => {
-        onFailure(error);
+        attempt.error = error;
         if (error instanceof ModelError) await count(error.kind, error.usage);
         throw error;
       });
       await count('answered', answer.usage);
+      attempt.wasAnswered = true;
       return answer;
     },
   };
@@ -62,24 +67,28 @@ export async function attemptDrafts(context: Context, dossiers: Dossier[]): Prom
   const { meaning, signal } = context;
   const attempt: Attempt = { unfinished: dossiers };
   // A failed repair call does not reject, but the drafts that it was to mend must not count as refused.
-  const model = meteredModel(context, (error) => (attempt.error = error));
+  const model = meteredModel(context, attempt);
   try {
-    const assignments = dossiers.map((dossier) => ({
-      dossier,
-      reports: chooseReports(dossier),
-      maxStories: 1,
-    }));
+    const assignments = [];
+    for (const dossier of dossiers) {
+      const chosen = chooseReports(dossier);
+      const declined = await whyNotToDraft(context.db, dossier, chosen);
+      assignments.push({ dossier, declined, reports: declined ? [] : chosen, maxStories: 1 });
+    }
     const results = await writeStories(assignments, { model, meaning, repair: true, signal });
     const wroteAny = results.some(({ stories, refusals }) => stories.length + refusals.length > 0);
 
     const changes: Change[] = [];
-    for (const [index, { dossier, reports }] of assignments.entries()) {
+    for (const [index, { dossier, declined, reports }] of assignments.entries()) {
       const { stories: [checked] = [], refusals = [] } = results[index] ?? {};
       const wasSkipped = wroteAny && refusals.length === 0 && reports.length > 0;
       if (!checked && (attempt.error || wasSkipped)) continue;
-      changes.push(await changeFromDraft(context, dossier, { given: reports, checked, refusals }));
+      changes.push(
+        await changeFromDraft(context, dossier, { given: reports, checked, refusals, declined })
+      );
     }
     await commit(context, ...changes);
+    if (attempt.wasAnswered && !attempt.error) await endOutage(context.db, 'drafting');
     attempt.unfinished = dossiers.filter(
       (each) => !changes.some(({ dossier }) => dossier === each)
     );

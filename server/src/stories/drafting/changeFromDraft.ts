@@ -33,11 +33,13 @@ const waitSeconds = new Histogram({
   buckets: [10, 120, 900, 3600],
 });
 
-export interface Draft {
+interface Draft {
   /** The reports that the model was given, best first. */
   given: EventReport[];
   checked: CheckedStory | undefined;
   refusals: Refusal[];
+  /** Why the model was not asked at all. */
+  declined: string | undefined;
 }
 
 function markDrafted({ development, reports }: Dossier, { given, checked }: Draft): Drafted {
@@ -108,7 +110,7 @@ async function publishFirst(
   now: Date
 ): Promise<void> {
   const { development, others, reports } = dossier;
-  const { checked, given, refusals } = draft;
+  const { checked, given, refusals, declined } = draft;
   const record = (id: string, outcome: Decision['outcome'], detail: string): Promise<void> =>
     recordDecision(db, id, now, { outcome, detail, refusals });
   // After a failure the model gets fewer reports, and the rest may yet become sources.
@@ -131,19 +133,20 @@ async function publishFirst(
     waitSeconds.observe({ major: String(isMajor(development.score)) }, waited);
     return;
   }
-  if (nearest && (text || given.length === 0)) {
+  if (nearest && (text || declined)) {
     await foldInto(db, nearest, dossier, draft);
     await record(
       nearest.story.id,
       'Unchanged',
-      'later reports held too little that is new for another story.'
+      declined ?? 'later reports held too little that is new for another story.'
     );
   } else {
     await updateDevelopment(db, development.id, { ...DONE, status: 'refused' });
     await record(
       development.id,
       'Refused',
-      refusals.length > 0 ? 'too few facts passed the checks.' : 'the model wrote no story.'
+      declined ??
+        (refusals.length > 0 ? 'too few facts passed the checks.' : 'the model wrote no story.')
     );
   }
   await reconsiderRunnerUp(db, development);

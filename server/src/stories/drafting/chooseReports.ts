@@ -1,19 +1,13 @@
-import { coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
-
 import { mainThread, reportsLike, SAME_NEWS, SAME_SUBJECT } from '../mainThread.ts';
-import { bringsNews, takesTurn } from '../novelty.ts';
-import { isMajor, isWide } from '../ranking/assess.ts';
-import { shareOf } from '../ranking/shareOf.ts';
+import { bringsNews } from '../novelty.ts';
+import { isWide } from '../ranking/assess.ts';
 import { UPDATE_WINDOW_MS } from '../selection/splitEvent.ts';
 
 import type { EventReport } from '../eventReports.ts';
 import type { Dossier } from './dossier.ts';
-import type { Sentence } from '@evenbrief/core/editorial/text/terms';
 
 /** After each failure alone, fewer reports: one of them may be too long, or upset the model. */
 const REPORTS_AFTER_FAILURES = [16, 3, 2];
-
-const SAME_TITLE_SHARE = 0.5;
 
 /** The reports that no draft has read and that hold something new, best first. */
 export function reportsWithNews({
@@ -32,30 +26,15 @@ export function reportsWithNews({
   return mainThread(news, isWide(assessment) && status !== 'admitted' ? SAME_NEWS : SAME_SUBJECT);
 }
 
-/** A large press repeats a story for days, each time with some fresh detail but under the old news. */
-function retellsEarlierStory({ development, others }: Dossier, news: EventReport[]): boolean {
-  if (!development.assessment.isLargePress || others.length === 0 || isMajor(development.score))
-    return false;
-  const told = others
-    .flatMap(({ story }) => [story.headline, ...story.sources.map(({ title }) => title)])
-    .map(readSentence);
-  const isOld = (title: Sentence): boolean =>
-    !takesTurn(title, told) &&
-    told.some(({ terms }) => coverage(title.terms, terms) > SAME_TITLE_SHARE);
-  return shareOf(news, ({ title }) => isOld(readSentence(title))) >= 0.5;
-}
-
 /**
  * The reports to draft from. The model reads the first few, and all are searched for evidence.
- * None means that a development only repeats the story before it.
  */
 export function chooseReports(dossier: Dossier): EventReport[] {
   const { development, story, reports } = dossier;
   const most = REPORTS_AFTER_FAILURES[development.failures] ?? 1;
   const news = reportsWithNews(dossier).slice(0, most);
   const [lead] = news;
-  if (!story) return retellsEarlierStory(dossier, news) ? [] : news;
-  if (news.length > 1) return news;
+  if (!story || news.length > 1) return news;
   // A lone update may be too short for a draft. With more old reports the model could overlook it.
   const chosen = lead
     ? [

@@ -1,7 +1,7 @@
 import { HOUR_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { ModelError } from '@evenbrief/core/model/modelClient';
 
-import { endOutage, noteOutage, readOutages, reasonOf } from '../outages.ts';
+import { noteOutage, readOutages, reasonOf } from '../outages.ts';
 import { isBudgetSpent, usageToday } from '../usage.ts';
 import { attemptDrafts } from './attemptDrafts.ts';
 import { commit, loadDossiers, recordDecision, updateDevelopment } from './dossier.ts';
@@ -66,7 +66,6 @@ function backOff(context: Context, dossier: Dossier, error: unknown): Promise<vo
 async function finish(context: Context, { unfinished, error }: Attempt): Promise<boolean> {
   const [first] = unfinished;
   if (await pausedFor(context, error)) return false;
-  if (!error) await endOutage(context.db, 'drafting');
   if (!first) return true;
   if (error && unfinished.length === 1) {
     await backOff(context, first, error);
@@ -98,10 +97,9 @@ async function findFault(context: Context, failed: Attempt, queue: Dossier[]): P
   const witness = queue[(outage?.failures ?? 0) % queue.length];
   if (!witness || queue.length === 1 || !(outage || blamesPrompt))
     return pauseDrafting(context, failed.error);
-  const { error } = await attemptDrafts(context, [witness]);
-  if (error) return pauseDrafting(context, error);
+  const { error, wasAnswered } = await attemptDrafts(context, [witness]);
+  if (error || !wasAnswered) return pauseDrafting(context, error ?? failed.error);
 
-  await endOutage(context.db, 'drafting');
   const rest = failed.unfinished.filter((dossier) => dossier !== witness);
   // The last one of a batch has not yet failed alone.
   await finish(
