@@ -6,9 +6,7 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { WORLD } from '@evenbrief/core/contract/protocol';
 import { BITRATE_KBPS } from '@evenbrief/server/briefs/audio/mp3';
 import { articles } from '@evenbrief/server/storage/schema/articles';
-import { developments, eventArticles } from '@evenbrief/server/storage/schema/events';
 import { stories } from '@evenbrief/server/storage/schema/stories';
-import { eq } from 'drizzle-orm';
 
 import { expectAll, expectNone } from './scenario.ts';
 
@@ -24,32 +22,28 @@ const MPEG_2_SAMPLE_RATES = [22_050, 24_000, 16_000];
 const repeated = (values: string[]): string[] =>
   values.filter((value, index) => values.indexOf(value) !== index);
 
-/** The fictional days are quiet enough that each world and national report belongs in a story. */
+/** The fictional days are quiet enough that each world and national event earns a story. */
 export async function auditStories({ db }: Rig, published: Posting[]): Promise<Finding[]> {
+  const eventsByLink = new Map(published.map(({ link, event = link }) => [link, event]));
+  const linkOf = ({ url }: { url: string }): string => new URL(url).pathname;
+  const eventsOf = (reports: { url: string }[]): Set<string> =>
+    new Set(reports.flatMap((report) => eventsByLink.get(linkOf(report)) ?? []));
+
   const stored = await db.select().from(articles);
-  const storedLinks = stored.map(({ url }) => new URL(url).pathname);
-  const links = new Set(published.map(({ link }) => link));
+  const storedLinks = stored.map(linkOf);
   const written = await db.select().from(stories);
-  const sources = written.flatMap((story) => story.sources.map(({ url }) => url));
-  const reports = stored.filter(({ kind, reach }) => kind === 'news' && reach !== 'local');
-  const covered = await db
-    .selectDistinct({ id: eventArticles.articleId })
-    .from(eventArticles)
-    .innerJoin(developments, eq(developments.eventId, eventArticles.eventId))
-    .innerJoin(stories, eq(stories.id, developments.id));
-  const untold = reports.filter((report) => !covered.some(({ id }) => id === report.id));
+  const told = written.flatMap(({ sources }) => [...eventsOf(sources)]);
+  const due = eventsOf(stored.filter(({ kind, reach }) => kind === 'news' && reach !== 'local'));
   return [
-    expectAll('Articles stored', links.intersection(new Set(storedLinks)).size, links.size),
+    expectAll(
+      'Articles stored',
+      new Set(storedLinks).intersection(eventsByLink).size,
+      eventsByLink.size
+    ),
     expectNone('Articles stored twice', repeated(storedLinks)),
-    expectNone(
-      `Of ${reports.length} world and national reports, left without a story`,
-      untold.map(({ title }) => title)
-    ),
-    { measure: 'Stories', result: written.length },
-    expectNone(
-      'Stories that share a source or a headline',
-      repeated([...sources, ...written.map(({ headline }) => headline)])
-    ),
+    expectAll('Stories, one for each world or national event', written.length, due.size),
+    expectNone('Events with no story', [...due.difference(new Set(told))]),
+    expectNone('Events with two stories', repeated(told)),
   ];
 }
 

@@ -30,20 +30,23 @@ const reportSchema = z.strictObject({
   correction: z.strictObject({ from: z.string(), to: z.string() }).optional(),
 });
 
-type Report = z.infer<typeof reportSchema>;
+type Report = z.infer<typeof reportSchema> & Pick<Posting, 'event'>;
 
 /** A file lists events, newest first, and each event lists its reports, oldest first. */
 async function readEvents(file: string): Promise<Report[][]> {
   const events: unknown = parse(await readFile(join(import.meta.dirname, file), 'utf8'));
   const result = z.array(z.array(reportSchema).min(1)).safeParse(events);
   if (!result.success) throw new SetupError(`dev/news/${file}: ${z.prettifyError(result.error)}`);
-  return result.data;
+  return result.data.map((reports) =>
+    reports.map((report) => ({ ...report, event: reports[0]?.title }))
+  );
 }
 
-function postingsOf({ feed, title, text, reprints }: Report, time: number): Posting[] {
+function postingsOf({ feed, title, text, reprints, event }: Report, time: number): Posting[] {
   const paragraphs = text.split(/(?<=[a-z\d]\.) (?=[A-Z])/);
   return [feed, ...reprints].map((feedId) => ({
     feedId,
+    event,
     link: `/articles/${feedId}/${slugOf(title)}`,
     title,
     html: paragraphs.map((paragraph) => `<p>${escape(paragraph)}</p>`).join(''),

@@ -26,6 +26,8 @@ export interface StandInFeed {
 /** An item and where it appears. It takes the place of an earlier item with the same link. */
 export interface Posting extends StandInItem {
   feedId: string;
+  /** The same for all reports of one fictional event. No feed shows it. */
+  event?: string;
 }
 
 export interface News {
