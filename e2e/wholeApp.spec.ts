@@ -73,6 +73,8 @@ test('every screen is accessible, and talks only to our server and the model ser
   webApp,
 }) => {
   test.slow();
+  // The server reads its list of places at the first search, which on a busy machine can time out.
+  await fetch(`${backend.apiUrl}/cities?q=a`);
   await publishBriefs(backend, 1);
   await backend.publish({ developing: true });
   const requests: Request[] = [];

@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 
+import { usePathname } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,6 +23,7 @@ import type { ReactNode } from 'react';
 const SHOWN_MS = 5000;
 const SHOWN_WITH_ACTION_MS = 10_000;
 const FADE_MS = 200;
+const SCREENS_WITH_PLAYER = ['/', '/player'];
 
 function ToastCard({ toast }: { toast: Toast }): ReactNode {
   const styles = useStyles();
@@ -73,7 +75,9 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const toast = useToast((state) => state.toast);
-  const marginBottom = Math.max(useSafeAreaInsets().bottom, useDockHeight());
+  const dockHeight = useDockHeight();
+  const hasPlayer = SCREENS_WITH_PLAYER.includes(usePathname());
+  const marginBottom = Math.max(useSafeAreaInsets().bottom, hasPlayer ? dockHeight : 0);
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.slot, { marginBottom }]}>

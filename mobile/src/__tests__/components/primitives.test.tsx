@@ -1,6 +1,7 @@
 import { AccessibilityInfo, Animated } from 'react-native';
 
 import { act, render, screen } from '@testing-library/react-native';
+import { usePathname } from 'expo-router';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { Skeleton, SkeletonCard } from '@/components/Skeleton';
@@ -9,11 +10,13 @@ import { t } from '@/i18n';
 import { setDockHeight } from '@/stores/dock';
 import { showToast } from '@/stores/toast';
 
+jest.mock('expo-router', () => ({ usePathname: jest.fn() }));
 jest.useFakeTimers();
 
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-function renderToasts() {
+function renderToasts(path = '/') {
+  jest.mocked(usePathname).mockReturnValue(path);
   return render(
     <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
       <ToastHost />
@@ -28,6 +31,9 @@ test('a toast clears the home bar, and the player bar when that shows', async ()
 
   await act(() => setDockHeight(130));
   expect(screen.getByTestId('toast').parent).toHaveStyle({ marginBottom: 130 });
+
+  await renderToasts('/mutes');
+  expect(screen.getByTestId('toast').parent).toHaveStyle({ marginBottom: 34 });
 });
 
 test('a second toast replaces the first and gets its full time', async () => {
