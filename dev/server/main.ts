@@ -5,6 +5,7 @@ import { TEST_KEYS } from '../modelService/testKeys.ts';
 import { dropDatabase } from './databases.ts';
 import { readDevSettings } from './devSettings.ts';
 import { findAppPort, runUntilInterrupted } from './expo.ts';
+import { findFreePort } from './ports.ts';
 import { showProgress } from './progress.ts';
 import { startDevServer } from './startDevServer.ts';
 
@@ -34,16 +35,19 @@ async function main(): Promise<void> {
     .parse()
     .opts<{ app?: true; fresh?: true }>();
   const settings = readDevSettings(process.env);
+  const { DATABASE_URL, HOST, PORT, ROLE } = settings.server;
   if (fresh && !settings.ownsDatabase) {
     throw new SetupError(
       '--fresh never empties a database that DATABASE_URL names. Unset it first.'
     );
   }
-  if (app && settings.server.ROLE === 'worker') {
+  if (app && ROLE === 'worker') {
     throw new SetupError('The app needs the API. Unset ROLE, or use "npm run dev:server".');
   }
+  // Before anything touches a database that another run may be using.
+  if (ROLE !== 'worker') await findFreePort(HOST, PORT, 'PORT');
   const appPort = app && (await findAppPort());
-  if (fresh) await dropDatabase(settings.server.DATABASE_URL);
+  if (fresh) await dropDatabase(DATABASE_URL);
 
   const dev = await startDevServer({ env: process.env });
   printWelcome(settings, dev, appPort);

@@ -6,9 +6,11 @@ import { hasWork } from '@evenbrief/server/jobs/job';
 import { PIPELINE } from '@evenbrief/server/jobs/pipeline';
 import { articles } from '@evenbrief/server/storage/schema/articles';
 import { briefs } from '@evenbrief/server/storage/schema/briefs';
+import { events } from '@evenbrief/server/storage/schema/events';
 import { stories } from '@evenbrief/server/storage/schema/stories';
 import { draftStoriesJob } from '@evenbrief/server/stories/draftStoriesJob';
 import { UNGROUPED } from '@evenbrief/server/stories/groupArticlesJob';
+import { eq } from 'drizzle-orm';
 
 import type { Context } from '@evenbrief/server/services';
 
@@ -34,6 +36,8 @@ async function readProgress(context: Context): Promise<Progress | undefined> {
   if (ungrouped > 0) {
     return { stage: 'Grouping', detail: `${read}, ${ungrouped.toLocaleString('en')} to go` };
   }
+  const unranked = await db.$count(events, eq(events.needsReview, true));
+  if (unranked > 0) return { stage: 'Ranking', detail: `${counted(unranked, 'event')} to go` };
 
   const isWriting = await hasWork(context, [draftStoriesJob]);
   const written = counted(await db.$count(stories), 'story', 'stories');
