@@ -137,7 +137,11 @@ export class EventIndex {
     let best: Cluster | undefined;
     let bestLikeness = threshold;
     for (const event of this.#candidates(wanted)) {
-      const value = likeness(wanted, event, this.#meaningWeight, this.#rarity);
+      const value = likeness(wanted, event, {
+        meaningWeight: this.#meaningWeight,
+        openEvents: this.#events.size,
+        rarity: this.#rarity,
+      });
       if (value > bestLikeness) [best, bestLikeness] = [event, value];
     }
     return best;

@@ -13,7 +13,15 @@ const OTHER_COUNTRY_COST = 0.25;
 const ONE_TERM_DISCOUNT = 0.6;
 /** Titles alone have less in common than titles with text. This makes up for it. */
 const BARE_TITLES_ALLOWANCE = 0.22;
+const QUIET_ALLOWANCE = 0.16;
+const BUSY_EVENTS = 400;
 const TERMS_FOR_FULL_ALLOWANCE = 0.1;
+
+interface Yardstick {
+  meaningWeight: number;
+  openEvents: number;
+  rarity(term: string): number;
+}
 
 function meaningLikeness(a: Cluster, b: Cluster): number {
   let product = 0;
@@ -73,15 +81,24 @@ function bareTitlesAllowance(a: Cluster, b: Cluster, terms: number): number {
 export function likeness(
   a: Cluster,
   b: Cluster,
-  meaningWeight: number,
-  rarity: (term: string) => number
+  { meaningWeight, rarity, openEvents }: Yardstick
 ): number {
+  const termWeight = 1 - meaningWeight;
   const terms = termLikeness(a.terms, b.terms, rarity, ONE_TERM_DISCOUNT);
+  const gap = Math.min(1, Math.abs(a.meanAt - b.meanAt) / DAY_MS);
+  // Among few events, a likeness of meaning on the same day is seldom chance.
+  const quiet =
+    Math.max(0, 1 - openEvents / BUSY_EVENTS) * Math.max(0, meaningWeight - termWeight) * (1 - gap);
+  const quietAllowance =
+    quiet &&
+    QUIET_ALLOWANCE *
+      quiet *
+      Math.min(1, termLikeness(a.terms, b.terms, rarity, 1) / TERMS_FOR_FULL_ALLOWANCE);
   return (
     meaningWeight * meaningLikeness(a, b) +
-    (1 - meaningWeight) * terms +
-    bareTitlesAllowance(a, b, terms) -
+    termWeight * terms +
+    Math.max(quietAllowance, bareTitlesAllowance(a, b, terms)) -
     (areInOtherCountries(a, b) ? OTHER_COUNTRY_COST : 0) -
-    TIME_COST * Math.min(1, Math.abs(a.meanAt - b.meanAt) / DAY_MS)
+    TIME_COST * gap
   );
 }
