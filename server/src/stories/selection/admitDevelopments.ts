@@ -113,7 +113,7 @@ export function admitDevelopments(context: Context): Promise<void> {
       const contender = contenders.get(candidate.id) ?? {
         at,
         score: candidate.score,
-        newsrooms: 0,
+        newsrooms: candidate.assessment.arrivals.length,
         isAdmitted: false,
       };
       const verdict = judge(contender, pools.get(candidate.pool) ?? [], now.getTime());

@@ -2,7 +2,9 @@ import { DAY_MS } from '@evenbrief/core/contract/time';
 
 import { isMajor } from '../ranking/assess.ts';
 
-export const STORIES_PER_DAY = 30;
+const STORIES_PER_DAY = 30;
+/** Where half a day's places go to events with so many newsrooms, a lone item would be filler. */
+const WELL_COVERED_NEWSROOMS = 3;
 
 /** A development, as far as it matters to the others of its pool. */
 export interface Contender {
@@ -39,10 +41,13 @@ export function judge(candidate: Contender, pool: Contender[], now: number): Ver
       0,
       pool.filter((other) => other.isAdmitted && isRival(other)).length - STORIES_PER_DAY
     );
+  const isFiller =
+    candidate.newsrooms === 1 &&
+    (best[STORIES_PER_DAY / 2 - 1]?.newsrooms ?? 0) >= WELL_COVERED_NEWSROOMS;
   return {
     isAdmitted:
       isMajor(candidate.score) ||
-      (ahead < STORIES_PER_DAY && ahead + 2 * excess() < STORIES_PER_DAY),
+      (!isFiller && ahead < STORIES_PER_DAY && ahead + 2 * excess() < STORIES_PER_DAY),
     ahead,
     newsroomsNeeded: best[STORIES_PER_DAY - 1]?.newsrooms ?? 1,
   };
