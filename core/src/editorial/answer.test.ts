@@ -88,7 +88,7 @@ test('a broken story costs only itself', () => {
 test('loose fields are tidied', () => {
   const loose = {
     headline: '**Dam  opens**',
-    facts: ['- The dam opened [1]. Boats may pass.', 7],
+    facts: ['- The dam opened [1]. But boats may pass.', 7],
     category: 'Sport news',
     sourceIdx: ['2', 1.5],
   };

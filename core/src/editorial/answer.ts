@@ -29,8 +29,16 @@ const STRING_OR_BRACE = /"(?:[^"\\\n]|\\.)*"(?=\s*[:,\]}])|[{}]/g;
 
 function plainText(text: string): string {
   return tidyText(text)
-    .replace(/^(?:[-*•]|\d[.)]) /, '')
+    .replace(/^'((?:[^']|'(?=\w))*)'?$/, '$1')
+    .replace(/^(?:[-*•,]|\d[.)]) /, '')
     .replace(/\*\*| ?\[\d+(?:, ?\d+)*\]| ?\((?:source|idx|report)s?:? [\d, ]+\)/gi, '');
+}
+
+/** A fact stands alone, so a word that tied it to the sentence before it can go. */
+function withoutConnective(fact: string): string {
+  return fact.replace(/^(?:But|And|However,|Meanwhile,|Additionally,) (.)/, (_, first: string) =>
+    first.toUpperCase()
+  );
 }
 
 const textSchema = z.string().transform(plainText).catch('');
@@ -39,7 +47,9 @@ const draftSchema = z.object({
   headline: textSchema,
   facts: z
     .array(textSchema)
-    .transform((facts) => facts.flatMap(splitSentences).slice(0, MAX_DRAFTED_FACTS)),
+    .transform((facts) =>
+      facts.flatMap(splitSentences).slice(0, MAX_DRAFTED_FACTS).map(withoutConnective)
+    ),
   category: textSchema.transform((name) => normaliseCategory(name) ?? 'society'),
   sourceIdx: z.array(indexSchema).catch([]),
 });

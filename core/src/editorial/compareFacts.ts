@@ -11,11 +11,13 @@ import type { Sentence } from './text/terms.ts';
 import type { Token } from './text/tokens.ts';
 
 const SAME_SHARE = 0.6;
+/** Long sentences share less by chance, so with this many words in common, half is enough. */
+const MANY_SHARED = 5;
 const FILLER = termSet('say tell report announce official new');
 const TOLLS = termSet('kill injure missing');
 
-/** The share of a sentence that another repeats. A name counts once, however long it is. */
-function repeatedShare({ tokens }: Sentence, other: Sentence, ignored: Token['kind'][]): number {
+/** Whether another sentence has most of this one. A name counts once, however long it is. */
+function isRepeatedBy({ tokens }: Sentence, other: Sentence, ignored: Token['kind'][]): boolean {
   const names = isTitleCase(tokens) ? [] : namesIn(tokens);
   const named = names.flat();
   const words = tokens.filter(
@@ -27,11 +29,11 @@ function repeatedShare({ tokens }: Sentence, other: Sentence, ignored: Token['ki
   );
   const parts = [...names, ...words.map((word) => [word])];
   const repeated = parts.filter((part) => part.some(({ term }) => other.terms.has(term)));
-  return repeated.length / Math.max(1, parts.length);
+  return repeated.length / parts.length >= (repeated.length >= MANY_SHARED ? 0.5 : SAME_SHARE);
 }
 
 function oneRepeatsTheOther(a: Sentence, b: Sentence, ...ignored: Token['kind'][]): boolean {
-  return Math.max(repeatedShare(a, b, ignored), repeatedShare(b, a, ignored)) >= SAME_SHARE;
+  return isRepeatedBy(a, b, ignored) || isRepeatedBy(b, a, ignored);
 }
 
 const countsNotIn = (other: Sentence, sentence: Sentence): Count[] =>

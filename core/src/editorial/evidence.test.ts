@@ -320,6 +320,17 @@ describe('a true fact is kept despite', () => {
       'Nobody was injured at the school.',
     ],
     [
+      'a moved negation',
+      'Divers did not find any trace of the boat.',
+      'Divers found no trace of the boat.',
+    ],
+    ['"one" for "a"', 'A walker was hurt on the ridge.', 'One walker was hurt on the ridge.'],
+    [
+      'a reworded score',
+      'Rovers won 2-0 at Tarn, their third win.',
+      'Rovers had a 2-0 win at Tarn.',
+    ],
+    [
       'a negation elsewhere',
       'The school roof fell in on Monday, but nobody was hurt.',
       'The school roof fell in on Monday.',

@@ -30,7 +30,7 @@ const CHECKS: Check[] = [
 ];
 
 const KEY_WORD_WEIGHT = 3;
-const MAX_SENTENCES = 3;
+const MAX_SENTENCES = 4;
 /** A sentence with this much of a claim is not joined by another for one ordinary word. */
 const ENOUGH_ALONE = 0.75;
 const OPENINGS_TRIED = 2;
@@ -98,7 +98,7 @@ function judge(
   }
   const fault = options.isCredited ? null : attributionFault(claim, passage);
   const [closest] = passage.sentences;
-  const speaker = fault && closest && !isAttributed(claim) && routineSpeakerOf(closest);
+  const speaker = fault && closest && !isAttributed(claim) && routineSpeakerOf(closest, claim);
   return speaker ? { fault: null, speaker } : { fault };
 }
 
@@ -124,12 +124,8 @@ export function matchReport(claim: Sentence, report: Report, options: MatchOptio
     if (isCopyOf(claim, opening)) {
       return { report, sentences: [opening], coverage: 1, fault: null };
     }
-    const sentences = complete(
-      opening,
-      claim,
-      statements,
-      coverage(claim.terms, opening.terms) < ENOUGH_ALONE ? 1 : 2
-    );
+    const leastWords = coverage(claim.terms, opening.terms) < ENOUGH_ALONE ? 1 : 2;
+    const sentences = complete(opening, claim, statements, leastWords);
     const passage = { sentences, terms: allTerms(sentences), reportTerms: reading.terms };
     const match = {
       report,

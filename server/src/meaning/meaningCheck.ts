@@ -11,9 +11,9 @@ import type { MeaningCheck } from '@evenbrief/core/editorial/types';
 
 const TASK = new URL('./entailmentTask.ts', import.meta.url);
 
-// Chosen on the scorecard's tuning half. See docs/scorecard.md.
-const LEAST_SUPPORT = 3.1;
-const PHRASING_WEIGHT = 5;
+// docs/scorecard.md says how these were chosen.
+const LEAST_SUPPORT = 5.1;
+const PHRASING_WEIGHT = 7;
 const MOST_SLANT = 0.1;
 const JUDGEMENT_WEIGHT = 2;
 const MOST_TEASING = -0.4;

@@ -1,4 +1,4 @@
-import { countShared, termsIn } from '../text/terms.ts';
+import { contentTerms, countShared, termsIn } from '../text/terms.ts';
 import { restOfClause, takeUntil } from '../text/tokens.ts';
 import { termSet } from '../text/vocabulary.ts';
 import { anyPhrase, wordSet } from '../text/wordList.ts';
@@ -20,17 +20,18 @@ const LONGEST_SPEAKER = 8;
 // "Acme said it will close the plant" is Acme's own act, so "Acme will close the plant" stands.
 const OWN_PLAN = /\b(?:said|says) (?:on \w+ )?(?:that )?(?:it|he|she|they) (?:will|would|plans?)\b/;
 const SPEAKER_FORMS = [
-  /(?:^A|\ba)ccording to ([^,.;"“”]{3,60})(?:,|\.?$)/,
-  /, ([^,;"“”]{3,60}?) (?:ha(?:s|ve) )?(?:said|says?)(?: (?:on )?\w+day)?\.?$/,
-  /^([^,;:"“”]{3,40}?) (?:ha(?:s|ve) )?(?:said|says?) /,
+  /(?:^A|\ba)ccording to ([^,.;"“”]{3,80})(?:,|\.?$)/,
+  /, (?:said|says?) ([^,.;"“”]{3,60})\.?$/,
+  /, ([^,;"“”]{3,80}?) (?:ha(?:s|ve) )?(?:said|says?)(?: \w+day| (?:on|in|at|after) [^,]+)? ?\.?$/,
+  /^([^,;:"“”]{3,50}?) (?:ha(?:s|ve) |also )?(?:said|says?) /,
 ];
-/** Those whose job is to record what happened, unlike the parties to it. */
-const RECORD_KEEPER = anyPhrase(
-  'police|authorities|officials|firefighters|rescuers|coast ?guard|(?:fire|emergency|ambulance) services?',
-  'reports?|data|figures|records|documents|filing|study|survey|researchers|scientists|forecasters'
+const NOT_A_SPEAKER = anyPhrase('he|she|they|it|and|but|after|who|which|as|is|was|to');
+const INTERESTED_PARTY = anyPhrase(
+  'army|military|forces|rebels|government|ministry|minister|president|mayor|governor|senator',
+  'party|opposition|campaign\\w*|activists|critics|union|company|lawyers?|prosecutors?'
 );
 const ORDINARY_OPENER =
-  /^(?:The|An?|Police|Authorities|Officials|Local|Health|Fire\w*|Emergency|Rescuers|Researchers|Scientists|Forecasters|Reports?)\b/;
+  /^(?:The|An?|Police|Local|Health|Fire|Emergency|\w+(?:ials|ities|ers|ists|erts|orts|ors))\b/;
 
 /** Whether the sentence gives somebody's word for something. */
 export function isAttributed({ text, tokens }: Sentence): boolean {
@@ -93,11 +94,14 @@ export function attributionFault(claim: Sentence, passage: Passage): string | nu
 
 /**
  * The speaker of a routine statement, in the source's words, which can be put back on a fact that
- * left it out. A party's statement is never mended this way: the fact is refused.
+ * left it out. An interested party's statement is never mended this way: the fact is refused.
  */
-export function routineSpeakerOf({ text }: Sentence): string | undefined {
-  const speaker = SPEAKER_FORMS.map((form) => form.exec(text)?.[1]).find(Boolean);
-  if (!speaker || !RECORD_KEEPER.test(speaker) || /\b(?:and|but|after|who|as)\b/i.test(speaker))
-    return undefined;
+export function routineSpeakerOf({ text }: Sentence, claim: Sentence): string | undefined {
+  const speaker = SPEAKER_FORMS.map((form) => form.exec(text)?.[1])
+    .find(Boolean)
+    ?.trim();
+  if (!speaker || NOT_A_SPEAKER.test(speaker) || INTERESTED_PARTY.test(speaker)) return undefined;
+  const speaksOfItself = contentTerms(speaker).every((term) => claim.terms.has(term));
+  if (speaksOfItself) return undefined;
   return speaker.replace(ORDINARY_OPENER, (opener) => opener.toLowerCase());
 }

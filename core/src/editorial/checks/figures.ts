@@ -11,6 +11,9 @@ import type { Passage } from './check.ts';
 /** A figure with the words that say what it counts. */
 export interface Count extends Figure {
   written: string;
+  sentence: Sentence;
+  /** A year, an age, a rank or one half of a score counts nothing, so it has no subject to check. */
+  isAmount: boolean;
   /** The terms straight after it: "40 [homes] were [destroyed]". */
   after: string[];
   /** Those and the term before it: "[injuring] 40". */
@@ -25,12 +28,13 @@ export interface Count extends Figure {
 
 const ROLES = wordSet('from to by');
 const SUBJECT_REACH = 6;
-const STRICT_UNITS = wordSet('% points');
+const STRICT_UNITS = wordSet('% percentage');
 const CALENDAR_YEAR = /^(?:19|20)\d\d$/;
 
 const endsSubject = (token: Token): boolean => endsClause(token) || token.kind === 'figure';
 
-export function countsIn({ tokens }: Sentence): Count[] {
+export function countsIn(sentence: Sentence): Count[] {
+  const { tokens } = sentence;
   return tokens.flatMap(({ figure, written }, at) => {
     if (!figure) return [];
     const lead = takeUntil(
@@ -43,9 +47,14 @@ export function countsIn({ tokens }: Sentence): Count[] {
     );
     const after = termsIn(tail).slice(0, 3);
     const previous = lead[0]?.word ?? '';
+    const unit = CALENDAR_YEAR.test(written) ? 'date' : figure.unit;
+    const isScore =
+      !unit && [tokens[at - 1], tokens[at + 1]].some((next) => next?.figure?.unit === '');
     return {
       ...figure,
-      unit: CALENDAR_YEAR.test(written) ? 'date' : figure.unit,
+      unit,
+      sentence,
+      isAmount: !isScore && unit !== 'date' && unit !== 'th' && tokens[at + 1]?.word !== 'old',
       written,
       after,
       subject: [...termsIn(lead).slice(0, 1), ...after],
@@ -61,7 +70,10 @@ export function countsIn({ tokens }: Sentence): Count[] {
 
 function unitsAgree(claimed: string, given: string): boolean {
   if (claimed === given) return true;
-  return !(claimed && given) && !STRICT_UNITS.has(claimed || given);
+  const units = [claimed, given];
+  return (
+    units.some((unit) => !unit || unit === 'th') && !units.some((unit) => STRICT_UNITS.has(unit))
+  );
 }
 
 /** "At least 12" may become "12", but "up to 12" may not, and no bound may be added or turned. */
@@ -91,16 +103,20 @@ function borrowsClause(claimed: Count, given: Count, rival: Count): boolean {
   );
 }
 
-function countsOtherThings(claim: Sentence, claimed: Count, given: Count): boolean {
-  if (claimed.unit || given.unit || !claimed.noun || !given.noun) return false;
-  return !termsIn(given.clause).includes(claimed.noun) && !claim.terms.has(given.noun);
+/** "40 schools" from "40 homes and a school". */
+function borrowsNoun(claim: Sentence, claimed: Count, given: Count): boolean {
+  if (claimed.unit || !given.noun || claim.terms.has(given.noun)) return false;
+  return given.sentence.terms.has(claimed.noun) && !termsIn(given.clause).includes(claimed.noun);
 }
 
 function hasOtherSubject(claim: Sentence, claimed: Count, given: Count, all: Count[]): boolean {
   if (claimed.role && given.role && claimed.role !== given.role) return true;
-  const rivals = all.filter((other) => other.value !== given.value && other.unit === given.unit);
+  if (!claimed.isAmount || !given.isAmount) return false;
+  const rivals = all.filter(
+    (other) => other.isAmount && other.value !== given.value && other.unit === given.unit
+  );
   return (
-    countsOtherThings(claim, claimed, given) ||
+    borrowsNoun(claim, claimed, given) ||
     rivals.some(
       (rival) => borrowsSubject(claimed, given, rival) || borrowsClause(claimed, given, rival)
     )
@@ -114,6 +130,11 @@ export function figureFault(claim: Sentence, passage: Passage): string | null {
     const equal = all.filter(
       ({ value, unit }) => value === claimed.value && unitsAgree(claimed.unit, unit)
     );
+    // "One man was hurt" may retell "a man was hurt", unless the source counts them.
+    const isCounted = all.some(({ subject }) =>
+      subject.some((term) => claimed.subject.includes(term))
+    );
+    if (/^one$/i.test(claimed.written) && !isCounted) continue;
     if (equal.length === 0) return `The source does not give the figure "${claimed.written}".`;
 
     const bounded = equal.filter(({ bound }) => boundsAgree(claimed.bound, bound));

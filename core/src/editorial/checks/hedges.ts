@@ -13,7 +13,7 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
   [
     'an allegation',
     wordSet(`allege alleges alleged allegedly alleging allegation allegations accuse accuses accused
-      accusing accusations suspected suspicion claim claims claimed claiming charged_with charges_of
+      accusing accusations suspected suspicion claim claims claimed claiming charged_with charges_of charges_against
       reportedly purported purportedly apparent apparently believed thought_to said_to feared
       rumoured rumored unconfirmed`),
   ],
@@ -28,7 +28,7 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
       mulls weighs seek seeks seeking sought want wants wanted hopes_to aims_to aim_to threaten
       threatens threatened threatening urge urges urged urging calls_for called_for calling_for
       calls_on called_on demands demanded recommends recommended should bid_to tried_to tries_to
-      trying_to attempt_to attempted attempting offered_to talks_to`),
+      trying_to attempt_to attempted attempting offered_to talks_to in_talks`),
   ],
   [
     'a plan',
@@ -36,7 +36,7 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
       forecasts predicted predicts projected set_to due_to poised_to scheduled slated prepares_to
       preparing_to vow vows vowed promised promises pledged pledges`),
   ],
-  ['still to come', wordSet('will would going_to')],
+  ['still to come', wordSet('will would going_to is_to are_to')],
 ];
 
 /** The hedges with which a claim may report each hedge of its source. */
@@ -48,6 +48,7 @@ const KEPT_BY: Record<Hedge, Hedge[]> = {
   'still to come': ['still to come', 'a plan', 'a proposal', 'a possibility'],
 };
 const HEDGE_BY_CUE = new Map(CUES.flatMap(([hedge, cues]) => [...cues].map((cue) => [cue, hedge])));
+const NO_HEDGE = /^(?:could not|will (?:remain|continue|keep))$/;
 const HEADLINE_SUBJECT_WORDS = 4;
 
 /** Headlines write the future as "Council to close library". */
@@ -63,6 +64,7 @@ function hedgeAt(sentence: Sentence, at: number): Hedge | undefined {
   const { [at]: token, [at + 1]: next, [at - 1]: previous } = sentence.tokens;
   if (!token || token.kind === 'date') return undefined;
   if (token.word === 'to') return isHeadlineFuture(sentence, at) ? 'still to come' : undefined;
+  if (NO_HEDGE.test(`${token.word} ${next?.word}`)) return undefined;
   // "Closed due to snow" gives a cause, and "is due to close" a plan.
   if (token.word === 'due' && !AUXILIARIES.has(previous?.word ?? '')) return undefined;
   return HEDGE_BY_CUE.get(token.word) ?? HEDGE_BY_CUE.get(`${token.word}_${next?.word}`);
@@ -92,7 +94,9 @@ export function hedgeFault(claim: Sentence, passage: Passage): string | null {
   for (const { hedge, cue, scope } of given) {
     if (claim.terms.has(cue.term) || KEPT_BY[hedge].some((each) => kept.includes(each))) continue;
     const retold = scope.filter(isRetold);
-    if (retold.length > 0 && (retold[0] === scope[0] || retold.length > scope.length / 2)) {
+    // "Will miss the final" casts no doubt on the final, so a future binds only its verb.
+    const retellsMost = hedge !== 'still to come' && retold.length > scope.length / 2;
+    if (retellsMost || scope.slice(0, 1).some(isRetold)) {
       return `In the source this is ${hedge}. Keep its "${cue.written}".`;
     }
   }

@@ -9,8 +9,8 @@ import type { Token } from '../text/tokens.ts';
 import type { Passage } from './check.ts';
 
 const NEGATORS = wordSet('not no never without nobody none nothing neither nor');
-const NEGATING_VERBS = termSet('deny refuse reject unable lack');
-const NEGATING_PAIR = /^(?:(?:fail|declin)\w* to|yet to|rul\w+ out|instead of|rather than)$/;
+const NEGATING_VERBS = termSet('deny refuse reject unable');
+const NEGATING_PAIR = /^(?:(?:fail|declin)\w* to|yet to|rul\w+ out)$/;
 const NOT_A_DENIAL = /^(?:not (?:only|just)|no (?:more|fewer|less))$/;
 
 function negates(tokens: Token[], at: number): boolean {
@@ -20,43 +20,34 @@ function negates(tokens: Token[], at: number): boolean {
   return NEGATING_VERBS.has(term) || NEGATING_PAIR.test(pair);
 }
 
-/** For each negation, the content words from it to the end of its clause. */
+/** For each negation, the content words that it governs, the nearest first. */
 function denialsIn({ tokens }: Sentence): Token[][] {
-  return tokens.flatMap((_, at) =>
-    negates(tokens, at) ? [restOfClause(tokens, at).filter(({ term }) => term)] : []
-  );
+  return tokens.flatMap(({ word }, at) => {
+    if (!negates(tokens, at)) return [];
+    // "Found no trace" denies the finding too.
+    const verb = word === 'no' ? tokens.slice(Math.max(0, at - 1), at) : [];
+    return [[...restOfClause(tokens, at), ...verb].filter(({ term }) => term)];
+  });
+}
+
+/** The first word that one side denies and the other states with no denial. */
+function contested(deniers: Sentence[], own: Sentence[], others: Sentence[]): Token | undefined {
+  const states = (sentences: Sentence[], term: string): boolean =>
+    sentences.some((sentence) => {
+      const denied = denialsIn(sentence).flat();
+      return sentence.tokens.some((token) => token.term === term && !denied.includes(token));
+    });
+  const alsoDenies = (term: string): boolean =>
+    termsIn(others.flatMap(denialsIn).flat()).includes(term);
+  return deniers
+    .flatMap(denialsIn)
+    .flatMap((denial) => denial.slice(0, 1))
+    .find(({ term }) => states(others, term) && !states(own, term) && !alsoDenies(term));
 }
 
 export function negationFault(claim: Sentence, passage: Passage): string | null {
-  const claimed = denialsIn(claim);
-  const given = passage.sentences.flatMap(denialsIn);
-  const deniedByClaim = termsIn(claimed.flat());
-  const deniedBySource = given.flat();
-  const affirms = (term: string): boolean =>
-    passage.sentences.some(({ tokens }) =>
-      tokens.some((token) => token.term === term && !deniedBySource.includes(token))
-    );
-
-  for (const [head] of mainSentences(claim, passage).flatMap(denialsIn)) {
-    if (
-      head &&
-      claim.terms.has(head.term) &&
-      !deniedByClaim.includes(head.term) &&
-      !affirms(head.term)
-    ) {
-      return `The source negates "${head.written}".`;
-    }
-  }
-  for (const [head] of claimed) {
-    const isOnlyDenied = claim.tokens.filter(({ term }) => term === head?.term).length === 1;
-    if (
-      head &&
-      isOnlyDenied &&
-      affirms(head.term) &&
-      !termsIn(deniedBySource).includes(head.term)
-    ) {
-      return `The source does not negate "${head.written}".`;
-    }
-  }
-  return null;
+  const dropped = contested(mainSentences(claim, passage), passage.sentences, [claim]);
+  if (dropped) return `The source negates "${dropped.written}".`;
+  const added = contested([claim], [claim], passage.sentences);
+  return added ? `The source does not negate "${added.written}".` : null;
 }

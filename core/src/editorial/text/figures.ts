@@ -42,7 +42,7 @@ const VAGUE_AMOUNTS = wordSet('tens dozens hundreds thousands millions billions'
 const ORDINAL_ENDINGS = wordSet('st nd rd th');
 const CURRENCY_SIGNS = wordGroups('$ usd, £ gbp, € eur, ¥, ₹ rs inr');
 const UNITS = wordGroups(`% percent pct, $ dollar dollars, £ pound pounds, € euro euros, ¥ yen,
-  ₹ rupee rupees, points percentage, km kilometre kilometres kilometer kilometers kph, mile miles mph,
+  ₹ rupee rupees, percentage, km kilometre kilometres kilometer kilometers kph, mile miles mph,
   metre metres meter meters, foot feet ft, cm centimetres centimeters, mm millimetres millimeters,
   inch inches, kg kilogram kilograms kilos, ton tons tonne tonnes, acre acres, hectare hectares,
   litre litres liter liters, gallon gallons, minute minutes, hour hours, day days, week weeks,

@@ -18,7 +18,8 @@ const ORDINARY_OPENERS = termSet(`police official fire crew court council govern
   minister president leader chief doctor teacher driver singer actor author star coach owner
   suspect victim vote turnout law bill plan deal study report video footage evidence support
   control part production earthquake hospital airport port ferry bank union labour campaign crowd
-  debris equipment personnel media livestock cattle wildlife foreign domestic multiple additional`);
+  debris equipment personnel media livestock cattle wildlife foreign domestic multiple additional
+  furthermore moreover nevertheless therefore key past manager northern southern eastern western`);
 
 /** Capitals say nothing in a headline that gives one to every word. */
 export function isTitleCase(tokens: Token[]): boolean {

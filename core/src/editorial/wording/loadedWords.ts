@@ -33,7 +33,7 @@ export const LOADED_WORDS = wordSet(`
   preposterous puppet rabid rant reckless remarkable repellent reprehensible repugnant repulsive
   ridiculous rotten ruinous ruthless sadly sanctimonious savage scandalous scaremongering scary
   scathing scourge screed selfish sensational senseless shady sham shambles shambolic shameful
-  shameless shill shocker shocking shoddy shrill sickening silly sinister sleazy smug sneer sordid
+  shameless shill shocker shocking shoddy shrill silly sinister sleazy smug sneer sordid
   spectacular spew spineless staggering startling staunch stooge stunning stupid stupidity superb
   supposedly surely surprising sycophant terrible terrific terrifying thankfully thug tirade
   toothless tragic travesty treacherous troubling tyrannical tyranny tyrant ugly unacceptable
@@ -67,7 +67,7 @@ export const COLOURED_WORDS = wordSet(`
 
 export const LOADED_PHRASE = anyPhrase(
   '(?<!grand |poetry )slam(?:s|med|ming)?(?! into| dunk| shut| on the brakes| the door)',
-  'lash(?:es|ed|ing)? out',
+  'lash(?:es|ed|ing)? out|blasted(?! off| through| into| open)|nosedive[sd]?|yet again|fierce (?:debate|backlash|row)',
   '(?:rips?|ripped|tears|tore) into',
   '(?:sparks?|sparked|sparking|provok\\w+) (?:\\w+ )?(?:outrage|fury|uproar|firestorm)',
   '(?:sends?|sent|sending) shock ?waves',

@@ -20,7 +20,7 @@ const POINTS = new Map(
   ])
 );
 
-export function teaserPoints(title: string): number {
+function teaserPoints(title: string): number {
   return titleFeatures(title).reduce(
     (sum, feature) => sum + (POINTS.get(feature) ?? 0),
     BASE_POINTS

@@ -15,8 +15,8 @@ const MAX_LENGTH = 300;
 const LEAST_TERMS = 2;
 
 const MARKUP = /https?:|www\.|<\/?[a-z][^>]*>|&(?:[a-z]+|#\d+);|[{}|`]|\]\(/i;
-const CUT_SHORT =
-  /(?:…|\.\.\.)\W*$|[,;:–—-]$|\b(?:the|an?|of|and|or|Mrs?|Ms|Dr|Lt|Gen|Sen|Rep|Gov)\.?$/;
+const FRAGMENT =
+  /^[a-z]+ |(?:…|\.\.\.)\W*$|[,;:–—-]$|\b(?:the|an?|of|and|or|Mrs?|Ms|Dr|Lt|Gen|Sen|Rep|Gov)\.?$/;
 const ABOUT_THE_TEXT = anyPhrase(
   '(?:the|this) (?:provided |given )?(?:article|passage|text|summary|sources?) (?:does|do|discusses|describes|mentions?|provides?)',
   'as an ai|here (?:is|are) (?:the|a)|no (?:further|other|additional) (?:facts|information) (?:is|are)',
@@ -27,7 +27,7 @@ const DANGLING_OPENER =
 const PERSONAL =
   /\b(?:(?:we|our|ours|us|you|your|me|my)\b(?![.-]\w)|^(?:We|Our|You|Your|My|Let)\b)|(?:^|\b(?:\p{Ll}+|Later|Then|When),? )I(?:['’]| \p{Ll})/u;
 const SPECULATION =
-  /\b(?:could(?! not|n['’]t)|might|may(?! not)|(?<!more |less |as )(?:un)?likely|perhaps|probably|possibly|seem(?:s|ed|ingly)?|should|ought|remains to be seen|time will tell|rais(?:es|ing) (?:\w+ )?(?:questions|fears|concerns|doubts))\b/;
+  /\b(?:(?<!(?:ways|how|so|if|whether|before) \w+ )could(?! not|n['’]t)|might|may(?! not)|(?<!more |less |as )(?:un)?likely|perhaps|probably|possibly|seem(?:s|ed|ingly)?|should|ought|remains to be seen|time will tell|rais(?:es|ing) (?:\w+ )?(?:questions|fears|concerns|doubts))\b/;
 
 export function readsAsOpinion(text: string): boolean {
   return judgementScore(text) >= 1;
@@ -42,7 +42,7 @@ export function wordingFault(text: string): string | null {
   if (isInstruction(text) || MARKUP.test(text) || ABOUT_THE_TEXT.test(unquoted)) {
     return 'This is not a fact about the event.';
   }
-  if (sentence.terms.size < LEAST_TERMS || CUT_SHORT.test(text) || /["“”]/.test(unquoted)) {
+  if (sentence.terms.size < LEAST_TERMS || FRAGMENT.test(text) || /["“”]/.test(unquoted)) {
     return 'This is not a whole sentence.';
   }
   if (/\?|!$/.test(unquoted)) return 'A question or an exclamation is not a fact.';
