@@ -10,7 +10,7 @@ import type { Brief, Chapter, Span } from '@evenbrief/core/contract/brief';
 
 const DIGEST_LENGTH = 12;
 
-export interface AssembledBrief extends Omit<Brief, 'audioUrl'> {
+interface AssembledBrief extends Omit<Brief, 'audioUrl'> {
   audio: Buffer;
 }
 

@@ -19,7 +19,7 @@ const FACTS_OF_MAJOR_STORY = 3;
 const LINE_PAUSE_SEC = 0.5;
 const STORY_PAUSE_SEC = 1.1;
 
-export interface Recorded {
+interface Recorded {
   text: string;
   audio: Uint8Array;
 }
@@ -34,7 +34,7 @@ export interface RecordedChapter {
 export type Item = Recorded | RecordedChapter;
 
 /** Both lists start with the story that most deserves a place. */
-export interface Candidates {
+interface Candidates {
   fresh: ScriptStory[];
   earlier: ScriptStory[];
 }

@@ -20,7 +20,7 @@ const HEADING = {
   newsAt: stories.newsAt,
 };
 
-export type Heading = Pick<StoryRow, keyof typeof HEADING> & { characters: number };
+type Heading = Pick<StoryRow, keyof typeof HEADING> & { characters: number };
 
 /** The stories that a brief may tell, as ids, most significant first. */
 export interface StoryPool {

@@ -18,7 +18,7 @@ const SOUND_CHECK = 'This is a sound check.';
 /** The voice fails whatever it is given, as when its model cannot be downloaded. */
 export class VoiceDownError extends Error {}
 
-export type StudioContext = Pick<Context, 'voice' | 'settings' | 'log' | 'signal' | 'now'>;
+type StudioContext = Pick<Context, 'voice' | 'settings' | 'log' | 'signal' | 'now'>;
 
 export interface Studio {
   /** MP3 frames that can be joined end to end, or null if the voice fails on this text alone. */
