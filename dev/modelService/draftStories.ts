@@ -5,13 +5,7 @@ import { sentencesOf, titleOf } from './candidates.ts';
 import { guessCategory } from './guessCategory.ts';
 
 import type { Candidate, PromptAssignment, PromptReport } from './candidates.ts';
-
-interface Draft {
-  headline: string;
-  facts: string[];
-  category: string;
-  sourceIdx: number[];
-}
+import type { Draft } from '@evenbrief/core/editorial/answer';
 
 /** Each is a share of content words. */
 const SAME_EVENT = 0.35;
