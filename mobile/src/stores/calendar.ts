@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { onForeground } from '@/services/network';
 import { currentDay, currentTimeZone } from '@/utils/days';
@@ -19,7 +20,8 @@ export function watchCalendar(): () => void {
   function check(): void {
     clearTimeout(timer);
     timer = setTimeout(check, MINUTE_MS - (Date.now() % MINUTE_MS));
-    useCalendar.setState(readCalendar());
+    const calendar = readCalendar();
+    if (!shallow(calendar, useCalendar.getState())) useCalendar.setState(calendar);
   }
   check();
   const stopListening = onForeground(check);
