@@ -29,6 +29,7 @@ const STRING_OR_BRACE = /"(?:[^"\\\n]|\\.)*"(?=\s*[:,\]}])|[{}]/g;
 
 function plainText(text: string): string {
   return tidyText(text)
+    .replace(/^"+([^"]*)"$/, '$1')
     .replace(/^'((?:[^']|'(?=\w))*)'?$/, '$1')
     .replace(/^(?:[-*•,]|\d[.)]) /, '')
     .replace(/\*\*| ?\[\d+(?:, ?\d+)*\]| ?\((?:source|idx|report)s?:? [\d, ]+\)/gi, '');

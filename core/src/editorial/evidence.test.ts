@@ -220,6 +220,12 @@ describe('a fact is refused for', () => {
       /who said it/,
     ],
     [
+      'somebody’s words without their marks',
+      '"The tram line is illegal."',
+      'The tram line is illegal.',
+      /who said it/,
+    ],
+    [
       'another speaker',
       'The union said the bakery ovens were faulty.',
       'Inspectors said the bakery ovens were faulty.',

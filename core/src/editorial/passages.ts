@@ -1,5 +1,10 @@
 import { LIMITS } from '../contract/limits.ts';
-import { attributionFault, isAttributed, routineSpeakerOf } from './checks/attribution.ts';
+import {
+  attributionFault,
+  isAttributed,
+  isSpeech,
+  routineSpeakerOf,
+} from './checks/attribution.ts';
 import { closenessFault, NO_PASSAGE } from './checks/closeness.ts';
 import { figureFault } from './checks/figures.ts';
 import { hedgeFault } from './checks/hedges.ts';
@@ -103,8 +108,9 @@ function judge(
 }
 
 /** Whether the claim is a whole sentence of the source, which needs no further check. */
-export function isCopyOf(claim: Sentence, { tokens }: Sentence): boolean {
+export function isCopyOf(claim: Sentence, { text, tokens }: Sentence): boolean {
   return (
+    !isSpeech(text) &&
     tokens.length === claim.tokens.length &&
     tokens.every(({ written }, at) => written === claim.tokens[at]?.written)
   );

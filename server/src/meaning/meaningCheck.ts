@@ -16,7 +16,7 @@ const LEAST_SUPPORT = 5.1;
 const PHRASING_WEIGHT = 7;
 const MOST_SLANT = 0.1;
 const JUDGEMENT_WEIGHT = 2;
-const MOST_TEASING = -0.4;
+const MOST_TEASING = 0.7;
 
 /**
  * The share of the claim's word pairs that the passage has. The model doubts even a near copy in a

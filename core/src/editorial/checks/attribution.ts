@@ -40,6 +40,11 @@ export function isAttributed({ text, tokens }: Sentence): boolean {
   return tokens.some(reports) || /: [\p{L} ]{2,25}$/u.test(text);
 }
 
+/** Whether the whole sentence lies inside a quotation, which may start or end in another. */
+export function isSpeech(text: string): boolean {
+  return /^["“][^"“”]+["”]?\.?$|^[^"“”]+["”]$/.test(text);
+}
+
 interface Statement {
   speaker: Token[];
   content: Token[];
@@ -49,9 +54,9 @@ const meaningful = (tokens: Token[]): Token[] =>
   tokens.filter(({ term, kind }) => term && kind !== 'date');
 
 /** Reads "Police said X", "X, police said", "X, said police" and "X, according to police". */
-function statementIn({ tokens }: Sentence): Statement | null {
+function statementIn({ text, tokens }: Sentence): Statement | null {
   const at = tokens.findIndex(({ word }) => SAYING.has(word));
-  if (at < 0) return null;
+  if (at < 0) return isSpeech(text) ? { speaker: [], content: tokens } : null;
   const before = tokens.slice(0, at);
   const after = tokens.slice(at + 1);
   const next = restOfClause(tokens, at);
