@@ -39,6 +39,9 @@ const oneAtATime = pLimit(1);
 const isDeadlock = (error: unknown): boolean =>
   error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.code === '40P01';
 
+/** A licensed feed's address often holds its access token. */
+const logName = ({ url }: PublisherFeed): string => url.replace(/\?.*/, '?…');
+
 type StateChanges = Partial<Omit<FeedState, 'id'>> & Pick<FeedState, 'lastTriedAt' | 'nextPollAt'>;
 
 async function saveState(db: Database, url: string, changes: StateChanges): Promise<FeedState> {
@@ -98,7 +101,7 @@ async function saveNewVersion(
       itemProblems,
     });
     if (itemProblems && !state.itemProblems) {
-      context.log.warn({ feed: feed.url, itemProblems }, 'a feed has broken items');
+      context.log.warn({ feed: logName(feed), itemProblems }, 'a feed has broken items');
     }
     return stored.articlesAdded;
   });
@@ -138,17 +141,17 @@ export async function pollFeed(
     else
       await saveState(db, feed.url, afterSuccess(context, feed.url, fetched, state?.lastNewItemAt));
     polls.inc({ outcome: content ? 'read' : 'unchanged' });
-    if (state?.failures) log.info({ feed: feed.url }, 'a feed recovered');
+    if (state?.failures) log.info({ feed: logName(feed) }, 'a feed recovered');
   } catch (err) {
     // Neither is the feed's fault, so it stays due.
     if (signal.aborted || isDeadlock(err)) return;
     if (!(err instanceof FeedError)) {
       if (isDatabaseUnavailable(err)) throw err;
-      log.error({ err, feed: feed.url }, 'cannot store a feed');
+      log.error({ err, feed: logName(feed) }, 'cannot store a feed');
     }
     const error = err instanceof FeedError ? err : new FeedError('could not be stored');
     await saveState(db, feed.url, afterFailure(context, failures, error));
     polls.inc({ outcome: 'failed' });
-    log.warn({ feed: feed.url, reason: error.message, failures }, 'a feed failed');
+    log.warn({ feed: logName(feed), reason: error.message, failures }, 'a feed failed');
   }
 }

@@ -7,6 +7,7 @@ import { startBadFeeds } from '@evenbrief/dev/testing/badFeeds';
 import { rssDocument } from '@evenbrief/dev/testing/feedServer';
 import { FERRY_ITEM, startPollingRig } from '@evenbrief/dev/testing/pollingRig';
 
+import { createLog } from '../log.ts';
 import { feedProblems, lastIngestAt, readFeedHealth } from './feedHealth.ts';
 import { pollFeedsJob } from './pollFeedsJob.ts';
 
@@ -159,4 +160,13 @@ test('a healthy feed is polled round after round while others on its host misbeh
   assert.equal(hanging?.status, 'untried', 'its first request is still open');
   assert.equal(bad.requests.filter(({ path }) => path === '/hanging').length, 1);
   assert.ok(await pollFeedsJob.isDue(context));
+});
+
+test('the token in a feed’s address stays out of the log', async (t) => {
+  const logged: string[] = [];
+  t.mock.property(context, 'log', createLog('info', { write: (line) => void logged.push(line) }));
+  addFeed('/rss?token=wombat', answer(500));
+  await pollAfter(0);
+  assert.match(logged.join(''), /\/rss.*a feed failed/);
+  assert.doesNotMatch(logged.join(''), /wombat/);
 });

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
 
 import { pageIdentity } from '../reading/links.ts';
-import { articleKind } from './kind.ts';
+import { articleKind, isAllCommentary } from './kind.ts';
 
 import type { Article } from '../../storage/schema/articles.ts';
 import type { Listing } from '../../storage/schema/feeds.ts';
@@ -25,10 +25,13 @@ const digest = (...parts: string[]): string =>
 
 /** One candidate for each page that the feed lists. */
 export function toCandidates(feed: PublisherFeed, items: FeedItem[], now: Date): Candidate[] {
+  const usable = items.flatMap(({ url, title, ...item }) =>
+    url && title ? { ...item, url, title } : []
+  );
+  const origin = { ...feed, commentary: feed.commentary ?? isAllCommentary(usable, feed) };
   const byPage = new Map<string, Candidate>();
-  for (const item of items) {
+  for (const item of usable) {
     const { url, title, text, guid, publishedAt } = item;
-    if (!url || !title) continue;
     const pageKey = digest(pageIdentity(url));
     if (byPage.has(pageKey)) continue;
 
@@ -45,7 +48,7 @@ export function toCandidates(feed: PublisherFeed, items: FeedItem[], now: Date):
         title,
         text,
         byline: item.byline,
-        kind: articleKind({ ...item, url, title }, feed),
+        kind: articleKind(item, origin),
         publisher: feed.publisher,
         publisherCountry: feed.country,
         reach: feed.reach,

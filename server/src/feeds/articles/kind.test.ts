@@ -79,6 +79,14 @@ test('reviews, advertising, live blogs and features are known by their marks', (
   ]);
 });
 
+test('a writer’s own view is opinion, even beside figures and reporting words', () => {
+  assertKind('opinion', [{ text: 'Fares rose 10% on Monday. We must demand better.' }]);
+  assertKind('news', [
+    { text: 'We must cut fares, the mayor said.' },
+    { text: 'The mayor objected. "Fares are high. We must cut them."' },
+  ]);
+});
+
 test('news that only resembles those stays news', () => {
   assertKind('news', [
     '/news/opinion-poll-puts-mayor-ahead',

@@ -11,6 +11,8 @@ type Item = Pick<FeedItem, 'text' | 'byline' | 'categories'> & { title: string; 
 type Origin = Pick<PublisherFeed, 'publisher' | 'section' | 'commentary'>;
 
 const OPENING_LENGTH = 300;
+/** A feed with so many unmarked columns holds nothing else, however plainly a piece opens. */
+const ALL_COMMENTARY = { columns: 3, share: 0.75 };
 
 const NAME_PART = String.raw`\p{Lu}[\p{L}'’.-]*`;
 const NAME = `${NAME_PART}(?: (?:van|von|de|del|der|al|bin))*(?: ${NAME_PART}){1,2}`;
@@ -50,14 +52,18 @@ const PRESCRIBING = /\b(should(n['’]t)?|ought to|must|needs? to|it(['’]s| is
 const PARTICULARS = /\d|\b(Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day\b/;
 const FIRST_PERSON =
   /(?<!\p{Lu}\p{L}+ )\bI(['’](m|ve|d|ll))? \p{L}|(^|[.:?!] )(We|Our|My|Let['’]s)\b(?! \p{Lu})|\b(we|our|my)\b/mu;
+const OWN_VIEW =
+  /(^|[.?!] )(I (think|believe)|In (my|our) (view|opinion)|We (must|should|need|deserve))\b/m;
+const CREDITS_SPEAKER = /\b(sa(ys?|id)|t(ells?|old))\b|:/;
 const QUOTED = /(^|\s)['‘"“]/;
 
-/** An unmarked column: it prescribes or speaks for itself, with no source, day or figure. */
+/** An unmarked column: it gives its own view, or prescribes with no source, day or figure. */
 function readsAsArgument({ title, text }: Item): boolean {
-  if (PARTICULARS.test(text) || REPORTING.test(`${title}\n${text}`)) return false;
-  const ownTitle = withoutQuotations(title);
   // A summary can be cut inside a quotation, which then never closes.
   const [ownOpening = ''] = text.slice(0, OPENING_LENGTH).split(QUOTED);
+  if (OWN_VIEW.test(ownOpening) && !CREDITS_SPEAKER.test(`${title}\n${ownOpening}`)) return true;
+  if (PARTICULARS.test(text) || REPORTING.test(`${title}\n${text}`)) return false;
+  const ownTitle = withoutQuotations(title);
   const signs = [PRESCRIBING, FIRST_PERSON];
   return (
     ownTitle.startsWith('Why ') ||
@@ -69,8 +75,8 @@ function readsAsArgument({ title, text }: Item): boolean {
 const sectionName = (name: string): string =>
   foldText(name.replaceAll('_', ' ').replaceAll('&', 'and'));
 
-/** Goes by the marks that publishers put on their own pieces. Only `news` can be a source. */
-export function articleKind(item: Item, origin: Origin): ArticleKind {
+/** Goes by the marks that publishers put on their own pieces. */
+function markedKind(item: Item, origin: Origin): ArticleKind | undefined {
   const { hostname, pathname } = new URL(item.url);
   if (origin.commentary || hostname.startsWith('opinion.')) return 'opinion';
 
@@ -83,7 +89,7 @@ export function articleKind(item: Item, origin: Origin): ArticleKind {
   ].map(sectionName);
   const tags = item.categories.flatMap((category) => category.split(/[/|>:]/)).map(sectionName);
 
-  const marked = KIND_MARKS.find(
+  return KIND_MARKS.find(
     (marks) =>
       folders.some((name) => marks.section.test(name) || marks.folder?.test(name)) ||
       tags.some((name) => marks.section.test(name)) ||
@@ -91,7 +97,18 @@ export function articleKind(item: Item, origin: Origin): ArticleKind {
       marks.text.some((mark) => mark.test(item.text)) ||
       marks.path?.test(path) ||
       marks.byline?.test(item.byline ?? '')
-  );
-  if (marked) return marked.kind;
+  )?.kind;
+}
+
+/** Only `news` can be a source. */
+export function articleKind(item: Item, origin: Origin): ArticleKind {
+  const marked = markedKind(item, origin);
+  if (marked) return marked;
   return isSigned(item, origin.publisher) || readsAsArgument(item) ? 'opinion' : 'news';
+}
+
+/** Finds the commentary publisher that the catalogue does not name as one. */
+export function isAllCommentary(items: Item[], origin: Origin): boolean {
+  const { length } = items.filter((item) => readsAsArgument(item) && !markedKind(item, origin));
+  return length >= Math.max(ALL_COMMENTARY.columns, ALL_COMMENTARY.share * items.length);
 }

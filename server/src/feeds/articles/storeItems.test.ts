@@ -97,6 +97,29 @@ test('whichever feed comes first, a national item is not local and a column is n
   }
 });
 
+test('a wider reach or a section from a second feed has the article weighed again', async () => {
+  const entries = [{ reach: 'local' }, {}, { section: 'sport' }] as const;
+  for (const [index, entry] of entries.entries()) {
+    addFeed(`/${index}`, [FERRY_ITEM], entry);
+    await pollAfter(0);
+    await assertArticles([{ ...entry, revision: index + 1 }]);
+  }
+});
+
+test('a feed of unmarked columns is all opinion, but one that marks its columns is not', async () => {
+  const titles = ['Why fares are too high', 'Our ferries are failing', 'It is time for a bridge'];
+  for (const [folder, kind] of [
+    ['p', 'opinion'],
+    ['opinion', 'news'],
+  ]) {
+    await reset();
+    const columns = titles.map((title, index) => ({ title, link: `/${folder}/${index}` }));
+    addFeed('/rss', [FERRY_ITEM, ...columns]);
+    await pollAfter(0);
+    await assertArticles([{ kind }, ...columns.map(() => ({ kind: 'opinion' }))]);
+  }
+});
+
 test('a missing, unreadable or future date is not trusted, and an old item is left out', async () => {
   const daysAgo = (days: number) => new Date(Number(context.now()) - days * DAY_MS);
   const dates = [undefined, 'soon', ...[-1, 29, 31].map((days) => daysAgo(days).toUTCString())];

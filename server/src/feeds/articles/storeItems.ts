@@ -29,10 +29,11 @@ async function updateArticle(
   changes: Partial<Article>
 ): Promise<void> {
   if (Object.keys(changes).length === 0) return;
-  if (changes.title !== undefined) changes.revision = known.revision + 1;
+  // Its event is weighed again only for a new revision, and scope and category rest on these.
+  if (changes.title || changes.reach || changes.section) changes.revision = known.revision + 1;
   await db.update(articles).set(changes).where(eq(articles.id, known.id));
   // A source that proves to be opinion has to leave its story.
-  if (changes.kind || changes.reach) await reviewEventsOf(db, [known.id]);
+  if (changes.kind) await reviewEventsOf(db, [known.id]);
   Object.assign(known, changes);
 }
 

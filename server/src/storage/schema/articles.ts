@@ -27,7 +27,7 @@ export const articles = pgTable(
     /** False when the feed's date was missing, unreadable or in the future. */
     hasTrustedDate: boolean().notNull(),
     firstSeenAt: instant().notNull(),
-    /** Rises when the publisher edits the title or text. */
+    /** Rises when the publisher edits the title or text, or a feed adds reach or a section. */
     revision: integer().notNull().default(1),
     /** The revision that grouping last read. */
     groupedRevision: integer().notNull().default(0),
