@@ -236,6 +236,13 @@ describe('GET /headlines', () => {
     assert.deepEqual(await titles('quillby', 'Vermont', 'US'), ['School roof mended']);
   });
 
+  test('a city that is given in the query alone gets its own paper’s news too', async () => {
+    await store({ title: 'School roof mended', ...HAMLET }, { title: 'Pool reopens', ...LAMAR });
+    assert.deepEqual(await titles('quillby'), ['School roof mended']);
+    assert.deepEqual(await titles('Paris, Texas'), ['Pool reopens']);
+    assert.deepEqual(await titles('Paris'), []);
+  });
+
   test('a national item in a local feed is not the city’s', async () => {
     const recall = 'Norvik Motors recalled 410,000 pickup trucks over a faulty brake hose.';
     await store(

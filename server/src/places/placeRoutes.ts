@@ -4,17 +4,20 @@ import { citiesSchema, headlinesSchema } from '@evenbrief/core/contract/places';
 import { z } from 'zod';
 
 import { loadMutes } from '../api/readers.ts';
+import { catalogFeeds } from '../feeds/catalog.ts';
 import { loadGazetteer, regionLabel } from './cities/gazetteer.ts';
 import { locateFeeds } from './cities/localFeeds.ts';
+import { nameKey } from './cities/placeNames.ts';
 import { searchTowns } from './cities/searchTowns.ts';
 import { chooseHeadlines } from './headlines/chooseHeadlines.ts';
-import { createCityNews } from './headlines/cityNews.ts';
+import { cityMeantBy, createCityNews } from './headlines/cityNews.ts';
 import { topicNews } from './headlines/topicNews.ts';
 
 import type { Api } from '../api/route.ts';
 import type { Context } from '../services.ts';
 import type { Gazetteer } from './cities/gazetteer.ts';
 import type { FeedPlace } from './cities/localFeeds.ts';
+import type { Candidate } from './headlines/recentNews.ts';
 import type { Place } from '@evenbrief/core/contract/places';
 
 const MAX_CITIES = 20;
@@ -42,6 +45,9 @@ function findCities({ gazetteer, feeds }: Places, query: string): Place[] {
 }
 
 export async function registerPlaceRoutes(api: Api, context: Context): Promise<void> {
+  const feedCities = new Set(
+    catalogFeeds(context.catalog).map(({ city }) => city && nameKey(city))
+  );
   let places: Places | undefined;
   async function loadPlaces(): Promise<Places> {
     const gazetteer = await loadGazetteer();
@@ -50,6 +56,15 @@ export async function registerPlaceRoutes(api: Api, context: Context): Promise<v
       places = { gazetteer, feeds, cityNews: createCityNews(context, gazetteer, feeds) };
     }
     return places;
+  }
+
+  /** A topic such as "Duluth" also gets that city's news, which often leaves it unnamed. */
+  async function newsOn(topic: string): Promise<Candidate[]> {
+    const matches = await topicNews(context, topic);
+    if (!topic.includes(',') && !feedCities.has(nameKey(topic))) return matches;
+    const { gazetteer, feeds, cityNews } = await loadPlaces();
+    const city = cityMeantBy(topic, gazetteer, feeds);
+    return [...((city && (await cityNews(city))) ?? []), ...matches];
   }
 
   api.get(
@@ -84,7 +99,7 @@ export async function registerPlaceRoutes(api: Api, context: Context): Promise<v
         region || country
           ? await (await loadPlaces()).cityNews({ name: q, region, country })
           : undefined;
-      const candidates = ofCity ?? (await topicNews(context, q));
+      const candidates = ofCity ?? (await newsOn(q));
       const { filter } = await loadMutes(context.db, reader);
       return { headlines: chooseHeadlines(candidates, filter, context.now()) };
     }

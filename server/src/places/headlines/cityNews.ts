@@ -1,3 +1,5 @@
+import { wordSet } from '@evenbrief/core/editorial/text/wordList';
+
 import { findTown, townsCalled } from '../cities/gazetteer.ts';
 import { feedsOf } from '../cities/localFeeds.ts';
 import { bareAreaName, nameKey, newsName } from '../cities/placeNames.ts';
@@ -15,12 +17,10 @@ import type { Candidate } from './recentNews.ts';
 /** From this size, a city's name on its own is taken to mean the city. */
 const WELL_KNOWN_POPULATION = 100_000;
 /** Cities of that size whose names are more often a word, a person or a government. */
-const EVERYDAY_NAMES = new Set(
+const EVERYDAY_NAMES = wordSet(
   `Aurora Austin Batman Buffalo Charlotte Columbia Concord Derby Elizabeth Eugene Hamilton Independence
   Jackson Kennedy Lincoln Madison Man Mary Mobile Nice Norman Orange Reading Sale Split Surprise Tours
-  Tyler Van Victoria Warren Ankara Beijing Brussels Kyiv Moscow Pyongyang Tehran Washington`.split(
-    /\s+/
-  )
+  Tyler Van Victoria Warren Ankara Beijing Brussels Kyiv Moscow Pyongyang Tehran Washington`
 );
 
 const RELEVANCE = { localAndNamed: 1, local: 0.7, inTitle: 0.6, inText: 0.25 };
@@ -33,6 +33,22 @@ interface City {
 }
 
 const textOf = ({ title, text }: Candidate): string => plainLetters(`${title}\n${text}`);
+
+/** The city in "Paris, Texas", or in a bare name that has a local feed and no better-known meaning. */
+export function cityMeantBy(
+  text: string,
+  gazetteer: Gazetteer,
+  feeds: FeedPlace[]
+): Address | undefined {
+  const [name = '', region] = text.split(/ ?, ?/);
+  if (region) return gazetteer.areaKeys.has(nameKey(region)) ? { name, region } : undefined;
+
+  const largest = findTown(gazetteer, { name });
+  if (largest && largest.population >= WELL_KNOWN_POPULATION)
+    return EVERYDAY_NAMES.has(newsName(largest)) ? undefined : { name };
+  const feed = feeds.find(({ city }) => nameKey(city) === nameKey(name));
+  return feed && { name, region: feed.region, country: feed.country };
+}
 
 /** Makes the search for one city's news: its own feeds' local items, and others' that name it. */
 export function createCityNews(
