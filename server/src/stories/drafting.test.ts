@@ -7,8 +7,10 @@ import { ModelError } from '@evenbrief/core/model/modelClient';
 import { atHour, sampleArticle } from '@evenbrief/dev/testing/sampleArticle';
 import { useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
 
+import { hasWork } from '../jobs/job.ts';
 import { feeds } from '../storage/schema/feeds.ts';
 import { draftStoriesJob } from './draftStoriesJob.ts';
+import { groupArticlesJob } from './groupArticlesJob.ts';
 import { addUsage, usageToday } from './usage.ts';
 
 import type { Article } from '../storage/schema/articles.ts';
@@ -106,6 +108,7 @@ test('a backlog that arrives feed by feed is judged as a whole', async (t) => {
 
   await polled('https://courier.example/US');
   assert.deepEqual(await receive(...late(fromPost(minorItems(35)))), []);
+  assert.equal(await hasWork(context, [groupArticlesJob]), true);
   await polled('https://courier.example/GB');
   const day = await receive(...late(earthquake(9)));
   assert.equal(day.length, 30);
@@ -145,8 +148,13 @@ test('in a large press, later reports under the old news make no second story, a
   assert.deepEqual([before.length, prompts.length], [21, calls]);
 });
 
-test('on a busy day a story waits under 15 minutes for company, and a major one not at all', async () => {
+test('on a day of few articles no story waits, however many calls were made', async () => {
   await addUsage(context, { calls: 100 });
+  assert.equal((await receive(...fromPost([minorItem(1)]))).length, 1);
+});
+
+test('on a busy day a story waits under 15 minutes for company, and a major one not at all', async () => {
+  await addUsage(context, { calls: 100, articles: 500 });
   assert.deepEqual(await receive(...fromPost([minorItem(1)])), []);
   assert.equal(await draftStoriesJob.isWaiting?.(context), true);
   await receive(...fromPost([minorItem(2, 8.1)]));

@@ -52,18 +52,18 @@ async function isBacklogArriving(context: Context): Promise<boolean> {
   return justPolled > 0 && pollFeedsJob.isDue(context);
 }
 
-async function isDue(context: Context): Promise<boolean> {
+async function isWaiting(context: Context): Promise<boolean> {
   const [waiting] = await context.db
     .select({ id: articles.id })
     .from(articles)
     .where(UNGROUPED)
     .orderBy(articles.publishedAt)
     .limit(1);
-  return (
-    waiting !== undefined &&
-    !(await isPaused(context, ['embedder'])) &&
-    !(await isBacklogArriving(context))
-  );
+  return waiting !== undefined && !(await isPaused(context, ['embedder']));
+}
+
+async function isDue(context: Context): Promise<boolean> {
+  return (await isWaiting(context)) && !(await isBacklogArriving(context));
 }
 
 function noteEdits(db: Database, ids: number[]): Promise<void> {
@@ -125,6 +125,7 @@ async function groupOldest(context: Context): Promise<void> {
 export const groupArticlesJob: Job = {
   name: 'group-articles',
   isDue,
+  isWaiting,
   async run(context) {
     while (!context.signal.aborted && (await isDue(context))) await groupOldest(context);
   },

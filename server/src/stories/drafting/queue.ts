@@ -13,11 +13,13 @@ import type { Development } from '../../storage/schema/events.ts';
 export const FULL_BATCH = 8;
 /** Leaves room, within a quarter of an hour, for the batches ahead and the API's cache. */
 const BATCH_WAIT_MS = 13 * MINUTE_MS;
-/** While a day's calls stay under this allowance nothing waits, so a small catalogue never does. */
+/** On a day with fewer articles a batch would seldom fill, so nothing waits. */
+const BUSY_DAY_ARTICLES = 300;
+/** Nor does anything while the day's calls stay under this allowance. */
 const FREE_CALLS_PER_DAY = 40;
 const FREE_CALLS_PER_ARTICLE = 0.05;
 
-export interface Queue {
+interface Queue {
   /** Most significant first. Empty while no model may be used. */
   next: Development[];
   /** False while they wait for others to share their call. */
@@ -74,6 +76,7 @@ export async function readQueue(context: Context): Promise<Queue> {
     isDue:
       waiting.length === FULL_BATCH ||
       waiting.some(({ dueAt }) => !dueAt || dueAt <= now) ||
+      usage.articles < BUSY_DAY_ARTICLES ||
       usage.calls < FREE_CALLS_PER_DAY + FREE_CALLS_PER_ARTICLE * usage.articles,
   };
 }

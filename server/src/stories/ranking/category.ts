@@ -27,10 +27,11 @@ const DESKS = new Map(
 
 /** One of these is enough. */
 const SPORT_NAMES =
-  /\b(?:NFL|NBA|WNBA|MLB|NHL|MLS|NCAA|FIFA|Fifa|UEFA|Uefa|UFC|PGA|ATP|WTA|IPL|NRL|ODI|T20I?|F1|NASCAR|Formula (?:One|1)|Grand (?:Prix|Slam)|(?:Premier|Champions|Europa|Major) League|La ?Liga|Serie A|Bundesliga|(?:World|FA|Ryder|Davis|Stanley) Cup|Super Bowl|World Series|Six Nations|Tour de France|(?:Olymp|Paralymp)(?:ics|ian|ic Games))\b/;
+  /\b(?:NFL|NBA|WNBA|MLB|NHL|MLS|NCAA|FIFA|Fifa|UEFA|Uefa|UFC|PGA|ATP|WTA|IPL|NRL|ODI|T20I?|F1|NASCAR|Formula (?:One|1)|Grand (?:Prix|Slam)|(?:Premier|Champions|Europa|Major) League|La ?Liga|Serie A|Bundesliga|(?:World|FA|Ryder|Davis|Stanley) Cup|Super Bowl|World Series|Six Nations|Tour de France|(?:Australian|French|US) Open|(?:Olymp|Paralymp)(?:ics|ian|ic Games))\b/;
+const SET_SCORES = /\b(?:[67][-–][0-6]|[0-6][-–][67])(?: ?\([\d/-]+\))?,? [0-7][-–][0-7]\b/;
 /** Two of these are needed, because each has other uses. */
 const SPORT_WORDS =
-  /\b(?:football(?:er)?|soccer|cricket(?:er)?|rugby|tennis|golf(?:er)?|basketball|baseball|hockey|boxing|athletics|athlete|marathon|sprinter|swimmer|quarterback|touchdown|wicket|inning|batsman|midfielder|goalkeeper|striker|winger|head coach|play-?off|semi-?final|quarter-?final|cup final|tournament|championship|league|hat-trick|equali[sz]er|half-?time|extra time|stoppage time|penalty shoot-?out|scored|unbeaten|relegation|stadium|trophy|gold medal|world record|straight sets|beat(?= .{3,30} \d+[-–]\d+))(?=s?\b)/g;
+  /\b(?:football(?:er)?|soccer|cricket(?:er)?|rugby|tennis|golf(?:er)?|basketball|baseball|hockey|boxing|athletics|athlete|marathon|sprinter|swimmer|quarterback|touchdown|wicket|inning|batsman|midfielder|goalkeeper|striker|winger|head coach|play-?off|semi-?final|quarter-?final|cup final|tournament|championship|league|hat-trick|equali[sz]er|half-?time|extra time|stoppage time|penalty shoot-?out|scored|unbeaten|relegation|stadium|trophy|gold medal|world record|straight sets|home run|rebound(?=s)|beat(?= .{3,30} \d+[-–]\d+))(?=s?\b)/g;
 
 function deskOf({ url, section }: Filed): Category | undefined {
   const folders = url.toLowerCase().split('/').slice(3, -1);
@@ -45,7 +46,11 @@ function readsAsSport({ title, text }: Filed): boolean {
   // Deaths at a stadium are news to those who mute sport too.
   if (/\b(?:kill(?:s|ed)|dead|stampede)\b/i.test(title) && !/\bdead at \d/i.test(title))
     return false;
-  return SPORT_NAMES.test(lead) || new Set(lead.toLowerCase().match(SPORT_WORDS)).size >= 2;
+  return (
+    SPORT_NAMES.test(lead) ||
+    SET_SCORES.test(lead) ||
+    new Set(lead.toLowerCase().match(SPORT_WORDS)).size >= 2
+  );
 }
 
 /** The category under which the publishers themselves filed an event, if they agree on one. */
