@@ -120,6 +120,35 @@ function isOutdated(headline: Line, { facts, corrections }: StoryText): boolean 
   return headline.evidence.length === 0 || !figuresOf(headline.text).isDisjointFrom(dropped);
 }
 
+function newsroomsBehind(line: Line, { reports }: Dossier): number {
+  return independentReports(reportsBehind(line, reports)).length;
+}
+
+/** In their own order: the first that was reported, any just corrected, then the best supported. */
+function bestFacts(facts: Line[], count: number, drafted: Line[], dossier: Dossier): Line[] {
+  const firstReported = (line: Line): number =>
+    reportsBehind(line, dossier.reports)[0]?.at ?? Infinity;
+  const [founding] = facts.toSorted((a, b) => firstReported(a) - firstReported(b));
+  const chosenAgain = drafted.map(({ text }) => text);
+  const worth = (fact: Line): number =>
+    fact === founding || drafted.includes(fact)
+      ? Number.MAX_VALUE
+      : newsroomsBehind(fact, dossier) + Number(repeats(fact, chosenAgain));
+  const best = facts.toSorted((a, b) => worth(b) - worth(a)).slice(0, count);
+  return facts.filter((fact) => best.includes(fact));
+}
+
+/** Whether a draft's headline shows that the event has moved on, and is not just a side of it. */
+function supersedes({ headline, facts }: StoryText, current: Line, dossier: Dossier): boolean {
+  if (echoes(headline, current.text)) return false;
+  const newsrooms = newsroomsBehind(headline, dossier);
+  if (!isWide(dossier.development.assessment)) {
+    return isNewLine(headline, dossier) && newsrooms >= newsroomsBehind(current, dossier);
+  }
+  const isTurn = takesTurn(readSentence(headline.text), [readSentence(current.text)]);
+  return headline.text !== facts[0]?.text && (newsrooms > 1 || isTurn);
+}
+
 /** Updates a story in place. Facts that stay keep their words, so that a reader sees only what is new. */
 export function mergeDraft(
   current: StoryText,
@@ -130,41 +159,14 @@ export function mergeDraft(
   const draft = withoutWithdrawn(drafted, dossier);
   const fresh = draft.facts.filter((fact) => isNewLine(fact, dossier));
   const corrected = correctFigures(current, fresh, dossier, now);
-  const newsrooms = (line: Line): number =>
-    independentReports(reportsBehind(line, dossier.reports)).length;
   const isDifferent = ({ text }: Line): boolean =>
     corrected.facts.every((fact) => compareFacts(fact.text, text) === 'different');
 
   const added = fresh
     .filter(isDifferent)
     .slice(0, Math.max(PLACES_FOR_NEWS, LIMITS.maxFacts - corrected.facts.length));
-  const firstReported = (line: Line): number =>
-    reportsBehind(line, dossier.reports)[0]?.at ?? Infinity;
-  const [founding] = corrected.facts.toSorted((a, b) => firstReported(a) - firstReported(b));
-  const worth = (fact: Line): number =>
-    fresh.includes(fact) || fact === founding
-      ? Number.MAX_VALUE
-      : newsrooms(fact) +
-        Number(
-          repeats(
-            fact,
-            draft.facts.map(({ text }) => text)
-          )
-        );
-  const best = corrected.facts
-    .toSorted((a, b) => worth(b) - worth(a))
-    .slice(0, LIMITS.maxFacts - added.length);
-  const kept = corrected.facts.filter((fact) => best.includes(fact));
-
-  const hasMovedOn =
-    added.length > 0 &&
-    !echoes(draft.headline, current.headline.text) &&
-    (isWide(dossier.development.assessment)
-      ? draft.headline.text !== draft.facts[0]?.text &&
-        (newsrooms(draft.headline) > 1 ||
-          takesTurn(readSentence(draft.headline.text), [readSentence(current.headline.text)]))
-      : isNewLine(draft.headline, dossier) &&
-        newsrooms(draft.headline) >= newsrooms(current.headline));
+  const kept = bestFacts(corrected.facts, LIMITS.maxFacts - added.length, draft.facts, dossier);
+  const hasMovedOn = added.length > 0 && supersedes(draft, current.headline, dossier);
   const facts = hasMovedOn ? [...added, ...kept] : [...kept, ...added];
   const spare = draft.facts.filter((fact) => !facts.includes(fact) && isDifferent(fact));
   facts.push(...spare.slice(0, Math.max(0, LIMITS.minFacts - facts.length)));

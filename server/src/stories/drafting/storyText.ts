@@ -21,9 +21,7 @@ export interface StoryText {
 
 type TextColumns = Pick<StoryRow, 'headline' | 'headlineEvidence' | 'facts' | 'evidence'>;
 
-export const urlsOf = ({ evidence }: Line): string[] => [
-  ...new Set(evidence.map(({ url }) => url)),
-];
+const urlsOf = ({ evidence }: Line): string[] => [...new Set(evidence.map(({ url }) => url))];
 
 export function reportsBehind(line: Line, reports: EventReport[]): EventReport[] {
   const urls = urlsOf(line);

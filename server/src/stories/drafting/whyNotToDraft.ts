@@ -3,6 +3,8 @@ import { coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
 import { and, between, desc, eq, isNull, or, sql } from 'drizzle-orm';
 
 import { stories } from '../../storage/schema/stories.ts';
+import { weighTerms } from '../grouping/cluster.ts';
+import { termLikeness } from '../grouping/likeness.ts';
 import { takesTurn } from '../novelty.ts';
 import { isMajor } from '../ranking/assess.ts';
 import { shareOf } from '../ranking/shareOf.ts';
@@ -14,7 +16,9 @@ import type { Dossier } from './dossier.ts';
 import type { Sentence } from '@evenbrief/core/editorial/text/terms';
 
 const SAME_TITLE_SHARE = 0.5;
-const STORIES_COMPARED = 3;
+const STORIES_COMPARED = 5;
+/** Up to so many newsrooms, titles this like a bigger story's are more of that story. */
+const SHADOW = { newsrooms: 6, likeness: 0.47 };
 /** Once a country has so many world stories, another needs so many newsrooms. */
 const CROWDED = { stories: 3, newsrooms: 3 };
 
@@ -26,6 +30,24 @@ function retells(titles: Sentence[], earlier: Pick<StoryRow, 'headline' | 'sourc
     !takesTurn(title, told) &&
     told.some(({ terms }) => coverage(title.terms, terms) > SAME_TITLE_SHARE);
   return shareOf(titles, isOld) >= 0.5;
+}
+
+function pooledTerms(titles: string[]): Map<string, number> {
+  const pooled = new Map<string, number>();
+  for (const [term, weight] of titles.flatMap((title) => [...weighTerms({ title, text: '' })])) {
+    pooled.set(term, (pooled.get(term) ?? 0) + weight);
+  }
+  return pooled;
+}
+
+function shadows(titles: Sentence[], { sources }: Pick<StoryRow, 'sources'>): boolean {
+  const theirs = sources.map(({ title }) => title);
+  if (
+    termLikeness(pooledTerms(titles.map(({ text }) => text)), pooledTerms(theirs)) < SHADOW.likeness
+  )
+    return false;
+  const told = theirs.map(readSentence);
+  return shareOf(titles, (title) => takesTurn(title, told)) <= 0.5;
 }
 
 /**
@@ -76,7 +98,9 @@ export async function whyNotToDraft(
 
   // A small story must not stand in for a much bigger one.
   const twin = nearby.find(
-    (other) => 2 * other.newsrooms >= arrivals.length && retells(titles, [other])
+    (other) =>
+      (2 * other.newsrooms >= arrivals.length && retells(titles, [other])) ||
+      (arrivals.length <= Math.min(SHADOW.newsrooms, other.newsrooms) && shadows(titles, other))
   );
   if (twin) return `it retells story ${twin.id}.`;
   const isSidePiece =

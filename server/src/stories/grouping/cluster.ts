@@ -43,7 +43,7 @@ export interface Cluster {
   lastAt: number;
 }
 
-export interface GroupableArticle {
+interface GroupableArticle {
   id: number;
   title: string;
   text: string;

@@ -111,7 +111,7 @@ test('a grave turn counts when it has happened, and not as a prospect or as back
 
 test('a toll counts towards consequence, and an age does not', () => {
   const levels = [
-    'Blast kills at least 85',
+    'Blast kills at least 85, toll expected to rise',
     'Nine dead in pile-up',
     'Man, 85, dies in fall',
     'Lorry kills 85-year-old',
@@ -196,5 +196,7 @@ test('a sports story is sports whatever the model says', () => {
     'sports'
   );
   assert.equal(categoryOf('Rovers sell striker Okafor before cup final'), 'sports');
+  assert.equal(categoryOf('Alcott beats Lindt 6-4, 7-5 in Brisbane'), 'sports');
+  assert.equal(categoryOf('Court rules 6-3 on tariffs'), 'business');
   assert.equal(categoryOf('Arab League agrees on tariffs'), 'business');
 });

@@ -30,6 +30,8 @@ const FULL_COVERAGE_EXPONENT = 0.85;
 const MAJOR_MIN_NEWSROOMS = 3;
 /** From so many publishers on, whatever matters is reported more than once. */
 const LARGE_PRESS = 20;
+/** A small press cannot earn the points for many newsrooms, so its words count for more. */
+const SMALL_PRESS_CREDENCE = 1.15;
 const WIDE_NEWSROOMS = 4;
 const LIGHT_CATEGORIES: (Category | undefined)[] = ['sports', 'entertainment', 'celebrity'];
 
@@ -86,7 +88,9 @@ export function assess(all: EventReport[], press: Press, isFollowUp = false): As
   const fullCoverage = Math.max(MAJOR_MIN_NEWSROOMS, press.publishers ** FULL_COVERAGE_EXPONENT);
   const countries = new Set(independent.map((report) => report.publisherCountry));
   // Grave words that the rest of a large press ignores are mostly a feature's.
-  const credence = isLargePress ? Math.min(1, independent.length / MAJOR_MIN_NEWSROOMS) : 1;
+  const credence = isLargePress
+    ? Math.min(1, independent.length / MAJOR_MIN_NEWSROOMS)
+    : SMALL_PRESS_CREDENCE;
   const points = {
     share: Math.round(POINTS.share * towards(1 + independent.length, 1 + fullCoverage)),
     newsrooms: Math.round(POINTS.newsrooms * towards(independent.length, MANY_NEWSROOMS)),

@@ -3,7 +3,7 @@ import { anyPhrase } from '@evenbrief/core/editorial/text/wordList';
 import type { Article } from '../../storage/schema/articles.ts';
 
 /** 0: none that the words show. 1: public affairs. 2: a nation is affected. 3: a grave turn. */
-export type Consequence = 0 | 1 | 2 | 3;
+type Consequence = 0 | 1 | 2 | 3;
 
 type Worded = Pick<Article, 'title' | 'text'>;
 
@@ -62,10 +62,13 @@ const VAGUE_COUNTS: Record<string, number> = {
   thousands: 2000,
 };
 
-/** A line with one of these speaks of what may happen, or of what happened long ago. */
+/** What follows one of these has not happened yet. */
+const PROSPECT = anyPhrase(
+  'could|may|might|would|will|if|set to|poised|expected|likely|risks?|faces?|facing|brink|fears?',
+  'calls? for|urges?|demands?|warns?|threatens?|denies'
+);
 const NOT_NOW = anyPhrase(
-  'could|may|might|would|will|if|set to|poised|expected|likely|risks?|faces?|facing|brink|looms?|fears?',
-  'calls? for|urges?|demands?|warns?|threatens?|denies|plot|drill|anniversary|years ago|since'
+  'looms?|plot|drill|anniversary|years ago|(?:killed|dead|died)(?: (?!worst|deadliest|strongest|biggest)\\w+)* since'
 );
 
 /** For days after a grave turn, reports of other things mention it in such a clause. */
@@ -81,10 +84,11 @@ function tollOf(text: string): number {
 }
 
 function lineConsequence(line: string): Consequence {
-  const toll = tollOf(line);
-  const isGrave = toll >= GRAVE_TOLL || GRAVE.test(line.replace(BACKGROUND, ''));
+  const [happened = ''] = line.split(PROSPECT);
+  const toll = tollOf(happened);
+  const isGrave = toll >= GRAVE_TOLL || GRAVE.test(happened.replace(BACKGROUND, ''));
   if (isGrave && !NOT_NOW.test(line)) return 3;
-  if (isGrave || toll >= NATIONAL_TOLL || NATIONAL.test(line)) return 2;
+  if (toll >= NATIONAL_TOLL || GRAVE.test(line) || NATIONAL.test(line)) return 2;
   return PUBLIC.test(line) ? 1 : 0;
 }
 
