@@ -142,6 +142,43 @@ test('a later figure replaces the earlier one, in the headline too, as a correct
   assert.match(updated.corrections[0]?.current ?? '', /injured 31/);
 });
 
+test('the rest of a fact outlives its corrected figure', async () => {
+  await receive(
+    fire({
+      text: `An explosion destroyed the boiler house of the Halden paper mill, injuring 12 workers. ${SMOKE}`,
+    })
+  );
+  const { facts } = only(
+    await receive(
+      sampleArticle(
+        8,
+        'Halden paper mill fire injures 31',
+        `${INJURED.replace('12', '31')} ${OWNER}`
+      )
+    )
+  );
+  assert.ok(
+    facts.includes('An explosion destroyed the boiler house of the Halden paper mill.'),
+    facts.join()
+  );
+  assert.doesNotMatch(facts.join(), /12/);
+});
+
+test('a turn that only a headline gives still reaches the story', async () => {
+  await receive(fire());
+  const story = only(
+    await receive(
+      sampleArticle(
+        9,
+        'Halden paper mill reopens after fire',
+        'The Halden paper mill reopened after the fire.'
+      )
+    )
+  );
+  assert.match(story.headline, /reopens/);
+  assert.match(story.facts.join(), /reopen/);
+});
+
 test('an edited figure gives one correction, even if the model is away at first', async () => {
   const article = fire();
   const first = only(await receive(article));

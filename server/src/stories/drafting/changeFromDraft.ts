@@ -9,6 +9,7 @@ import { revisionsOf } from '../eventReports.ts';
 import { isMajor } from '../ranking/assess.ts';
 import { reconsiderRunnerUp } from '../selection/admitDevelopments.ts';
 import { recordDecision, updateDevelopment } from './dossier.ts';
+import { keepRemainders } from './keepRemainders.ts';
 import { firstText, mergeDraft } from './mergeDraft.ts';
 import { recheckText } from './recheckText.ts';
 import { saveStory } from './saveStory.ts';
@@ -64,10 +65,11 @@ async function update(
 ): Promise<Change> {
   const current = await recheckText(context, dossier, story);
   const now = context.now();
-  const text = draft.checked
+  const merged = draft.checked
     ? mergeDraft(current, textOf(draft.checked), dossier, now)
     : { ...current, news: [] };
-  const corrections = text.corrections.length - story.corrections.length;
+  const corrected = merged.corrections.slice(story.corrections.length);
+  const text = await keepRemainders(merged, corrected, dossier.reports, context.meaning);
   return {
     dossier,
     write: async (db) => {
@@ -80,8 +82,9 @@ async function update(
         drafted: markDrafted(dossier, draft),
       });
       await recordDecision(db, story.id, now, {
-        outcome: corrections > 0 ? 'Corrected' : text.news.length > 0 ? 'Updated' : 'Unchanged',
-        detail: `redrafted. New facts: ${text.news.length}. Corrections: ${corrections}.`,
+        outcome:
+          corrected.length > 0 ? 'Corrected' : text.news.length > 0 ? 'Updated' : 'Unchanged',
+        detail: `redrafted. New facts: ${text.news.length}. Corrections: ${corrected.length}.`,
         refusals: draft.refusals,
       });
     },

@@ -142,10 +142,12 @@ function bestFacts(facts: Line[], count: number, drafted: Line[], dossier: Dossi
 function supersedes({ headline, facts }: StoryText, current: Line, dossier: Dossier): boolean {
   if (echoes(headline, current.text)) return false;
   const newsrooms = newsroomsBehind(headline, dossier);
-  if (!isWide(dossier.development.assessment)) {
-    return isNewLine(headline, dossier) && newsrooms >= newsroomsBehind(current, dossier);
-  }
   const isTurn = takesTurn(readSentence(headline.text), [readSentence(current.text)]);
+  if (!isWide(dossier.development.assessment)) {
+    return (
+      isNewLine(headline, dossier) && (isTurn || newsrooms >= newsroomsBehind(current, dossier))
+    );
+  }
   return headline.text !== facts[0]?.text && (newsrooms > 1 || isTurn);
 }
 
@@ -162,9 +164,23 @@ export function mergeDraft(
   const isDifferent = ({ text }: Line): boolean =>
     corrected.facts.every((fact) => compareFacts(fact.text, text) === 'different');
 
-  const added = fresh
-    .filter(isDifferent)
-    .slice(0, Math.max(PLACES_FOR_NEWS, LIMITS.maxFacts - corrected.facts.length));
+  const told = [current.headline, ...corrected.facts].map(({ text }) => readSentence(text));
+  const isTurn = ({ text }: Line): boolean => takesTurn(readSentence(text), told);
+  const candidates = fresh.filter(isDifferent);
+  // A model may give the turn in its headline alone, which has passed the same checks as a fact.
+  if (
+    candidates.length === 0 &&
+    isTurn(draft.headline) &&
+    isNewLine(draft.headline, dossier) &&
+    figuresOf(draft.headline.text).size === 0
+  ) {
+    fresh.push({ ...draft.headline, text: draft.headline.text.replace(/\.?$/, '.') });
+    candidates.push(...fresh.slice(-1));
+  }
+  const added = candidates.slice(
+    0,
+    Math.max(PLACES_FOR_NEWS, LIMITS.maxFacts - corrected.facts.length)
+  );
   const kept = bestFacts(corrected.facts, LIMITS.maxFacts - added.length, draft.facts, dossier);
   const hasMovedOn = added.length > 0 && supersedes(draft, current.headline, dossier);
   const facts = hasMovedOn ? [...added, ...kept] : [...kept, ...added];

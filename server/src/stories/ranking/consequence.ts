@@ -29,7 +29,7 @@ const GRAVE = anyPhrase(
   'wins (?:\\S+ ){0,2}(?:presidency|(?:presidential|general) election)|elected (?:president|pope)',
   '(?:agree|sign|reach)\\w* (?:\\S+ ){0,2}(?:cease-?fire|peace (?:deal|treaty|agreement))',
   'magnitude[ -][7-9](?:\\.\\d)?|[7-9]\\.\\d[ -]magnitude|tsunami|(?:airliner|passenger (?:plane|jet)) crash\\w*',
-  'declar\\w+ (?:\\S+ ){0,3}(?:pandemic|famine|health emergency)'
+  'declar\\w+ (?:\\S+ ){0,6}(?:pandemic|famine|health emergency)'
 );
 const NATIONAL = anyPhrase(
   'budget|interest rates?|central bank|inflation|recession|unemployment|tariffs?|sanctions?|trade deal',
