@@ -12,16 +12,23 @@ export interface MuteFilter {
   apply<T extends Story>(story: T): T | null;
 }
 
-// The server tests one story against thousands of readers' keywords.
-const wordsByStory = new WeakMap<Story, string>();
+interface Wording {
+  spaced: string;
+  words: Set<string>;
+}
 
-function storyWords(story: Story): string {
-  let words = wordsByStory.get(story);
-  if (words === undefined) {
-    words = [story.headline, ...story.facts].map(spacedWords).join('\n');
-    wordsByStory.set(story, words);
-  }
-  return words;
+function readWording(texts: string[]): Wording {
+  const spaced = texts.map(spacedWords).join('\n');
+  return { spaced, words: new Set(spaced.split(' ')) };
+}
+
+// The server tests one story against thousands of readers' keywords.
+const wordings = new WeakMap<Story, Wording>();
+
+function storyWording(story: Story): Wording {
+  const wording = wordings.get(story) ?? readWording([story.headline, ...story.facts]);
+  wordings.set(story, wording);
+  return wording;
 }
 
 export const namesPublisher = (text: string, publisher: string): boolean =>
@@ -69,21 +76,25 @@ export function createMuteFilter(mutes: readonly MuteRule[]): MuteFilter {
     mutes.filter((mute) => mute.kind === kind).map((mute) => mute.value);
   const categories = new Set(valuesOf('category').map(foldText));
   const publishers = new Set(valuesOf('publisher').map(foldText));
-  const keywords = valuesOf('keyword').map(spacedWords);
+  const keywords = valuesOf('keyword')
+    .map(spacedWords)
+    .map((spaced) => ({ spaced, firstWord: spaced.slice(1, spaced.indexOf(' ', 1)) }));
 
   const mutesCategory = (name: string): boolean =>
     categories.size > 0 && categories.has(foldText(name));
   const mutesPublisher = (name: string): boolean =>
     publishers.size > 0 && publishers.has(foldText(name));
-  const hasKeyword = (words: string): boolean => keywords.some((each) => words.includes(each));
+  // Looking up a keyword's first word is far quicker than searching the text for it.
+  const hasKeyword = ({ spaced, words }: Wording): boolean =>
+    keywords.some((keyword) => words.has(keyword.firstWord) && spaced.includes(keyword.spaced));
 
   return {
     mutesCategory,
     mutesPublisher,
-    mutesText: (text) => hasKeyword(spacedWords(text)),
+    mutesText: (text) => hasKeyword(readWording([text])),
     apply(story) {
       if (mutesCategory(story.category)) return null;
-      if (keywords.length > 0 && hasKeyword(storyWords(story))) return null;
+      if (keywords.length > 0 && hasKeyword(storyWording(story))) return null;
       return withoutPublishers(story, mutesPublisher);
     },
   };

@@ -44,6 +44,11 @@ test('a bad parameter gets a 400 that names it', async () => {
   assert.equal((await device.saveProfile({ pushToken: 'x'.repeat(200_000) })).statusCode, 413);
 });
 
+test("a search is kept out of the phone's HTTP cache", async () => {
+  const answer = await createTestDevice(api).request('/headlines?q=beekeeping');
+  assert.deepEqual([answer.statusCode, answer.headers['cache-control']], [200, 'no-store']);
+});
+
 test('no input to any documented route causes a 500', async () => {
   const { paths } = (await api.inject('/openapi.json')).json();
   const routes = Object.entries(paths).flatMap(([path, methods]) =>

@@ -42,6 +42,12 @@ const ignoreTypeOfEmptyBody: onRequestHookHandler = ({ raw: { headers } }, _repl
   done();
 };
 
+/** Unless a route says otherwise. A phone's HTTP cache would keep search terms past a reset. */
+const forbidStoring: onRequestHookHandler = (_request, reply, done) => {
+  reply.header('cache-control', 'no-store');
+  done();
+};
+
 export async function createApi(context: Context): Promise<Api> {
   const api: Api = fastify({
     loggerInstance: context.log as FastifyBaseLogger,
@@ -66,6 +72,7 @@ export async function createApi(context: Context): Promise<Api> {
       schema.response = { '4xx': errorSchema, '5xx': errorSchema, ...(schema.response ?? {}) };
   });
   api.addHook('onRequest', ignoreTypeOfEmptyBody);
+  api.addHook('onRequest', forbidStoring);
   if (context.settings.METRICS_PORT !== undefined) api.addHook('onResponse', countRequest);
 
   // No cookies are involved, so any origin may read what any phone may.

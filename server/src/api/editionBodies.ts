@@ -10,9 +10,12 @@ import { loadMutes } from './readers.ts';
 import type { Database } from '../storage/database.ts';
 import type { Edition } from './editions.ts';
 import type { Reader } from './readers.ts';
+import type { StoriesPage, Story } from '@evenbrief/core/contract/story';
 
-const BYTES_KEPT = 48 * 1024 * 1024;
-const MUTE_LISTS_KEPT = 50_000;
+const BYTES_KEPT = 24 * 1024 * 1024;
+const MUTE_LISTS_KEPT = 20_000;
+// Half the work of the default level, for a tenth more bytes.
+const QUICK_GZIP = { level: 3 };
 
 const compress = promisify(gzip);
 
@@ -21,6 +24,20 @@ export type Encoding = 'gzip' | 'identity';
 interface Body {
   etag: string;
   bytes: Buffer;
+}
+
+const storyBytes = new WeakMap<Story, Buffer>();
+const COMMA = Buffer.from(',');
+
+/** The same bytes as `JSON.stringify`, with each story serialised only once for all readers. */
+function serialise({ stories, ...rest }: StoriesPage): Buffer {
+  const parts = stories.flatMap((story) => {
+    const bytes = storyBytes.get(story) ?? Buffer.from(JSON.stringify(story));
+    storyBytes.set(story, bytes);
+    return [COMMA, bytes];
+  });
+  const ending = `],${JSON.stringify(rest).slice(1)}`;
+  return Buffer.concat([Buffer.from('{"stories":['), ...parts.slice(1), Buffer.from(ending)]);
 }
 
 /**
@@ -53,8 +70,8 @@ export function createBodyCache(
     etags.set(`${edition.tag} ${mutes.key}`, etag);
 
     const encode = async (): Promise<Buffer> => {
-      const json = Buffer.from(JSON.stringify({ ...edition.page, stories }));
-      return encoding === 'gzip' ? compress(json) : json;
+      const json = serialise({ ...edition.page, stories });
+      return encoding === 'gzip' ? compress(json, mutes.key ? QUICK_GZIP : {}) : json;
     };
     return { etag, bytes: await bodies.forceFetch(etag + encoding, { context: encode }) };
   };
