@@ -98,6 +98,28 @@ test('two earthquakes in two countries stay two', async () => {
   );
 });
 
+test('the same kind of news about two firms, or in two towns, stays two stories', async () => {
+  const cuts = (firm: string, jobs: number): Article =>
+    sampleArticle(
+      8,
+      `${firm} cuts ${jobs} jobs`,
+      `${firm} cut ${jobs} jobs on Wednesday. Unions were told by letter.`
+    );
+  const fire = (town: string): Article =>
+    sampleArticle(
+      8,
+      `Fire at ${town} warehouse`,
+      `Crews put out a fire at a warehouse in ${town}. The ring road was closed overnight.`
+    );
+  const stories = await receive(
+    cuts('Norvik', 400),
+    cuts('Halden', 90),
+    fire('Leeds'),
+    fire('Bristol')
+  );
+  assert.equal(stories.length, 4);
+});
+
 test('six differently worded reports of one event give one story, whose id and time stay', async () => {
   const seen = new Set<string>();
   for (const article of ferry(0.5)) {

@@ -1,9 +1,12 @@
-import { contentTerms } from '@evenbrief/core/editorial/text/terms';
+import { namesIn } from '@evenbrief/core/editorial/text/names';
+import { splitSentences } from '@evenbrief/core/editorial/text/sentences';
+import { contentTerms, termsIn } from '@evenbrief/core/editorial/text/terms';
 import { tokenise } from '@evenbrief/core/editorial/text/tokens';
 
 import { countriesNamed, COUNTRY_NAMES } from '../ranking/countriesNamed.ts';
 
 import type { Embedder } from '../embedder.ts';
+import type { Token } from '@evenbrief/core/editorial/text/tokens';
 
 const LEAD_LENGTH = 400;
 const TERMS_KEPT = 80;
@@ -14,6 +17,10 @@ export const COUNTRY_MARK = '~';
 /** A term of each article whose title names a country. A text may name one in passing. */
 export const PLACED_BY_TITLE = '!placed';
 const COUNTRY_WEIGHT = 0.7;
+/** Likewise for other names. These only tell events apart, so they weigh next to nothing. */
+export const NAME_MARK = '^';
+export const NAMED_BY_TITLE = '!named';
+const NAME_MARK_WEIGHT = 0.001;
 
 const NEWS_WORDS = `said told announced reported according statement spokesperson confirmed officials
   authorities government ministry minister president police people man woman country national state
@@ -50,18 +57,33 @@ interface GroupableArticle {
   publishedAt: Date;
 }
 
+type Wording = Pick<GroupableArticle, 'title' | 'text'>;
+
 const leadOf = (text: string): string => text.slice(0, LEAD_LENGTH);
 
+interface Words {
+  titleTerms: Set<string>;
+  sentences: Token[][];
+}
+
+const readWords = ({ title, text }: Wording): Words => ({
+  titleTerms: new Set(contentTerms(title)),
+  sentences: splitSentences(leadOf(text)).map(tokenise),
+});
+
 /** Term weights of unit length. Words of the title and names count for more. */
-export function weighTerms({ title, text }: { title: string; text: string }): Map<string, number> {
+export function weighTerms(
+  { title, text }: Wording,
+  { titleTerms, sentences } = readWords({ title, text })
+): Map<string, number> {
   const weights = new Map<string, number>();
   // Only the text can show a name, because many publishers capitalise every word of a title.
   const names = new Set<string>();
-  for (const { term, kind } of tokenise(leadOf(text))) {
+  for (const { term, kind } of sentences.flat()) {
     if (term && kind === 'capitalised' && weights.size > 0) names.add(term);
     if (term) weights.set(term, 1);
   }
-  for (const term of new Set(contentTerms(title))) {
+  for (const term of titleTerms) {
     weights.set(term, (weights.get(term) ?? 0) + TITLE_WEIGHT);
   }
   for (const [term, weight] of weights) {
@@ -77,6 +99,17 @@ export function weighTerms({ title, text }: { title: string; text: string }): Ma
   return weights;
 }
 
+function withNamesMarked(
+  terms: Map<string, number>,
+  { titleTerms, sentences }: Words
+): Map<string, number> {
+  const names = termsIn(sentences.flatMap(namesIn).flat()).filter((term) => !WEAK_TERMS.has(term));
+  for (const name of names) terms.set(NAME_MARK + name, NAME_MARK_WEIGHT);
+  // Lighter still, so that a large event drops it before any of its names.
+  if (names.some((name) => titleTerms.has(name))) terms.set(NAMED_BY_TITLE, NAME_MARK_WEIGHT ** 2);
+  return terms;
+}
+
 export async function clustersOf(
   articles: GroupableArticle[],
   embedder: Embedder
@@ -87,13 +120,14 @@ export async function clustersOf(
   return articles.map((article, index) => {
     const vector = vectors[index];
     if (!vector) throw new Error('The embedder gave fewer vectors than it was given texts.');
+    const words = readWords(article);
     const at = article.publishedAt.getTime();
     return {
       id: article.id,
       size: 1,
       bareTitles: article.text ? 0 : 1,
       vector,
-      terms: weighTerms(article),
+      terms: withNamesMarked(weighTerms(article, words), words),
       firstAt: at,
       meanAt: at,
       lastAt: at,

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
 
-import { COUNTRY_MARK, PLACED_BY_TITLE } from './cluster.ts';
+import { COUNTRY_MARK, NAME_MARK, NAMED_BY_TITLE, PLACED_BY_TITLE } from './cluster.ts';
 
 import type { Cluster } from './cluster.ts';
 
@@ -9,6 +9,8 @@ const LOOSENESS_COST = 0.5;
 const TIME_COST = 0.1;
 /** Two earthquakes, or two cuts in interest rates, differ in little but the place. */
 const OTHER_COUNTRY_COST = 0.25;
+/** Two firms' job cuts, or fires in two towns, can differ in nothing but the name. */
+const OTHER_NAMES_COST = 0.4;
 /** Unrelated events can share one weighty term, such as a town or a company. */
 const ONE_TERM_DISCOUNT = 0.6;
 /** Titles alone have less in common than titles with text. This makes up for it. */
@@ -70,6 +72,14 @@ function areInOtherCountries(a: Cluster, b: Cluster): boolean {
   );
 }
 
+function areAboutOtherNames(a: Cluster, b: Cluster): boolean {
+  const mentions = (one: Cluster, other: Cluster): boolean =>
+    other.terms.keys().some((term) => term[0] === NAME_MARK && one.terms.has(term.slice(1)));
+  return (
+    a.terms.has(NAMED_BY_TITLE) && b.terms.has(NAMED_BY_TITLE) && !mentions(a, b) && !mentions(b, a)
+  );
+}
+
 /** It needs shared terms, and an event that several titles have formed without it. */
 function bareTitlesAllowance(a: Cluster, b: Cluster, terms: number): number {
   const bareShare = (a.bareTitles / a.size) * (b.bareTitles / b.size);
@@ -99,6 +109,7 @@ export function likeness(
     termWeight * terms +
     Math.max(quietAllowance, bareTitlesAllowance(a, b, terms)) -
     (areInOtherCountries(a, b) ? OTHER_COUNTRY_COST : 0) -
+    (areAboutOtherNames(a, b) ? OTHER_NAMES_COST : 0) -
     TIME_COST * gap
   );
 }
