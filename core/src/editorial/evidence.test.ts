@@ -64,6 +64,54 @@ describe('a fact is refused for', () => {
       'Ilves said the dam is ‘now safe’.',
       /exact words/,
     ],
+    [
+      'two names exchanged',
+      'Nordbank agreed to buy Finlo for €3bn.',
+      'Finlo agreed to buy Nordbank for €3bn.',
+      /other way round/,
+    ],
+    [
+      'a score turned round',
+      'The council voted 14-9 to close the dam.',
+      'The council voted 9-14 to close the dam.',
+      /other way round/,
+    ],
+    [
+      'a passive made active',
+      'The captain was questioned by police.',
+      'The captain questioned police.',
+      /other way round/,
+    ],
+    [
+      'an order turned round',
+      'The train left Tarn before the strike.',
+      'The train left Tarn after the strike.',
+      /"before"/,
+    ],
+    [
+      'an added manner',
+      'The Tarn council voted to close the dam.',
+      'The Tarn council voted unanimously to close the dam.',
+      /No passage/,
+    ],
+    [
+      'another place’s number',
+      'Twelve people in Tarn and three in Velia fell ill.',
+      'Three people in Tarn fell ill.',
+      /something else/,
+    ],
+    [
+      'a currency without a sign',
+      'Fines start at 500 pesos.',
+      'Fines start at 500 dollars.',
+      /figure/,
+    ],
+    [
+      'an approval that is awaited',
+      'The bill still needs approval from the Senate.',
+      'The Senate approved the bill.',
+      /still to come/,
+    ],
     ['a changed number', CRASH, 'A coach crash near Tarn killed 21 people.', /figure "21"/],
     [
       'a right number on the wrong subject',
@@ -451,6 +499,16 @@ test('the check of meaning can refuse a rewording, and is not asked about a copy
     [1, 0]
   );
   assert.deepEqual(asked, ['A coach crashed near Tarn.']);
+});
+
+test('a near synonym, the passive or another order of a list is no fault', async () => {
+  for (const [source, claim] of [
+    ['About 900 cars use the bridge each day.', 'Roughly 900 cars use the bridge daily.'],
+    ['Nordbank bought Finlo on Monday.', 'Finlo was acquired by Nordbank on Monday.'],
+    ['Velia and Norland signed a treaty.', 'Norland and Velia signed a treaty.'],
+  ] as const) {
+    assert.equal((await weigh(claim, report(source))).fault, null, claim);
+  }
 });
 
 test('every quote is word for word and at most 300 characters, whatever the text', async () => {

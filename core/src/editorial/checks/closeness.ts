@@ -5,6 +5,7 @@ import { coverage, termsIn } from '../text/terms.ts';
 import { termSet } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
 import { areOnSameSide } from './outcomes.ts';
+import { roleFault } from './roles.ts';
 
 import type { Sentence } from '../text/terms.ts';
 import type { Token } from '../text/tokens.ts';
@@ -14,8 +15,31 @@ export const NO_PASSAGE = 'No passage of the sources says this. Stay close to th
 
 const LEAST_COVERAGE = 0.75;
 const LIGHT_TERMS = termSet(`say tell state announce report occur happen take place make get go come
-  receive include locate new total`);
+  receive include locate new total remain currently roughly approximately nearly almost`);
+/** Close enough to stand in for each other in a sentence that otherwise agrees. */
+const NEAR_MEANINGS =
+  `buy acquire purchase, beat defeat, sue lawsuit file, rescue save, slow ease cool,
+  keep hold maintain, carry aboard board, day daily, week weekly, month monthly, year annual yearly,
+  hit strike, need require, build construct, finish complete, help aid assist, find discover,
+  ship vessel boat, plane aircraft jet airliner, company firm, deal agreement pact, postpone delay,
+  ban prohibit bar, approve pass adopt, raise rise hike, cut lower, cancel scrap, repair fix,
+  halt stop suspend, investigation inquiry probe, choose select pick, pupil student, ill sick,
+  reopen resume restart, supply provide, expand extend, road highway motorway, rail railway railroad,
+  plant factory, shop store, lawmaker legislator, protest demonstration, power electricity,
+  job position, crash collision collide, due schedule, fund finance`
+    .split(',')
+    .map(termSet);
 const BACK_REFERENCES = wordSet('he she it they his her its their the');
+
+/** The claim with each near synonym read as the passage's own word. */
+function inWordsOf({ terms }: Passage, claim: Sentence): Sentence {
+  const tokens = claim.tokens.map((token) => {
+    if (terms.has(token.term)) return token;
+    const near = NEAR_MEANINGS.find((group) => group.has(token.term)) ?? [];
+    return { ...token, term: [...near].find((term) => terms.has(term)) ?? token.term };
+  });
+  return { ...claim, tokens, terms: new Set(termsIn(tokens)) };
+}
 
 function looseFault(claim: Sentence, passage: Passage): string | null {
   const isNew = ({ term }: Token): boolean =>
@@ -24,8 +48,14 @@ function looseFault(claim: Sentence, passage: Passage): string | null {
   const addsPhrase = words.some(
     (word, at) => isNew(word) && words.slice(at + 1, at + 2).some(isNew)
   );
+  // One such word is a claim of its own: "unanimously", "deliberately".
+  const addsManner = words.some(
+    (word) => isNew(word) && /(?:ous|al|ate|ing|ent|ed)ly$/.test(word.word)
+  );
   const weighty = new Set([...claim.terms].filter((term) => !LIGHT_TERMS.has(term)));
-  return addsPhrase || coverage(weighty, passage.terms) < LEAST_COVERAGE ? NO_PASSAGE : null;
+  return addsPhrase || addsManner || coverage(weighty, passage.terms) < LEAST_COVERAGE
+    ? NO_PASSAGE
+    : null;
 }
 
 /** Catches a word of the source that was exchanged for another between the same neighbours. */
@@ -70,5 +100,11 @@ function stitchFault(claim: Sentence, { sentences }: Passage): string | null {
 }
 
 export function closenessFault(claim: Sentence, passage: Passage): string | null {
-  return looseFault(claim, passage) ?? swapFault(claim, passage) ?? stitchFault(claim, passage);
+  const read = inWordsOf(passage, claim);
+  return (
+    looseFault(read, passage) ??
+    swapFault(read, passage) ??
+    stitchFault(read, passage) ??
+    roleFault(read, passage)
+  );
 }

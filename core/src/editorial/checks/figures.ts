@@ -91,9 +91,12 @@ function borrowsSubject(claimed: Count, given: Count, rival: Count): boolean {
 }
 
 /** "Exports rose 9%" from "exports rose 4% and imports 9%": it has only the rival's clause. */
-function borrowsClause(claimed: Count, given: Count, rival: Count): boolean {
-  const [ours = [], own = [], others = []] = [claimed, given, rival].map(({ clause }) =>
-    termsIn(clause)
+function borrowsClause(
+  counts: [claimed: Count, given: Count, rival: Count],
+  only?: Token['kind']
+): boolean {
+  const [ours = [], own = [], others = []] = counts.map(({ clause }) =>
+    termsIn(clause.filter(({ kind }) => kind === (only ?? kind)))
   );
   const ownOnly = own.filter((term) => !others.includes(term));
   return (
@@ -118,7 +121,11 @@ function hasOtherSubject(claim: Sentence, claimed: Count, given: Count, all: Cou
   return (
     borrowsNoun(claim, claimed, given) ||
     rivals.some(
-      (rival) => borrowsSubject(claimed, given, rival) || borrowsClause(claimed, given, rival)
+      (rival) =>
+        borrowsSubject(claimed, given, rival) ||
+        borrowsClause([claimed, given, rival]) ||
+        // "Three in Ontario fell ill" from "twelve in Ontario and three in Quebec fell ill".
+        (rival.sentence === given.sentence && borrowsClause([claimed, given, rival], 'capitalised'))
     )
   );
 }

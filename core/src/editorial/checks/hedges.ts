@@ -36,7 +36,12 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
       forecasts predicted predicts projected set_to due_to poised_to scheduled slated prepares_to
       preparing_to vow vows vowed promised promises pledged pledges`),
   ],
-  ['still to come', wordSet('will would going_to is_to are_to')],
+  [
+    'still to come',
+    wordSet(
+      'will would going_to is_to are_to needs_approval requires_approval must_still awaits awaiting'
+    ),
+  ],
 ];
 
 /** The hedges with which a claim may report each hedge of its source. */

@@ -21,8 +21,8 @@ export function nameFault(claim: Sentence, passage: Passage): string | null {
 }
 
 const BETWEEN_ACTOR_AND_VERB = wordSet('has have had will also on');
-const PASSIVE_MARKS = wordSet('is are was were be been');
-const MUTUAL_VERBS = termSet('meet marry play face join agree sign speak talk draw');
+export const PASSIVE_MARKS = wordSet('is are was were be been');
+export const MUTUAL_VERBS = termSet('meet marry play face join agree sign speak talk draw');
 
 interface Act {
   verb: Token;

@@ -42,6 +42,9 @@ const VAGUE_AMOUNTS = wordSet('tens dozens hundreds thousands millions billions'
 const ORDINAL_ENDINGS = wordSet('st nd rd th');
 const CURRENCY_SIGNS = wordGroups('$ usd, £ gbp, € eur, ¥, ₹ rs inr');
 const UNITS = wordGroups(`% percent pct, $ dollar dollars, £ pound pounds, € euro euros, ¥ yen,
+  peso pesos, franc francs, yuan, naira, shilling shillings, rouble roubles ruble rubles, lira, baht,
+  krona kronor krone kroner, dinar dinars, dirham dirhams, riyal riyals, ringgit, rupiah, taka, rand,
+  cedi cedis, zloty zlotys, shekel shekels, reais,
   ₹ rupee rupees, percentage, km kilometre kilometres kilometer kilometers kph, mile miles mph,
   metre metres meter meters, foot feet ft, cm centimetres centimeters, mm millimetres millimeters,
   inch inches, kg kilogram kilograms kilos, ton tons tonne tonnes, acre acres, hectare hectares,
