@@ -15,7 +15,7 @@ const stories = [
 ];
 const brief = sampleBrief({ stories });
 
-it('lets a reader hear exactly the headlines and facts that their timeline shows', () => {
+it('lets a reader hear exactly the headlines and facts that their timeline shows', async () => {
   const mutes = fc.subarray([
     { kind: 'category', value: 'sports' },
     { kind: 'publisher', value: 'harbour times' },
@@ -34,7 +34,7 @@ it('lets a reader hear exactly the headlines and facts that their timeline shows
       applyMutes(stories, filter).map(({ headline, facts }) => [headline, ...facts])
     );
   };
-  fc.assert(fc.property(mutes, agreesWithTimeline), { seed: 4, numRuns: 300 });
+  await fc.assert(fc.property(mutes, agreesWithTimeline), { seed: 4, numRuns: 300 });
 });
 
 it("skips a muted publisher's facts and name, in as few jumps as it can", () => {

@@ -52,9 +52,9 @@ test('a fact that sets two publishers side by side goes when either is muted', (
   ]);
 });
 
-test('a publisher mute leaves no trace of it, and muting twice changes nothing more', () => {
+test('a publisher mute leaves no trace of it, and muting twice changes nothing more', async () => {
   const names = ['Alder Post', 'Birch Mail', 'Cedar News', 'Damson Star'];
-  fc.assert(
+  await fc.assert(
     fc.property(
       fc.shuffledSubarray(names, { minLength: 1 }),
       fc.subarray(names),

@@ -75,19 +75,19 @@ it(
   })
 );
 
-it('leaves ordinary words as they are', () => {
-  fc.assert(
+it('leaves ordinary words as they are', async () => {
+  await fc.assert(
     fc.property(fc.lorem({ mode: 'sentences' }), (text) => spokenForm(text) === text),
     { seed: 4 }
   );
 });
 
-it('breaks a long sentence at a comma, and never loses or reorders a letter', () => {
+it('breaks a long sentence at a comma, and never loses or reorders a letter', async () => {
   assert.deepEqual(splitIntoBreaths('The ferry left at dawn, and it was back by noon.', 30), [
     'The ferry left at dawn,',
     'and it was back by noon.',
   ]);
-  fc.assert(
+  await fc.assert(
     fc.property(fc.string({ maxLength: 400, size: 'max' }), (text) => {
       const parts = splitIntoBreaths(text, 40);
       assert.ok(parts.every((part) => part.length <= 40));

@@ -193,9 +193,9 @@ const debris = fc.oneof(
   fc.string({ unit: 'binary', maxLength: 4 })
 );
 
-test('a damaged document gives sound items or a FeedError', () => {
+test('a damaged document gives sound items or a FeedError', async () => {
   const damage = fc.array(fc.tuple(fc.nat(500), fc.nat(8), debris), { maxLength: 4 });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.constantFrom(...Object.values(DOCUMENTS)), damage, (document, edits) => {
       const damaged = edits.reduce(
         (text, [at, cut, added]) => text.slice(0, at) + added + text.slice(at + cut),
@@ -205,13 +205,13 @@ test('a damaged document gives sound items or a FeedError', () => {
     }),
     { seed: 8, numRuns: 400 }
   );
-  fc.assert(fc.property(fc.uint8Array(), assertSound), { seed: 8 });
+  await fc.assert(fc.property(fc.uint8Array(), assertSound), { seed: 8 });
 });
 
-test('nothing inside one item harms the next', () => {
+test('nothing inside one item harms the next', async () => {
   const field = fc.array(debris).map((parts) => parts.join(''));
   const item = fc.record({ title: field, link: field, description: field, pubDate: field });
-  fc.assert(
+  await fc.assert(
     fc.property(item, (hostile) => {
       const document = rssDocument([hostile, { title: TITLE, link: LINK }]);
       assertSound(Buffer.from(document));

@@ -63,7 +63,7 @@ test('an agency is credited by byline or dateline, and not for being quoted', ()
   );
 });
 
-test('significance of 80 needs three independent newsrooms whose dates can be trusted', () => {
+test('significance of 80 needs three independent newsrooms whose dates can be trusted', async () => {
   const title = 'President assassinated as army seizes power';
   const holds = fc.property(
     fc.array(fc.boolean(), { minLength: 1, maxLength: 30 }),
@@ -79,7 +79,7 @@ test('significance of 80 needs three independent newsrooms whose dates can be tr
       assert.ok(score >= 0 && score < (trusted.filter(Boolean).length < 3 ? 80 : 101));
     }
   );
-  fc.assert(holds, { seed: 3 });
+  await fc.assert(holds, { seed: 3 });
   assert.ok(weigh(carriedIn('US GB FR', title), 3).score >= 80);
   assert.ok(weigh(carriedIn('US GB FR', title), 200).score < 80);
   assert.ok(weigh(carriedIn('US GB FR', 'Minister opens a bridge'), 3).score < 80);

@@ -28,7 +28,7 @@ function admittedByDay(scores: number[], isLive: boolean): number[] {
   );
 }
 
-test('about 30 a day are admitted, live or from a backlog, however many compete and tie', () => {
+test('about 30 a day are admitted, live or from a backlog, however many compete and tie', async () => {
   const scores = fc.array(fc.noBias(fc.integer({ min: 10, max: 60 })), {
     minLength: 300,
     maxLength: 1500,
@@ -38,7 +38,7 @@ test('about 30 a day are admitted, live or from a backlog, however many compete 
     for (const count of admittedByDay(list, isLive).slice(1))
       assert.ok(count >= 18 && count <= 42, `${count} in a day`);
   });
-  fc.assert(holds, { seed: 11, numRuns: 8, endOnFailure: true });
+  await fc.assert(holds, { seed: 11, numRuns: 8, endOnFailure: true });
 });
 
 test('a lone item fills a thin day, but not one whose news is well covered', () => {
@@ -50,4 +50,11 @@ test('a lone item fills a thin day, but not one whose news is well covered', () 
       1
     ).isAdmitted;
   assert.deepEqual([among(14), among(15)], [true, false]);
+});
+
+test('one of the most covered events gets into a full day whatever its score', () => {
+  const day = Array<Contender>(30).fill({ at: 0, score: 50, newsrooms: 3, isAdmitted: true });
+  const withNewsrooms = (newsrooms: number): boolean =>
+    judge({ at: 1, score: 25, newsrooms, isAdmitted: false }, day, 1).isAdmitted;
+  assert.deepEqual([withNewsrooms(3), withNewsrooms(6)], [false, true]);
 });
