@@ -43,6 +43,10 @@ export const browserNotifier: Notifier = {
     );
   },
 
+  async reword(alert) {
+    if (document.getElementById(ALERT_COLLAPSE_KEY)) await browserNotifier.show(alert);
+  },
+
   onOpen(handler) {
     handlers.add(handler);
     return () => handlers.delete(handler);

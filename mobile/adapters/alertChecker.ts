@@ -20,6 +20,8 @@ export interface Notifier {
   requestPermission(): Promise<boolean>;
   /** Replaces the alert that is showing. */
   show(alert: Alert): Promise<void>;
+  /** Changes its words without a sound. One that the reader has dismissed stays away. */
+  reword(alert: Alert): Promise<void>;
   clear(): Promise<void>;
   onOpen: AlertChannel['onReceive'];
 }
@@ -31,20 +33,28 @@ interface AlertChecker extends AlertChannel {
 
 // Nothing is pushed, so there is no address to register. Every phone has the same token.
 const POLLING_TOKEN = 'polling';
+// The server spaces alerts too, but one that came late could be close to the next.
+const LEAST_GAP_MS = LIMITS.alertGapMinutes * MINUTE_MS;
 
 const areAlertsOn = (): boolean => usePreferences.getState().alertsOn;
 
-function isDue(alert: Alert): boolean {
+async function present(alert: Alert, notifier: Notifier): Promise<void> {
   const { lastShown } = useAlertState.getState();
-  if (!lastShown) return true;
-  // The server spaces alerts too, but one that came late could be close to the next.
-  const sinceLast = Math.abs(Date.now() - lastShown.at);
-  return alert.id !== lastShown.id && sinceLast >= LIMITS.alertGapMinutes * MINUTE_MS;
+  const wording = [alert.headline, alert.fact].join('\n');
+  if (alert.id === lastShown?.id) {
+    if (wording === lastShown.wording) return;
+    await notifier.reword(alert);
+    useAlertState.setState({ lastShown: { ...lastShown, wording } });
+  } else if (!lastShown || Math.abs(Date.now() - lastShown.at) >= LEAST_GAP_MS) {
+    await notifier.show(alert);
+    useAlertState.setState({ lastShown: { id: alert.id, at: Date.now(), wording } });
+  }
 }
 
 async function checkOnce(notifier: Notifier): Promise<boolean> {
   await Promise.all([usePreferences.load(), useAlertState.load()]);
   if (areAlertsOn() && !(await notifier.hasPermission())) notePermissionDenied();
+  const { mutes } = usePreferences.getState();
   // The server decides, so it must first hear of any mute made while it was out of reach.
   if (!areAlertsOn() || !(await flushProfile())) return false;
 
@@ -57,9 +67,9 @@ async function checkOnce(notifier: Notifier): Promise<boolean> {
   if (!alert || !areAlertsOn()) {
     // Withdrawn, muted or no longer fresh.
     await notifier.clear();
-  } else if (isDue(alert)) {
-    await notifier.show(alert);
-    useAlertState.setState({ lastShown: { id: alert.id, at: Date.now() } });
+  } else if (mutes === usePreferences.getState().mutes) {
+    // An answer that predates a mute waits for the next check.
+    await present(alert, notifier);
   }
   return true;
 }

@@ -7,6 +7,7 @@ import * as Notifications from 'expo-notifications';
 import { t } from '@/i18n';
 
 import type { Notifier } from './alertChecker';
+import type { Alert } from '@evenbrief/core/contract/alert';
 
 const ANDROID_CHANNEL = 'breaking';
 
@@ -20,6 +21,14 @@ async function isChannelOpen(): Promise<boolean> {
     showBadge: false,
   });
   return channel?.importance !== Notifications.AndroidImportance.NONE;
+}
+
+async function post(alert: Alert, manner: Notifications.NotificationContentInput): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: ALERT_COLLAPSE_KEY,
+    content: { title: alert.headline, body: alert.fact, data: { alert }, ...manner },
+    trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL } : null,
+  });
 }
 
 export function createSystemNotifier(): Notifier {
@@ -46,12 +55,13 @@ export function createSystemNotifier(): Notifier {
       return granted;
     },
 
-    async show(alert) {
-      await Notifications.scheduleNotificationAsync({
-        identifier: ALERT_COLLAPSE_KEY,
-        content: { title: alert.headline, body: alert.fact, sound: true, data: { alert } },
-        trigger: Platform.OS === 'android' ? { channelId: ANDROID_CHANNEL } : null,
-      });
+    show: (alert) => post(alert, { sound: true }),
+
+    async reword(alert) {
+      const showing = await Notifications.getPresentedNotificationsAsync();
+      if (showing.some(({ request }) => request.identifier === ALERT_COLLAPSE_KEY)) {
+        await post(alert, { sound: false, interruptionLevel: 'passive' });
+      }
     },
 
     clear: () => Notifications.dismissNotificationAsync(ALERT_COLLAPSE_KEY),

@@ -8,7 +8,7 @@ export const useAlertState = createSavedStore({
   schema: z.object({
     isPermissionDenied: z.boolean(),
     hasSeenTopicChoice: z.boolean(),
-    lastShown: z.object({ id: z.string(), at: z.number() }).nullable(),
+    lastShown: z.object({ id: z.string(), at: z.number(), wording: z.string() }).nullable(),
   }),
   initial: () => ({ isPermissionDenied: false, hasSeenTopicChoice: false, lastShown: null }),
 });
