@@ -6,6 +6,9 @@ const STORIES_PER_DAY = 30;
 /** Where half a day's places go to events with so many newsrooms, a lone item would be filler. */
 const WELL_COVERED_NEWSROOMS = 3;
 
+/** Places beyond a full day for what many newsrooms report, however light its subject. */
+const MOST_COVERED_PLACES = 6;
+
 /** A development, as far as it matters to the others of its pool. */
 export interface Contender {
   at: number;
@@ -44,9 +47,13 @@ export function judge(candidate: Contender, pool: Contender[], now: number): Ver
   const isFiller =
     candidate.newsrooms === 1 &&
     (best[STORIES_PER_DAY / 2 - 1]?.newsrooms ?? 0) >= WELL_COVERED_NEWSROOMS;
+  const isMostCovered =
+    candidate.newsrooms > WELL_COVERED_NEWSROOMS &&
+    best.filter(({ newsrooms }) => newsrooms > candidate.newsrooms).length < STORIES_PER_DAY / 2;
   return {
     isAdmitted:
       isMajor(candidate.score) ||
+      (isMostCovered && excess() < MOST_COVERED_PLACES) ||
       (!isFiller && ahead < STORIES_PER_DAY && ahead + 2 * excess() < STORIES_PER_DAY),
     ahead,
     newsroomsNeeded: best[STORIES_PER_DAY - 1]?.newsrooms ?? 1,
