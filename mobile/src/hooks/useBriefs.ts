@@ -4,7 +4,14 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { useQuery } from '@tanstack/react-query';
 
-import { briefDays, briefsQuery, editionOf, refreshBriefs, restoreBriefs } from '@/services/briefs';
+import {
+  briefDays,
+  briefsQuery,
+  dropWithdrawnBriefs,
+  editionOf,
+  refreshBriefs,
+  restoreBriefs,
+} from '@/services/briefs';
 import { useBriefList } from '@/stores/briefs';
 import { useCalendar } from '@/stores/calendar';
 import { usePreferences } from '@/stores/preferences';
@@ -41,6 +48,7 @@ export function useBriefs(): string[] {
     const subscriptions = [
       refreshWhenChanged(usePreferences, editionOf),
       refreshWhenChanged(useCalendar, (calendar) => calendar.today),
+      useWithdrawnStories.subscribe(dropWithdrawnBriefs),
       refreshWhenChanged(useWithdrawnStories, ({ ids }) => ids.join()),
     ];
     return () => subscriptions.forEach((stop) => stop());

@@ -16,6 +16,7 @@ import { restartSession } from '@/services/session';
 import { useDownloads } from '@/stores/briefs';
 import { useCalendar } from '@/stores/calendar';
 import { addMute, updatePreferences } from '@/stores/preferences';
+import { noteWithdrawals } from '@/stores/withdrawnStories';
 
 import { testServer } from '../support/testServer';
 import { freshInstall } from '../support/testServices';
@@ -264,4 +265,13 @@ test('a reset stops the sound and leaves no audio, even from a download that was
   await settle(() => slow.resolve(undefined));
   expect(nativePlayer).toMatchObject({ uri: null, paused: true });
   expect([...files, ...Object.values(useDownloads.getState()).filter(Boolean)]).toEqual([]);
+});
+
+test('a brief that tells a withdrawn story stops and leaves, even if the list cannot be read', async () => {
+  serve(today, sampleBrief({ id: 'sound', date: yesterday.date, stories: stories.slice(0, 2) }));
+  await openAndPlay();
+  testServer.on('GET /briefs', () => 'unreachable');
+  await settle(() => noteWithdrawals(['tax'], []));
+  expect(nativePlayer).toMatchObject({ uri: null, paused: true });
+  expect(screen.getByTestId('brief-card')).toHaveTextContent(/March 9/);
 });

@@ -8,6 +8,7 @@ import { useBriefList, useBriefListCheck } from '@/stores/briefs';
 import { isRunning, isSameEdition, useListening, usePlayback } from '@/stores/playback';
 import { usePreferences } from '@/stores/preferences';
 import { showToast } from '@/stores/toast';
+import { useWithdrawnStories } from '@/stores/withdrawnStories';
 import { currentDay, currentTimeZone } from '@/utils/days';
 
 import { ApiError, revalidate } from '../api';
@@ -17,6 +18,7 @@ import { queryClient } from '../queryClient';
 import { downloadAudio, keepOnlyAudioOf } from './downloads';
 
 import type { Preferences } from '@/stores/preferences';
+import type { Brief } from '@evenbrief/core/contract/brief';
 
 const NOT_FOUND = 404;
 
@@ -28,7 +30,9 @@ export const briefDays = (today: string): string[] =>
   Array.from({ length: LIMITS.briefDays }, (_, back) => addDays(today, -back));
 
 const loadStores = (): Promise<unknown> =>
-  Promise.all([usePreferences.load(), useBriefList.load(), useListening.load()]);
+  Promise.all(
+    [usePreferences, useBriefList, useListening, useWithdrawnStories].map((store) => store.load())
+  );
 
 function tidyAudio(): Promise<void> {
   const { brief: docked } = usePlayback.getState();
@@ -61,6 +65,19 @@ function followListInPlayer(edition: string): void {
     showToast({ message: t(replacement ? 'player.updated' : 'player.pulled') });
 }
 
+/** The timeline can learn of a withdrawal and the connection be lost before the list is read. */
+export function dropWithdrawnBriefs(): void {
+  const { ids } = useWithdrawnStories.getState();
+  const isSound = ({ storyIds }: Brief): boolean => !storyIds.some((id) => ids.includes(id));
+  const { briefs } = useBriefList.getState();
+  if (!briefs.every(isSound)) useBriefList.setState({ briefs: briefs.filter(isSound), etag: null });
+
+  const { brief, status } = usePlayback.getState();
+  if (!brief || isSound(brief)) return;
+  closePlayer();
+  if (isRunning(status)) showToast({ message: t('player.pulled') });
+}
+
 async function fetchList({ signal }: { signal: AbortSignal }): Promise<null> {
   await loadStores();
   const country = editionOf(usePreferences.getState());
@@ -91,6 +108,7 @@ export const briefsQuery = { queryKey: ['briefs'], queryFn: fetchList };
 /** Brings back the saved briefs, and the player bar if the app was closed with one in it. */
 export async function restoreBriefs(): Promise<void> {
   await loadStores();
+  dropWithdrawnBriefs();
   const {
     bookmarks: [last],
     isDocked,
