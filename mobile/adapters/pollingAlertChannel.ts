@@ -2,6 +2,7 @@ import { BackgroundTaskResult, registerTaskAsync, unregisterTaskAsync } from 'ex
 import { defineTask } from 'expo-task-manager';
 
 import { prefetchTodaysBrief } from '@/services/briefs';
+import { checkNetwork } from '@/services/network';
 import { prefetchTimeline } from '@/services/timeline';
 import { usePreferences } from '@/stores/preferences';
 
@@ -31,9 +32,10 @@ export function createPollingAlertChannel(): AlertChannel {
   }
 
   defineTask(TASK, async () => {
+    await checkNetwork();
     // The alert comes first, because the system can end the task at any moment.
     const hasChecked = await checker.check();
-    if (!usePreferences.getState().alertsOn) await setEnabled(false);
+    if (!usePreferences.getState().alertsOn && !usePreferences.isUnread()) await setEnabled(false);
     if (!hasChecked) return BackgroundTaskResult.Failed;
     await Promise.all([prefetchTimeline(), prefetchTodaysBrief()]);
     return BackgroundTaskResult.Success;

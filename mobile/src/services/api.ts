@@ -1,6 +1,7 @@
 import { errorSchema } from '@evenbrief/core/contract/fields';
 import { DEVICE_ID_HEADER } from '@evenbrief/core/contract/protocol';
-import { SECOND_MS } from '@evenbrief/core/contract/time';
+import { MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
+import { retryAfterMs } from '@evenbrief/core/model/retryAfter';
 import axios, { isAxiosError, isCancel } from 'axios';
 import axiosRetry from 'axios-retry';
 
@@ -18,6 +19,7 @@ const FIRST_TIMEOUT_MS = 8 * SECOND_MS;
 // The saved feed is on screen by now, so a slow connection may take the time that it needs.
 const RETRY_TIMEOUT_MS = 15 * SECOND_MS;
 const NOT_MODIFIED = 304;
+const TOO_MANY_REQUESTS = 429;
 
 type ApiFailure = 'unreachable' | 'refused' | 'invalid' | 'cancelled';
 
@@ -45,7 +47,7 @@ interface ApiRequest<T> {
   params?: Record<string, string | undefined>;
   body?: unknown;
   signal?: AbortSignal;
-  /** Whether to try again after 2, 4 and 8 s when the server is away. */
+  /** Whether to try again after 2, 4 and 8 s when the server is away or busy. */
   retry?: boolean;
   onRetry?: () => void;
   /** Speaks for this identifier, and is not cancelled by a reset. */
@@ -58,13 +60,21 @@ export const retryDelayMs = (retry: number): number => 2 ** retry * SECOND_MS;
 const isServerAway = (error: AxiosError): boolean =>
   !isCancel(error) && (error.response?.status || 500) >= 500;
 
+const requestedWaitMs = ({ response }: AxiosError): number =>
+  retryAfterMs(response?.headers['retry-after'], Date.now()) ?? 0;
+
+// Readers behind one carrier's address share an allowance, so any of them can be asked to wait.
+const isBrieflyLimited = (error: AxiosError): boolean =>
+  error.response?.status === TOO_MANY_REQUESTS && requestedWaitMs(error) <= MINUTE_MS;
+
 const http = axios.create({
   timeout: FIRST_TIMEOUT_MS,
   validateStatus: (status) => (status >= 200 && status < 300) || status === NOT_MODIFIED,
 });
 axiosRetry(http, {
-  retryCondition: (error) => isServerAway(error) && isOnline(),
-  retryDelay: retryDelayMs,
+  retryCondition: (error) => (isServerAway(error) || isBrieflyLimited(error)) && isOnline(),
+  retryDelay: (retry, error) =>
+    Math.max(retryDelayMs(retry), Math.min(requestedWaitMs(error), MINUTE_MS)),
   shouldResetTimeout: true,
 });
 

@@ -13,7 +13,8 @@ export function isOnline(): boolean {
 const noteNetwork = ({ isConnected }: NetworkState): void =>
   onlineManager.setOnline(isConnected !== false);
 
-const checkNetwork = (): Promise<void> =>
+/** For when the app wakes, since a suspended app hears of no network changes. */
+export const checkNetwork = (): Promise<void> =>
   getNetworkStateAsync().then(noteNetwork, () => noteNetwork({}));
 
 /** Tells TanStack Query when the phone is connected and when the app is in front. */
@@ -25,7 +26,6 @@ export function watchConnection(): void {
   focusManager.setEventListener((setFocused) => {
     const subscription = AppState.addEventListener('change', (state) => {
       setFocused(state !== 'background');
-      // A suspended app hears of no network changes.
       if (state === 'active') void checkNetwork();
     });
     return () => subscription.remove();

@@ -81,7 +81,7 @@ async function deleteAbandonedProfiles(): Promise<void> {
 export function flushProfile(): Promise<boolean> {
   lastFlush = lastFlush.then(async () => {
     await Promise.all([usePreferences.load(), useAbandonedIds.load(), useServerMutes.load()]);
-    if (!isOnline()) return false;
+    if (!isOnline() || usePreferences.isUnread()) return false;
     const outcomes = await Promise.allSettled([deleteAbandonedProfiles(), sendProfile()]);
     return outcomes.every(({ status }) => status === 'fulfilled');
   });

@@ -13,8 +13,6 @@ export interface Slot<T> {
   schema: z.ZodType<T>;
 }
 
-/** Values that the store refused to read. They may well be intact, so they are not overwritten. */
-const unreadable = new Set<string>();
 let lastOperation: Promise<unknown> = Promise.resolve();
 
 /** One operation at a time, so that a write can never land after a wipe that followed it. */
@@ -34,19 +32,25 @@ async function namesUnder(prefix: string): Promise<string[]> {
 
 async function remove(names: string[]): Promise<void> {
   if (names.length > 0) await AsyncStorage.multiRemove(names.map((name) => PREFIX + name));
-  names.forEach((name) => unreadable.delete(name));
 }
 
 export function storedNames(prefix: string): Promise<string[]> {
   return inTurn(() => namesUnder(prefix), []);
 }
 
-/** Undefined if the value is missing, unreadable, damaged or of another version. */
-export function readStored<T>({ name, version, schema }: Slot<T>): Promise<T | undefined> {
+/**
+ * Undefined if the value is missing, damaged or of another version. The same goes for one that the
+ * store refuses to read, but that one may well be intact, so `onRefusal` hears of it.
+ */
+export function readStored<T>(
+  { name, version, schema }: Slot<T>,
+  onRefusal?: () => void
+): Promise<T | undefined> {
   return inTurn(async () => {
-    if (!name.startsWith(DISPOSABLE)) unreadable.add(name);
-    const text = await AsyncStorage.getItem(PREFIX + name);
-    unreadable.delete(name);
+    const text = await AsyncStorage.getItem(PREFIX + name).catch(() => {
+      if (!name.startsWith(DISPOSABLE)) onRefusal?.();
+      return null;
+    });
     const saved = JSON.parse(text ?? '{}');
     return saved.version === version ? schema.parse(saved.value) : undefined;
   }, undefined);
@@ -58,7 +62,6 @@ export function readStored<T>({ name, version, schema }: Slot<T>): Promise<T | u
  */
 export function writeStored<T>({ name, version }: Slot<T>, value: T): Promise<boolean> {
   return inTurn(async () => {
-    if (unreadable.has(name)) return false;
     const text = JSON.stringify({ version, value });
     const write = (): Promise<boolean> =>
       AsyncStorage.setItem(PREFIX + name, text).then(
@@ -80,9 +83,10 @@ export function removeStored(names: string[]): Promise<void> {
   return inTurn(() => remove(names), undefined);
 }
 
-export function removeAllStored({ except }: { except: string[] }): Promise<void> {
-  return inTurn(
-    async () => remove((await namesUnder('')).filter((name) => !except.includes(name))),
-    undefined
-  );
+/** Says whether that worked. */
+export function removeAllStored({ except }: { except: string[] }): Promise<boolean> {
+  return inTurn(async () => {
+    await remove((await namesUnder('')).filter((name) => !except.includes(name)));
+    return true;
+  }, false);
 }

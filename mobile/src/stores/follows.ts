@@ -14,8 +14,8 @@ const citySchema = placeSchema.extend(followed);
 const topicSchema = z.object({ label: z.string(), ...followed });
 
 export type City = z.infer<typeof citySchema>;
-export type FollowedTopic = z.infer<typeof topicSchema>;
-export type FollowResult = 'added' | 'duplicate' | 'limit';
+type FollowedTopic = z.infer<typeof topicSchema>;
+type FollowResult = 'added' | 'duplicate' | 'limit';
 
 export interface Follows {
   cities: City[];
@@ -27,7 +27,7 @@ export const useFollows = createSavedStore<Follows>({
   version: 1,
   schema: z.object({ cities: z.array(citySchema), topics: z.array(topicSchema) }),
   initial: () => ({ cities: [], topics: [] }),
-  spareCopy: true,
+  holdsChoices: true,
 });
 
 const newEntry = (): { id: string; addedAt: string } => ({

@@ -20,7 +20,7 @@ const keyStateSchema = z.object({
 });
 
 export type KeyState = z.infer<typeof keyStateSchema>;
-export type KeyStatus = KeyState['status'] | 'checking';
+type KeyStatus = KeyState['status'] | 'checking';
 
 export const NO_KEY: KeyState = {
   status: 'none',
@@ -38,7 +38,7 @@ export const useKeyState = createSavedStore({
   version: 1,
   schema: keyStateSchema,
   initial: () => NO_KEY,
-  spareCopy: true,
+  holdsChoices: true,
 });
 
 /** Never saved, so that closing the app cannot leave a check hanging. */

@@ -29,7 +29,7 @@ export const usePreferences = createSavedStore<Preferences>({
   name: 'preferences',
   version: 1,
   schema: preferencesSchema,
-  spareCopy: true,
+  holdsChoices: true,
   initial: () => ({
     deviceId: randomUUID(),
     createdAt: new Date().toISOString(),

@@ -1,15 +1,18 @@
 import { create } from 'zustand';
 
+import { t } from '@/i18n';
 import { sessionSignal } from '@/services/session';
 import { readStored, removeAllStored, writeStored } from '@/services/storage';
+
+import { showToast } from './toast';
 
 import type { Slot } from '@/services/storage';
 import type { StoreApi, UseBoundStore } from 'zustand';
 
 interface SavedStoreOptions<T> extends Slot<T> {
   initial(): NoInfer<T>;
-  /** For what the reader typed or chose: a second copy stands in if the first is damaged. */
-  spareCopy?: boolean;
+  /** What the reader typed or chose gets a spare copy, and they are told if it cannot be kept. */
+  holdsChoices?: boolean;
   survivesReset?: boolean;
 }
 
@@ -17,6 +20,8 @@ type SavedStore<T> = UseBoundStore<StoreApi<T>> & {
   /** Resolves once the saved state has been read. */
   load(): Promise<void>;
   loaded: UseBoundStore<StoreApi<boolean>>;
+  /** Storage refused to be read, so the state says nothing about what is saved, and is not saved. */
+  isUnread(): boolean;
 };
 
 const resets: (() => void)[] = [];
@@ -26,16 +31,29 @@ const survivors: string[] = [];
 export function createSavedStore<T extends object>(options: SavedStoreOptions<T>): SavedStore<T> {
   const slots = [
     options,
-    ...(options.spareCopy ? [{ ...options, name: `spare/${options.name}` }] : []),
+    ...(options.holdsChoices ? [{ ...options, name: `spare/${options.name}` }] : []),
   ];
   const store = create<T>(options.initial);
   const loaded = create<boolean>(() => false);
-  const save = (): void => slots.forEach((slot) => void writeStored(slot, store.getState()));
+  let isUnread = false;
+
+  async function save(): Promise<void> {
+    const writes = isUnread ? [] : slots.map((slot) => writeStored(slot, store.getState()));
+    // The first copy is the one that the next launch reads.
+    const [isSaved] = await Promise.all(writes);
+    if (isSaved || !options.holdsChoices) return;
+    showToast({
+      message: t(isUnread ? 'settings.storage.unread' : 'settings.storage.unsaved'),
+      tone: 'danger',
+    });
+  }
 
   async function load(): Promise<void> {
     const session = sessionSignal();
     let saved: T | undefined;
-    for (const slot of slots) saved ??= await readStored(slot);
+    let wasRefused = false;
+    for (const slot of slots) saved ??= await readStored(slot, () => (wasRefused = true));
+    isUnread = wasRefused && !saved && !session.aborted;
 
     if (saved && (options.survivesReset || !session.aborted)) {
       const initial = store.getInitialState();
@@ -45,15 +63,20 @@ export function createSavedStore<T extends object>(options: SavedStoreOptions<T>
       store.setState({ ...saved, ...Object.fromEntries(changedMeanwhile) });
     }
     store.subscribe(save);
-    save();
+    void save();
     loaded.setState(true);
   }
 
+  function reset(): void {
+    isUnread = false;
+    store.setState(options.initial(), true);
+  }
+
   if (options.survivesReset) survivors.push(...slots.map((slot) => slot.name));
-  else resets.push(() => store.setState(options.initial(), true));
+  else resets.push(reset);
 
   const loading = load();
-  return Object.assign(store, { load: () => loading, loaded });
+  return Object.assign(store, { load: () => loading, loaded, isUnread: () => isUnread });
 }
 
 export function useIsLoaded<T>({ loaded: useLoaded }: SavedStore<T>): boolean {
@@ -61,8 +84,8 @@ export function useIsLoaded<T>({ loaded: useLoaded }: SavedStore<T>): boolean {
 }
 
 /** Empties the phone's storage and puts every store back to its initial state. */
-export function resetSavedStores(): Promise<void> {
+export async function resetSavedStores(): Promise<void> {
   const emptied = removeAllStored({ except: survivors });
   resets.forEach((reset) => reset());
-  return emptied;
+  if (!(await emptied)) throw new Error('The storage could not be emptied.');
 }

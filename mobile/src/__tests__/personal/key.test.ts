@@ -107,3 +107,13 @@ test('a phone restored from a backup, which has no key, asks for it again', asyn
     reason: expect.stringMatching(/secure storage/),
   });
 });
+
+test('a key is not taken for a leftover when its record merely could not be read', async () => {
+  const { secrets } = await installApp();
+  await secrets.write(KEY);
+  jest.spyOn(useKeyState, 'isUnread').mockReturnValueOnce(true);
+  await clearLeftoverKey();
+  expect(await secrets.read()).toBe(KEY);
+  await clearLeftoverKey();
+  expect(await secrets.read()).toBeNull();
+});

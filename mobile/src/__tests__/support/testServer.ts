@@ -12,7 +12,10 @@ interface TestRequest {
 }
 
 /** An answer, a connection that fails at once, or one that stays silent until its timeout. */
-type Reply = { status?: number; body?: unknown; etag?: string } | 'unreachable' | 'silent';
+type Reply =
+  | { status?: number; body?: unknown; etag?: string; retryAfter?: string }
+  | 'unreachable'
+  | 'silent';
 type Handler = (request: TestRequest) => Reply | Promise<Reply>;
 
 const QUIET_SERVER: Record<string, Handler> = {
@@ -57,12 +60,12 @@ export const testAdapter: AxiosAdapter = async (config) => {
   if (reply === 'silent') await new Promise((resolve) => setTimeout(resolve, config.timeout));
   if (typeof reply === 'string') throw new AxiosError(reply, AxiosError.ERR_NETWORK, config);
 
-  const { status = 200, body, etag } = reply;
+  const { status = 200, body, etag, retryAfter } = reply;
   const response = {
     status,
     statusText: '',
     data: JSON.stringify(body),
-    headers: { etag },
+    headers: { etag, 'retry-after': retryAfter },
     config,
   };
   if (config.validateStatus?.(status) ?? true) return response;

@@ -46,7 +46,11 @@ test('a call that takes over 8 s is given up and tried again', async () => {
 
 test.each([
   [
-    { status: 429, body: { error: { code: 'too_many', message: 'Slow down.' } } },
+    {
+      status: 429,
+      retryAfter: '3600',
+      body: { error: { code: 'too_many', message: 'Slow down.' } },
+    },
     { kind: 'refused', code: 'too_many' },
   ],
   [{ body: '<html>Sign in to the Wi-Fi</html>' }, { kind: 'invalid' }],
@@ -54,6 +58,15 @@ test.each([
   testServer.on('GET /health', () => reply);
   expect(await askForHealth()).toMatchObject(failure);
   expect(await secondsOfEachAttempt()).toEqual([0]);
+});
+
+test('a short rate limit is waited out', async () => {
+  const health = { status: 'ok', lastIngestAt: null, idle: true };
+  const replies = [{ status: 429, retryAfter: '25' }, { body: health }];
+  testServer.on('GET /health', () => replies.shift());
+  const outcome = askForHealth();
+  expect(await secondsOfEachAttempt()).toEqual([0, 25]);
+  expect(await outcome).toMatchObject(health);
 });
 
 test('nothing is retried offline', async () => {

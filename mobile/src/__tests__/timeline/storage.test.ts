@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { readStored, storedNames, writeStored } from '@/services/storage';
 import { usePreferences } from '@/stores/preferences';
 import { createSavedStore, resetSavedStores } from '@/stores/savedStore';
+import { hideToast, useToast } from '@/stores/toast';
 
 const slot = (name: string, version = 1) => ({ name, version, schema: z.string() });
 
@@ -14,7 +15,7 @@ async function openChoices() {
     version: 1,
     schema: z.object({ theme: z.string() }),
     initial: () => ({ theme: 'system' }),
-    spareCopy: true,
+    holdsChoices: true,
   });
   await store.load();
   return store;
@@ -36,6 +37,7 @@ beforeEach(async () => {
   await usePreferences.load();
   await storedNames('');
   await AsyncStorage.clear();
+  hideToast();
 });
 
 test.each([
@@ -77,17 +79,34 @@ test('preferences that cannot be read at one launch are still there at the next'
   (await openChoices()).setState({ theme: 'dark' });
   await jest.mocked(AsyncStorage.getItem).withImplementation(
     () => Promise.reject(new Error('The phone is locked.')),
-    async () => expect((await openChoices()).getState()).toEqual({ theme: 'system' })
+    async () => {
+      const store = await openChoices();
+      expect([store.getState(), store.isUnread()]).toEqual([{ theme: 'system' }, true]);
+      store.setState({ theme: 'light' });
+    }
   );
   expect((await openChoices()).getState()).toEqual({ theme: 'dark' });
 });
 
-test('with no room at all, choices still hold until the app closes', async () => {
+test('with no room at all, choices hold until the app closes, and the reader is told', async () => {
   allowKeys(0);
   const store = await openChoices();
   store.setState({ theme: 'dark' });
   expect(await storedNames('')).toEqual([]);
   expect(store.getState()).toEqual({ theme: 'dark' });
+  expect(useToast.getState().toast?.message).toMatch(/couldn’t be saved/);
+});
+
+test('a change made while only the spare copy could be read is kept', async () => {
+  (await openChoices()).setState({ theme: 'dark' });
+  jest.mocked(AsyncStorage.getItem).mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  (await openChoices()).setState({ theme: 'light' });
+  expect((await openChoices()).getState()).toEqual({ theme: 'light' });
+});
+
+test('a reset that cannot empty the storage does not pass for done', async () => {
+  jest.mocked(AsyncStorage.getAllKeys).mockRejectedValueOnce(new Error('SQLITE_IOERR'));
+  await expect(resetSavedStores()).rejects.toThrow(/could not be emptied/);
 });
 
 test.each([

@@ -23,6 +23,10 @@ export const settings = {
     footer: 'Cities and topics run on your own free AI key. Everything else works without one.',
   },
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
+  storage: {
+    unread: 'Your saved settings couldn’t be read. Restart Evenbrief to get them back.',
+    unsaved: 'Your settings couldn’t be saved. Free some space on this phone.',
+  },
   reset: {
     label: 'Reset identifier',
     footer:

@@ -77,5 +77,6 @@ export async function readerModel(): Promise<ModelClient | undefined> {
 /** The iOS keychain outlives the app, so a key that this install has no record of is deleted. */
 export async function clearLeftoverKey(): Promise<void> {
   await useKeyState.load();
+  if (useKeyState.isUnread()) return;
   if (useKeyState.getState().status === 'none' && !useIsCheckingKey.getState()) await removeKey();
 }

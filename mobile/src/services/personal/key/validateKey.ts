@@ -13,7 +13,7 @@ import type { KeyState } from '@/stores/keyState';
 
 const CHECK_TIMEOUT_MS = 15 * SECOND_MS;
 
-export type Validation =
+type Validation =
   | { outcome: KeyState['status'] | 'cancelled' | 'not-saved' }
   /** The service gave no verdict, so the status is as it was. */
   | { outcome: 'undecided'; error: ModelError };
