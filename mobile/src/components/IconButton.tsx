@@ -10,9 +10,8 @@ import type { ReactNode } from 'react';
 
 interface IconButtonProps extends Action {
   icon: IconShape;
-  /** `raised` floats on the page, `plain` sits inside a card, `filled` is the main action. */
-  variant?: 'raised' | 'plain' | 'filled';
-  size?: number;
+  /** `raised` floats on the page, and `plain` sits inside a card. */
+  variant?: 'raised' | 'plain';
   tone?: Tone;
   disabled?: boolean;
   testID?: string;
@@ -22,31 +21,30 @@ export function IconButton({
   icon,
   onPress,
   variant = 'raised',
-  size = TOUCH_TARGET,
-  tone = variant === 'filled' ? 'onAction' : 'text',
+  tone,
   ...props
 }: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       onPress={() => onPress()}
-      style={[
-        styles.disc,
-        styles[variant],
-        { width: size, height: size },
-        props.disabled && styles.disabled,
-      ]}
+      style={[styles.disc, styles[variant], props.disabled && styles.disabled]}
       {...props}
     >
-      <Icon as={icon} size={size / 2} tone={tone} filled={variant === 'filled'} />
+      <Icon as={icon} size={TOUCH_TARGET / 2} tone={tone} />
     </Touchable>
   );
 }
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.pill },
+  disc: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
   raised: { backgroundColor: colors.card, boxShadow: shadows.card },
-  filled: { backgroundColor: colors.action },
   plain: {},
   disabled: { opacity: 0.4 },
 }));

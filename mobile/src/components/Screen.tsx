@@ -1,10 +1,9 @@
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
-import { useDockHeight } from '@/stores/dock';
 import { COLUMN, MAX_TITLE_SCALE, SPACE, themedStyles } from '@/theme';
 import { goBack } from '@/utils/goBack';
 
@@ -19,10 +18,10 @@ interface ScreenPadding {
   paddingBottom: number;
 }
 
-/** Padding that lets a list's last row scroll clear of the home bar and the player bar. */
+/** Padding that lets a list's last row scroll clear of the home bar. */
 export function useScreenPadding(): ScreenPadding {
-  const covered = Math.max(useSafeAreaInsets().bottom, useDockHeight());
-  return { paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: covered + SPACE.xxl };
+  const { bottom } = useSafeAreaInsets();
+  return { paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: bottom + SPACE.xxl };
 }
 
 interface ScreenProps {
@@ -50,6 +49,8 @@ export function Screen({
     <KeyboardAvoidingView
       role="main"
       behavior="padding"
+      // On iOS, padding would make room but leave the focused field where the keyboard hides it.
+      enabled={!scroll || Platform.OS !== 'ios'}
       testID={testID}
       style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
@@ -65,7 +66,7 @@ export function Screen({
         {actions}
       </View>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled">
+        <ScrollView automaticallyAdjustKeyboardInsets keyboardShouldPersistTaps="handled">
           <View style={[styles.content, padding]}>{children}</View>
         </ScrollView>
       ) : (

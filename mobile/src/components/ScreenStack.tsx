@@ -13,7 +13,15 @@ function HiddenWhenCovered({ children }: { children: ReactNode }): ReactNode {
  * browser does so only beneath a transparent screen, so there each one is declared transparent.
  */
 export function ScreenStack(): ReactNode {
-  if (Platform.OS !== 'web') return <Stack screenOptions={{ headerShown: false }} />;
+  if (Platform.OS !== 'web') {
+    return (
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="index" />
+        {/* From iOS 26 a swipe anywhere goes back, which would take over a drag of the scrubber. */}
+        <Stack.Screen name="player" options={{ fullScreenGestureEnabled: false }} />
+      </Stack>
+    );
+  }
   return (
     <Stack
       screenOptions={{ headerShown: false, presentation: 'transparentModal' }}

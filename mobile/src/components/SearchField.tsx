@@ -19,7 +19,7 @@ export function SearchField(props: SearchFieldProps): ReactNode {
     <TextField
       labelHidden
       icon={Search}
-      placeholder={props.label}
+      placeholder={t('common.search')}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"

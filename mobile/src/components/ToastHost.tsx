@@ -8,7 +8,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/i18n';
-import { useDockHeight } from '@/stores/dock';
+import { useDockClearance } from '@/stores/dock';
+import { useSettingsSheet } from '@/stores/settingsSheet';
 import { hideToast, useToast } from '@/stores/toast';
 import { COLUMN, NATIVE_DRIVER, RADIUS, SPACE, ThemeContext, themedStyles, THEMES } from '@/theme';
 
@@ -75,9 +76,11 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const toast = useToast((state) => state.toast);
-  const dockHeight = useDockHeight();
-  const hasPlayer = SCREENS_WITH_PLAYER.includes(usePathname());
-  const marginBottom = Math.max(useSafeAreaInsets().bottom, hasPlayer ? dockHeight : 0);
+  const { bottom } = useSafeAreaInsets();
+  const dockClearance = useDockClearance();
+  const isSheetOpen = useSettingsSheet((sheet) => sheet.isOpen);
+  const hasPlayer = SCREENS_WITH_PLAYER.includes(usePathname()) && !isSheetOpen;
+  const marginBottom = hasPlayer ? dockClearance : bottom;
   return (
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.layer]}>
       <View style={[styles.slot, { marginBottom }]}>

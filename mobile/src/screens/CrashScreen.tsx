@@ -5,6 +5,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { EmptyState } from '@/components/EmptyState';
 import { t } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
+import { closeSettings } from '@/stores/settingsSheet';
 import { themedStyles } from '@/theme';
 import { AppTheme } from '@/theme/AppTheme';
 
@@ -12,13 +13,19 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactNode } from 'react';
 
 function Apology({ retry }: Pick<ErrorBoundaryProps, 'retry'>): ReactNode {
+  // The app starts again at the Timeline, where a sheet that threw would throw again.
+  function startAgain(): void {
+    closeSettings();
+    void retry();
+  }
+
   return (
     <ScrollView role="main" contentContainerStyle={useStyles().page}>
       <EmptyState
         icon={CircleAlert}
         title={t('timeline.crash.title')}
         message={t('timeline.crash.message')}
-        action={{ label: t('common.retry'), onPress: retry }}
+        action={{ label: t('timeline.backToTimeline'), onPress: startAgain }}
       />
     </ScrollView>
   );

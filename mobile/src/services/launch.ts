@@ -3,6 +3,7 @@ import { SECOND_MS } from '@evenbrief/core/contract/time';
 import { useCalendar, watchCalendar } from '@/stores/calendar';
 import { usePreferences } from '@/stores/preferences';
 import { useReadingHistory } from '@/stores/readingHistory';
+import { useSeenLines } from '@/stores/seenLines';
 import { beginVisit, useVisits } from '@/stores/visits';
 import { currentDay } from '@/utils/days';
 
@@ -21,6 +22,7 @@ export async function prepareLaunch(): Promise<void> {
   await Promise.all([
     usePreferences.load(),
     useReadingHistory.load(),
+    useSeenLines.load(),
     useVisits.load().then(beginVisit),
     publishersQuery.restore(),
     healthQuery.restore(),

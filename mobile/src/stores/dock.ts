@@ -1,3 +1,4 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 
 const useDock = create(() => ({ height: 0 }));
@@ -7,6 +8,8 @@ export function setDockHeight(height: number): void {
   useDock.setState({ height });
 }
 
-export function useDockHeight(): number {
-  return useDock((dock) => dock.height);
+/** How much of the Timeline's foot is under the player bar or the home bar. */
+export function useDockClearance(): number {
+  const height = useDock((dock) => dock.height);
+  return Math.max(height, useSafeAreaInsets().bottom);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { createSavedStore } from './savedStore';
 
-import type { Correction, Story } from '@evenbrief/core/contract/story';
+import type { Story } from '@evenbrief/core/contract/story';
 
 const STORIES_REMEMBERED = 500;
 
@@ -19,29 +19,8 @@ export function factsRead(storyId: string): string[] | undefined {
   return useReadingHistory.getState().read.find(({ id }) => id === storyId)?.facts;
 }
 
-export interface StoryChanges {
-  newFacts: string[];
-  /** Corrections to facts that this reader saw. */
-  corrections: Correction[];
-}
-
-export function changesSince(seen: string[] | undefined, story: Story): StoryChanges {
-  if (!seen) return { newFacts: [], corrections: [] };
-  return {
-    newFacts: story.facts.filter((fact) => !seen.includes(fact)),
-    corrections: story.corrections.filter(
-      ({ previous }) => seen.includes(previous) && !story.facts.includes(previous)
-    ),
-  };
-}
-
-/** A corrected fact is forgotten here, which is why its correction shows only once. */
 export function markRead(story: Story): void {
-  const seen = factsRead(story.id);
-  const corrected = changesSince(seen, story).corrections.map(({ previous }) => previous);
-  const facts = [...new Set([...(seen ?? []), ...story.facts])].filter(
-    (fact) => !corrected.includes(fact)
-  );
+  const facts = [...new Set([...(factsRead(story.id) ?? []), ...story.facts])];
   useReadingHistory.setState(({ read }) => ({
     read: [{ id: story.id, facts }, ...read.filter(({ id }) => id !== story.id)].slice(
       0,

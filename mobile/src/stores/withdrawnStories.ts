@@ -1,8 +1,9 @@
 import { storySchema } from '@evenbrief/core/contract/story';
 import { z } from 'zod';
 
-import { factsRead, forgetRead } from './readingHistory';
+import { forgetRead } from './readingHistory';
 import { createSavedStore } from './savedStore';
+import { hasSeen } from './seenLines';
 
 import type { Story } from '@evenbrief/core/contract/story';
 
@@ -22,7 +23,7 @@ export function noteWithdrawals(ids: string[], onPhone: Story[]): void {
   const known = useWithdrawnStories.getState();
   if (ids.join() === known.ids.join()) return;
   const read = onPhone
-    .filter(({ id }) => ids.includes(id) && factsRead(id))
+    .filter(({ id }) => ids.includes(id) && hasSeen(id))
     .map(({ category, publishedAt }) => ({ category, publishedAt }));
   useWithdrawnStories.setState({ ids, untold: [...known.untold, ...read] });
   forgetRead(ids);

@@ -8,9 +8,12 @@ import { showToast } from '@/stores/toast';
 import { factsBesideHeadline } from './storyText';
 
 import type { Source, Story } from '@evenbrief/core/contract/story';
+import type { Href } from 'expo-router';
+
+export const storyRoute = (id: string): Href => ({ pathname: '/story/[id]', params: { id } });
 
 export function openStory(id: string): void {
-  router.navigate({ pathname: '/story/[id]', params: { id } });
+  router.navigate(storyRoute(id));
 }
 
 /** Says whether the in-app browser opened. */

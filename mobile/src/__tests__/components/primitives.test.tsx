@@ -4,21 +4,25 @@ import { act, render, screen } from '@testing-library/react-native';
 import { usePathname } from 'expo-router';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonCard } from '@/components/Skeleton';
+import { TextField } from '@/components/TextField';
 import { ToastHost } from '@/components/ToastHost';
 import { t } from '@/i18n';
 import { setDockHeight } from '@/stores/dock';
+import { closeSettings, openSettings } from '@/stores/settingsSheet';
 import { showToast } from '@/stores/toast';
 
 jest.mock('expo-router', () => ({ usePathname: jest.fn() }));
 jest.useFakeTimers();
 
+const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 function renderToasts(path = '/') {
   jest.mocked(usePathname).mockReturnValue(path);
   return render(
-    <SafeAreaInsetsContext value={{ top: 47, bottom: 34, left: 0, right: 0 }}>
+    <SafeAreaInsetsContext value={INSETS}>
       <ToastHost />
     </SafeAreaInsetsContext>
   );
@@ -31,6 +35,10 @@ test('a toast clears the home bar, and the player bar when that shows', async ()
 
   await act(() => setDockHeight(130));
   expect(screen.getByTestId('toast').parent).toHaveStyle({ marginBottom: 130 });
+
+  await act(openSettings);
+  expect(screen.getByTestId('toast').parent).toHaveStyle({ marginBottom: 34 });
+  await act(closeSettings);
 
   await renderToasts('/mutes');
   expect(screen.getByTestId('toast').parent).toHaveStyle({ marginBottom: 34 });
@@ -63,4 +71,17 @@ test.each([true, false])('with Reduce Motion %s, a skeleton stops to match', asy
 
 test("a reader's text stays as typed inside a message", () => {
   expect(t('mutes.added', { name: "$& $' %{name} <b>" })).toBe("Muted $& $' %{name} <b>");
+});
+
+test('on iOS, a form is inside a scroller that lifts the focused field above the keyboard', async () => {
+  await render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <Screen>
+        <TextField label="Your key" />
+      </Screen>
+    </SafeAreaInsetsContext>
+  );
+  let scroller = screen.getByLabelText('Your key');
+  while (scroller.type !== 'RCTScrollView') scroller = scroller.parent;
+  expect(scroller.props.automaticallyAdjustKeyboardInsets).toBe(true);
 });

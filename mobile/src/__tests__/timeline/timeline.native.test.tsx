@@ -2,8 +2,10 @@ import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getCalendars } from 'expo-localization';
 import { addNetworkStateListener } from 'expo-network';
+import { router } from 'expo-router';
 
 import { addMute, removeMute } from '@/stores/preferences';
+import { openSettings } from '@/stores/settingsSheet';
 
 import { renderApp } from '../support/renderApp';
 import { testServer } from '../support/testServer';
@@ -11,6 +13,12 @@ import { freshInstall } from '../support/testServices';
 
 import type { Services } from '@/services/services';
 import type { Story } from '@evenbrief/core/contract/story';
+
+jest.mock('@/components/Sheet', () => ({
+  Sheet() {
+    throw new Error('The sheet is broken.');
+  },
+}));
 
 const bridge = sampleStory();
 const ferry = sampleStory({
@@ -115,4 +123,42 @@ test('a story is shared as text with its sources, which open in the in-app brows
   await fireEvent.press(screen.getAllByTestId('source-link')[0]);
   expect(await screen.findByText('You’re offline')).toBeOnTheScreen();
   expect(jest.mocked(services.system.openPage).mock.calls).toEqual([[bridge.sources[1].url]]);
+});
+
+test('an alert that launched the app opens its story over the Timeline, and a later one brings it up to date', async () => {
+  const onReceive = jest.mocked(services.alerts.onReceive);
+  onReceive.mockImplementationOnce((open) => {
+    open({ storyId: bridge.id });
+    return jest.fn();
+  });
+  await renderApp();
+  expect(await screen.findByTestId('story-headline')).toHaveTextContent(bridge.headline);
+
+  serve(sampleStory({ facts: [...bridge.facts, 'Tolls resume in June.'] }));
+  await act(() => onReceive.mock.lastCall[0]({ storyId: bridge.id }));
+  expect(await screen.findByText('Tolls resume in June.')).toBeOnTheScreen();
+  await fireEvent.press(screen.getByTestId('back'));
+  expect(await screen.findByTestId('story-card')).toBeOnTheScreen();
+});
+
+test('in the player, a swipe goes back only from the edge, and no toast reports on the Timeline', async () => {
+  await launch();
+  testServer.on('GET /stories', () => 'unreachable');
+  await pullDown();
+  await act(() => router.navigate('/player'));
+  await wait(15);
+  expect(screen.queryByTestId('toast')).toBeNull();
+
+  let page = screen.getByTestId('player-screen');
+  while (page.type !== 'RNSScreen') page = page.parent;
+  expect(String(page.props.fullScreenSwipeEnabled)).toBe('false');
+});
+
+test('a crash in the Settings sheet leaves a way back to the news', async () => {
+  await launch();
+  const report = jest.spyOn(console, 'error').mockImplementation();
+  await act(openSettings);
+  await fireEvent.press(await screen.findByRole('button', { name: 'See the latest news' }));
+  expect(await screen.findByText(bridge.headline)).toBeOnTheScreen();
+  report.mockRestore();
 });

@@ -2,8 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { CATEGORIES } from '@evenbrief/core/contract/categories';
 
-import { useMuteActions } from '@/hooks/useMuteActions';
+import { useMuteFilter } from '@/hooks/useMuteFilter';
 import { t } from '@/i18n';
+import { mute, unmute } from '@/services/muting';
 import { SPACE } from '@/theme';
 
 import { Card } from '../Card';
@@ -13,7 +14,7 @@ import { CategoryToggle } from './CategoryToggle';
 import type { ReactNode } from 'react';
 
 export function CategoryMutes(): ReactNode {
-  const { isMuted, toggle } = useMuteActions();
+  const mutes = useMuteFilter();
   return (
     <Section
       title={t('mutes.categories.choose')}
@@ -22,13 +23,13 @@ export function CategoryMutes(): ReactNode {
     >
       <Card style={styles.grid}>
         {CATEGORIES.map((category) => {
-          const rule = { kind: 'category', value: category } as const;
+          const muted = mutes.mutesCategory(category);
           return (
             <CategoryToggle
               key={category}
               category={category}
-              muted={isMuted(rule)}
-              onPress={() => toggle(rule)}
+              muted={muted}
+              onPress={() => (muted ? unmute : mute)({ kind: 'category', value: category })}
             />
           );
         })}

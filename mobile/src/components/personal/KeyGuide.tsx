@@ -7,6 +7,7 @@ import { t } from '@/i18n';
 import { hostOf } from '@/services/personal/key/keyForm';
 import { getServices } from '@/services/services';
 import { useIsCheckingKey } from '@/stores/keyState';
+import { showToast } from '@/stores/toast';
 import { SPACE } from '@/theme';
 
 import { Button } from '../Button';
@@ -32,6 +33,12 @@ export function KeyGuide({ form, validate, notice }: KeyGuideProps): ReactNode {
   const { name, keyPage, url } = config.keyService;
   const isCustom = useWatch({ control: form.control, name: 'isCustom' });
   const isChecking = useIsCheckingKey();
+
+  function openKeyPage(): void {
+    system
+      .openPage(keyPage)
+      .catch(() => showToast({ message: t('personal.key.errors.noBrowser'), tone: 'danger' }));
+  }
 
   function switchService(): void {
     form.setValue('isCustom', !isCustom);
@@ -60,7 +67,7 @@ export function KeyGuide({ form, validate, notice }: KeyGuideProps): ReactNode {
               variant="outline"
               icon={ExternalLink}
               label={t('personal.key.steps.openButton')}
-              onPress={() => void system.openPage(keyPage)}
+              onPress={openKeyPage}
               style={styles.open}
             />
           )}
@@ -82,7 +89,7 @@ export function KeyGuide({ form, validate, notice }: KeyGuideProps): ReactNode {
               name="url"
               inputMode="url"
               label={t('personal.key.custom.address')}
-              placeholder={t('personal.key.custom.addressPlaceholder')}
+              hint={t('personal.key.custom.addressHint')}
               onSubmitEditing={() => form.setFocus('model')}
             />
             <FormField
@@ -90,7 +97,7 @@ export function KeyGuide({ form, validate, notice }: KeyGuideProps): ReactNode {
               control={form.control}
               name="model"
               label={t('personal.key.custom.model')}
-              placeholder={t('personal.key.custom.modelPlaceholder')}
+              hint={t('personal.key.custom.modelHint')}
               onSubmitEditing={() => form.setFocus('key')}
             />
           </>

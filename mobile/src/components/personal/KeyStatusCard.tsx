@@ -37,7 +37,7 @@ export function KeyStatusCard(): ReactNode {
 
   return (
     <Card testID="key-status" style={styles.card}>
-      <View aria-live="polite" style={styles.head}>
+      <View style={styles.head}>
         <IconDisc size={40} {...LOOKS[status]} />
         <Text heading variant="heading" style={styles.title}>
           {title}

@@ -5,9 +5,9 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 
-import { useMuteActions } from '@/hooks/useMuteActions';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
+import { mute } from '@/services/muting';
 import { SPACE } from '@/theme';
 import { formatMoment } from '@/utils/formatTime';
 import { openSource } from '@/utils/storyLinks';
@@ -22,7 +22,6 @@ import type { Source, Story } from '@evenbrief/core/contract/story';
 import type { ReactNode } from 'react';
 
 function SourceRow({ source, onOpen }: { source: Source; onOpen: () => void }): ReactNode {
-  const { mute } = useMuteActions();
   const today = useToday();
   const { publisher, newsroom = publisher } = source;
 

@@ -2,24 +2,23 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsFocused } from 'expo-router';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
-import { changesSince, factsRead, markRead } from '@/stores/readingHistory';
+import { factsRead, markRead } from '@/stores/readingHistory';
+import { correctionsOwed, noteStorySeen, seenWith } from '@/stores/seenLines';
 import { SPACE } from '@/theme';
 import { formatMoment } from '@/utils/formatTime';
 
-import { Notice } from '../Notice';
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
+import { CorrectionLine } from './CorrectionLine';
 import { Developments } from './Developments';
 import { FactRow } from './FactRow';
 import { SourceList } from './SourceList';
 import { StoryLabels } from './StoryLabels';
 
 import type { TaggedStory } from '@/services/personal/mergeStories';
-import type { Correction } from '@evenbrief/core/contract/story';
 import type { ReactNode } from 'react';
 
 /** A whole fact can stand in as the headline, and would fill the screen at full size. */
@@ -27,31 +26,19 @@ const LONG_HEADLINE = 90;
 /** Still larger than facts at 200%, and small enough that its words are not split. */
 const HEADLINE_MAX_SCALE = 1.6;
 
-function CorrectionLine({ corrections }: { corrections: Correction[] }): ReactNode {
-  const [first] = corrections;
-  if (!first) return null;
-  const message =
-    corrections.length > 1
-      ? t('story.correction.several', { count: corrections.length })
-      : t(`story.correction.${first.current ? 'changed' : 'withdrawn'}`, {
-          previous: first.previous,
-        });
-  return <Notice icon={PencilLine} tone="secondary" message={message} testID="correction" />;
-}
-
 export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
   const today = useToday();
   // Fixed for this visit, so that marking the story as read does not clear what it points out.
   const [opening] = useState(() => ({
-    seen: factsRead(story.id) ?? story.facts,
-    facts: story.facts,
+    read: factsRead(story.id) ?? story.facts,
+    seen: seenWith(story),
   }));
-  const { newFacts } = changesSince(opening.seen, story);
-  const { corrections } = changesSince([...opening.seen, ...opening.facts], story);
 
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (isFocused) markRead(story);
+    if (!isFocused) return;
+    markRead(story);
+    noteStorySeen(story);
   }, [story, isFocused]);
 
   return (
@@ -71,7 +58,7 @@ export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
           time={t('story.updated', { time: formatMoment(story.updatedAt, today) })}
         />
       </View>
-      <CorrectionLine corrections={corrections} />
+      <CorrectionLine corrections={correctionsOwed(story, opening.seen)} />
       <RowGroup title={t('story.facts.title')} footer={t('story.facts.footer')}>
         {story.facts.map((fact, index) => (
           <FactRow
@@ -79,7 +66,7 @@ export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
             story={story}
             fact={fact}
             evidence={story.evidence[index] ?? []}
-            isNew={newFacts.includes(fact)}
+            isNew={!opening.read.includes(fact)}
           />
         ))}
       </RowGroup>

@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/i18n';
-import { useDockHeight } from '@/stores/dock';
+import { useDockClearance } from '@/stores/dock';
 import { COLUMN, RADIUS, SPACE, themedStyles } from '@/theme';
 
 import { Icon } from '../Icon';
@@ -16,7 +15,7 @@ import type { ReactNode } from 'react';
 /** Sits below the list, so that a connection that comes and goes moves no row. */
 export function OfflineStrip(): ReactNode {
   const styles = useStyles();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, useDockHeight()) + SPACE.sm;
+  const paddingBottom = useDockClearance() + SPACE.sm;
   useAnnouncement(t('timeline.offline.title'));
 
   return (

@@ -5,7 +5,8 @@ import Check from 'lucide-react-native/icons/check';
 
 import { t } from '@/i18n';
 import { useCalendar } from '@/stores/calendar';
-import { changesSince, factsRead, useReadingHistory } from '@/stores/readingHistory';
+import { factsRead, useReadingHistory } from '@/stores/readingHistory';
+import { correctionsOwed, useSeenLines } from '@/stores/seenLines';
 import { FONTS, SPACE, themedStyles } from '@/theme';
 import { formatMoment } from '@/utils/formatTime';
 import { openStory } from '@/utils/storyLinks';
@@ -17,11 +18,21 @@ import { Tag } from '../Tag';
 import { Text } from '../Text';
 
 import type { TaggedStory } from '@/services/personal/mergeStories';
-import type { StoryChanges } from '@/stores/readingHistory';
 import type { ReactNode } from 'react';
 
-function ReadMark({ corrections, newFacts }: StoryChanges): ReactNode {
-  if (corrections.length > 0) return <Tag label={t('timeline.card.corrected')} tone="warning" />;
+/** What has changed for this reader, or else the story's first source. */
+function CornerNote({ story, seen }: { story: TaggedStory; seen?: string[] }): ReactNode {
+  const styles = useStyles();
+  const isCorrected = useSeenLines(() => correctionsOwed(story).length > 0);
+  if (isCorrected) return <Tag label={t('timeline.card.corrected')} tone="warning" />;
+  if (!seen) {
+    return (
+      <Text variant="meta" tone="secondary" style={styles.sources}>
+        {story.sources[0]?.publisher}
+      </Text>
+    );
+  }
+  const newFacts = story.facts.filter((fact) => !seen.includes(fact));
   if (newFacts.length > 0) {
     return <Tag label={t('timeline.card.newFacts', { count: newFacts.length })} />;
   }
@@ -60,13 +71,7 @@ export const StoryCard = memo(function StoryCard({ story }: { story: TaggedStory
         <Text variant="tag" tone={seen ? 'secondary' : 'action'} style={styles.sources}>
           {t('timeline.card.sources', { count: story.sources.length })}
         </Text>
-        {seen ? (
-          <ReadMark {...changesSince(seen, story)} />
-        ) : (
-          <Text variant="meta" tone="secondary" style={styles.sources}>
-            {story.sources[0]?.publisher}
-          </Text>
-        )}
+        <CornerNote story={story} seen={seen} />
       </View>
     </Card>
   );

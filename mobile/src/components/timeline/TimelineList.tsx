@@ -3,10 +3,11 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { FlashList } from '@shopify/flash-list';
 
+import { useSeenCards } from '@/hooks/timeline/useSeenCards';
+import { useDockClearance } from '@/stores/dock';
 import { COLUMN, SPACE, useTheme } from '@/theme';
 
 import { BriefCard } from '../player/BriefCard';
-import { useScreenPadding } from '../Screen';
 import { CaughtUpLine } from './CaughtUpLine';
 import { DayHeading } from './DayHeading';
 import { StoryCard } from './StoryCard';
@@ -56,7 +57,7 @@ export function TimelineList({
   ...list
 }: TimelineListProps): ReactNode {
   const { colors } = useTheme();
-  const { paddingBottom } = useScreenPadding();
+  const paddingBottom = useDockClearance() + SPACE.xxl;
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
     ({ item }) => <View style={styles.row}>{contentOf(item, isCurrent)}</View>,
     [isCurrent]
@@ -65,6 +66,7 @@ export function TimelineList({
   return (
     <FlashList
       {...list}
+      {...useSeenCards(rows)}
       testID="timeline"
       data={rows}
       renderItem={renderRow}

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { focusManager } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 
 import { t } from '@/i18n';
 import { refreshBriefs } from '@/services/briefs';
@@ -62,8 +63,10 @@ export function useRefreshing(days: Days, arrivals: Arrivals, isAtTop: () => boo
   });
   useEffect(() => onForeground(() => welcomeBack()), []);
 
+  const navigation = useNavigation();
   const offerRetry = useEffectEvent(() => {
-    if (connection === 'offline') return;
+    // On another screen, the toast would seem to be about what the reader is doing there.
+    if (connection === 'offline' || !navigation.isFocused()) return;
     showToast({
       message: t('timeline.failedToast'),
       tone: 'danger',

@@ -7,6 +7,7 @@ export const common = {
   retry: 'Retry',
   undo: 'Undo',
   remove: 'Remove',
+  search: 'Search',
   clear: 'Clear',
   loading: 'Loading',
   dismissMessage: 'Dismiss message',

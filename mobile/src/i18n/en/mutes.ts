@@ -14,8 +14,8 @@ export const mutes = {
   keywords: {
     quoted: '“%{keyword}”',
     label: 'Keyword to mute',
-    placeholder: 'A name or subject',
-    hint: 'Whole words only: “art” does not hide “party”.',
+    placeholder: 'Word',
+    hint: 'A name or subject. Whole words only: “art” does not hide “party”.',
     submit: 'Mute keyword',
   },
   categories: {

@@ -13,7 +13,7 @@ export const story = {
   correction: {
     changed: 'Correction: a fact that you read has changed. It used to say: “%{previous}”',
     withdrawn: 'Correction: a fact that you read has been withdrawn: “%{previous}”',
-    several: 'Correction: %{count} facts that you read here have since been changed or withdrawn.',
+    unquoted: 'Correction: a fact that you read has been changed or withdrawn.',
   },
   sources: {
     title: 'Sources',

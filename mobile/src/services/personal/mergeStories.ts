@@ -8,7 +8,7 @@ import type { Feed } from './feeds/feed';
 import type { BuiltStory, FeedRecords, Quotes } from '@/stores/feeds';
 import type { Evidence, Story } from '@evenbrief/core/contract/story';
 
-export type StoryTag = Pick<Feed, 'kind' | 'id' | 'label'>;
+type StoryTag = Pick<Feed, 'kind' | 'id' | 'label'>;
 
 export interface TaggedStory extends Story {
   tags?: StoryTag[];

@@ -1,4 +1,5 @@
 import { countryName } from '@/i18n/countries';
+import { shortHash } from '@/utils/shortHash';
 
 import type { Follows } from '@/stores/follows';
 import type { Place } from '@evenbrief/core/contract/places';
@@ -29,11 +30,4 @@ export function whereIs({ region, country }: Place): string {
   return [region, countryName(country)].filter(Boolean).join(', ');
 }
 
-const MARK_MODULUS = 2 ** 45 - 55;
-
-/** Nine characters that stand for an article's address, so that thousands can be remembered. */
-export function articleMark({ url }: { url: string }): string {
-  let hash = 0;
-  for (let at = 0; at < url.length; at++) hash = (hash * 131 + url.charCodeAt(at)) % MARK_MODULUS;
-  return hash.toString(36);
-}
+export const articleMark = ({ url }: { url: string }): string => shortHash(url);

@@ -9,7 +9,7 @@ import type { Story } from '@evenbrief/core/contract/story';
 const SAME_SHARE = 0.6;
 const WIDEST_GAP_MS = 3 * DAY_MS;
 
-export type Telling = Pick<Story, 'headline' | 'facts' | 'sources'>;
+type Telling = Pick<Story, 'headline' | 'facts' | 'sources'>;
 
 interface Gist {
   text: string;
