@@ -4,6 +4,7 @@ import { compareFacts, figuresDisagree } from './compareFacts.ts';
 import { withCredit } from './credits.ts';
 import { weighClaims } from './evidence.ts';
 import { readReport } from './readReport.ts';
+import { findSequel } from './sequel.ts';
 import { readSentence } from './text/terms.ts';
 import { judgeWording } from './wording/wording.ts';
 
@@ -52,13 +53,33 @@ async function sift(
   return { lines, refusals };
 }
 
+async function siftFacts(
+  facts: string[],
+  reports: Report[],
+  meaning?: MeaningCheck
+): Promise<Sifted> {
+  const { lines, refusals } = await sift([...new Set(facts)], 'fact', reports, meaning);
+  const distinct: Line[] = [];
+  const isRepeat = (line: Line): boolean =>
+    distinct.some(({ text }) => compareFacts(text, line.text) === 'same');
+  for (const line of lines) {
+    if (isRepeat(line)) refusals.push({ text: line.text, reason: REPEATED });
+    else distinct.push(line);
+  }
+
+  const [lead, second] = distinct;
+  const sequel = lead && !second && (await findSequel(lead.text, facts, reports, meaning));
+  if (!sequel || isRepeat(sequel)) return { lines: distinct, refusals };
+  return { lines: [lead, sequel], refusals: refusals.filter(({ text }) => text !== sequel.text) };
+}
+
 const isQuoted = (report: Report, lines: Line[]): boolean =>
   lines.some(({ evidence }) => evidence.some(({ url }) => url === report.url));
 
 /** Whether the line states as settled a figure that another publisher gives differently. */
 function isDisputed(line: Line, reports: Report[]): boolean {
   const claim = readSentence(line.text);
-  const figures = claim.tokens.filter(({ figure }) => figure);
+  const figures = claim.tokens.filter(({ figure }) => figure && figure.unit !== 'th');
   if (figures.length === 0 || isAttributed(claim)) return false;
   const agreeing = reports.filter((report) => isQuoted(report, [line]));
   return reports
@@ -87,13 +108,7 @@ export async function checkDraft(
   reports: Report[],
   meaning?: MeaningCheck
 ): Promise<DraftResult> {
-  const { lines, refusals } = await sift([...new Set(draft.facts)], 'fact', reports, meaning);
-  const distinct: Line[] = [];
-  for (const line of lines) {
-    const isRepeat = distinct.some(({ text }) => compareFacts(text, line.text) === 'same');
-    if (isRepeat) refusals.push({ text: line.text, reason: REPEATED });
-    else distinct.push(line);
-  }
+  const { lines: distinct, refusals } = await siftFacts(draft.facts, reports, meaning);
   const passed = distinct.map(({ text }) => text);
   const facts = distinct.slice(0, LIMITS.maxFacts).map((line) => creditIfDisputed(line, reports));
   if (!facts[0] || facts.length < LIMITS.minFacts) {

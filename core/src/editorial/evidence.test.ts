@@ -112,6 +112,25 @@ describe('a fact is refused for', () => {
       'The Senate approved the bill.',
       /still to come/,
     ],
+    ['a rumour', 'Rumours that 40 people died spread online.', '40 people died.', /allegation/],
+    [
+      'a denied report',
+      'Officials denied reports that the dam collapsed.',
+      'The dam collapsed.',
+      /allegation/,
+    ],
+    [
+      'a condition',
+      'Dockers will strike if talks fail on Friday.',
+      'Talks failed on Friday.',
+      /"if"/,
+    ],
+    [
+      'a dropped condition',
+      'Dockers will strike in Tarn if talks fail.',
+      'Dockers will strike in Tarn.',
+      /condition/,
+    ],
     ['a changed number', CRASH, 'A coach crash near Tarn killed 21 people.', /figure "21"/],
     [
       'a right number on the wrong subject',

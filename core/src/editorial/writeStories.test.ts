@@ -210,3 +210,14 @@ test('a story waits when meaning cannot be checked', async () => {
   const reworded = { ...FERRY_DRAFT, facts: ['A ferry sank off Tarn.', BOATS] };
   await assert.rejects(write([event(FERRY)], [answer(reworded)], meaning), /No model/);
 });
+
+test('a fact that opens with a pronoun saves a story only straight after its subject', async () => {
+  const sequel = 'It will cost £40 million.';
+  const factsFrom = async (...sentences: string[]): Promise<string[][]> => {
+    const source = report('Velia Herald', TRAM.title, ...sentences);
+    return (await write([event(source)], [answer({ ...TRAM_DRAFT, facts: [VOTED, sequel] })]))
+      .facts;
+  };
+  assert.deepEqual(await factsFrom(VOTED, sequel), [[VOTED, sequel]]);
+  assert.deepEqual(await factsFrom(VOTED, 'A new bridge opens in May.', sequel), [[]]);
+});

@@ -15,12 +15,12 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
     wordSet(`allege alleges alleged allegedly alleging allegation allegations accuse accuses accused
       accusing accusations suspected suspicion claim claims claimed claiming charged_with charges_of charges_against
       reportedly purported purportedly apparent apparently believed thought_to said_to feared
-      rumoured rumored unconfirmed`),
+      rumoured rumored rumour rumours rumor rumors falsely hoax unconfirmed`),
   ],
   [
     'a possibility',
     wordSet(`may might could possible possibly potential potentially likely probably perhaps
-      appears_to appeared_to`),
+      appears_to appeared_to if unless whether`),
   ],
   [
     'a proposal',
@@ -54,6 +54,9 @@ const KEPT_BY: Record<Hedge, Hedge[]> = {
 };
 const HEDGE_BY_CUE = new Map(CUES.flatMap(([hedge, cues]) => [...cues].map((cue) => [cue, hedge])));
 const NO_HEDGE = /^(?:could not|will (?:remain|continue|keep))$/;
+const DOUBTED_REPORTS =
+  /^(?:(?:den(?:y|ie[sd])|dismiss\w*|reject\w*|false) reports \w+| reports that)$/;
+const CONDITIONS = wordSet('if unless');
 const HEADLINE_SUBJECT_WORDS = 4;
 
 /** Headlines write the future as "Council to close library". */
@@ -70,6 +73,8 @@ function hedgeAt(sentence: Sentence, at: number): Hedge | undefined {
   if (!token || token.kind === 'date') return undefined;
   if (token.word === 'to') return isHeadlineFuture(sentence, at) ? 'still to come' : undefined;
   if (NO_HEDGE.test(`${token.word} ${next?.word}`)) return undefined;
+  if (DOUBTED_REPORTS.test(`${previous?.word ?? ''} ${token.word} ${next?.word}`))
+    return 'an allegation';
   // "Closed due to snow" gives a cause, and "is due to close" a plan.
   if (token.word === 'due' && !AUXILIARIES.has(previous?.word ?? '')) return undefined;
   return HEDGE_BY_CUE.get(token.word) ?? HEDGE_BY_CUE.get(`${token.word}_${next?.word}`);
@@ -85,11 +90,30 @@ function hedgesIn(sentence: Sentence): { hedge: Hedge; cue: Token; scope: Token[
   });
 }
 
+/** "Workers will strike" from "workers will strike if talks fail". */
+function dropsCondition(
+  claim: Sentence,
+  given: ReturnType<typeof hedgesIn>,
+  { sentences }: Passage
+): boolean {
+  const tokens = sentences[0]?.tokens ?? [];
+  return given.some(({ cue, scope: [verb] }) => {
+    if (cue.word !== 'will' || !tokens.includes(cue) || !claim.terms.has(verb?.term ?? ''))
+      return false;
+    const governed = [...tokens.slice(0, 1), ...restOfClause(tokens, tokens.indexOf(cue))];
+    return governed.some(
+      ({ word }, at) => CONDITIONS.has(word) && governed[at - 1]?.word !== 'even'
+    );
+  });
+}
+
 /** Catches an allegation, a possibility or a plan that is retold as something that happened. */
 export function hedgeFault(claim: Sentence, passage: Passage): string | null {
   const given = mainSentences(claim, passage).flatMap(hedgesIn);
   if (given.length === 0) return null;
   const kept = hedgesIn(claim).map(({ hedge }) => hedge);
+  if (kept.every((hedge) => hedge === 'still to come') && dropsCondition(claim, given, passage))
+    return 'In the source this has a condition. Keep its "if" or "unless".';
   const hedged = new Set(given.flatMap(({ scope }) => scope));
   const plainTerms = new Set(
     passage.sentences[0]?.tokens.filter((token) => !hedged.has(token)).map(({ term }) => term)
