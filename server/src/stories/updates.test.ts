@@ -212,6 +212,14 @@ test('a fact that its edited source no longer supports is withdrawn', async () =
   );
 });
 
+test('when an edit takes the headline away, the redraft gives a new one', async () => {
+  const article = fire();
+  await receive(article);
+  const title = 'Gas leak at Halden paper mill injures nobody';
+  const text = `A gas leak shut the Halden paper mill in Sweden on Wednesday. ${SMOKE}`;
+  assert.equal(only(await edit(article, { title, text })).headline, title);
+});
+
 test('an edited headline neither brings an article back nor makes it news', async () => {
   const article = fire();
   const first = only(await receive(article));

@@ -94,6 +94,8 @@ test('news that only resembles those stays news', () => {
     '/news/mayor-declines-to-comment',
     { categories: ['Public opinion', 'Opinion polls', 'Video', 'Shopping'] },
     'Spending review: ferry budget is cut',
+    { title: 'Pension review: age rises', text: 'The change follows a two-year review.' },
+    { title: 'Drivers must carry chains', text: 'The change takes effect today.' },
     'Minister orders review of ferry safety',
     'Court issues advisory opinion on fishing rights',
     'Ferry firm asks for state aid - letter',

@@ -47,7 +47,7 @@ function isSigned({ title, byline, text }: Item, publisher: string): boolean {
 }
 
 const REPORTING =
-  /\b(sa(ys?|id|ying)|t(ells?|old)|according to|announc|warn|urg(e|ing)|call(s|ed)? (for|on)|rul(e|ing)|order|report|stud(y|ies)|f(inds?|ound)|claim|demand|insist|argu|recommend|suggest|advis|vot(e|ing)|police|court|judge|officials?|laws?\b)|(:| [-–]) [\p{L}.-]+( [\p{L}.-]+){0,3}$/imu;
+  /\b(sa(ys?|id|ying)|t(ells?|old)|according to|announc|warn|urg(e|ing)|call(s|ed)? (for|on)|rul(e|ing)|order|report|stud(y|ies)|f(inds?|ound)|claim|demand|insist|argu|recommend|suggest|advis|vot(e|ing)|police|court|judge|officials?|regulat|takes? effect|laws?\b)|(:| [-–]) [\p{L}.-]+( [\p{L}.-]+){0,3}$/imu;
 const PRESCRIBING = /\b(should(n['’]t)?|ought to|must|needs? to|it(['’]s| is) time)\b/i;
 const PARTICULARS = /\d|\b(Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)day\b/;
 const FIRST_PERSON =
@@ -93,7 +93,7 @@ function markedKind(item: Item, origin: Origin): ArticleKind | undefined {
     (marks) =>
       folders.some((name) => marks.section.test(name) || marks.folder?.test(name)) ||
       tags.some((name) => marks.section.test(name)) ||
-      marks.title.some((mark) => mark.test(item.title)) ||
+      (marks.title.some((mark) => mark.test(item.title)) && !marks.subject?.test(item.text)) ||
       marks.text.some((mark) => mark.test(item.text)) ||
       marks.path?.test(path) ||
       marks.byline?.test(item.byline ?? '')

@@ -10,6 +10,8 @@ interface KindMarks {
   text: RegExp[];
   path?: RegExp;
   byline?: RegExp;
+  /** Text that shows a mark in the title to be the subject of the news. */
+  subject?: RegExp;
 }
 
 const exactly = (...names: string[]): RegExp => new RegExp(`^(${names.join('|')})$`);
@@ -93,6 +95,7 @@ const REVIEW: KindMarks = {
     /^(The )?\d{1,3} (of the )?(best|worst|greatest)\b|\btried and tested\b|^(I|We) (tried|tested) |★/i,
   ],
   text: [/★{2}/],
+  subject: /\b(an?|the) (?!(full|rest|first|rave) )(\S+ ){0,2}review\b/i,
 };
 
 const LIVE: KindMarks = {

@@ -192,8 +192,13 @@ export function mergeDraft(
     return { ...current, news: [] };
 
   const merged = { ...corrected, facts };
+  // An edit that took the headline away left the first remaining fact in its place.
+  const isMakeshift =
+    current.corrections.length > 0 && current.headline.text === current.facts[0]?.text;
   const headline = (
-    hasMovedOn ? [draft.headline, current.headline] : [current.headline, draft.headline]
+    hasMovedOn || isMakeshift
+      ? [draft.headline, current.headline]
+      : [current.headline, draft.headline]
   ).find((each) => !isOutdated(each, merged));
   return {
     ...merged,

@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 
 const LURID = anyPhrase(
   'naked|nude|topless|sex (?:toy|tape|act|doll)s?|romps?|orgy|onlyfans|porn star|mistress|love rat',
-  'gruesome|grisly|horror|horrif\\w+|chilling|sickening|vile|depraved|twisted|evil|monster|pervert',
+  'gruesome|grisly|horror(?! (?:film|movie|novel|series|game))|horrif\\w+|chilling|sickening|vile|depraved|twisted|evil|monster|pervert',
   'dismember\\w+|decapitat\\w+|cannibal\\w*|shocking|bombshell|bizarre|outrageous|heartbreaking'
 );
 
