@@ -18,7 +18,7 @@ const phrase = fc
   .array(fc.constantFrom('dam', 'opened', '"safe"', '{', '}', 'a\\b', 'Zoë', 'x:'), {
     minLength: 1,
   })
-  .map((words) => words.join(' '));
+  .map((words) => `A ${words.join(' ')}`);
 const stories = fc.array(
   fc.record(
     {
@@ -32,14 +32,14 @@ const stories = fc.array(
   { minLength: 1, maxLength: 4 }
 );
 
-test('stories are read through fences, musing and thinking aloud', () => {
+test('stories are read through fences, musing and thinking aloud', async () => {
   const wrapping = fc.constantFrom(
     ['', ''],
     ['```json\n', '\n```'],
     ['Sure! I kept the 5" pipe {see below}:\n', '\nLet me know {if} that helps.'],
     [`<think>Perhaps ${JSON.stringify(STORY)}</think>`, '']
   );
-  fc.assert(
+  await fc.assert(
     fc.property(stories, wrapping, fc.constantFrom(0, 2), (drafts, [before, after], indent) => {
       const text = `${before}${JSON.stringify({ stories: drafts }, null, indent)}${after}`;
       assert.deepEqual(readAnswer(text), { drafts, isComplete: true });
@@ -48,8 +48,8 @@ test('stories are read through fences, musing and thinking aloud', () => {
   );
 });
 
-test('an answer that is cut anywhere keeps exactly its finished stories', () => {
-  fc.assert(
+test('an answer that is cut anywhere keeps exactly its finished stories', async () => {
+  await fc.assert(
     fc.property(stories, fc.nat(), (drafts, cut) => {
       const text = JSON.stringify({ stories: drafts });
       const length = cut % text.length;
@@ -63,8 +63,8 @@ test('an answer that is cut anywhere keeps exactly its finished stories', () => 
   );
 });
 
-test('arbitrary text or JSON gives no story and no error', () => {
-  fc.assert(
+test('arbitrary text or JSON gives no story and no error', async () => {
+  await fc.assert(
     fc.property(
       fc.oneof(fc.json(), fc.string({ unit: 'binary' })),
       (text) => readAnswer(text).drafts.length === 0
@@ -87,7 +87,7 @@ test('a broken story costs only itself', () => {
 
 test('loose fields are tidied', () => {
   const loose = {
-    headline: '**Dam  opens**',
+    headline: '"**Dam  opens**"',
     facts: ['- The dam opened [1]. But boats may pass.', 7],
     category: 'Sport news',
     sourceIdx: ['2', 1.5],

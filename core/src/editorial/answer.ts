@@ -25,11 +25,11 @@ const MAX_DRAFTED_FACTS = 10;
 const MAX_DEPTH = 6;
 const MUSING = /<(think|thinking|reasoning)>[\s\S]*?(?:<\/\1>|$)/gi;
 // A string never spans lines here, so a stray quotation mark cannot hide the rest of the answer.
-const STRING_OR_BRACE = /"(?:[^"\\\n]|\\.)*"(?=\s*[:,\]}])|[{}]/g;
+const STRING_OR_BRACE = /\\["\\]|"(?:[^"\\\n]|\\.)*"(?=\s*[:,\]}])|[{}]/g;
 
 function plainText(text: string): string {
   return tidyText(text)
-    .replace(/^"+([^"]*)"$/, '$1')
+    .replace(/^"+([^"]*(?: "[^"]*"[^"]*)?)"$/, '$1')
     .replace(/^'((?:[^']|'(?=\w))*)'?$/, '$1')
     .replace(/^(?:[-*•,]|\d[.)]) /, '')
     .replace(/\*\*| ?\[\d+(?:, ?\d+)*\]| ?\((?:source|idx|report)s?:? [\d, ]+\)/gi, '');

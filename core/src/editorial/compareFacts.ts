@@ -12,7 +12,7 @@ import type { Token } from './text/tokens.ts';
 
 const SAME_SHARE = 0.6;
 /** Long sentences share less by chance, so with this many words in common, half is enough. */
-const MANY_SHARED = 5;
+const MANY_SHARED = 4;
 const FILLER = termSet('say tell report announce official new');
 const TOLLS = termSet('kill injure missing');
 
@@ -29,7 +29,8 @@ function isRepeatedBy({ tokens }: Sentence, other: Sentence, ignored: Token['kin
   );
   const parts = [...names, ...words.map((word) => [word])];
   const repeated = parts.filter((part) => part.some(({ term }) => other.terms.has(term)));
-  return repeated.length / parts.length >= (repeated.length >= MANY_SHARED ? 0.5 : SAME_SHARE);
+  const sharedWords = words.filter(({ term }) => other.terms.has(term)).length;
+  return repeated.length / parts.length >= (sharedWords >= MANY_SHARED ? 0.5 : SAME_SHARE);
 }
 
 function oneRepeatsTheOther(a: Sentence, b: Sentence, ...ignored: Token['kind'][]): boolean {

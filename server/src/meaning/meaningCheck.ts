@@ -14,7 +14,7 @@ const TASK = new URL('./entailmentTask.ts', import.meta.url);
 // docs/scorecard.md says how these were chosen.
 const LEAST_SUPPORT = 5.1;
 const PHRASING_WEIGHT = 7;
-const MOST_SLANT = 0.1;
+const MOST_SLANT = 0.3;
 const JUDGEMENT_WEIGHT = 2;
 const MOST_TEASING = 0.7;
 

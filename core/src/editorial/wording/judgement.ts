@@ -5,6 +5,7 @@ const REPORTED_SPEECH =
   /\b(?:said|says?|saying|told|warn(?:s|ed)?|argue[sd]?|claim(?:s|ed)|wrote|(?<!so.)call(?:s|ed|ing)|describe[sd]|accuse[sd]|urge[sd]|ruled)\b(?= \S+ \S)/i;
 const TRAILING_SPEAKER =
   /, (?:according to [^,]+|[^,]{2,60} (?:said|says?|warn(?:s|ed)?)(?: on \w+)?)\.?$/;
+const WRITERS_ASIDE = /, (?:just|after|amid|in an?|an?|sparking|marking) .*/;
 const COLOURED_WEIGHT = 0.4;
 const LEGAL_TERM = /reckless (?:driving|endangerment|conduct|homicide)|disturbing the peace/g;
 const ENDINGS: [RegExp, string][] = [
@@ -18,7 +19,9 @@ function ownVoice(text: string): string {
   const unquoted = withoutQuotations(text);
 
   const speech = REPORTED_SPEECH.exec(unquoted);
-  return speech && !TRAILING_SPEAKER.test(unquoted) ? unquoted.slice(0, speech.index) : unquoted;
+  if (!speech || TRAILING_SPEAKER.test(unquoted)) return unquoted;
+  const aside = WRITERS_ASIDE.exec(unquoted.slice(speech.index))?.[0] ?? '';
+  return unquoted.slice(0, speech.index) + aside;
 }
 
 /** 1 for each loaded word or phrase in the writer's own voice, and less for each coloured one. */

@@ -34,7 +34,7 @@ export const LOADED_WORDS = wordSet(`
   ridiculous rotten ruinous ruthless sadly sanctimonious savage scandalous scaremongering scary
   scathing scourge screed selfish sensational senseless shady sham shambles shambolic shameful
   shameless shill shocker shocking shoddy shrill silly sinister sleazy smug sneer sordid
-  spectacular spew spineless staggering startling staunch stooge stunning stupid stupidity superb
+  spectacular spew spineless staggering startling staunch stooge stunning stupid stupidity superb tasteless
   supposedly surely surprising sycophant terrible terrific terrifying thankfully thug tirade
   toothless tragic travesty treacherous troubling tyrannical tyranny tyrant ugly unacceptable
   unbelievable unconscionable undoubtedly unforgivable unfortunately unhinged unsurprisingly

@@ -27,7 +27,7 @@ const DANGLING_OPENER =
 const PERSONAL =
   /\b(?:(?:we|our|ours|us|you|your|me|my)\b(?![.-]\w)|^(?:We|Our|You|Your|My|Let)\b)|(?:^|\b(?:\p{Ll}+|Later|Then|When),? )I(?:['’]| \p{Ll})/u;
 const SPECULATION =
-  /\b(?:(?<!(?:ways|how|so|if|whether|before) \w+ )could(?! not|n['’]t)|might|may(?! not)|(?<!more |less |as )(?:un)?likely|perhaps|probably|possibly|seem(?:s|ed|ingly)?|should|ought|remains to be seen|time will tell|rais(?:es|ing) (?:\w+ )?(?:questions|fears|concerns|doubts))\b/;
+  /\b(?:(?<!(?:ways|how|so|if|whether|before) \w+ )could(?! not|n['’]t)|might|may(?! not)|(?<!more |less |as )(?:un)?likely|almost certainly|perhaps|probably|possibly|seem(?:s|ed|ingly)?|should|ought|remains to be seen|time will tell|rais(?:es|ing) (?:\w+ )?(?:questions|fears|concerns|doubts))\b/;
 
 export function readsAsOpinion(text: string): boolean {
   return judgementScore(text) >= 1;
