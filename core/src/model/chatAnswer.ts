@@ -40,6 +40,14 @@ function withoutFence(text: string): string {
   return (/^```[a-z]*([\s\S]*)```$/i.exec(text.trim())?.[1] ?? text).trim();
 }
 
+function isWholeJson(text: string): boolean {
+  try {
+    return typeof JSON.parse(text) === 'object';
+  } catch {
+    return false;
+  }
+}
+
 /** Estimates what the service leaves out, so that a token budget still holds. */
 function countUsage(
   reported: z.infer<typeof completionSchema>['usage'],
@@ -74,14 +82,15 @@ export function readAnswer(body: unknown, request: ModelRequest): ModelAnswer {
   if (first.finish_reason === 'error') {
     throw new ModelError('unavailable', 'The service failed mid-answer.', undefined, { usage });
   }
-  if (first.finish_reason !== 'stop') {
-    const flaggedInput = first.finish_reason.startsWith('content_filter');
+  const text = withoutFence(withoutReasoning(content));
+  const flaggedInput = first.finish_reason.startsWith('content_filter');
+  // A service may give no reason, or have a word of its own for "stop".
+  if (flaggedInput || (first.finish_reason !== 'stop' && !isWholeJson(text))) {
     const reason = flaggedInput
       ? "The service's content filter withheld the answer."
       : 'The model did not finish its answer.';
     throw new ModelError('bad-answer', reason, undefined, { usage, flaggedInput });
   }
-  const text = withoutFence(withoutReasoning(content));
   if (!text) throw new ModelError('bad-answer', 'The answer is empty.', undefined, { usage });
   return { text, usage };
 }

@@ -130,7 +130,7 @@ test('classifies a failure by its body and gives the reason, in one call', async
     [[502, '<html>Bad gateway</html>'], 'unavailable', /status 502/],
     [[200, '<html>Sign in to this network</html>'], 'unavailable', /not a chat completion/],
     [completion('{"stories":[', 'length'), 'too-large', /cut off/],
-    [completion('{}', null), 'bad-answer', /did not finish/],
+    [completion('{"stories":[', null), 'bad-answer', /did not finish/],
     [completion(null), 'bad-answer', /empty/],
     [completion('<think>Still going'), 'bad-answer', /empty/],
     [[200, { choices: [{ finish_reason: 'content_filter: OTHER' }] }], 'bad-answer', /filter/],
@@ -225,6 +225,12 @@ test('a key is good once the model has run, even if reasoning used up the budget
   await assert.doesNotReject(checkKey(service(completion(null, 'length'))));
   await assert.rejects(checkKey(service(error(401, 'No'))), { kind: 'invalid-key' });
   await assert.rejects(checkKey(service([200, '<html>Sign in</html>'])), { kind: 'unavailable' });
+});
+
+test('whole JSON is an answer, whatever the service calls its end', async () => {
+  for (const reason of [null, 'eos']) {
+    assert.equal((await service(completion('{}', reason)).complete(REQUEST)).text, '{}');
+  }
 });
 
 test('any reply gives an answer or a ModelError', async () => {
