@@ -19,7 +19,8 @@ export interface DraftResult {
   refusals: Refusal[];
 }
 
-interface Line {
+/** A headline or a fact, with the passages that support it. */
+export interface Line {
   text: string;
   evidence: Evidence[];
 }
@@ -98,8 +99,14 @@ function creditIfDisputed(line: Line, reports: Report[]): Line {
   };
 }
 
-function toSource({ publisher, title, url, publishedAt, newsroom }: Report): Source {
-  return { publisher, title, url, publishedAt, ...(newsroom ? { newsroom } : {}) };
+export function toSource({ publisher, title, url, publishedAt, newsroom }: Report): Source {
+  return {
+    publisher,
+    title,
+    url,
+    publishedAt,
+    ...(newsroom && newsroom !== publisher && { newsroom }),
+  };
 }
 
 /** Drops each fact that fails, and lets a failed headline give way to the first fact. */

@@ -19,3 +19,13 @@ export function foldText(text: string): string {
 export function spacedWords(text: string): string {
   return ` ${(foldText(text).match(TOKEN) ?? []).join(' ')} `;
 }
+
+/** The words and numbers of a text, folded. */
+export function foldedWords(text: string): string[] {
+  return foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+}
+
+/** For where case matters, as in telling "Turkey" from the bird. */
+export function withoutAccents(text: string): string {
+  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
+}

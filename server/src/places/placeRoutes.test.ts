@@ -150,7 +150,7 @@ describe('GET /headlines', () => {
   });
 
   test('gives whole sentences, word for word, as the excerpt', async () => {
-    const text = 'The “Alder” orchard picked 1,200 crates of apples this year. '.repeat(20);
+    const text = 'The “Alder” farms of Dr. Moss picked 1,200 crates this year. '.repeat(20);
     await store({ title: 'Orchard ends harvest', text });
     const [{ excerpt }] = await headlines('orchard');
     assert.ok(text.startsWith(excerpt) && excerpt.endsWith('year.'));

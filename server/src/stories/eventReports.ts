@@ -1,6 +1,6 @@
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 
-import { articles } from '../storage/schema/articles.ts';
+import { ARTICLE_COLUMNS, articles } from '../storage/schema/articles.ts';
 import { eventArticles } from '../storage/schema/events.ts';
 import { creditNewsrooms } from './ranking/reprints.ts';
 
@@ -9,8 +9,6 @@ import type { Article } from '../storage/schema/articles.ts';
 import type { Revisions } from '../storage/schema/events.ts';
 import type { Credited } from './ranking/reprints.ts';
 import type { Report } from '@evenbrief/core/editorial/types';
-
-const { search, ...ARTICLE_COLUMNS } = getTableColumns(articles);
 
 /** An article in the form that core's editorial code reads. `at` is its date in milliseconds. */
 export type EventReport = Credited<Omit<Article, 'publishedAt'>> & Report & { at: number };

@@ -1,14 +1,14 @@
-const wordsOf = (list: string): Set<string> => new Set(list.trim().split(/\s+/));
+import { wordSet } from '@evenbrief/core/editorial/text/wordList';
 
 /** Up to four capitals are spelled out, except these acronyms and words written for emphasis. */
-export const SAID_AS_WORDS = wordsOf(`
+export const SAID_AS_WORDS = wordSet(`
   AIDS ASIC ASIO CERN COP DACA DOGE FEMA FIFA ICE IKEA ISIL ISIS ISRO LEGO MAGA NASA NATO NICE NOAA
   OPEC OSHA PIN SARS SEAL SEBI SIM SNAP SWAT UEFA UKIP
   ALL AND BIG FOR FREE HUGE LIVE NEW NEWS NOT ONE THE THIS TIME TWO VERY YOU
 `);
 
 /** Longer runs of capitals are said as words, except these. */
-export const LONG_INITIALS = wordsOf('CSIRO LGBTQ OCCRP OHCHR UNHCR UNODC');
+export const LONG_INITIALS = wordSet('CSIRO LGBTQ OCCRP OHCHR UNHCR UNODC');
 
 /** What the voice gets wrong, spelled so that it gets it right. */
 export const RESPELLINGS: Record<string, string> = {

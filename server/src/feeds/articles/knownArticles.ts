@@ -1,7 +1,7 @@
-import { foldText } from '@evenbrief/core/filtering/phrases';
-import { getTableColumns, or, sql } from 'drizzle-orm';
+import { foldedWords } from '@evenbrief/core/filtering/phrases';
+import { or, sql } from 'drizzle-orm';
 
-import { articles } from '../../storage/schema/articles.ts';
+import { ARTICLE_COLUMNS, articles } from '../../storage/schema/articles.ts';
 import { listings } from '../../storage/schema/feeds.ts';
 import { pageIdentity } from '../reading/links.ts';
 
@@ -12,7 +12,6 @@ import type { Candidate } from './candidates.ts';
 import type { Column, SQL } from 'drizzle-orm';
 
 const LEAST_SHARED_WORDS = 0.3;
-const { search, ...articleColumns } = getTableColumns(articles);
 
 export interface Match {
   /** Undefined when the article is past retention. */
@@ -27,7 +26,7 @@ const isAnyOf = (column: Column, values: unknown[]): SQL =>
 
 function sharesWords(a: Candidate['article'], b: Candidate['article']): boolean {
   const words = ({ title, text }: Candidate['article']): Set<string> =>
-    new Set(foldText(`${title} ${text.slice(0, 400)}`).match(/[\p{L}\p{N}]{4,}/gu));
+    new Set(foldedWords(`${title} ${text.slice(0, 400)}`).filter(({ length }) => length > 3));
   const [first, second] = [words(a), words(b)];
   return first.intersection(second).size >= LEAST_SHARED_WORDS * Math.min(first.size, second.size);
 }
@@ -49,7 +48,7 @@ export async function loadKnownArticles(
   const ids = listed.map(({ articleId }) => articleId);
   const urls = candidates.map(({ article }) => article.url);
   const stored = await db
-    .select(articleColumns)
+    .select(ARTICLE_COLUMNS)
     .from(articles)
     .where(or(isAnyOf(articles.id, ids), isAnyOf(articles.url, urls)));
 

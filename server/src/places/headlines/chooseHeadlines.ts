@@ -1,5 +1,6 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
-import { foldText } from '@evenbrief/core/filtering/phrases';
+import { splitSentences } from '@evenbrief/core/editorial/text/sentences';
+import { foldedWords } from '@evenbrief/core/filtering/phrases';
 
 import type { Candidate } from './recentNews.ts';
 import type { Headline } from '@evenbrief/core/contract/places';
@@ -13,19 +14,20 @@ const COPY_SHARE = 0.8;
 /** A shorter text, such as "Read more", can be shared by unrelated articles. */
 const MIN_COPIED_PAIRS = 10;
 
-const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
-
 /** Whole sentences where possible, since half of one can say the opposite. */
 function excerptOf(text: string): string {
   if (text.length <= EXCERPT_LENGTH) return text;
-  const sentenceStart = sentences.segment(text).containing(EXCERPT_LENGTH)?.index;
-  return text
-    .slice(0, sentenceStart || Math.max(0, text.lastIndexOf(' ', EXCERPT_LENGTH)))
-    .trimEnd();
+  let end = 0;
+  for (const sentence of splitSentences(text)) {
+    const next = text.indexOf(sentence, end) + sentence.length;
+    if (next > EXCERPT_LENGTH) break;
+    end = next;
+  }
+  return text.slice(0, end || Math.max(0, text.lastIndexOf(' ', EXCERPT_LENGTH))).trimEnd();
 }
 
 function wordPairs(text: string): Set<string> {
-  const words = foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+  const words = foldedWords(text);
   return new Set(words.map((word, index) => `${words[index - 1] ?? ''} ${word}`));
 }
 

@@ -1,3 +1,5 @@
+import { withoutAccents } from '@evenbrief/core/filtering/phrases';
+
 /**
  * How an article uses a name. `place`: unmistakably as a place, as in "in Reading". `name`: on its
  * own, which may be the place. `none`: not at all, or as something else, as in "Paris Hilton".
@@ -35,11 +37,7 @@ const OTHER_PLACE_BEFORE = /\b(?:New|Port|Fort|Lake|Mount|San|Santa|St\.?|Saint)
 const OTHER_PLACE_AFTER = /^ (?:[Ss]tate|Times|Post)\b/;
 
 /** Text without accents or curly apostrophes, in its own case. */
-export const plainLetters = (text: string): string =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .replaceAll('’', "'");
+export const plainLetters = (text: string): string => withoutAccents(text).replaceAll('’', "'");
 
 /** Matches any of the names as whole words, with their capitals. */
 export function namePattern(names: string[], flags = ''): RegExp {

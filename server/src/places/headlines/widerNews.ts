@@ -1,3 +1,4 @@
+import { AGENCY_SPELLINGS } from '../../stories/ranking/reprints.ts';
 import { namePattern } from './mentions.ts';
 
 import type { Gazetteer } from '../cities/gazetteer.ts';
@@ -5,8 +6,7 @@ import type { Candidate } from './recentNews.ts';
 
 const WIDER_DESK =
   /^(?:(?:nation(?:al)?|world|international|us|uk|ap|wire)(?:[-_](?:and[-_])?(?:news|world|politics))*)$/i;
-const AGENCIES =
-  'AP|AFP|AAP|PA|PTI|Reuters|Associated Press|Canadian Press|Press Association|Bloomberg|CNN';
+const AGENCIES = [...Object.values(AGENCY_SPELLINGS), 'PA', 'CNN'].join('|');
 const AGENCY_BYLINE = new RegExp(`\\b(?:${AGENCIES})\\b`);
 const AGENCY_DATELINE = new RegExp(`\\((?:${AGENCIES})\\)`);
 

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { bigint, boolean, index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { instant, tsvector } from '../columns.ts';
@@ -51,5 +51,8 @@ export const articles = pgTable(
       .where(sql`kind = 'news'`),
   ]
 );
+
+const { search, ...columns } = getTableColumns(articles);
+export const ARTICLE_COLUMNS = columns;
 
 export type Article = Omit<typeof articles.$inferSelect, 'search'>;

@@ -8,7 +8,8 @@ import { independentReports } from '../ranking/reprints.ts';
 import { reportsBehind } from './storyText.ts';
 
 import type { Dossier } from './dossier.ts';
-import type { Line, StoryText } from './storyText.ts';
+import type { StoryText } from './storyText.ts';
+import type { Line } from '@evenbrief/core/editorial/checkDraft';
 
 /** So many new facts always get in, so that the rest of the story still says what happened. */
 const PLACES_FOR_NEWS = 2;

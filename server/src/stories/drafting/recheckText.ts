@@ -8,7 +8,8 @@ import { textOf } from './storyText.ts';
 import type { Context } from '../../services.ts';
 import type { StoryRow } from '../../storage/schema/stories.ts';
 import type { Dossier } from './dossier.ts';
-import type { Line, StoryText } from './storyText.ts';
+import type { StoryText } from './storyText.ts';
+import type { Line } from '@evenbrief/core/editorial/checkDraft';
 
 /**
  * Holds a story against the reports that are new or edited since it last was, with no call to the

@@ -1,16 +1,12 @@
+import { toSource } from '@evenbrief/core/editorial/checkDraft';
 import { MAX_SOURCES } from '@evenbrief/core/editorial/evidence';
 
 import type { StoryRow } from '../../storage/schema/stories.ts';
 import type { EventReport } from '../eventReports.ts';
-import type { Correction, Evidence, Source } from '@evenbrief/core/contract/story';
+import type { Correction } from '@evenbrief/core/contract/story';
+import type { Line } from '@evenbrief/core/editorial/checkDraft';
 
 const SOURCES_PER_LINE = 3;
-
-/** A headline or a fact, with the passages that support it. */
-export interface Line {
-  text: string;
-  evidence: Evidence[];
-}
 
 /** What a story says. A headline without evidence gives way to the first fact. */
 export interface StoryText {
@@ -34,10 +30,6 @@ export function textOf(story: TextColumns & { corrections?: Correction[] }): Sto
     facts: story.facts.map((text, index) => ({ text, evidence: story.evidence[index] ?? [] })),
     corrections: story.corrections ?? [],
   };
-}
-
-function toSource({ publisher, title, url, publishedAt, newsroom }: EventReport): Source {
-  return { publisher, title, url, publishedAt, ...(newsroom !== publisher && { newsroom }) };
 }
 
 /** Keeps a story that has gathered evidence for hours as small as a fresh one. */

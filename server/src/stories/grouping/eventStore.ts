@@ -104,7 +104,7 @@ export async function saveGrouping(
   await transaction.execute(bulkInsert(eventArticles, members));
 }
 
-/** Has the stories of these articles weighed and checked again, after a change to text, kind or reach. */
+/** Has the stories of these articles weighed and checked again, after a change to their revision or kind. */
 export async function reviewEventsOf(db: Database, articleIds: number[]): Promise<void> {
   const theirs = db
     .select({ id: eventArticles.eventId })

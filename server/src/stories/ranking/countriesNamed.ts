@@ -1,3 +1,4 @@
+import { withoutAccents } from '@evenbrief/core/filtering/phrases';
 import countries from 'world-countries/countries.json' with { type: 'json' };
 
 import { MISLEADING_NAMES, PLACE_NAMES } from './placeNames.ts';
@@ -17,7 +18,7 @@ export const COUNTRY_NAMES = countries
 
 /** Case is kept, so that "US" is not "us" and "Turkey" is not the bird. "U.S." becomes "US". */
 function wordsOf(text: string): string[] {
-  const plain = text.normalize('NFD').replace(/[\u0300-\u036f]|\.(?=[A-Z]\b)(?<=\b[A-Z]\.)/g, '');
+  const plain = withoutAccents(text).replace(/\.(?=[A-Z]\b)(?<=\b[A-Z]\.)/g, '');
   return plain.match(/[A-Za-z]+/g) ?? [];
 }
 

@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 
-import { foldText } from '@evenbrief/core/filtering/phrases';
+import { foldedWords } from '@evenbrief/core/filtering/phrases';
 import { LRUCache } from 'lru-cache';
 
 import type { Article } from '../../storage/schema/articles.ts';
@@ -13,7 +13,7 @@ const MIN_SHARED_SHARE = 0.7;
 /** Two newsrooms can write the same shorter title by chance. */
 const MIN_TITLE_WORDS = 8;
 
-const AGENCIES = Object.entries({
+export const AGENCY_SPELLINGS = {
   Reuters: '(?:Thomson )?Reuters|REUTERS',
   'Associated Press': '(?:The )?Associated Press|AP',
   'Agence France-Presse': 'Agence France[- ]Presse|AFP',
@@ -27,7 +27,8 @@ const AGENCIES = Object.entries({
   Yonhap: 'Yonhap',
   Xinhua: 'Xinhua',
   dpa: 'dpa',
-}).map(([name, spelling]) => ({
+};
+const AGENCIES = Object.entries(AGENCY_SPELLINGS).map(([name, spelling]) => ({
   name,
   byline: new RegExp(`(?:^|[,/|(] ?|\\b(?:[Bb]y|and|with|via) )(?:${spelling})\\b`),
   // A dateline or a signature. "Told Reuters" is somebody else's report.
@@ -41,13 +42,11 @@ type Reprintable = Pick<Article, 'publisher' | 'title' | 'text' | 'byline'>;
 /** An article, with the newsroom that did the reporting. */
 export type Credited<Item> = Item & { newsroom: string };
 
-const wordsOf = (text: string): string[] => foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-
 /** A big event is read again for each article that joins it. */
 const shinglesByText = new LRUCache<string, number[]>({
   max: 2000,
   memoMethod(text) {
-    const words = wordsOf(text);
+    const words = foldedWords(text);
     const runs = words.slice(SHINGLE_WORDS - 1).map((_, at) => words.slice(at, at + SHINGLE_WORDS));
     // Small integers are the quickest keys.
     return [...new Set(runs.map((run) => crc32(run.join(' ')) >>> 2))];
@@ -73,7 +72,7 @@ export function creditNewsrooms<Item extends Reprintable>(articles: Item[]): Cre
   const byShingle = new Map<number, Copy[]>();
 
   const traced = articles.map((article) => {
-    const titleWords = wordsOf(article.title);
+    const titleWords = foldedWords(article.title);
     const title = titleWords.join(' ');
     const shingles =
       articles.length > 1 ? shinglesByText.memo(article.text.slice(0, LENGTH_COMPARED)) : [];
