@@ -66,15 +66,16 @@ export function Dialog({
             <Text tone="secondary" centered>
               {message}
             </Text>
-            <View style={styles.buttons}>
-              <Button {...cancel} variant="outline" style={styles.button} />
-              <Button
-                {...confirm}
-                variant={tone === 'danger' ? 'danger' : 'primary'}
-                style={styles.button}
-              />
-            </View>
           </ScrollView>
+          {/* Outside the scroller, so that large text cannot push them out of sight. */}
+          <View style={styles.buttons}>
+            <Button {...cancel} variant="outline" style={styles.button} />
+            <Button
+              {...confirm}
+              variant={tone === 'danger' ? 'danger' : 'primary'}
+              style={styles.button}
+            />
+          </View>
         </View>
       </View>
     </Modal>
@@ -98,7 +99,7 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  content: { gap: SPACE.lg, padding: SPACE.xl },
+  content: { gap: SPACE.lg, padding: SPACE.xl, paddingBottom: SPACE.md },
   head: {
     alignItems: 'center',
     gap: SPACE.md,
@@ -106,7 +107,13 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colors.line,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap-reverse', gap: SPACE.md, marginTop: SPACE.xs },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    gap: SPACE.md,
+    padding: SPACE.xl,
+    paddingTop: SPACE.sm,
+  },
   button: {
     flexGrow: 1,
     minWidth: '45%',

@@ -4,6 +4,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { usePathname } from 'expo-router';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
+import { Dialog } from '@/components/Dialog';
 import { Screen } from '@/components/Screen';
 import { Skeleton, SkeletonCard } from '@/components/Skeleton';
 import { TextField } from '@/components/TextField';
@@ -17,6 +18,8 @@ jest.mock('expo-router', () => ({ usePathname: jest.fn() }));
 jest.useFakeTimers();
 
 const INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+const scrollerOf = (view) =>
+  !view || view.type === 'RCTScrollView' ? view : scrollerOf(view.parent);
 const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 function renderToasts(path = '/') {
@@ -81,7 +84,17 @@ test('on iOS, a form is inside a scroller that lifts the focused field above the
       </Screen>
     </SafeAreaInsetsContext>
   );
-  let scroller = screen.getByLabelText('Your key');
-  while (scroller.type !== 'RCTScrollView') scroller = scroller.parent;
+  const scroller = scrollerOf(screen.getByLabelText('Your key'));
   expect(scroller.props.automaticallyAdjustKeyboardInsets).toBe(true);
+});
+
+test('a dialog scrolls its words and keeps its buttons in sight', async () => {
+  const confirm = { label: 'Reset', onPress: jest.fn() };
+  await render(
+    <SafeAreaInsetsContext value={INSETS}>
+      <Dialog visible icon={() => null} title="Sure?" message="It is final." confirm={confirm} />
+    </SafeAreaInsetsContext>
+  );
+  expect(scrollerOf(screen.getByText('It is final.'))).toBeTruthy();
+  expect(scrollerOf(screen.getByText('Reset'))).toBeNull();
 });

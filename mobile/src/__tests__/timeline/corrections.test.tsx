@@ -5,11 +5,12 @@ import { StoryBody } from '@/components/story/StoryBody';
 import { StoryCard } from '@/components/timeline/StoryCard';
 import { useSeenCards } from '@/hooks/timeline/useSeenCards';
 import { addMute } from '@/stores/preferences';
+import { closeSettings, openSettings } from '@/stores/settingsSheet';
 import { noteWithdrawals, useWithdrawnStories } from '@/stores/withdrawnStories';
 
 import { freshInstall } from '../support/testServices';
 
-jest.mock('expo-router', () => ({ useIsFocused: () => true, useFocusEffect: jest.fn() }));
+jest.mock('expo-router', () => ({ useIsFocused: () => true }));
 
 const story = sampleStory();
 const current = 'The work took 16 months.';
@@ -27,7 +28,10 @@ async function lingerOnCard() {
   result.current.onViewableItemsChanged({ viewableItems: [{ index: 0 }] });
 }
 
-beforeEach(async () => void (await freshInstall()));
+beforeEach(async () => {
+  closeSettings();
+  await freshInstall();
+});
 
 test('a fact that was read only on its card is corrected there, until the story is opened', async () => {
   await lingerOnCard();
@@ -40,7 +44,9 @@ test('a fact that was read only on its card is corrected there, until the story 
   expect(screen.getByText('Read')).toBeOnTheScreen();
 });
 
-test('a reader who never saw the old fact is told nothing', async () => {
+test('a reader who had the old fact only behind the Settings sheet is told nothing', async () => {
+  openSettings();
+  await lingerOnCard();
   await render(<StoryCard story={corrected} />);
   expect(screen.queryByText('Corrected')).toBeNull();
 });

@@ -1,9 +1,10 @@
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 
 import { SECOND_MS } from '@evenbrief/core/contract/time';
-import { useFocusEffect } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 
 import { noteCardSeen } from '@/stores/seenLines';
+import { useSettingsSheet } from '@/stores/settingsSheet';
 
 import type { TimelineRow } from '@/utils/timeline/rows';
 import type { FlashListProps } from '@shopify/flash-list';
@@ -19,14 +20,17 @@ const LONG_ENOUGH_TO_READ = { viewAreaCoveragePercentThreshold: 20, minimumViewT
 /** Gives a list the props that record which cards the reader has lingered on. */
 export function useSeenCards(rows: TimelineRow[]): Viewability {
   const inView = useRef<number[]>([]);
+  const isSheetOpen = useSettingsSheet((sheet) => sheet.isOpen);
+  const isCovered = !useIsFocused() || isSheetOpen;
   const note = useCallback(() => {
+    if (isCovered) return;
     for (const row of inView.current.map((index) => rows[index])) {
       if (row?.kind === 'story') noteCardSeen(row.story);
     }
-  }, [rows]);
+  }, [rows, isCovered]);
 
   // The list reports places, and says nothing when the story in one of them changes.
-  useFocusEffect(note);
+  useEffect(() => note(), [note]);
 
   return {
     viewabilityConfig: LONG_ENOUGH_TO_READ,
