@@ -27,11 +27,13 @@ const MUSING = /<(think|thinking|reasoning)>[\s\S]*?(?:<\/\1>|$)/gi;
 // A string never spans lines here, so a stray quotation mark cannot hide the rest of the answer.
 const STRING_OR_BRACE = /\\["\\]|"(?:[^"\\\n]|\\.)*"(?=\s*[:,\]}])|[{}]/g;
 
+/** Takes off the bullets, wrapping quotation marks, credits and citations that models add. */
 function plainText(text: string): string {
   return tidyText(text)
+    .replace(/^(?:[-*•,]|\d[.)]) /, '')
+    .replace(/^(".*")\.? [-–] [\p{L} ]{2,30}$/u, '$1')
     .replace(/^"+([^"]*(?: "[^"]*"[^"]*)?)"$/, '$1')
     .replace(/^'((?:[^']|'(?=\w))*)'?$/, '$1')
-    .replace(/^(?:[-*•,]|\d[.)]) /, '')
     .replace(/\*\*| ?\[\d+(?:, ?\d+)*\]| ?\((?:source|idx|report)s?:? [\d, ]+\)/gi, '');
 }
 

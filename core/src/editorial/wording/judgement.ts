@@ -29,6 +29,7 @@ export function judgementScore(text: string): number {
   // A capital after the first word marks a name, as in "Great Britain".
   const voice = ownVoice(text)
     .replace(/(?:^\p{Lu}\p{L}*)? \p{Lu}\p{Ll}*\b/gu, ' _')
+    .replace(/-\p{Lu}\p{Ll}+/gu, ' _')
     .toLowerCase()
     .replace(LEGAL_TERM, '_');
   let score =
