@@ -58,7 +58,7 @@ const STORY_SCHEMA = strictObject({
     minItems: LIMITS.minFacts,
     maxItems: LIMITS.maxFacts,
   },
-  // Held to a list, a model that starts to write "economy" is made to end with "entertainment".
+  // Left free, because an enforced list would force "economy" into some other word in "e".
   category: { type: 'string' },
   sourceIdx: { type: 'array', items: { type: 'integer' }, maxItems: REPORTS_PER_EVENT },
 });
@@ -110,7 +110,7 @@ export function buildPrompt(assignments: (Assignment & { refused?: Refusal[] })[
       system: INSTRUCTIONS,
       user: JSON.stringify(data),
       maxTokens: Math.min(MAX_TOKENS, SPARE_TOKENS + stories * TOKENS_PER_STORY),
-      // Every list has an end, because a small model may otherwise never close one.
+      // Every list has an end, so that a model cannot spend its allowance on surplus stories.
       jsonSchema: {
         name: 'stories',
         schema: strictObject({
