@@ -1,7 +1,7 @@
 import { weighClaims } from './evidence.ts';
 import { readReport } from './readReport.ts';
 import { coverage, readSentence } from './text/terms.ts';
-import { judgeWording } from './wording/wording.ts';
+import { judgeWording, wordingFault } from './wording/wording.ts';
 
 import type { Verdict } from './evidence.ts';
 import type { MeaningCheck, Report } from './types.ts';
@@ -9,6 +9,9 @@ import type { MeaningCheck, Report } from './types.ts';
 const PRONOUN = /^(?:He|She|It|They)\b/;
 /** A fact with less of its sentence may have left out whoever the pronoun means. */
 const RETOLD_SHARE = 0.7;
+
+export const isSequel = (fact: string): boolean =>
+  PRONOUN.test(fact) && wordingFault(fact) !== null;
 
 /**
  * A fact such as "It cost $50 million" cannot be read alone. It can follow `lead`, though, if its
@@ -28,7 +31,7 @@ export async function findSequel(
     );
   });
 
-  const candidates = facts.filter((fact) => PRONOUN.test(fact));
+  const candidates = facts.filter(isSequel);
   for (const verdict of await weighClaims(candidates, reports, meaning)) {
     const evidence = verdict.evidence.filter(({ url }) =>
       verdict.evidence.some(({ quote }) => following.includes(`${url} ${quote}`))

@@ -220,6 +220,24 @@ test('when an edit takes the headline away, the redraft gives a new one', async 
   assert.equal(only(await edit(article, { title, text })).headline, title);
 });
 
+test('a fact that opens with a pronoun goes when the fact before it does', async () => {
+  const sequel = 'It closed the coast road.';
+  const drafts = [
+    [INJURED, sequel],
+    [OWNER, CREWS],
+  ];
+  context.model = {
+    complete: async () => ({
+      text: JSON.stringify({ headline: '', facts: drafts.shift() }),
+      usage: { inputTokens: 0, outputTokens: 0 },
+    }),
+  };
+  const article = fire({ text: `${INJURED} ${sequel}` });
+  assert.deepEqual(only(await receive(article)).facts, [INJURED, sequel]);
+  const changes = { title: 'Halden fire is out', text: `${OWNER} ${sequel} ${CREWS}` };
+  assert.deepEqual(only(await edit(article, changes)).facts, [OWNER, CREWS]);
+});
+
 test('an edited headline neither brings an article back nor makes it news', async () => {
   const article = fire();
   const first = only(await receive(article));

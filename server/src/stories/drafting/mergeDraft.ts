@@ -1,5 +1,6 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
+import { isSequel } from '@evenbrief/core/editorial/sequel';
 import { contentTerms, coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
 
 import { isNews, takesTurn } from '../novelty.ts';
@@ -60,6 +61,17 @@ function withoutWithdrawn(draft: StoryText, { others }: Dossier): StoryText {
   };
 }
 
+/** "It cost $5 million" means something else after any fact but its own. */
+function withoutStrandedSequels(facts: Line[], ...origins: StoryText[]): Line[] {
+  const keepsItsLead = ({ text }: Line, at: number): boolean =>
+    origins.some((origin) =>
+      origin.facts.some(
+        (fact, place) => fact.text === facts[at - 1]?.text && origin.facts[place + 1]?.text === text
+      )
+    );
+  return facts.filter((fact, at) => !isSequel(fact.text) || keepsItsLead(fact, at));
+}
+
 /** A development's first text. After an earlier story, it leads with what is new. */
 export function firstText(drafted: StoryText, dossier: Dossier): Merged {
   if (dossier.others.length === 0) return { ...drafted, news: drafted.facts };
@@ -67,7 +79,8 @@ export function firstText(drafted: StoryText, dossier: Dossier): Merged {
   const told = dossier.others.flatMap(({ story }) => story.facts);
   const news = draft.facts.filter((fact) => isNewLine(fact, dossier));
   const untold = draft.facts.filter((fact) => !repeats(fact, told));
-  const facts = [...new Set([...news, ...untold, ...draft.facts])].slice(
+  const first = draft.facts.some(({ text }) => isSequel(text)) ? [] : [...news, ...untold];
+  const facts = withoutStrandedSequels([...new Set([...first, ...draft.facts])], drafted).slice(
     0,
     Math.max(LIMITS.minFacts, untold.length)
   );
@@ -184,8 +197,14 @@ export function mergeDraft(
   );
   const kept = bestFacts(corrected.facts, LIMITS.maxFacts - added.length, draft.facts, dossier);
   const hasMovedOn = added.length > 0 && supersedes(draft, current.headline, dossier);
-  const facts = hasMovedOn ? [...added, ...kept] : [...kept, ...added];
-  const spare = draft.facts.filter((fact) => !facts.includes(fact) && isDifferent(fact));
+  const facts = withoutStrandedSequels(
+    hasMovedOn ? [...added, ...kept] : [...kept, ...added],
+    current,
+    draft
+  );
+  const spare = draft.facts.filter(
+    (fact) => !facts.includes(fact) && !isSequel(fact.text) && isDifferent(fact)
+  );
   facts.push(...spare.slice(0, Math.max(0, LIMITS.minFacts - facts.length)));
 
   // One new figure can take the place of two facts. The story then waits for more.

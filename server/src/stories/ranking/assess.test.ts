@@ -85,6 +85,12 @@ test('significance of 80 needs three independent newsrooms whose dates can be tr
   assert.ok(weigh(carriedIn('US GB FR', 'Minister opens a bridge'), 3).score < 80);
 });
 
+test('in a small press, three newsrooms make a grave turn major, and nothing less', () => {
+  for (const title of ['Hurricane kills 64 in Florida', 'WHO declares a global health emergency'])
+    assert.ok(weigh(carriedIn('US US US', title)).score >= 80, title);
+  assert.ok(weigh(carriedIn('US US US GB FR', 'Central bank cuts interest rates'), 5).score < 80);
+});
+
 test('a lurid single-source item is unfit, and a national budget outranks a pub fire', () => {
   assert.match(
     weigh(carriedIn('GB', 'Naked man in gruesome attack on neighbour')).unfit ?? '',

@@ -31,7 +31,7 @@ const MAJOR_MIN_NEWSROOMS = 3;
 /** From so many publishers on, whatever matters is reported more than once. */
 const LARGE_PRESS = 20;
 /** A small press cannot earn the points for many newsrooms, so its words count for more. */
-const SMALL_PRESS_CREDENCE = 1.15;
+const SMALL_PRESS_CREDENCE = { usual: 1.15, confirmedGraveTurn: 1.4 };
 const WIDE_NEWSROOMS = 4;
 const LIGHT_CATEGORIES: (Category | undefined)[] = ['sports', 'entertainment', 'celebrity'];
 
@@ -58,6 +58,20 @@ function whyUnfit(reports: EventReport[], newsrooms: number, { scope }: Place): 
   if (consequenceOf(reports) < 2 && reports.every(isLurid))
     return 'Its only newsroom gives it a lurid title.';
   return undefined;
+}
+
+function consequencePoints(
+  reports: EventReport[],
+  newsrooms: number,
+  isLargePress: boolean
+): number {
+  const level = consequenceOf(reports);
+  const confirmation = Math.min(1, newsrooms / MAJOR_MIN_NEWSROOMS);
+  // Grave words that the rest of a large press ignores are mostly a feature's.
+  const credence = isLargePress
+    ? confirmation
+    : SMALL_PRESS_CREDENCE[level === 3 && confirmation === 1 ? 'confirmedGraveTurn' : 'usual'];
+  return Math.round(credence * POINTS.consequence[level]);
 }
 
 export function significanceOf(score: number): number {
@@ -87,16 +101,12 @@ export function assess(all: EventReport[], press: Press, isFollowUp = false): As
   const filed = filedCategory(reports);
   const fullCoverage = Math.max(MAJOR_MIN_NEWSROOMS, press.publishers ** FULL_COVERAGE_EXPONENT);
   const countries = new Set(independent.map((report) => report.publisherCountry));
-  // Grave words that the rest of a large press ignores are mostly a feature's.
-  const credence = isLargePress
-    ? Math.min(1, independent.length / MAJOR_MIN_NEWSROOMS)
-    : SMALL_PRESS_CREDENCE;
   const points = {
     share: Math.round(POINTS.share * towards(1 + independent.length, 1 + fullCoverage)),
     newsrooms: Math.round(POINTS.newsrooms * towards(independent.length, MANY_NEWSROOMS)),
     countries: Math.round(POINTS.countries * towards(countries.size, MANY_COUNTRIES)),
     consequence:
-      filed === 'sports' ? 0 : Math.round(credence * POINTS.consequence[consequenceOf(originals)]),
+      filed === 'sports' ? 0 : consequencePoints(originals, independent.length, isLargePress),
     light: LIGHT_CATEGORIES.includes(filed) ? POINTS.light : 0,
     tone: Math.round(POINTS.tone * shareOf(originals, (report) => !isPlain(report))),
     followUp: isFollowUp ? POINTS.followUp : 0,

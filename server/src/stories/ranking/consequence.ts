@@ -72,7 +72,7 @@ const NOT_NOW = anyPhrase(
 );
 
 /** For days after a grave turn, reports of other things mention it in such a clause. */
-const BACKGROUND = /\b(?:after|following|amid|over|who|whose)\b[^,]*/g;
+const BACKGROUND = /\b(?:after|following|amid|over|(?<!^|the )who|whose)\b[^,]*/g;
 
 function tollOf(text: string): number {
   const [, after, before] = TOLL.exec(text) ?? [];
