@@ -131,6 +131,18 @@ describe('a fact is refused for', () => {
       'Dockers will strike in Tarn.',
       /condition/,
     ],
+    [
+      'an effort',
+      'Tugs are working to refloat the ferry.',
+      'Tugs refloated the ferry.',
+      /"working"/,
+    ],
+    [
+      'an added outcome',
+      'The Tarn ferry was refloated in the canal.',
+      'The Tarn ferry was refloated and the canal reopened.',
+      /No passage/,
+    ],
     ['a changed number', CRASH, 'A coach crash near Tarn killed 21 people.', /figure "21"/],
     [
       'a right number on the wrong subject',

@@ -245,15 +245,19 @@ test('any reply gives an answer or a ModelError', async () => {
     fc.record({ choices: fc.array(fc.oneof(choice, any)), usage: any })
   );
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(200, 200, 204, 302, 400, 429, 500), body, async (...reply) => {
-      const outcome = await service(reply)
-        .complete(REQUEST)
-        .then(
-          ({ text }) => text,
-          (reason: unknown) => reason
-        );
-      assert.ok(outcome instanceof ModelError || (typeof outcome === 'string' && outcome));
-    }),
+    fc.asyncProperty(
+      fc.constantFrom(200, 200, 204, 302, 400, 429, 500),
+      body,
+      async (status, sent) => {
+        const outcome = await service([status, sent])
+          .complete(REQUEST)
+          .then(
+            ({ text }) => text,
+            (reason: unknown) => reason
+          );
+        assert.ok(outcome instanceof ModelError || (typeof outcome === 'string' && outcome));
+      }
+    ),
     { seed: 14, numRuns: 150 }
   );
 });

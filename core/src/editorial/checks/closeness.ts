@@ -4,7 +4,7 @@ import { namesIn } from '../text/names.ts';
 import { coverage, termsIn } from '../text/terms.ts';
 import { termSet } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
-import { areOnSameSide } from './outcomes.ts';
+import { areOnSameSide, isOwnOutcome } from './outcomes.ts';
 import { roleFault } from './roles.ts';
 
 import type { Sentence } from '../text/terms.ts';
@@ -29,6 +29,7 @@ const NEAR_MEANINGS =
   job position, crash collision collide, due schedule, fund finance`
     .split(',')
     .map(termSet);
+const MANNER = /(?:ous|al|ate|ing|ent|ed)ly$/;
 const BACK_REFERENCES = wordSet('he she it they his her its their the');
 
 /** The claim with each near synonym read as the passage's own word. */
@@ -48,12 +49,12 @@ function looseFault(claim: Sentence, passage: Passage): string | null {
   const addsPhrase = words.some(
     (word, at) => isNew(word) && words.slice(at + 1, at + 2).some(isNew)
   );
-  // One such word is a claim of its own: "unanimously", "deliberately".
-  const addsManner = words.some(
-    (word) => isNew(word) && /(?:ous|al|ate|ing|ent|ed)ly$/.test(word.word)
-  );
+  // One such word is a claim of its own: "unanimously", "reopens".
+  const addsClaim = words
+    .filter(isNew)
+    .some(({ word, term }) => MANNER.test(word) || isOwnOutcome(term, passage.reportTerms));
   const weighty = new Set([...claim.terms].filter((term) => !LIGHT_TERMS.has(term)));
-  return addsPhrase || addsManner || coverage(weighty, passage.terms) < LEAST_COVERAGE
+  return addsPhrase || addsClaim || coverage(weighty, passage.terms) < LEAST_COVERAGE
     ? NO_PASSAGE
     : null;
 }

@@ -28,7 +28,7 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
       mulls weighs seek seeks seeking sought want wants wanted hopes_to aims_to aim_to threaten
       threatens threatened threatening urge urges urged urging calls_for called_for calling_for
       calls_on called_on demands demanded recommends recommended should bid_to tried_to tries_to
-      trying_to attempt_to attempted attempting offered_to talks_to in_talks`),
+      trying_to working_to work_to efforts_to attempt_to attempted attempting offered_to talks_to in_talks`),
   ],
   [
     'a plan',

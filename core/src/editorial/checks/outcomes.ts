@@ -54,6 +54,11 @@ export function outcomeFault(claim: Sentence, passage: Passage): string | null {
   return null;
 }
 
+/** Whether a term gives an outcome, such as "reopen", that none of `given` comes near. */
+export function isOwnOutcome(term: string, given: ReadonlySet<string>): boolean {
+  return OPPOSITES.some(({ side }) => side.has(term) && countShared(side, given) === 0);
+}
+
 export function areOnSameSide(term: string, other: string): boolean {
   return OPPOSITES.some(({ side }) => side.has(term) && side.has(other));
 }
