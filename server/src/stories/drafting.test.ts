@@ -252,3 +252,15 @@ test('a batch that is too large is halved, and the next ones start smaller', asy
   assert.equal((await receive(...minorItems(16))).length, 16);
   assert.equal(refusals, 3);
 });
+
+test('an event that gets a whole batch an empty answer costs only itself', async () => {
+  const { model } = context;
+  context.model = {
+    complete: async (request) => ({
+      ...(await model.complete(request)),
+      ...(request.user.includes(minorItem(2).title) && { text: '{"stories":[]}' }),
+    }),
+  };
+  assert.equal((await receive(...minorItems(4))).length, 3);
+  assert.deepEqual(await problemCodes(), []);
+});

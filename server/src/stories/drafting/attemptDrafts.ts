@@ -32,6 +32,8 @@ export interface Attempt {
   error?: unknown;
   /** Not so if no draft needed the model, which then says nothing of whether it works. */
   wasAnswered?: boolean;
+  /** The model wrote none of several. One may have put it off the rest, so none counts as refused. */
+  wasEmpty?: boolean;
 }
 
 function meteredModel(context: Context, attempt: Attempt): ModelClient {
@@ -77,11 +79,14 @@ export async function attemptDrafts(context: Context, dossiers: Dossier[]): Prom
     }
     const results = await writeStories(assignments, { model, meaning, repair: true, signal });
     const wroteAny = results.some(({ stories, refusals }) => stories.length + refusals.length > 0);
+    attempt.wasEmpty =
+      !wroteAny && assignments.filter(({ reports }) => reports.length > 0).length > 1;
 
     const changes: Change[] = [];
     for (const [index, { dossier, declined, reports }] of assignments.entries()) {
       const { stories: [checked] = [], refusals = [] } = results[index] ?? {};
-      const wasSkipped = wroteAny && refusals.length === 0 && reports.length > 0;
+      const wasSkipped =
+        (wroteAny || attempt.wasEmpty) && refusals.length === 0 && reports.length > 0;
       if (!checked && (attempt.error || wasSkipped)) continue;
       changes.push(
         await changeFromDraft(context, dossier, { given: reports, checked, refusals, declined })

@@ -63,7 +63,10 @@ function backOff(context: Context, dossier: Dossier, error: unknown): Promise<vo
 }
 
 /** Halves what is left until each has come out or has failed alone. Returns false if it had to stop. */
-async function finish(context: Context, { unfinished, error }: Attempt): Promise<boolean> {
+async function finish(
+  context: Context,
+  { unfinished, error, wasEmpty }: Attempt
+): Promise<boolean> {
   const [first] = unfinished;
   if (await pausedFor(context, error)) return false;
   if (!first) return true;
@@ -72,7 +75,7 @@ async function finish(context: Context, { unfinished, error }: Attempt): Promise
     return true;
   }
 
-  const half = error ? Math.ceil(unfinished.length / 2) : unfinished.length;
+  const half = error || wasEmpty ? Math.ceil(unfinished.length / 2) : unfinished.length;
   if (kindOf(error) === 'too-large' || kindOf(error) === 'timeout')
     batchLimits.set(context.model, half);
   for (const part of [unfinished.slice(0, half), unfinished.slice(half)].filter(
@@ -128,6 +131,7 @@ export async function draftBatch(context: Context, next: Development[]): Promise
   const isUnexplained =
     attempt.unfinished.length === batch.length &&
     !isSuspect &&
+    !attempt.wasEmpty &&
     kindOf(attempt.error) !== 'too-large';
   await (isUnexplained ? findFault(context, attempt, queue) : finish(context, attempt));
 }
