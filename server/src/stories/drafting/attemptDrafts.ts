@@ -32,7 +32,7 @@ export interface Attempt {
   error?: unknown;
   /** Not so if no draft needed the model, which then says nothing of whether it works. */
   wasAnswered?: boolean;
-  /** The model wrote none of several. One may have put it off the rest, so none counts as refused. */
+  /** The model wrote none of several new ones. One may have put it off the rest, so none counts as refused. */
   wasEmpty?: boolean;
 }
 
@@ -65,7 +65,11 @@ function meteredModel(context: Context, attempt: Attempt): ModelClient {
 }
 
 /** Drafts some developments in one call, with a repair if need be, and commits each that came out. */
-export async function attemptDrafts(context: Context, dossiers: Dossier[]): Promise<Attempt> {
+export async function attemptDrafts(
+  context: Context,
+  dossiers: Dossier[],
+  { wereLeftOut = false } = {}
+): Promise<Attempt> {
   const { meaning, signal } = context;
   const attempt: Attempt = { unfinished: dossiers };
   // A failed repair call does not reject, but the drafts that it was to mend must not count as refused.
@@ -80,7 +84,9 @@ export async function attemptDrafts(context: Context, dossiers: Dossier[]): Prom
     const results = await writeStories(assignments, { model, meaning, repair: true, signal });
     const wroteAny = results.some(({ stories, refusals }) => stories.length + refusals.length > 0);
     attempt.wasEmpty =
-      !wroteAny && assignments.filter(({ reports }) => reports.length > 0).length > 1;
+      !wroteAny &&
+      !wereLeftOut &&
+      assignments.filter(({ reports }) => reports.length > 0).length > 1;
 
     const changes: Change[] = [];
     for (const [index, { dossier, declined, reports }] of assignments.entries()) {

@@ -75,14 +75,15 @@ async function finish(
     return true;
   }
 
-  const half = error || wasEmpty ? Math.ceil(unfinished.length / 2) : unfinished.length;
+  const wereLeftOut = !error && !wasEmpty;
+  const half = wereLeftOut ? unfinished.length : Math.ceil(unfinished.length / 2);
   if (kindOf(error) === 'too-large' || kindOf(error) === 'timeout')
     batchLimits.set(context.model, half);
   for (const part of [unfinished.slice(0, half), unfinished.slice(half)].filter(
     ({ length }) => length > 0
   )) {
     if (isBudgetSpent(await usageToday(context), context.settings)) return false;
-    if (!(await finish(context, await attemptDrafts(context, part)))) return false;
+    if (!(await finish(context, await attemptDrafts(context, part, { wereLeftOut })))) return false;
   }
   return true;
 }
