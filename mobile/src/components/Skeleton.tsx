@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
-import { useReduceMotion } from '@/hooks/useReduceMotion';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { t } from '@/i18n';
 import { NATIVE_DRIVER, RADIUS, SPACE, useTheme } from '@/theme';
 
@@ -24,7 +24,7 @@ export function Skeleton({
   testID,
   children,
 }: SkeletonProps): ReactNode {
-  const still = useReduceMotion();
+  const still = useIsMotionReduced();
   const [phase] = useState(() => new Animated.Value(0));
   const opacity = phase.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.5, 1] });
 

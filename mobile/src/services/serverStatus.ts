@@ -3,7 +3,7 @@ import { HOUR_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
 
 import { request } from './api';
 import { queryClient } from './queryClient';
-import { readStored, writeStored } from './storage';
+import { readSlot, writeSlot } from './storage';
 
 import type { z } from 'zod';
 
@@ -25,11 +25,11 @@ function savedQuery<T>(route: string, schema: z.ZodType<T>, staleTime: number): 
     gcTime: Infinity,
     async queryFn({ signal }) {
       const answer = await request({ path: `/${route}`, schema, signal });
-      void writeStored(slot, answer);
+      void writeSlot(slot, answer);
       return answer;
     },
     async restore() {
-      const saved = await readStored(slot);
+      const saved = await readSlot(slot);
       if (!queryClient.getQueryData(queryKey)) {
         queryClient.setQueryData(queryKey, saved, { updatedAt: 0 });
       }

@@ -42,7 +42,7 @@ export function storedNames(prefix: string): Promise<string[]> {
  * Undefined if the value is missing, damaged or of another version. The same goes for one that the
  * store refuses to read, but that one may well be intact, so `onRefusal` hears of it.
  */
-export function readStored<T>(
+export function readSlot<T>(
   { name, version, schema }: Slot<T>,
   onRefusal?: () => void
 ): Promise<T | undefined> {
@@ -60,7 +60,7 @@ export function readStored<T>(
  * Says whether the value was saved. A full store gives up cached values in name order, which puts
  * the oldest day first, and a cached value never displaces one that sorts after it.
  */
-export function writeStored<T>({ name, version }: Slot<T>, value: T): Promise<boolean> {
+export function writeSlot<T>({ name, version }: Slot<T>, value: T): Promise<boolean> {
   return inTurn(async () => {
     const text = JSON.stringify({ version, value });
     const write = (): Promise<boolean> =>

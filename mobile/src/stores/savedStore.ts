@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { t } from '@/i18n';
 import { sessionSignal } from '@/services/session';
-import { readStored, removeAllStored, writeStored } from '@/services/storage';
+import { readSlot, removeAllStored, writeSlot } from '@/services/storage';
 
 import { showToast } from './toast';
 
@@ -38,7 +38,7 @@ export function createSavedStore<T extends object>(options: SavedStoreOptions<T>
   let isUnread = false;
 
   async function save(): Promise<void> {
-    const writes = isUnread ? [] : slots.map((slot) => writeStored(slot, store.getState()));
+    const writes = isUnread ? [] : slots.map((slot) => writeSlot(slot, store.getState()));
     // The first copy is the one that the next launch reads.
     const [isSaved] = await Promise.all(writes);
     if (isSaved || !options.holdsChoices) return;
@@ -52,7 +52,7 @@ export function createSavedStore<T extends object>(options: SavedStoreOptions<T>
     const session = sessionSignal();
     let saved: T | undefined;
     let wasRefused = false;
-    for (const slot of slots) saved ??= await readStored(slot, () => (wasRefused = true));
+    for (const slot of slots) saved ??= await readSlot(slot, () => (wasRefused = true));
     isUnread = wasRefused && !saved && !session.aborted;
 
     if (saved && (options.survivesReset || !session.aborted)) {

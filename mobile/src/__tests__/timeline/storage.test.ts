@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
-import { readStored, storedNames, writeStored } from '@/services/storage';
+import { readSlot, storedNames, writeSlot } from '@/services/storage';
 import { usePreferences } from '@/stores/preferences';
 import { createSavedStore, resetSavedStores } from '@/stores/savedStore';
 import { hideToast, useToast } from '@/stores/toast';
@@ -47,22 +47,22 @@ test.each([
   '{"version":2,"value":"later"}',
 ])('%s reads as nothing', async (text) => {
   await AsyncStorage.setItem('evenbrief/note', text);
-  expect(await readStored(slot('note'))).toBeUndefined();
+  expect(await readSlot(slot('note'))).toBeUndefined();
 });
 
 test('a full store gives up its oldest cached day for a preference', async () => {
-  await writeStored(slot('cache/day/2027-03-10'), 'newer');
-  await writeStored(slot('cache/day/2027-03-09'), 'older');
+  await writeSlot(slot('cache/day/2027-03-10'), 'newer');
+  await writeSlot(slot('cache/day/2027-03-09'), 'older');
   allowKeys(2);
-  expect(await writeStored(slot('note'), 'kept')).toBe(true);
+  expect(await writeSlot(slot('note'), 'kept')).toBe(true);
   expect(await storedNames('')).toEqual(['cache/day/2027-03-10', 'note']);
 });
 
 test('a full store gives up neither a preference nor a newer day for an older one', async () => {
-  await writeStored(slot('note'), 'kept');
-  await writeStored(slot('cache/day/2027-03-10'), 'newer');
+  await writeSlot(slot('note'), 'kept');
+  await writeSlot(slot('cache/day/2027-03-10'), 'newer');
   allowKeys(2);
-  expect(await writeStored(slot('cache/day/2027-03-09'), 'older')).toBe(false);
+  expect(await writeSlot(slot('cache/day/2027-03-09'), 'older')).toBe(false);
   expect(await storedNames('')).toEqual(['cache/day/2027-03-10', 'note']);
 });
 

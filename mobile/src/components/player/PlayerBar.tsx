@@ -14,9 +14,9 @@ import { formatDate } from '@/utils/formatTime';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { PlaybackProgress } from './PlaybackProgress';
 import { PlayButton } from './PlayButton';
 import { PlayerPanel } from './PlayerPanel';
+import { ScrubberOrError } from './ScrubberOrError';
 import { SkipButton } from './SkipButton';
 import { SoundBars } from './SoundBars';
 
@@ -61,7 +61,7 @@ function DockedBrief({ brief }: { brief: Brief }): ReactNode {
           />
         </View>
       </View>
-      <PlaybackProgress brief={brief} />
+      <ScrubberOrError brief={brief} />
     </PlayerPanel>
   );
 }

@@ -12,9 +12,9 @@ import { tapFeedback } from '@/utils/haptics';
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { PlaybackProgress } from './PlaybackProgress';
 import { PlayButton } from './PlayButton';
 import { PlayerPanel } from './PlayerPanel';
+import { ScrubberOrError } from './ScrubberOrError';
 import { SkipButton } from './SkipButton';
 
 import type { Brief, Chapter } from '@evenbrief/core/contract/brief';
@@ -34,7 +34,7 @@ export function PlayerControls({ brief, chapters }: PlayerControlsProps): ReactN
 
   return (
     <PlayerPanel>
-      <PlaybackProgress brief={brief} />
+      <ScrubberOrError brief={brief} />
       <View style={styles.buttons}>
         <View style={styles.side}>
           <Touchable

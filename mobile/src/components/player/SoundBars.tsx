@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, Easing, View } from 'react-native';
 
-import { useReduceMotion } from '@/hooks/useReduceMotion';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { usePlayback } from '@/stores/playback';
 import { NATIVE_DRIVER, RADIUS, themedStyles } from '@/theme';
 
@@ -20,7 +20,7 @@ export function SoundBars(): ReactNode {
   const styles = useStyles();
   const [cycle] = useState(() => new Animated.Value(0));
   const isPlaying = usePlayback((playback) => playback.status === 'playing');
-  const isMoving = !useReduceMotion() && isPlaying;
+  const isMoving = !useIsMotionReduced() && isPlaying;
 
   useEffect(() => {
     if (!isMoving) return;

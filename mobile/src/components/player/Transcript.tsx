@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SECOND_MS } from '@evenbrief/core/contract/time';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 
-import { useReduceMotion } from '@/hooks/useReduceMotion';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { t } from '@/i18n';
 import { usePosition } from '@/stores/playback';
 import { SPACE } from '@/theme';
@@ -32,7 +32,7 @@ export function Transcript({ brief, chapters }: TranscriptProps): ReactNode {
   const scroller = useRef<ScrollViewInstance>(null);
   const touchedAt = useRef(0);
   const [tops, setTops] = useState<Partial<Record<string, number>>>({});
-  const animated = !useReduceMotion();
+  const animated = !useIsMotionReduced();
   const current = usePosition((positionSec) => spanAt(chapters, positionSec));
   const mutedCount = brief.chapters.length - chapters.length;
 

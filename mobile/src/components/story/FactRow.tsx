@@ -5,7 +5,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Quote from 'lucide-react-native/icons/quote';
 
-import { useReduceMotion } from '@/hooks/useReduceMotion';
+import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { t } from '@/i18n';
 import { SPACE } from '@/theme';
 import { openSource } from '@/utils/storyLinks';
@@ -29,7 +29,7 @@ interface FactRowProps {
 /** A fact that opens to show the passages that support it. */
 export function FactRow({ story, fact, evidence, isNew }: FactRowProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  const isStill = useReduceMotion();
+  const isStill = useIsMotionReduced();
   const passages = story.sources.flatMap((source) => {
     const quotes = evidence.filter(({ url }) => url === source.url).map(({ quote }) => quote);
     return quotes.length > 0 ? { source, quotes: [...new Set(quotes)] } : [];

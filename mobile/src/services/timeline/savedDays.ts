@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { currentDay } from '@/utils/days';
 
-import { readStored, removeStored, storedNames, writeStored } from '../storage';
+import { readSlot, removeStored, storedNames, writeSlot } from '../storage';
 
 import type { Slot } from '../storage';
 import type { Story } from '@evenbrief/core/contract/story';
@@ -41,11 +41,11 @@ function withinBudget(page: DayPage): DayPage {
 }
 
 export function saveDay(day: string, page: DayPage): void {
-  if (isKeptOffline(day)) void writeStored(slotFor(day), withinBudget(page));
+  if (isKeptOffline(day)) void writeSlot(slotFor(day), withinBudget(page));
 }
 
 export function readSavedDay(day: string): Promise<DayPage | undefined> {
-  return readStored(slotFor(day));
+  return readSlot(slotFor(day));
 }
 
 /** The saved days, newest first, after removing those that have passed their week. */

@@ -35,7 +35,7 @@ function PlaybackError({ brief }: { brief: Brief }): ReactNode {
 }
 
 /** The scrubber, or in its place the reason that the brief stopped. */
-export function PlaybackProgress({ brief }: { brief: Brief }): ReactNode {
+export function ScrubberOrError({ brief }: { brief: Brief }): ReactNode {
   const hasFailed = usePlayback((playback) => playback.status === 'error');
   return hasFailed ? <PlaybackError brief={brief} /> : <Scrubber brief={brief} />;
 }
