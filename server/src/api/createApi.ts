@@ -42,7 +42,7 @@ const ignoreTypeOfEmptyBody: onRequestHookHandler = ({ raw: { headers } }, _repl
   done();
 };
 
-/** Unless a route says otherwise. A phone's HTTP cache would keep search terms past a reset. */
+/** Unless a route says otherwise. A phone's HTTP cache would keep requests past a reset. */
 const forbidStoring: onRequestHookHandler = (_request, reply, done) => {
   reply.header('cache-control', 'no-store');
   done();

@@ -54,8 +54,7 @@ export function registerStoryRoutes(api: Api, context: Context): void {
       if (wantsGzip) reply.header('content-encoding', 'gzip');
       reply.headers({
         'content-type': 'application/json; charset=utf-8',
-        'cache-control': 'private, no-cache',
-        vary: 'accept-encoding, x-device-id',
+        vary: 'accept-encoding',
         etag,
       });
       return bytes;

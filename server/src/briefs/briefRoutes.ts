@@ -45,7 +45,7 @@ function registerListRoute(api: Api, { db, catalog, now }: Context): void {
 
       // An id stands for a brief's whole content, so most requests end without reading any.
       const etag = `W/"${hash('sha1', ids.join(), 'base64url')}"`;
-      reply.headers({ etag, 'cache-control': 'private, no-cache' });
+      reply.header('etag', etag);
       if (headers['if-none-match'] === etag) return reply.code(304).send(null);
 
       const rows = await db
