@@ -6,7 +6,7 @@ import { weighClaims } from './evidence.ts';
 import { readReport } from './readReport.ts';
 import { findSequel } from './sequel.ts';
 import { readSentence } from './text/terms.ts';
-import { judgeWording } from './wording/wording.ts';
+import { judgeWording, leadingFact } from './wording/wording.ts';
 
 import type { Evidence, Source } from '../contract/story.ts';
 import type { Draft } from './answer.ts';
@@ -109,7 +109,7 @@ export function toSource({ publisher, title, url, publishedAt, newsroom }: Repor
   };
 }
 
-/** Drops each fact that fails, and lets a failed headline give way to the first fact. */
+/** Drops each fact that fails, and lets a failed headline give way to the first fact that can lead. */
 export async function checkDraft(
   draft: Draft,
   reports: Report[],
@@ -118,7 +118,7 @@ export async function checkDraft(
   const { lines: distinct, refusals } = await siftFacts(draft.facts, reports, meaning);
   const passed = distinct.map(({ text }) => text);
   const facts = distinct.slice(0, LIMITS.maxFacts).map((line) => creditIfDisputed(line, reports));
-  if (!facts[0] || facts.length < LIMITS.minFacts) {
+  if (facts.length < LIMITS.minFacts) {
     return {
       story: null,
       passed,
@@ -128,7 +128,9 @@ export async function checkDraft(
 
   const sources = reports.filter((report) => isQuoted(report, facts));
   const headlines = await sift([draft.headline], 'headline', sources, meaning);
-  const headline = headlines.lines[0] ?? facts[0];
+  const headline = headlines.lines[0] ?? leadingFact(facts);
+  refusals.push(...headlines.refusals);
+  if (!headline) return { story: null, passed, refusals };
   return {
     story: {
       headline: headline.text,
@@ -139,6 +141,6 @@ export async function checkDraft(
       sources: sources.map(toSource),
     },
     passed,
-    refusals: [...refusals, ...headlines.refusals],
+    refusals,
   };
 }

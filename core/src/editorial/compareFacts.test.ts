@@ -22,6 +22,7 @@ const CASES: [ReturnType<typeof compareFacts>, string, string][] = [
     'Five people were killed in the Tarn flood.',
     'Nine people were injured in the Tarn flood.',
   ],
+  ['different', 'A fire began at the Tarn mill.', 'Three workers were hurt in the Tarn mill fire.'],
   ['different', 'Five soldiers were killed.', 'Nine civilians were killed.'],
   ['different', 'Five people were killed in Tarn.', 'Nine people were killed in Velia.'],
   ['different', 'The Greens won 12 seats.', 'Labour won 30 seats.'],

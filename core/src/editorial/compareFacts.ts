@@ -3,7 +3,7 @@ import { hedgeFault } from './checks/hedges.ts';
 import { negationFault } from './checks/negation.ts';
 import { outcomeFault } from './checks/outcomes.ts';
 import { isTitleCase, namesIn } from './text/names.ts';
-import { readSentence, termsIn } from './text/terms.ts';
+import { countShared, readSentence, termsIn } from './text/terms.ts';
 import { termSet } from './text/vocabulary.ts';
 
 import type { Count } from './checks/figures.ts';
@@ -71,6 +71,12 @@ export function figuresDisagree(a: Sentence, b: Sentence): boolean {
   );
 }
 
+/** "Three were hurt in the mill fire" has most of "A fire began at the mill", and is still news. */
+const addsToll = (sentence: Sentence, other: Sentence): boolean =>
+  countsNotIn(other, sentence).some(tollOf) &&
+  countShared(TOLLS, other.terms) === 0 &&
+  !isRepeatedBy(sentence, other, ['date']);
+
 function changesOutcome(claim: Sentence, other: Sentence): boolean {
   const passage = { sentences: [other], terms: other.terms, reportTerms: other.terms };
   const checks = [
@@ -89,5 +95,6 @@ export function compareFacts(a: string, b: string): 'same' | 'changed-figure' | 
   const eachHasOwnFigure =
     countsNotIn(first, second).length > 0 && countsNotIn(second, first).length > 0;
   if (eachHasOwnFigure || !oneRepeatsTheOther(first, second, 'date')) return 'different';
+  if (addsToll(first, second) || addsToll(second, first)) return 'different';
   return changesOutcome(first, second) || changesOutcome(second, first) ? 'different' : 'same';
 }

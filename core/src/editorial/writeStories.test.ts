@@ -221,3 +221,14 @@ test('a fact that opens with a pronoun saves a story only straight after its sub
   assert.deepEqual(await factsFrom(VOTED, sequel), [[VOTED, sequel]]);
   assert.deepEqual(await factsFrom(VOTED, 'A new bridge opens in May.', sequel), [[]]);
 });
+
+test('a fact that refers back never takes the place of a failed headline', async () => {
+  const CLOSED = 'The incident closed the harbour for two days.';
+  const PAID = 'The company paid for 30 hotel rooms.';
+  const reports = event(report('The Tarn Post', FERRY.title, SANK, CLOSED, PAID));
+  const headlineOver = async (...facts: string[]) =>
+    (await write([reports], [answer({ ...FERRY_DRAFT, headline: INVENTED, facts })])).story
+      ?.headline;
+  assert.equal(await headlineOver(CLOSED, SANK), SANK);
+  assert.equal(await headlineOver(CLOSED, PAID), undefined);
+});

@@ -1,4 +1,6 @@
+import { isTitleCase } from '../text/names.ts';
 import { withoutQuotations } from '../text/quotations.ts';
+import { tokenise } from '../text/tokens.ts';
 import { COLOURED_PHRASE, COLOURED_WORDS, LOADED_PHRASE, LOADED_WORDS } from './loadedWords.ts';
 
 const REPORTED_SPEECH =
@@ -8,6 +10,8 @@ const TRAILING_SPEAKER =
 const WRITERS_ASIDE = /, (?:just|after|amid|in an?|an?|sparking|marking) .*/;
 const COLOURED_WEIGHT = 0.4;
 const LEGAL_TERM = /reckless (?:driving|endangerment|conduct|homicide)|disturbing the peace/g;
+const NAME = /(?:^\p{Lu}\p{L}*)? \p{Lu}\p{Ll}*\b/gu;
+const OPENING_ADJECTIVE = /^\p{Lu}\p{Ll}{3,}(?:ary|ous|ing|ed|ic|ial|ful|ive)\b/u;
 const ENDINGS: [RegExp, string][] = [
   [/(?:ally|ness|es|ed|ing)$/, ''],
   [/(?:ly|s|d)$/, ''],
@@ -24,11 +28,15 @@ function ownVoice(text: string): string {
   return unquoted.slice(0, speech.index) + aside;
 }
 
+/** A capital marks a name, as in "Great Britain", but not in "Legendary Tarn pool" or Title Case. */
+function withoutNames(text: string): string {
+  if (isTitleCase(tokenise(text))) return text;
+  return text.replace(OPENING_ADJECTIVE, (word) => word.toLowerCase()).replace(NAME, ' _');
+}
+
 /** 1 for each loaded word or phrase in the writer's own voice, and less for each coloured one. */
 export function judgementScore(text: string): number {
-  // A capital after the first word marks a name, as in "Great Britain".
-  const voice = ownVoice(text)
-    .replace(/(?:^\p{Lu}\p{L}*)? \p{Lu}\p{Ll}*\b/gu, ' _')
+  const voice = withoutNames(ownVoice(text))
     .replace(/-\p{Lu}\p{Ll}+/gu, ' _')
     .toLowerCase()
     .replace(LEGAL_TERM, '_');

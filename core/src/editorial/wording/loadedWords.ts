@@ -4,42 +4,43 @@ import { anyPhrase, wordSet } from '../text/wordList.ts';
 export const LOADED_WORDS = wordSet(`
   abhorrent abject abominable absurd absurdity abysmal admittedly alarming alarmism alarmist alas
   amazing apocalyptic apologist appalling arguably arrogance arrogant asinine astonishing astounding
-  atrocious audacity awesome awful baffling barbaric barbarism baseless bash belligerent beloved
-  berate bigot bigoted bigotry bizarre blatant blistering bloated bloodbath bloodthirsty blunder
-  bluster bogus bold bombastic bombshell bonkers boondoggle botched brainwash brash brazen
-  breathtaking brilliant brutal buffoon bungle cabal callous carnage catastrophic chaotic charade
-  charlatan childish chilling clueless coddle colossal comical concoct condescending contemptible
-  controversial cowardice cowardly crackpot crass craven crazed crazy creepy cronies crony cronyism
-  cruel cynical damning dastardly dazzling debacle deceitful delightful delusion delusional
-  demagogue demagoguery demented demonise demonize deplorable depraved deranged despicable despot
-  devastating diabolical diatribe dire disastrous disgrace disgraced disgraceful disgusting
-  dishonest disingenuous dismal disturbing divisive dodgy dogma doomed draconian dramatic drastic
-  dreadful dubious dumb dystopian egregious elitist embarrassing embattled enrage epic evil
-  eviscerate excoriate exorbitant fabulous fanatic fanatical fantastic farce farcical fascinating
-  fawning fearmongering feckless feeble fiasco filthy flagrant flimsy folly foolish fortunately
-  frankly frenzy frightening fuming furious furor furore fury ghastly glaring gloat glorious
-  gorgeous greed greedy grift grifter grim grisly grotesque gruesome gullible hapless harrowing
-  hateful havoc heartbreaking heartless heartwarming heinous hellish heroic hideous hilarious
-  hopefully horde horrendous horrible horrid horrific horrifying hubris humiliate humiliation
-  hypocrisy hypocrite hypocritical hysteria hysterical iconic ideologue idiocy idiot idiotic
-  ignorant illegals immoral impressive inane incoherent incompetence incompetent incredible
-  indefensible indoctrinate indoctrination inept inexcusable infamous infuriate insane insanity
-  insidious ironically irrational irresponsible kowtow lackey lambast lambaste laughable lavish
-  leftist lefty legendary loathsome loony luckily ludicrous lunacy lunatic lurid madness magnificent
-  maniac masterful masterpiece mayhem mendacious mindless miraculous miserable misguided monstrous
-  moron moronic narcissist narcissistic nasty nefarious nightmare nightmarish nonsense nonsensical
-  notorious obnoxious obviously odious orwellian outlandish outrageous pander paranoia paranoid
-  pathetic peddle pernicious perverse phoney phony pitiful pointless pompous predictably
-  preposterous puppet rabid rant reckless remarkable repellent reprehensible repugnant repulsive
-  ridiculous rotten ruinous ruthless sadly sanctimonious savage scandalous scaremongering scary
-  scathing scourge screed selfish sensational senseless shady sham shambles shambolic shameful
-  shameless shill shocker shocking shoddy shrill silly sinister sleazy smug sneer sordid
-  spectacular spew spineless staggering startling staunch stooge stunning stupid stupidity superb tasteless
-  supposedly surely surprising sycophant terrible terrific terrifying thankfully thug tirade
-  toothless tragic travesty treacherous troubling tyrannical tyranny tyrant ugly unacceptable
-  unbelievable unconscionable undoubtedly unforgivable unfortunately unhinged unsurprisingly
-  unthinkable useless vicious vile vindictive vitriol vitriolic wacky warmonger whine whopping
-  wicked woeful woke wonderful worrying worthless wretched zealot zealotry`);
+  atrocious audacious audacity awesome awful baffling barbaric barbarism baseless bash beleaguered
+  belligerent beloved berate bigot bigoted bigotry bizarre blatant blistering bloated bloodbath
+  bloodthirsty blunder bluster bogus bold bombastic bombshell bonkers boondoggle botched brainwash
+  brash brazen breathtaking brilliant brutal buffoon bungle cabal callous carnage catastrophic
+  chaotic charade charlatan childish chilling clueless coddle colossal combative comical concoct
+  condescending contemptible controversial cowardice cowardly crackpot crass craven crazed crazy
+  creepy cronies crony cronyism cruel cynical damning dastardly dazzling debacle deceitful
+  delightful delusion delusional demagogue demagoguery demented demonise demonize deplorable
+  depraved deranged despicable despot devastating diabolical diatribe dire disastrous disgrace
+  disgraced disgraceful disgusting dishonest disingenuous dismal distressing disturbing divisive
+  dizzying dodgy dogma doomed draconian dramatic drastic dreadful dubious dumb dystopian egregious
+  elitist embarrassing embattled enrage epic evil eviscerate evocative excoriate exorbitant fabulous
+  fanatic fanatical fantastic farce farcical fascinating fawning fearmongering feckless feeble
+  fiasco filthy flagrant flimsy folly foolish fortunately frankly frenzy frightening fuming furious
+  furor furore fury ghastly glaring gloat glorious gorgeous greed greedy grift grifter grim grisly
+  grotesque gruesome gullible hapless harrowing hateful havoc heartbreaking heartless heartwarming
+  heinous hellish heroic hideous hilarious hopefully horde horrendous horrible horrid horrific
+  horrifying hubris humiliate humiliation hypocrisy hypocrite hypocritical hysteria hysterical
+  iconic ideologue idiocy idiot idiotic ignorant illegals immoral impassioned impressive inane
+  incoherent incompetence incompetent incredible indefensible indoctrinate indoctrination inept
+  inexcusable infamous infuriate insane insanity insidious ironically irrational irresponsible
+  jarring kowtow lackey lambast lambaste laughable lavish leftist lefty legendary loathsome loony
+  luckily ludicrous lunacy lunatic lurid madness magnificent maniac masterful masterpiece mayhem
+  mendacious mindless miraculous miserable misguided monstrous moron moronic narcissist narcissistic
+  nasty nefarious nightmare nightmarish nonsense nonsensical notorious obnoxious obviously odious
+  orwellian outlandish outrageous pander paranoia paranoid pathetic peddle pernicious perverse
+  phoney phony pitiful pointless pompous predictably preposterous puppet rabid rant reckless
+  remarkable repellent reprehensible repugnant repulsive ridiculous rotten ruinous ruthless sadly
+  sanctimonious savage scandalous scaremongering scary scathing scourge screed selfish sensational
+  senseless shady sham shambles shambolic shameful shameless shill shocker shocking shoddy shrill
+  sickening silly sinister sleazy smug sneer sordid spectacular spew spineless staggering startling
+  staunch stooge stunning stupid stupidity superb supposedly surely surprising sycophant tasteless
+  terrible terrific terrifying thankfully thug tirade toothless tragic travesty treacherous
+  troubling tyrannical tyranny tyrant ugly unacceptable unbelievable unconscionable undoubtedly
+  unforgivable unfortunately unhinged unsurprisingly unthinkable uproar useless vicious vile
+  vindictive vitriol vitriolic wacky warmonger whine whopping wicked woeful woke wonderful worrying
+  worthless wretched zealot zealotry`);
 
 /** These colour a sentence, but plain reports use them too, so it takes three. */
 export const COLOURED_WORDS = wordSet(`
@@ -72,8 +73,12 @@ export const LOADED_PHRASE = anyPhrase(
   '(?:sparks?|sparked|sparking|provok\\w+) (?:\\w+ )?(?:outrage|fury|uproar|firestorm)',
   '(?:sends?|sent|sending) shock ?waves',
   '(?:major|huge|massive|crushing|bitter|devastating) blow',
-  'shock (?:move|decision|twist|claim|result|exit)',
-  'jaw.dropping|eye.watering|eye.popping|mind.(?:blowing|boggling)|gut.wrenching|game.chang\\w+',
+  'shock (?:\\w+ ){0,2}(?:move|decision|twist|claim|result|exit|win|defeat|resignation|announcement|pardon)',
+  'explosive (?:claim|exchange|allegation|row|interview|testimony)s?',
+  '(?:torrent|storm|wave|firestorm|barrage|mountain) of (?:hate|anger|abuse|criticism|outrage|allegations)',
+  '(?<!(?:train|tram|car|carriage|wagon|locomotive)s?\\b.*)(?:went|goes|gone) off the rails',
+  '(?:went|goes) ballistic|(?:highly|much|hotly).anticipated|poverty.stricken',
+  'jaw.dropping|eye.watering|eye.popping|mind.(?:blowing|boggling|numbing)|gut.wrenching|game.chang\\w+',
   'so.called|ill.(?:advised|conceived)|half.baked|tone.deaf|heavy.handed|short.?sighted|self.serving',
   'far.fetched|long.overdue|much.needed|well.deserved|thinly.veiled|fear.monger\\w*|hell.?bent',
   'witch.hunt|power.grab|dog.whistle\\w*|virtue.signal\\w*|race.bait\\w*|cancel culture|un.american',

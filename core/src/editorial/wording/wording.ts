@@ -20,10 +20,13 @@ const FRAGMENT =
 const ABOUT_THE_TEXT = anyPhrase(
   '(?:the|this) (?:provided |given )?(?:article|passage|text|summary|sources?) (?:does|do|discusses|describes|mentions?|provides?)',
   'as an ai|here (?:is|are) (?:the|a)|no (?:further|other|additional) (?:facts|information) (?:is|are)',
-  'read more|continue reading|click here|appeared first on|this story (?:is|will)|^(?:watch|listen|sign up|subscribe)'
+  '(?<=\\()(?:pictured|inset)|(?:anyone|those) affected by .{0,60}issues|(?:offers? support|can be (?:contacted|reached)) (?:on|at) \\d+',
+  'read more|continue reading|click here|appeared first on|this story (?:is|will)|^(?:watch|listen|read|sign up|subscribe)'
 );
 const DANGLING_OPENER =
   /^(?:He|She|They|His|Her|Their|Its|It(?! (?:is|was) (?:not |un)?(?:clear|known))|Th(?:is|at)(?! (?:year|month|week))|These|Those(?! (?:who|under|over|aged|with)\b)|Such|But|And|However|Yet|Instead|Also)\b(?! \p{Lu}\p{Ll}+ (?:said|has|was))/u;
+const REFERS_BACK =
+  /^The (?:incident|move|announcement|comments?|remarks?|decision|ruling|statement|case|event|change|deal|plan|report|company|group|pair)\b(?! (?:of|by|to|on|for|that|who|which|against|between|accused)\b)(?!,? \p{Lu})/u;
 const PERSONAL =
   /\b(?:(?:we|our|ours|us|you|your|me|my)\b(?![.-]\w)|^(?:We|Our|You|Your|My|Let)\b)|(?:^|\b(?:\p{Ll}+|Later|Then|When),? )I(?:['’]| \p{Ll})/u;
 const SPECULATION =
@@ -31,6 +34,16 @@ const SPECULATION =
 
 export function readsAsOpinion(text: string): boolean {
   return judgementScore(text) >= 1;
+}
+
+/** Whether a sentence opens with something that an earlier line has to name, as "The move" does. */
+export function refersBack(text: string): boolean {
+  return REFERS_BACK.test(text) || DANGLING_OPENER.test(text);
+}
+
+/** The fact that takes the place of a failed headline: the first that can be read with nothing above it. */
+export function leadingFact<Fact extends { text: string }>(facts: Fact[]): Fact | undefined {
+  return facts.find(({ text }) => !refersBack(text));
 }
 
 /** Why a sentence cannot stand as a neutral fact, whatever its sources say. */

@@ -1,5 +1,6 @@
 import { toSource } from '@evenbrief/core/editorial/checkDraft';
 import { MAX_SOURCES } from '@evenbrief/core/editorial/evidence';
+import { leadingFact } from '@evenbrief/core/editorial/wording/wording';
 
 import type { StoryRow } from '../../storage/schema/stories.ts';
 import type { EventReport } from '../eventReports.ts';
@@ -61,7 +62,8 @@ export function columnsOf(
     ...text.headline,
     evidence: text.headline.evidence.filter(({ url }) => headlineUrls.includes(url)),
   };
-  const headline = headlineUrls.length > 0 ? ownHeadline : (facts[0] ?? ownHeadline);
+  const headline =
+    headlineUrls.length > 0 ? ownHeadline : (leadingFact(facts) ?? facts[0] ?? ownHeadline);
   return {
     headline: headline.text,
     headlineEvidence: headline.evidence,
