@@ -1,96 +1,151 @@
-import { LIMITS } from '@evenbrief/core/contract/limits';
-import { contentTerms, coverage } from '@evenbrief/core/editorial/text/terms';
+import { isTitleCase } from '@evenbrief/core/editorial/text/names';
+import {
+  allTerms,
+  contentTerms,
+  countShared,
+  coverage,
+  readSentence,
+} from '@evenbrief/core/editorial/text/terms';
+import { refersBack } from '@evenbrief/core/editorial/wording/wording';
 
 import { sentencesOf, titleOf } from './candidates.ts';
+import { chooseFacts, isTerse, plainWords, reportsBehind } from './chooseFacts.ts';
 import { guessCategory } from './guessCategory.ts';
 
 import type { Candidate, PromptAssignment, PromptReport } from './candidates.ts';
+import type { Fact } from './chooseFacts.ts';
 import type { Draft } from '@evenbrief/core/editorial/answer';
+import type { Sentence } from '@evenbrief/core/editorial/text/terms';
 
 /** Each is a share of content words. */
 const SAME_EVENT = 0.35;
-const SAME_ANGLE = 0.25;
-const MOST_ALREADY_SAID = 0.5;
-const REPEATS_THE_HEADLINE = 0.7;
+const SAME_ANGLE = 0.45;
+const SUPPORTS_THE_HEADLINE = 0.8;
 
-const FLAWS_IF_MISSING = 6;
-const LIKENESS_WEIGHT = 5;
+const WORDS_OF_ONE_ANGLE = 2;
+const PLAIN_FLAWS = 1.4;
+/** The more publishers report an event, the worse it would be to write nothing. */
+const FLAWS_FORGIVEN_PER_REPORT = 0.5;
+const HEADLINE_LENGTH = 90;
 
 const wholeText = (report: PromptReport): string => `${report.title}. ${report.text}`;
 const termsOf = (report: PromptReport): Set<string> => new Set(contentTerms(wholeText(report)));
+const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
 const overlap = (a: Set<string>, b: Set<string>): number =>
   Math.max(coverage(a, b), coverage(b, a));
 
 /** What a report offers a draft. */
 interface Material {
-  terms: Set<string>;
-  title: Candidate | undefined;
+  whole: Sentence;
+  title: Sentence;
+  /** Its title and its opening sentence, if they are fit. */
+  headlines: Candidate[];
   sentences: Candidate[];
 }
 
-const plainestFirst = (a: Candidate, b: Candidate): number => a.flaws - b.flaws;
-
-/** The report that is most like the others and has the plainest title and opening. */
-function chooseLead(materials: Material[]): Material | undefined {
-  function merit({ terms, title, sentences }: Material): number {
-    const likeness = materials.reduce((sum, other) => sum + overlap(terms, other.terms), 0);
-    const flaws =
-      (title?.flaws ?? FLAWS_IF_MISSING) + (sentences[0]?.flaws ?? FLAWS_IF_MISSING) / 2;
-    return (LIKENESS_WEIGHT * likeness) / materials.length - flaws;
-  }
-  return materials.toSorted((a, b) => merit(b) - merit(a))[0];
+interface Attempt {
+  headline: Candidate;
+  facts: Fact[];
 }
 
-function chooseFacts(lead: Material, others: Material[], refused: Set<string>): string[] {
-  const facts: Candidate[] = [];
-  function take(candidates: Candidate[], upTo: number, mostSaid = MOST_ALREADY_SAID): void {
-    for (const next of candidates.filter(({ text }) => !refused.has(text))) {
-      const said = new Set(facts.flatMap((fact) => [...fact.terms]));
-      if (facts.length < upTo && coverage(next.terms, said) <= mostSaid) facts.push(next);
-    }
-  }
-  const addsToHeadline = ({ terms }: Candidate): boolean =>
-    !lead.title || coverage(terms, lead.title.terms) < REPEATS_THE_HEADLINE;
-  const asFact = ({ title }: Material): Candidate[] =>
-    title ? [{ ...title, text: title.text.replace(/\.?$/, '.') }] : [];
-  const sentences = [lead, ...others].flatMap((each) => each.sentences).sort(plainestFirst);
+function materialOf(report: PromptReport, refused: Set<string>): Material {
+  const sentences = sentencesOf(report).filter(({ text }) => !refused.has(text));
+  const headline = titleOf(report);
+  const title = readSentence(report.title);
+  const tellsTheNews = (each: Candidate): boolean =>
+    each.position === 0 &&
+    !refersBack(each.text) &&
+    (isTerse(each) ||
+      (!/^The [a-z]/.test(each.text) && coverage(title.terms, each.terms) >= SAME_EVENT));
+  return {
+    whole: readSentence(wholeText(report)),
+    title,
+    headlines: [
+      ...(headline && !refused.has(headline.text) ? [headline] : []),
+      ...sentences.filter(tellsTheNews),
+    ],
+    sentences,
+  };
+}
 
-  // A headline stands only if its report also supports a fact.
-  take([...lead.sentences.filter(addsToHeadline), ...lead.sentences], 1);
-  take(sentences.filter(addsToHeadline), LIMITS.maxFacts);
-  facts.sort(plainestFirst);
-  const lastResorts = [
-    ...others.flatMap(asFact).sort(plainestFirst),
-    ...sentences,
-    ...asFact(lead),
+function sharesAngle(own: Material, other: Material): boolean {
+  const angle = Math.max(
+    coverage(own.title.terms, other.whole.terms),
+    coverage(other.title.terms, own.whole.terms)
+  );
+  const words = countShared(plainWords(own.whole), other.whole.terms);
+  return own === other || (angle >= SAME_ANGLE && words >= WORDS_OF_ONE_ANGLE);
+}
+
+/** The only kind of sentence that is taken from a report on another side of the event. */
+const opensWithCount = (sentence: Candidate): boolean =>
+  sentence.position === 0 && isTerse(sentence) && sentence.tokens.some(({ figure }) => figure);
+
+const flawsOf = ({ headline, facts }: Attempt): number =>
+  sum([headline, ...facts.slice(0, 2)].map(({ flaws }) => flaws)) +
+  Math.max(0, headline.text.length / HEADLINE_LENGTH - 1);
+
+function isWorthWriting(attempt: Attempt, reports: number): boolean {
+  const { headline, facts } = attempt;
+  // The checks keep a headline only if the source of some fact supports it.
+  const isSupported = facts.some(
+    ({ report, terms }) =>
+      report === headline.report || coverage(headline.terms, terms) >= SUPPORTS_THE_HEADLINE
+  );
+  const flaws = flawsOf(attempt) / (facts.some(({ isRepeat }) => isRepeat) ? 1 : 2);
+  return isSupported && flaws <= PLAIN_FLAWS + FLAWS_FORGIVEN_PER_REPORT * (reports - 1);
+}
+
+function costOf(attempt: Attempt, materials: Material[]): number {
+  const { headline, facts } = attempt;
+  const sentences = materials.flatMap((each) => each.sentences);
+  const unshared = materials.map(
+    ({ whole, title }) =>
+      2 - coverage(headline.terms, whole.terms) - coverage(title.terms, headline.terms)
+  );
+  // Reports come best first, and for an update the first is the one with the news.
+  const isFirst = materials[0]?.headlines.includes(headline);
+  const repeats = facts.some(({ isRepeat }) => isRepeat);
+  const isTitle = !facts[0]?.text.startsWith(headline.text);
+  const faults: [weight: number, degree: number | boolean][] = [
+    [1, flawsOf(attempt) + headline.flaws],
+    [1, isTitleCase(headline.tokens)],
+    [1.5, repeats],
+    [1.5, reportsBehind(facts, sentences) === 1],
+    [materials.length > 2 ? 0.5 : 2, !isFirst],
+    [2.5, 1 - coverage(headline.terms, allTerms(facts.slice(0, 1)))],
+    [4.5, !isTitle],
+    // Two reports cannot outvote each other.
+    [5, materials.length > 2 && sum(unshared) / materials.length],
   ];
-  take(lastResorts, LIMITS.minFacts);
-  take(lastResorts, LIMITS.minFacts, REPEATS_THE_HEADLINE);
-  return facts.map((fact) => fact.text);
+  return sum(faults.map(([weight, degree]) => weight * Number(degree)));
 }
 
-/** Copies one report's title, and from it and those near it the sentences that each add something. */
+/** Tries a story under each headline, and keeps the plainest that the other reports bear out. */
 function draftEvent(reports: PromptReport[], refused: Set<string>): Draft[] {
-  const materials = reports.map((report) => {
-    const title = titleOf(report);
-    return {
-      terms: termsOf(report),
-      title: title && !refused.has(title.text) ? title : undefined,
-      sentences: sentencesOf(report).filter(({ text }) => !refused.has(text)),
-    };
-  });
-  const lead = chooseLead(materials);
-  if (!lead) return [];
-  const nearness = ({ terms }: Material): number => overlap(terms, lead.terms);
-  const others = materials
-    .filter((other) => other !== lead && nearness(other) >= SAME_ANGLE)
-    .sort((a, b) => nearness(b) - nearness(a));
+  const materials = reports.map((report) => materialOf(report, refused));
+  const [best] = materials
+    .flatMap((own) => {
+      const near = materials.filter((other) => sharesAngle(own, other));
+      const sentences = materials.flatMap((other) =>
+        other.sentences.filter((each) => near.includes(other) || opensWithCount(each))
+      );
+      const titles = near.flatMap(({ headlines, sentences }) =>
+        headlines.filter((each) => !sentences.includes(each))
+      );
+      return own.headlines.map((headline) => ({
+        headline,
+        facts: chooseFacts(headline, sentences, titles),
+      }));
+    })
+    .filter((attempt) => isWorthWriting(attempt, reports.length))
+    .sort((a, b) => costOf(a, materials) - costOf(b, materials));
+  if (!best) return [];
 
-  const facts = chooseFacts(lead, others, refused);
-  const headline = lead.title?.text ?? facts[0];
-  if (!headline || facts.length < LIMITS.minFacts) return [];
-  const category = guessCategory([headline, ...reports.map(wholeText)].join(' '));
+  const headline = best.headline.text;
+  const facts = best.facts.map(({ text }) => text);
+  const category = guessCategory(headline, facts.join(' '), reports.map(wholeText).join(' '));
   return [{ headline, facts, category, sourceIdx: reports.map((report) => report.idx) }];
 }
 

@@ -7,6 +7,7 @@ import { createChatClient } from '@evenbrief/core/model/chatClient';
 import { checkKey } from '@evenbrief/core/model/checkKey';
 
 import { startStandIns } from '../server/standIns.ts';
+import { guessCategory } from './guessCategory.ts';
 import { STAND_IN_MODEL_NAME, TEST_KEYS } from './testKeys.ts';
 
 import type { Assignment, Report } from '@evenbrief/core/editorial/types';
@@ -134,4 +135,57 @@ test("a city's reports become one story for each event that is about it", async 
     stories.map(({ headline }) => /footbridge|market|fares/.exec(headline)?.[0]),
     ['footbridge', 'market']
   );
+});
+
+test('a draft leads with the news, tells it once and cuts the closing comment', async () => {
+  const [story] = await write({
+    reports: [
+      report(
+        'Governor names Ines Varga as water commissioner',
+        'Governor Dale Rudd named the hydrologist Ines Varga as the state’s water commissioner on Tuesday, signalling a harder line towards the farms of the valley. Varga will run an agency of 900 staff.'
+      ),
+      report(
+        'Ines Varga Picked As Water Commissioner',
+        'Ines Varga, who spent many years teaching at the state university, has been chosen by Dale Rudd to oversee water in the state.'
+      ),
+      report(
+        'Columnist doubts Rudd and Varga',
+        'The columnist Abe Lund questioned whether Dale Rudd and Ines Varga had read the drought plan.'
+      ),
+    ],
+  });
+  assert.equal(story?.headline, 'Governor names Ines Varga as water commissioner');
+  assert.deepEqual(story.facts, [
+    'Governor Dale Rudd named the hydrologist Ines Varga as the state’s water commissioner on Tuesday.',
+    'Varga will run an agency of 900 staff.',
+  ]);
+});
+
+test('colour alone gives no story, and the shortest plain report gives one', async () => {
+  const factsOf = async (title: string, text: string) =>
+    (await write({ reports: [report(title, text)] }))[0]?.facts;
+  assert.equal(
+    await factsOf(
+      'Bakery saga takes a twist',
+      'Crumb is setting its sights on the big time. Sourdough, to be exact.'
+    ),
+    undefined
+  );
+  assert.deepEqual(
+    await factsOf('Otley opens new lido', 'Otley opened a new lido. It cost £3 million.'),
+    ['Otley opened a new lido.', 'It cost £3 million.']
+  );
+  assert.deepEqual(await factsOf('Otley opens new lido', 'Entry is free for children.'), [
+    'Otley opens new lido.',
+    'Entry is free for children.',
+  ]);
+});
+
+test('the headline decides the category, and a word said often counts once', () => {
+  assert.equal(
+    guessCategory('Drone strike hits port', 'Police said that police and more police came.'),
+    'conflict'
+  );
+  assert.equal(guessCategory('Nine killed in crush at football cup match'), 'disaster');
+  assert.equal(guessCategory('Royal commission questions former minister'), 'politics');
 });

@@ -148,6 +148,16 @@ test('in a large press, later reports under the old news make no second story, a
   assert.deepEqual([before.length, prompts.length], [21, calls]);
 });
 
+test('in a large press, a lone item that the model leaves out costs no second call', async () => {
+  const colour = sampleArticle(
+    8,
+    'Bakery saga takes a twist',
+    'Crumb is setting its sights on the big time.'
+  );
+  assert.equal((await receive(...minorItems(20), colour)).length, 20);
+  assert.equal(prompts.filter((prompt) => prompt.includes(colour.title)).length, 1);
+});
+
 test('on a day of few articles no story waits, however many calls were made', async () => {
   await addUsage(context, { calls: 100 });
   assert.equal((await receive(...fromPost([minorItem(1)]))).length, 1);

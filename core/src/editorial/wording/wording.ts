@@ -20,7 +20,7 @@ const FRAGMENT =
 const ABOUT_THE_TEXT = anyPhrase(
   '(?:the|this) (?:provided |given )?(?:article|passage|text|summary|sources?) (?:does|do|discusses|describes|mentions?|provides?)',
   'as an ai|here (?:is|are) (?:the|a)|no (?:further|other|additional) (?:facts|information) (?:is|are)',
-  '(?<=\\()(?:pictured|inset)|(?:anyone|those) affected by .{0,60}issues|(?:offers? support|can be (?:contacted|reached)) (?:on|at) \\d+',
+  '(?<=\\()(?:pictured|inset)|(?:anyone|those) affected by .{0,60}issues|(?:offers? support|can be (?:contacted|reached)) (?:on|at) (?:\\w+ )?\\d+|\\w+@\\w+\\.\\w+',
   'read more|continue reading|click here|appeared first on|this story (?:is|will)|^(?:watch|listen|read|sign up|subscribe)'
 );
 const DANGLING_OPENER =

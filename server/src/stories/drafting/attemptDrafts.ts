@@ -4,6 +4,7 @@ import { Counter } from 'prom-client';
 
 import { isDatabaseUnavailable } from '../../storage/database.ts';
 import { endOutage } from '../outages.ts';
+import { isMinor } from '../ranking/assess.ts';
 import { addUsage } from '../usage.ts';
 import { changeFromDraft } from './changeFromDraft.ts';
 import { chooseReports } from './chooseReports.ts';
@@ -92,7 +93,10 @@ export async function attemptDrafts(
     for (const [index, { dossier, declined, reports }] of assignments.entries()) {
       const { stories: [checked] = [], refusals = [] } = results[index] ?? {};
       const wasSkipped =
-        (wroteAny || attempt.wasEmpty) && refusals.length === 0 && reports.length > 0;
+        (wroteAny || attempt.wasEmpty) &&
+        refusals.length === 0 &&
+        reports.length > 0 &&
+        !isMinor(dossier.development);
       if (!checked && (attempt.error || wasSkipped)) continue;
       changes.push(
         await changeFromDraft(context, dossier, { given: reports, checked, refusals, declined })

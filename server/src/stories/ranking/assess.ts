@@ -127,3 +127,8 @@ export function assess(all: EventReport[], press: Press, isFollowUp = false): As
     unfit: whyUnfit(reports, independent.length, place),
   };
 }
+
+/** One newsroom's item in a large press, which is not worth a second call to the model. */
+export function isMinor({ assessment, score }: { assessment: Assessment; score: number }): boolean {
+  return assessment.isLargePress && assessment.arrivals.length === 1 && !isMajor(score);
+}
