@@ -154,6 +154,15 @@ describe('when a brief is made', () => {
     assert.ok((await latest('GB')).storyIds.includes('overnight-0'));
   });
 
+  it("gives readers behind Auckland a world brief on the server's first day", async () => {
+    await restart('2027-01-19T20:30:00Z');
+    await publish('world', 11, EVENING_BEFORE);
+    await work();
+    const [brief] = await list('country=FR&tz=Europe/Paris');
+    assert.equal(brief.date, '2027-01-19');
+    assertFullLength(brief);
+  });
+
   it('waits for feeds that are still unread, but not so long as to miss 06:00', async () => {
     await restart(MORNING, 'GB');
     await context.db.delete(feeds);

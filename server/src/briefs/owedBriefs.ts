@@ -10,6 +10,7 @@ import {
   closingTime,
   deadlineOf,
   editionsOf,
+  firstDateOf,
   oldestKeptDate,
   startOf,
   todayOf,
@@ -90,14 +91,21 @@ async function takeSurvey(context: PlanningContext): Promise<Survey> {
   for (const country of editionsOf(context.catalog)) {
     const made = summaries.filter((brief) => brief.country === country);
     const inEdition = headings.filter((heading) => isInScope(heading, { scope: 'both', country }));
-    const today = todayOf(country, now);
+    const today =
+      made.length > 0
+        ? todayOf(country, now)
+        : firstDateOf(
+            country,
+            inEdition.map((heading) => heading.publishedAt),
+            now
+          );
 
     for (let daysAgo = 0; addDays(today, -daysAgo) >= oldest; daysAgo++) {
       const slot = { country, date: addDays(today, -daysAgo) };
       const current = made.find((brief) => brief.date === slot.date);
       const order = orders.find((each) => each.country === country && each.date === slot.date);
       const told = new Set(made.flatMap((brief) => (brief === current ? [] : brief.storyIds)));
-      const closesAt = current?.closesAt ?? closingTime(slot, now);
+      const closesAt = current?.closesAt ?? closingTime(slot, today, now);
       const pool = gatherPool(inEdition, slot, closesAt, told);
 
       const candidate = { slot, daysAgo, pool, closesAt, current, order };

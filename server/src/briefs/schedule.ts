@@ -58,9 +58,19 @@ export function latestStart(slot: Slot, now: Date): Date {
   return new Date(now.getTime() + share * LONGEST_WAIT_MS);
 }
 
+/**
+ * The date of an edition's first brief. Auckland's is tomorrow to most readers for half the day, so
+ * a world edition with no older news to give them starts on the date in UTC.
+ */
+export function firstDateOf(country: string, publishedAts: Date[], now: Date): string {
+  const date = dateIn('utc', now);
+  const hasOlderNews = publishedAts.some((at) => at <= deadlineOf({ country, date }));
+  return country === WORLD && !hasOlderNews ? date : todayOf(country, now);
+}
+
 /** A past day's brief tells what was known that morning. A late one today tells the latest. */
-export function closingTime(slot: Slot, now: Date): Date {
+export function closingTime(slot: Slot, today: string, now: Date): Date {
   const deadline = deadlineOf(slot);
-  const isLateToday = now > deadline && slot.date === todayOf(slot.country, now);
+  const isLateToday = now > deadline && slot.date === today;
   return isLateToday ? new Date(now.getTime() + LEAD_MS) : deadline;
 }
