@@ -30,10 +30,7 @@ async function nextRegisteredId(page: Page, other?: string): Promise<string> {
   return request.headers()['x-device-id'];
 }
 
-test('acceptance check 5: a muted category stays hidden after a refresh', async ({
-  page,
-  backend,
-}) => {
+test('check 5: a muted category stays hidden after a refresh', async ({ page, backend }) => {
   await backend.publish();
   await backend.publish(MATCH);
   await page.goto('/');
@@ -62,7 +59,7 @@ test('acceptance check 5: a muted category stays hidden after a refresh', async 
   });
 });
 
-test('acceptance check 12: a reset empties everything and makes a new identifier', async ({
+test('check 12: a reset empties everything and makes a new identifier', async ({
   page,
   backend,
 }) => {
