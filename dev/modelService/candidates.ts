@@ -31,7 +31,7 @@ const DATELINE = /^[A-Z][A-Z .]{3,}(?:, [\w. ]+)?(?:\(\w+\) )?[–—:-]+ /;
 const PICTURE_NOTE = / \((?:pictured|inset|left|right|above)[^)]*\)/g;
 /** A last clause in which the writer says what it all means: ", marking…", ", a move that…". */
 const CLOSING_COMMENT =
-  /(?<=^.{60,})(?:, (?:(?!accord|includ|dur|say|tell|add|den|pend|follow)[a-z]+ing (?!and|or)|(?:in |as )?(?:an? |the latest |part of |what )|amid |as (?!well))|(?<!—.*) ?— ?)[^,\d"“”—]+\.$/;
+  /(?<=^.{60,})(?:, (?:(?!accord|includ|dur|say|tell|add|den|pend|follow)[a-z]+ing (?!and|or)|(?:in )?(?:an? |the latest |part of |what )|amid |as (?:he|she|it|they) )|(?<!—.*) ?— ?)[^,\d"“”—]+\.$/;
 
 const ENDS_A_SENTENCE = /(?<!\.|\b(?:Jan|Feb|Aug|Sept?|Oct|Nov|Dec|Rs|Ste))\.["”'’]?$/;
 const LEANS_ON_CONTEXT =
@@ -65,6 +65,8 @@ const SENTENCE_FLAWS: Flaws = [
   ...FLAWS,
   [/.{170}/, 0.5],
   [/.{220}/, 1],
+  // Some feeds end their excerpt at the first full stop, even an abbreviation's.
+  [/ (?:by|on|of) the U\.[SKN]\.$/, 1.25],
   [
     /^[^,]{0,30}, (?:he|she|it|they) |^(?!An? |The )\S+(?: [a-z]+){0,3} (?:he|she|him|his) |, (?:he|she|it) sa\w+\.$/,
     1.25,
@@ -80,7 +82,7 @@ const TITLE_FLAWS: Flaws = [
   [/(?:^|\s)["“'‘]/, 0.5],
   [/\b[A-Z]{5,}\b|, [a-z]+ed$/, 1],
   [/^The [a-z]|.{90}/, 1],
-  [/.{110}|[a-z]{3}\. /, 2],
+  [/.{110}|(?:[a-z]{3}|[A-Z]{2})\. /, 2],
   [
     /\b(?:^inside|^meet|talking points|how|why|what|could|may|might|takeaways|analysis|explained)\b/i,
     2.5,

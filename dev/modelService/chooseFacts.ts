@@ -76,7 +76,10 @@ function chooseLead(headline: Candidate, sentences: Candidate[]): Fact[] {
       told(each) >= (each.flaws > 1 ? RETELLS_THE_HEADLINE : TELLS_THE_HEADLINE)
   );
   return lowestFirst(leads, (each) => {
-    const lateness = each.position + Number(refersBack(each.text)) - Number(isOwnOpening(each));
+    const lateness =
+      each.position / 2 +
+      Number(refersBack(each.text)) -
+      Number(isOwnOpening(each) && told(each) >= TELLS_THE_HEADLINE);
     return (
       each.flaws +
       lateness -

@@ -49,21 +49,25 @@ interface Attempt {
   facts: Fact[];
 }
 
+/** Whether a sentence can be the headline: an opening that tells the title, or says who or when. */
+function canReplace(title: Sentence, sentence: Candidate): boolean {
+  const { position, text, terms, tokens } = sentence;
+  if (position > 0 || refersBack(text)) return false;
+  const tellsTitle = coverage(title.terms, terms) >= SAME_EVENT;
+  const isSpecific = tokens.slice(1).some(({ kind }) => kind === 'capitalised' || kind === 'date');
+  return isTerse(sentence) ? tellsTitle || isSpecific : tellsTitle && !/^The [a-z]/.test(text);
+}
+
 function materialOf(report: PromptReport, refused: Set<string>): Material {
   const sentences = sentencesOf(report).filter(({ text }) => !refused.has(text));
   const headline = titleOf(report);
   const title = readSentence(report.title);
-  const tellsTheNews = (each: Candidate): boolean =>
-    each.position === 0 &&
-    !refersBack(each.text) &&
-    (isTerse(each) ||
-      (!/^The [a-z]/.test(each.text) && coverage(title.terms, each.terms) >= SAME_EVENT));
   return {
     whole: readSentence(wholeText(report)),
     title,
     headlines: [
       ...(headline && !refused.has(headline.text) ? [headline] : []),
-      ...sentences.filter(tellsTheNews),
+      ...sentences.filter((each) => canReplace(title, each)),
     ],
     sentences,
   };
@@ -86,7 +90,7 @@ const flawsOf = ({ headline, facts }: Attempt): number =>
   sum([headline, ...facts.slice(0, 2)].map(({ flaws }) => flaws)) +
   Math.max(0, headline.text.length / HEADLINE_LENGTH - 1);
 
-function isWorthWriting(attempt: Attempt, reports: number): boolean {
+function isWorthWriting(attempt: Attempt, materials: Material[]): boolean {
   const { headline, facts } = attempt;
   // The checks keep a headline only if the source of some fact supports it.
   const isSupported = facts.some(
@@ -94,7 +98,18 @@ function isWorthWriting(attempt: Attempt, reports: number): boolean {
       report === headline.report || coverage(headline.terms, terms) >= SUPPORTS_THE_HEADLINE
   );
   const flaws = flawsOf(attempt) / (facts.some(({ isRepeat }) => isRepeat) ? 1 : 2);
-  return isSupported && flaws <= PLAIN_FLAWS + FLAWS_FORGIVEN_PER_REPORT * (reports - 1);
+  // A pun or a verdict is in words that the other reports lack.
+  const isBorneOut =
+    materials.length < 2 ||
+    facts.every(isTerse) ||
+    materials.filter(({ whole }) => coverage(headline.terms, whole.terms) >= SAME_ANGLE).length >
+      1 ||
+    coverage(headline.terms, allTerms(facts.filter(({ isRepeat }) => !isRepeat))) >= SAME_ANGLE;
+  return (
+    isSupported &&
+    isBorneOut &&
+    flaws <= PLAIN_FLAWS + FLAWS_FORGIVEN_PER_REPORT * (materials.length - 1)
+  );
 }
 
 function costOf(attempt: Attempt, materials: Material[]): number {
@@ -116,6 +131,7 @@ function costOf(attempt: Attempt, materials: Material[]): number {
     [materials.length > 2 ? 0.5 : 2, !isFirst],
     [2.5, 1 - coverage(headline.terms, allTerms(facts.slice(0, 1)))],
     [4.5, !isTitle],
+    [2.5, facts.includes(headline)],
     // Two reports cannot outvote each other.
     [5, materials.length > 2 && sum(unshared) / materials.length],
   ];
@@ -139,7 +155,7 @@ function draftEvent(reports: PromptReport[], refused: Set<string>): Draft[] {
         facts: chooseFacts(headline, sentences, titles),
       }));
     })
-    .filter((attempt) => isWorthWriting(attempt, reports.length))
+    .filter((attempt) => isWorthWriting(attempt, materials))
     .sort((a, b) => costOf(a, materials) - costOf(b, materials));
   if (!best) return [];
 

@@ -7,7 +7,7 @@ const CLUES: Partial<Record<Category, string>> = {
   celebrity:
     'celebrity wedding marry birth_of twins marries married divorce royal_family prince princess duchess supermodel influencer',
   entertainment:
-    'film movie album singer rapper actor actress festival concert novel novelist television tv presenter theatre theater opera orchestra song oscar grammy music musical cinema broadway netflix',
+    'film movie album singer rapper actor actress festival concert novel novelist television tv presenter theatre theater opera orchestra song oscar grammy emmy golden_globe comedian pop_star music musical cinema broadway netflix',
   conflict:
     '(?<!trade_|chip_|price_|culture_)war ukraine ceasefire truce troops rebel military army airstrike missile militia militant insurgent hostage soldier offensive fighter shelling landmine nato hamas hezbollah gaza idf arms bombardment invasion (?:air|drone|israeli|russian)_(?:strike|attack) (?:armed|government|israeli|russian)_force',
   disaster:
@@ -25,14 +25,17 @@ const CLUES: Partial<Record<Category, string>> = {
   business:
     'company shares stock market economy inflation bank (?<!non-)profit revenue merger trade tariff investor price sales jobs export import factory airline restaurant retailer store takeover bitcoin ceo firm union bankruptcy refund unemployment wage interest_rate gdp acquisition billionaire insurer carmaker',
   politics:
-    'president minister election parliament senate senator congress government vote voter party lawmaker bill law cabinet governor mayor secretary coalition impeachment referendum treaty summit ambassador republican democrat pardon nominee nomination presidential political opposition impeach protest protester capitol white_house gop pm mp sanction diplomat martial_law administration deportation deported',
+    'president minister election parliament senate senator congress government vote voter party lawmaker bill law cabinet governor mayor secretary coalition impeachment referendum treaty summit ambassador republican democrat pardon nominee presidential political opposition impeach protest protester capitol white_house gop pm mp sanction diplomat martial_law administration deportation deported',
   society:
     'school student university teacher housing library museum census train railway bus bridge church cathedral pope heritage resident council',
 };
 
 const PATTERNS = Object.entries(CLUES).map(([category, words]) => ({
   category: category as Category,
-  pattern: new RegExp(`\\b(?:${words.replaceAll(' ', '|').replaceAll('_', ' ')})(?=s?\\b)`, 'g'),
+  pattern: new RegExp(
+    `\\b(?:${words.replaceAll(' ', '|').replaceAll('_', ' ')})(?=(?:e?s)?\\b)`,
+    'g'
+  ),
 }));
 
 /**
