@@ -1,6 +1,6 @@
 import { NO_PASSAGE } from './checks/closeness.ts';
 import { readAssertions, withCredit } from './credits.ts';
-import { inContext, isCopyOf, matchReport, quoteFrom } from './passages.ts';
+import { excerptOf, inContext, isCopyOf, matchReport, quoteFrom } from './passages.ts';
 import { readSentence } from './text/terms.ts';
 
 import type { Evidence } from '../contract/story.ts';
@@ -86,6 +86,7 @@ async function confirm(supports: Support[], meaning?: MeaningCheck): Promise<Set
   const answers = await meaning.supports(
     reworded.map((support) => ({
       passage: inContext(support, support.claim),
+      excerpt: excerptOf(support),
       claim: support.claim.text,
     }))
   );

@@ -8,11 +8,13 @@ import {
 import { closenessFault, NO_PASSAGE } from './checks/closeness.ts';
 import { figureFault } from './checks/figures.ts';
 import { hedgeFault } from './checks/hedges.ts';
+import { identityFault } from './checks/identity.ts';
 import { dateFault, quotationFault } from './checks/literals.ts';
 import { actorFault, nameFault } from './checks/names.ts';
 import { negationFault } from './checks/negation.ts';
 import { GRAVE_TERMS, outcomeFault } from './checks/outcomes.ts';
 import { readReport } from './readReport.ts';
+import { inNamesOf, inWordsOf } from './text/nearMeanings.ts';
 import { allTerms, contentTerms, countShared, coverage } from './text/terms.ts';
 
 import type { Check, Passage } from './checks/check.ts';
@@ -21,18 +23,17 @@ import type { Token } from './text/tokens.ts';
 import type { Report } from './types.ts';
 
 /** A report with less of a claim's terms than this is not looked at. */
-const LEAST_COVERAGE = 0.5;
+const LEAST_COVERAGE = 0.4;
 
-const CHECKS: Check[] = [
+const CHECKS_AS_WRITTEN: Check[] = [
   nameFault,
   figureFault,
   dateFault,
   quotationFault,
   outcomeFault,
-  negationFault,
-  actorFault,
-  hedgeFault,
 ];
+/** These read near synonyms as the source's words, so that a rewording cannot shed a hedge. */
+const CHECKS_AS_MEANT: Check[] = [negationFault, actorFault, identityFault, hedgeFault];
 
 const KEY_WORD_WEIGHT = 3;
 const MAX_SENTENCES = 4;
@@ -67,13 +68,9 @@ function closestFirst(sentences: Sentence[], weigh: (sentence: Sentence) => numb
 
 const isKey = ({ kind, term }: Token): boolean => kind !== 'word' || GRAVE_TERMS.has(term);
 
-/** Adds the sentences that supply what `first` lacks: a key word, or `leastWords` ordinary ones. */
-function complete(
-  first: Sentence,
-  claim: Sentence,
-  candidates: Sentence[],
-  leastWords: number
-): Sentence[] {
+/** Adds the sentences that supply what `first` lacks. */
+function complete(first: Sentence, claim: Sentence, candidates: Sentence[]): Sentence[] {
+  const leastWords = coverage(claim.terms, first.terms) < ENOUGH_ALONE ? 1 : 2;
   const chosen = [first];
   while (chosen.length < MAX_SENTENCES) {
     const missing = claim.tokens.filter(
@@ -92,15 +89,22 @@ function complete(
   );
 }
 
+function firstFault(checks: Check[], claim: Sentence, passage: Passage): string | null {
+  return checks.reduce<string | null>((fault, check) => fault ?? check(claim, passage), null);
+}
+
 function judge(
-  claim: Sentence,
+  written: Sentence,
   passage: Passage,
   options: MatchOptions
 ): Pick<Match, 'fault' | 'speaker'> {
-  for (const check of options.hasMeaningCheck ? CHECKS : [...CHECKS, closenessFault]) {
-    const fault = check(claim, passage);
-    if (fault) return { fault };
-  }
+  const claim = inWordsOf(passage.terms, written);
+  const exactFault =
+    firstFault(CHECKS_AS_WRITTEN, written, passage) ??
+    firstFault(CHECKS_AS_MEANT, claim, passage) ??
+    (options.hasMeaningCheck ? null : closenessFault(claim, passage));
+  if (exactFault) return { fault: exactFault };
+
   const fault = options.isCredited ? null : attributionFault(claim, passage);
   const [closest] = passage.sentences;
   const speaker = fault && closest && !isAttributed(claim) && routineSpeakerOf(closest, claim);
@@ -117,26 +121,28 @@ export function isCopyOf(claim: Sentence, { text, tokens }: Sentence): boolean {
 }
 
 /** Finds the passage of a report that is closest to the claim, and runs the exact checks on it. */
-export function matchReport(claim: Sentence, report: Report, options: MatchOptions): Match {
+export function matchReport(written: Sentence, report: Report, options: MatchOptions): Match {
   const reading = readReport(report);
+  const claim = inNamesOf(reading.terms, written);
+  const sought = inWordsOf(reading.terms, claim).terms;
   const unrelated: Match = { report, sentences: [], coverage: 0, fault: NO_PASSAGE };
-  if (coverage(claim.terms, reading.terms) < LEAST_COVERAGE) return unrelated;
+  if (coverage(sought, reading.terms) < LEAST_COVERAGE) return unrelated;
 
   // A question asserts nothing.
   const statements = reading.sentences.filter(({ text }) => !text.endsWith('?'));
-  const openings = closestFirst(statements, ({ terms }) => countShared(claim.terms, terms));
+  const openings = closestFirst(statements, ({ terms }) => countShared(sought, terms));
   let closest: Match | undefined;
   for (const opening of openings.slice(0, OPENINGS_TRIED)) {
     if (isCopyOf(claim, opening)) {
       return { report, sentences: [opening], coverage: 1, fault: null };
     }
-    const leastWords = coverage(claim.terms, opening.terms) < ENOUGH_ALONE ? 1 : 2;
-    const sentences = complete(opening, claim, statements, leastWords);
+    const sentences = complete(opening, inWordsOf(opening.terms, claim), statements);
     const passage = { sentences, terms: allTerms(sentences), reportTerms: reading.terms };
+
     const match = {
       report,
       sentences,
-      coverage: coverage(claim.terms, passage.terms),
+      coverage: coverage(sought, passage.terms),
       ...judge(claim, passage, options),
     };
     if (!match.fault) return match;
@@ -160,6 +166,14 @@ export function quoteFrom({ text }: Sentence, claim: Sentence): string {
   return best.quote;
 }
 
+/** The sentences in the report's own order. */
+export function excerptOf({ report, sentences }: Pick<Match, 'report' | 'sentences'>): string {
+  return readReport(report)
+    .sentences.filter((sentence) => sentences.includes(sentence))
+    .map(({ text }) => (/[\p{L}\p{N}]$/u.test(text) ? `${text}.` : text))
+    .join(' ');
+}
+
 /** The passage among the report's most related sentences, which say who "he" or "the firm" is. */
 export function inContext({ report, sentences }: Match, claim: Sentence): string {
   const all = readReport(report).sentences;
@@ -172,8 +186,5 @@ export function inContext({ report, sentences }: Match, claim: Sentence): string
     chosen.add(sentence);
     length += sentence.text.length;
   }
-  return all
-    .filter((sentence) => chosen.has(sentence))
-    .map(({ text }) => (/[\p{L}\p{N}]$/u.test(text) ? `${text}.` : text))
-    .join(' ');
+  return excerptOf({ report, sentences: [...chosen] });
 }

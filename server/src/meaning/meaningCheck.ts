@@ -12,15 +12,15 @@ import type { MeaningCheck } from '@evenbrief/core/editorial/types';
 const TASK = new URL('./entailmentTask.ts', import.meta.url);
 
 // docs/scorecard.md says how these were chosen.
-const LEAST_SUPPORT = 5.1;
-const PHRASING_WEIGHT = 7;
+const LEAST_SUPPORT = 3.8;
+const PHRASING_WEIGHT = 4;
 const MOST_SLANT = 0.3;
 const JUDGEMENT_WEIGHT = 2;
 const MOST_TEASING = 0.7;
 
 /**
- * The share of the claim's word pairs that the passage has. The model doubts even a near copy in a
- * long passage, and a free rewording needs it to be surer.
+ * The share of the claim's word pairs that the passage has. A free rewording needs the model to be
+ * surer than a near copy does.
  */
 function sharedPhrasing(claim: string, passage: string): number {
   const pairsIn = (text: string): Set<string> => {
@@ -50,14 +50,19 @@ export function createMeaningCheck(thread: ModelThread): Required<MeaningCheck> 
     return weights.reduce((sum, weight, at) => sum + weight * (state[at] ?? 0), bias);
   }
 
+  async function weigh(passage: string, claim: string): Promise<number> {
+    const { entailment } = await readWithModel(thread, { passage, claim });
+    return Math.log(entailment / (1 - entailment));
+  }
+
   return {
     supports: (pairs) =>
-      Array.fromAsync(pairs, async (pair) => {
-        const { entailment } = await readWithModel(thread, pair);
-        const logOdds = Math.log(entailment / (1 - entailment));
-        return (
-          logOdds + PHRASING_WEIGHT * sharedPhrasing(pair.claim, pair.passage) >= LEAST_SUPPORT
-        );
+      Array.fromAsync(pairs, async ({ passage, excerpt = passage, claim }) => {
+        const needed = LEAST_SUPPORT - PHRASING_WEIGHT * sharedPhrasing(claim, passage);
+        const logOdds = await weigh(passage, claim);
+        if (logOdds >= needed) return true;
+        // Context says who is meant, but it also distracts the model, so a doubt gets a second reading.
+        return excerpt !== passage && (logOdds + (await weigh(excerpt, claim))) / 2 >= needed;
       }),
     isSlanted: async (sentence) =>
       (await applyProbe(slantProbe, sentence)) + JUDGEMENT_WEIGHT * judgementScore(sentence) >

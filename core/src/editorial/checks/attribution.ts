@@ -1,6 +1,6 @@
 import { contentTerms, countShared, termsIn } from '../text/terms.ts';
-import { restOfClause, takeUntil } from '../text/tokens.ts';
-import { termSet } from '../text/vocabulary.ts';
+import { endsClause, restOfClause, takeUntil } from '../text/tokens.ts';
+import { AUXILIARIES, termOf, termSet } from '../text/vocabulary.ts';
 import { anyPhrase, wordSet } from '../text/wordList.ts';
 
 import type { Sentence } from '../text/terms.ts';
@@ -14,11 +14,13 @@ const OTHER_REPORTING = termSet(`tell report announce confirm accuse allege desc
   condemn praise urge vow promise pledge believe conclude express emphasise`);
 const REPORTING_FORMS =
   wordSet(`stated stating statement added noted notes cited citing calls called
-  calling shows showed finds found ruled`);
+  calling shows showed finds found ruled indicated signaled signalled cautioned`);
 const LONGEST_SPEAKER = 8;
 
 // "Acme said it will close the plant" is Acme's own act, so "Acme will close the plant" stands.
 const OWN_PLAN = /\b(?:said|says) (?:on \w+ )?(?:that )?(?:it|he|she|they) (?:will|would|plans?)\b/;
+/** The writer's own account resumes after 'said "…"'. */
+const AFTER_QUOTATION = /\b(?:said|says) ["“][^"“”]+["”],? (?:after|as|when|following) ([^"“”]+)$/;
 const SPEAKER_FORMS = [
   /(?:^A|\ba)ccording to ([^,.;"“”]{3,80})(?:,|\.?$)/,
   /, (?:said|says?) ([^,.;"“”]{3,60})\.?$/,
@@ -35,8 +37,8 @@ const ORDINARY_OPENER =
 
 /** Whether the sentence gives somebody's word for something. */
 export function isAttributed({ text, tokens }: Sentence): boolean {
-  const reports = ({ word, term }: Token): boolean =>
-    SAYING.has(word) || REPORTING_FORMS.has(word) || OTHER_REPORTING.has(term);
+  const reports = ({ word }: Token): boolean =>
+    SAYING.has(word) || REPORTING_FORMS.has(word) || OTHER_REPORTING.has(termOf(word));
   return tokens.some(reports) || /: [\p{L} ]{2,25}$/u.test(text);
 }
 
@@ -50,15 +52,25 @@ interface Statement {
   content: Token[];
 }
 
+const isSaying = ({ word }: Token): boolean => SAYING.has(word);
 const meaningful = (tokens: Token[]): Token[] =>
   tokens.filter(({ term, kind }) => term && kind !== 'date');
 
 /** Reads "Police said X", "X, police said", "X, said police" and "X, according to police". */
 function statementIn({ text, tokens }: Sentence): Statement | null {
-  const at = tokens.findIndex(({ word }) => SAYING.has(word));
+  const at = tokens.findIndex(isSaying);
   if (at < 0) return isSpeech(text) ? { speaker: [], content: tokens } : null;
   const before = tokens.slice(0, at);
   const after = tokens.slice(at + 1);
+  // In "a bruise, which the palace said came from a fall", the palace speaks only for the fall.
+  const clauseStart = before.length - takeUntil([...before].reverse(), endsClause).length;
+  if (
+    before[clauseStart - 1]?.word === 'which' &&
+    tokens[at]?.word !== 'according' &&
+    !after.some(isSaying)
+  ) {
+    return { speaker: meaningful(before.slice(clauseStart)).slice(-2), content: after };
+  }
   const next = restOfClause(tokens, at);
   const isInverted =
     before.at(-1)?.word === ',' &&
@@ -77,6 +89,15 @@ function statementIn({ text, tokens }: Sentence): Statement | null {
   };
 }
 
+/** Whether the claim gives the word of whoever stands before `verb`: "Reyl said" for "Reyl claims". */
+export function hasSameSpeaker(claim: Sentence, { tokens }: Sentence, verb: Token): boolean {
+  const subject = tokens
+    .slice(0, tokens.indexOf(verb))
+    .filter(({ word }) => !AUXILIARIES.has(word))
+    .at(-1);
+  return statementIn(claim)?.speaker.some(({ term }) => term === subject?.term) ?? false;
+}
+
 export function attributionFault(claim: Sentence, passage: Passage): string | null {
   const [closest] = passage.sentences;
   const given = closest && statementIn(closest);
@@ -86,8 +107,9 @@ export function attributionFault(claim: Sentence, passage: Passage): string | nu
   if (speaker?.[0] && !speaker.some(({ term }) => passage.reportTerms.has(term))) {
     return `The source does not attribute this to "${speaker[0].written}".`;
   }
+  const narrated = contentTerms(AFTER_QUOTATION.exec(closest.text)?.[1] ?? '');
+  const stated = new Set(termsIn(given.content).filter((term) => !narrated.includes(term)));
   // A verb of the statement itself, as in "a body was found, police said", attributes nothing.
-  const stated = new Set(termsIn(given.content));
   const ownWords = claim.tokens.filter(({ term }) => !stated.has(term));
   if (speaker || isAttributed({ ...claim, tokens: ownWords }) || OWN_PLAN.test(closest.text))
     return null;

@@ -1,6 +1,7 @@
 // With no check of meaning, a paraphrase cannot be told from an invention. These checks then keep
 // a claim close to the words of its passage.
 import { namesIn } from '../text/names.ts';
+import { inNamesOf, inWordsOf } from '../text/nearMeanings.ts';
 import { coverage, termsIn } from '../text/terms.ts';
 import { termSet } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
@@ -15,32 +16,11 @@ export const NO_PASSAGE = 'No passage of the sources says this. Stay close to th
 
 const LEAST_COVERAGE = 0.75;
 const LIGHT_TERMS = termSet(`say tell state announce report occur happen take place make get go come
-  receive include locate new total remain currently roughly approximately nearly almost`);
-/** Close enough to stand in for each other in a sentence that otherwise agrees. */
-const NEAR_MEANINGS =
-  `buy acquire purchase, beat defeat, sue lawsuit file, rescue save, slow ease cool,
-  keep hold maintain, carry aboard board, day daily, week weekly, month monthly, year annual yearly,
-  hit strike, need require, build construct, finish complete, help aid assist, find discover,
-  ship vessel boat, plane aircraft jet airliner, company firm, deal agreement pact, postpone delay,
-  ban prohibit bar, approve pass adopt, raise rise hike, cut lower, cancel scrap, repair fix,
-  halt stop suspend, investigation inquiry probe, choose select pick, pupil student, ill sick,
-  reopen resume restart, supply provide, expand extend, road highway motorway, rail railway railroad,
-  plant factory, shop store, lawmaker legislator, protest demonstration, power electricity,
-  job position, crash collision collide, due schedule, fund finance`
-    .split(',')
-    .map(termSet);
+  receive include locate new total remain currently roughly approximately nearly almost give
+  called named titled aged available afterwards`);
+
 const MANNER = /(?:ous|al|ate|ing|ent|ed)ly$/;
 const BACK_REFERENCES = wordSet('he she it they his her its their the');
-
-/** The claim with each near synonym read as the passage's own word. */
-function inWordsOf({ terms }: Passage, claim: Sentence): Sentence {
-  const tokens = claim.tokens.map((token) => {
-    if (terms.has(token.term)) return token;
-    const near = NEAR_MEANINGS.find((group) => group.has(token.term)) ?? [];
-    return { ...token, term: [...near].find((term) => terms.has(term)) ?? token.term };
-  });
-  return { ...claim, tokens, terms: new Set(termsIn(tokens)) };
-}
 
 function looseFault(claim: Sentence, passage: Passage): string | null {
   const isNew = ({ term }: Token): boolean =>
@@ -101,7 +81,7 @@ function stitchFault(claim: Sentence, { sentences }: Passage): string | null {
 }
 
 export function closenessFault(claim: Sentence, passage: Passage): string | null {
-  const read = inWordsOf(passage, claim);
+  const read = inWordsOf(passage.terms, inNamesOf(passage.reportTerms, claim));
   return (
     looseFault(read, passage) ??
     swapFault(read, passage) ??

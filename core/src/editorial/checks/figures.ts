@@ -29,6 +29,8 @@ export interface Count extends Figure {
 const ROLES = wordSet('from to by');
 const SUBJECT_REACH = 6;
 const STRICT_UNITS = wordSet('% percentage');
+const PAIR =
+  /\bthe two (?:leaders|sides|countries|nations|companies|teams|(?:last )?met|agreed|discussed)\b/i;
 const CALENDAR_YEAR = /^(?:19|20)\d\d$/;
 
 const endsSubject = (token: Token): boolean => endsClause(token) || token.kind === 'figure';
@@ -84,8 +86,12 @@ function boundsAgree(claimed: Figure['bound'], given: Figure['bound']): boolean 
 /** "40 were killed" from "killing 12 and injuring 40": it has a rival's word in place of its own. */
 function borrowsSubject(claimed: Count, given: Count, rival: Count): boolean {
   const ownTerms = given.after.length > 1 ? given.after : given.subject;
+  const isOwn = (term: string): boolean =>
+    rival.sentence === given.sentence
+      ? given.subject.includes(term)
+      : given.sentence.terms.has(term);
   return (
-    claimed.subject.some((term) => rival.subject.includes(term) && !given.subject.includes(term)) &&
+    claimed.subject.some((term) => rival.subject.includes(term) && !isOwn(term)) &&
     ownTerms.some((term) => !claimed.subject.includes(term))
   );
 }
@@ -137,11 +143,12 @@ export function figureFault(claim: Sentence, passage: Passage): string | null {
     const equal = all.filter(
       ({ value, unit }) => value === claimed.value && unitsAgree(claimed.unit, unit)
     );
-    // "One man was hurt" may retell "a man was hurt", unless the source counts them.
+    // "One man" may retell "a man", and "the two" a pair of names, unless the source counts them.
     const isCounted = all.some(({ subject }) =>
       subject.some((term) => claimed.subject.includes(term))
     );
-    if (/^one$/i.test(claimed.written) && !isCounted) continue;
+    const isPair = claimed.written === 'two' && PAIR.test(claim.text);
+    if ((isPair || /^one$/i.test(claimed.written)) && !isCounted) continue;
     if (equal.length === 0) return `The source does not give the figure "${claimed.written}".`;
 
     const bounded = equal.filter(({ bound }) => boundsAgree(claimed.bound, bound));

@@ -1,6 +1,7 @@
 import { restOfClause } from '../text/tokens.ts';
-import { AUXILIARIES } from '../text/vocabulary.ts';
+import { AUXILIARIES, termOf } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
+import { hasSameSpeaker } from './attribution.ts';
 import { mainSentences } from './check.ts';
 
 import type { Sentence } from '../text/terms.ts';
@@ -28,12 +29,12 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
       mulls weighs seek seeks seeking sought want wants wanted hopes_to aims_to aim_to threaten
       threatens threatened threatening urge urges urged urging calls_for called_for calling_for
       calls_on called_on demands demanded recommends recommended should bid_to tried_to tries_to
-      trying_to working_to work_to efforts_to attempt_to attempted attempting offered_to talks_to in_talks`),
+      trying_to working_to work_to efforts_to attempt_to attempted attempting offered_to talks_to talks_for in_talks looking_to`),
   ],
   [
     'a plan',
     wordSet(`plan plans planned planning intends intend intention expected expects expect forecast
-      forecasts predicted predicts projected set_to due_to poised_to scheduled slated prepares_to
+      forecasts predicted predicts projected set_to due_to poised_to course_to scheduled slated prepares_to
       preparing_to vow vows vowed promised promises pledged pledges`),
   ],
   [
@@ -53,9 +54,11 @@ const KEPT_BY: Record<Hedge, Hedge[]> = {
   'still to come': ['still to come', 'a plan', 'a proposal', 'a possibility'],
 };
 const HEDGE_BY_CUE = new Map(CUES.flatMap(([hedge, cues]) => [...cues].map((cue) => [cue, hedge])));
-const NO_HEDGE = /^(?:could not|will (?:remain|continue|keep))$/;
+const NO_HEDGE =
+  /^(?:could not|will (?:remain|continue|keep)|would (?:prefer|rather)|(?:seek\w*|sought) (?:shelter|refuge|cover))$/;
 const DOUBTED_REPORTS =
   /^(?:(?:den(?:y|ie[sd])|dismiss\w*|reject\w*|false) reports \w+| reports that)$/;
+const CLAIMING = wordSet('claim claims claimed');
 const CONDITIONS = wordSet('if unless');
 const HEADLINE_SUBJECT_WORDS = 4;
 
@@ -73,6 +76,7 @@ function hedgeAt(sentence: Sentence, at: number): Hedge | undefined {
   if (!token || token.kind === 'date') return undefined;
   if (token.word === 'to') return isHeadlineFuture(sentence, at) ? 'still to come' : undefined;
   if (NO_HEDGE.test(`${token.word} ${next?.word}`)) return undefined;
+  if (previous?.word === 'as' && token.word === 'possible') return undefined;
   if (DOUBTED_REPORTS.test(`${previous?.word ?? ''} ${token.word} ${next?.word}`))
     return 'an allegation';
   // "Closed due to snow" gives a cause, and "is due to close" a plan.
@@ -109,7 +113,11 @@ function dropsCondition(
 
 /** Catches an allegation, a possibility or a plan that is retold as something that happened. */
 export function hedgeFault(claim: Sentence, passage: Passage): string | null {
-  const given = mainSentences(claim, passage).flatMap(hedgesIn);
+  const given = mainSentences(claim, passage).flatMap((sentence) =>
+    hedgesIn(sentence).filter(
+      ({ cue }) => !(CLAIMING.has(cue.word) && hasSameSpeaker(claim, sentence, cue))
+    )
+  );
   if (given.length === 0) return null;
   const kept = hedgesIn(claim).map(({ hedge }) => hedge);
   if (kept.every((hedge) => hedge === 'still to come') && dropsCondition(claim, given, passage))
@@ -121,7 +129,8 @@ export function hedgeFault(claim: Sentence, passage: Passage): string | null {
   const isRetold = ({ term }: Token): boolean => claim.terms.has(term) && !plainTerms.has(term);
 
   for (const { hedge, cue, scope } of given) {
-    if (claim.terms.has(cue.term) || KEPT_BY[hedge].some((each) => kept.includes(each))) continue;
+    const keepsCue = cue.term && claim.tokens.some(({ word }) => termOf(word) === cue.term);
+    if (keepsCue || KEPT_BY[hedge].some((each) => kept.includes(each))) continue;
     const retold = scope.filter(isRetold);
     // "Will miss the final" casts no doubt on the final, so a future binds only its verb.
     const retellsMost = hedge !== 'still to come' && retold.length > scope.length / 2;

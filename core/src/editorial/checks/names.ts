@@ -22,6 +22,8 @@ export function nameFault(claim: Sentence, passage: Passage): string | null {
 
 const BETWEEN_ACTOR_AND_VERB = wordSet('has have had will also on');
 export const PASSIVE_MARKS = wordSet('is are was were be been');
+/** Headlines leave out the "is" of a passive: "Norway beaten in final". */
+const PARTICIPLES = wordSet('beaten taken given chosen driven overtaken overthrown thrown shown');
 export const MUTUAL_VERBS = termSet('meet marry play face join agree sign speak talk draw');
 
 interface Act {
@@ -46,6 +48,7 @@ function actsIn({ tokens }: Sentence): Act[] {
     const isObject = PREPOSITIONS.has(lead?.word ?? '') && lead?.word !== 'after';
     const isPassive =
       tokens[at + 1]?.word === 'by' ||
+      (gap.length === 0 && PARTICIPLES.has(verb.word)) ||
       (gap.some(({ word }) => PASSIVE_MARKS.has(word)) && !verb.word.endsWith('ing'));
     return { verb, actor: isObject ? [] : termsIn(name), isPassive };
   });

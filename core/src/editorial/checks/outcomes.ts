@@ -1,5 +1,6 @@
-import { countShared } from '../text/terms.ts';
+import { allTerms, countShared } from '../text/terms.ts';
 import { termSet } from '../text/vocabulary.ts';
+import { mainSentences } from './check.ts';
 
 import type { Sentence } from '../text/terms.ts';
 import type { Passage } from './check.ts';
@@ -40,6 +41,7 @@ const OPPOSITES = [
 });
 
 export function outcomeFault(claim: Sentence, passage: Passage): string | null {
+  const retold = allTerms(mainSentences(claim, passage));
   for (const { term, written } of claim.tokens) {
     if (!term || passage.terms.has(term)) continue;
     if (GRAVE_TERMS.has(term)) return `The source does not say "${written}".`;
@@ -47,7 +49,7 @@ export function outcomeFault(claim: Sentence, passage: Passage): string | null {
       ({ side, opposite }) =>
         side.has(term) &&
         countShared(side, passage.terms) === 0 &&
-        countShared(opposite, passage.terms) > countShared(opposite, claim.terms)
+        countShared(opposite, retold) > countShared(opposite, claim.terms)
     );
     if (isReversed) return `The source says the opposite of "${written}".`;
   }

@@ -38,3 +38,10 @@ test('names are found, except where capitals mean nothing', () => {
   ]);
   assert.deepEqual(findNames('Council Approves Tram Line After Long Debate'), []);
 });
+
+test('sentences end where stripped markup has disturbed the spacing', () => {
+  assert.deepEqual(
+    splitSentences('The dam opened . visitors came.They paid at Tarn.Com today The fee is £2.'),
+    ['The dam opened .', 'visitors came.', 'They paid at Tarn.Com today', 'The fee is £2.']
+  );
+});

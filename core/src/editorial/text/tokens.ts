@@ -26,6 +26,7 @@ const SPELLINGS: [RegExp, string][] = [
   [/['’]ll\b/g, ' will'],
   [/\b([A-Za-z])\.([A-Za-z])\b\.?(?:([A-Z])\.)?/g, '$1$2$3'],
   [/\bper cent\b/gi, '%'],
+  [/(\d), (?=0\d\d\b)/g, '$1,'],
   [/\bm(ay|arch)(?= \d)/g, 'M$1'],
   [/\bNo\.? ?(?=\d)/g, 'number '],
   [/\bUnited States\b/g, 'US'],

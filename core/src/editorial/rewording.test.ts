@@ -1,0 +1,61 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { weighClaims } from './evidence.ts';
+
+import type { MeaningCheck } from './types.ts';
+
+async function faultOf(text: string, claim: string, meaning?: MeaningCheck): Promise<string> {
+  const report = { publisher: 'The Tarn Post', title: '', text, url: 'u', publishedAt: '' };
+  const [verdict] = await weighClaims([claim], [report], meaning);
+  assert.ok(verdict);
+  return verdict.fault ?? 'kept';
+}
+
+test('a faithful rewording is kept with no check of meaning', async () => {
+  for (const [source, claim] of [
+    ['Sen. Ilves visited Tarn, Calif., on Monday.', 'Senator Ilves visited Tarn, California.'],
+    ['The parliament of Velia passed the budget.', 'The Velian parliament approved the budget.'],
+    [
+      'Orla Foods plans to shift its bakery to Tarn.',
+      'Orla Foods plans to move its bakery to Tarn.',
+    ],
+    ['Reyl claimed he was abroad in June.', 'Reyl said he was abroad in June.'],
+    ['Ilves and Marot discussed the Tarn dam.', 'The two discussed the Tarn dam.'],
+    ['Ilves opened the dam on Monday, which officials said cost £9m.', 'Ilves opened the dam.'],
+    ['Oduya said "it hurts" after she lost the Tarn marathon.', 'Oduya lost the Tarn marathon.'],
+    ['Walkers sought shelter in a barn.', 'Walkers sheltered in a barn.'],
+    ['Anton Reyl and his son were arrested.', 'Anton Reyl was arrested.'],
+    ['Father of two Anton Reyl was arrested.', 'Anton Reyl was arrested.'],
+  ] as const) {
+    assert.equal(await faultOf(source, claim), 'kept', claim);
+  }
+});
+
+test('a rewording that changes the facts is refused, even if the check of meaning agrees', async () => {
+  const agrees: MeaningCheck = { supports: async (pairs) => pairs.map(() => true) };
+  for (const [source, claim, reason] of [
+    ['Sen. Ilves visited Tarn.', 'Governor Ilves visited Tarn.', /"Governor"/],
+    ['The envoy of Niger visited Tarn.', 'The envoy of Nigeria visited Tarn.', /"Nigeria"/],
+    [
+      'Orla Foods will shift its bakery to Tarn.',
+      'Orla Foods moved its bakery to Tarn.',
+      /to come/,
+    ],
+    ['Nordbank did not buy Finlo.', 'Nordbank acquired Finlo.', /negates/],
+    ['The Tarn road is scheduled to close.', 'The Tarn road closed due to snow.', /a plan/],
+    ['Reyl denied claims he took bribes.', 'Reyl said he took bribes.', /allegation|negates/],
+    ['Police said Reyl claimed he was abroad.', 'Police said Reyl was abroad.', /allegation/],
+    ['The victims were children.', 'The two victims were children.', /figure/],
+    ['The son of Anton Reyl was arrested.', 'Anton Reyl was arrested.', /"son"/],
+    ['Anton Reyl’s brother was arrested.', 'Anton Reyl was arrested.', /"brother"/],
+    ['Former President Marot has died.', 'President Marot has died.', /"Former"/],
+    [
+      'Jets hit a depot, which the army said held stolen rockets.',
+      'A depot held stolen rockets.',
+      /who said it/,
+    ],
+  ] as const) {
+    assert.match(await faultOf(source, claim, agrees), reason, claim);
+  }
+});
