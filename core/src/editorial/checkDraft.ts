@@ -131,6 +131,7 @@ export async function checkDraft(
   const headline = headlines.lines[0] ?? leadingFact(facts);
   refusals.push(...headlines.refusals);
   if (!headline) return { story: null, passed, refusals };
+  if (facts.includes(headline)) facts.unshift(...facts.splice(facts.indexOf(headline), 1));
   return {
     story: {
       headline: headline.text,

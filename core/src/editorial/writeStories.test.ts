@@ -226,9 +226,9 @@ test('a fact that refers back never takes the place of a failed headline', async
   const CLOSED = 'The incident closed the harbour for two days.';
   const PAID = 'The company paid for 30 hotel rooms.';
   const reports = event(report('The Tarn Post', FERRY.title, SANK, CLOSED, PAID));
-  const headlineOver = async (...facts: string[]) =>
-    (await write([reports], [answer({ ...FERRY_DRAFT, headline: INVENTED, facts })])).story
-      ?.headline;
-  assert.equal(await headlineOver(CLOSED, SANK), SANK);
-  assert.equal(await headlineOver(CLOSED, PAID), undefined);
+  const storyOf = async (...facts: string[]) =>
+    (await write([reports], [answer({ ...FERRY_DRAFT, headline: INVENTED, facts })])).story;
+  const story = await storyOf(CLOSED, SANK);
+  assert.deepEqual([story?.headline, story?.facts], [SANK, [SANK, CLOSED]]);
+  assert.equal(await storyOf(CLOSED, PAID), undefined);
 });
