@@ -21,7 +21,8 @@ test('a faithful rewording is kept with no check of meaning', async () => {
       'Orla Foods plans to move its bakery to Tarn.',
     ],
     ['Reyl claimed he was abroad in June.', 'Reyl said he was abroad in June.'],
-    ['Ilves and Marot discussed the Tarn dam.', 'The two discussed the Tarn dam.'],
+    ['Ilves and Marot last met in Tarn in 2019.', 'In 2019 the two last met in Tarn.'],
+    ['Marot left Tarn after his impeachment.', 'Marot left Tarn after he was impeached.'],
     ['Ilves opened the dam on Monday, which officials said cost £9m.', 'Ilves opened the dam.'],
     ['Oduya said "it hurts" after she lost the Tarn marathon.', 'Oduya lost the Tarn marathon.'],
     ['Walkers sought shelter in a barn.', 'Walkers sheltered in a barn.'],
@@ -46,6 +47,8 @@ test('a rewording that changes the facts is refused, even if the check of meanin
     ['The Tarn road is scheduled to close.', 'The Tarn road closed due to snow.', /a plan/],
     ['Reyl denied claims he took bribes.', 'Reyl said he took bribes.', /allegation|negates/],
     ['Police said Reyl claimed he was abroad.', 'Police said Reyl was abroad.', /allegation/],
+    ['Marot faces impeachment over the dam.', 'Marot was impeached over the dam.', /"impeached"/],
+    ['Velia has committed to selling the port.', 'Velia sold the port.', /a plan/],
     ['The victims were children.', 'The two victims were children.', /figure/],
     ['The son of Anton Reyl was arrested.', 'Anton Reyl was arrested.', /"son"/],
     ['Anton Reyl’s brother was arrested.', 'Anton Reyl was arrested.', /"brother"/],
@@ -57,5 +60,23 @@ test('a rewording that changes the facts is refused, even if the check of meanin
     ],
   ] as const) {
     assert.match(await faultOf(source, claim, agrees), reason, claim);
+  }
+});
+
+test('one weighty word or an exchanged role is refused with no check of meaning', async () => {
+  for (const [source, claim, reason] of [
+    [
+      'Floods in Tarn reached 30 homes on Monday.',
+      'In Tarn, 30 homes were destroyed by floods.',
+      /No passage/,
+    ],
+    [
+      'Officers fired tear gas at protesters.',
+      'Protesters fired tear gas at officers.',
+      /way round/,
+    ],
+    ['The dam cost less than expected.', 'The dam cost more than expected.', /"less"/],
+  ] as const) {
+    assert.match(await faultOf(source, claim), reason, claim);
   }
 });

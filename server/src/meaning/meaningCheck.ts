@@ -12,7 +12,7 @@ import type { MeaningCheck } from '@evenbrief/core/editorial/types';
 const TASK = new URL('./entailmentTask.ts', import.meta.url);
 
 // docs/scorecard.md says how these were chosen.
-const LEAST_SUPPORT = 3.8;
+const LEAST_SUPPORT = 4.2;
 const PHRASING_WEIGHT = 4;
 const MOST_SLANT = 0.3;
 const JUDGEMENT_WEIGHT = 2;

@@ -21,7 +21,7 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
   [
     'a possibility',
     wordSet(`may might could possible possibly potential potentially likely probably perhaps
-      appears_to appeared_to if unless whether`),
+      appears_to appeared_to if unless whether concern_that concerns_that fears_that`),
   ],
   [
     'a proposal',
@@ -35,7 +35,8 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
     'a plan',
     wordSet(`plan plans planned planning intends intend intention expected expects expect forecast
       forecasts predicted predicts projected set_to due_to poised_to course_to scheduled slated prepares_to
-      preparing_to vow vows vowed promised promises pledged pledges`),
+      preparing_to vow vows vowed promised promises pledged pledges commits_to committed_to
+      committing_to`),
   ],
   [
     'still to come',

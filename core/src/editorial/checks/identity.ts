@@ -18,11 +18,14 @@ function droppedAssociate(claim: Sentence, { tokens }: Sentence): Token | undefi
   if (start < 0 || words.slice(start + 1).some(({ term }) => term === subject?.term)) return;
 
   const isDropped = ({ term }: Token): boolean => ASSOCIATES.has(term) && !claim.terms.has(term);
-  const isFollowedBy = (token: Token, word: string): boolean =>
-    tokens[tokens.indexOf(token) + 1]?.word === word;
+  // "Father of two Anton Reyl" is Reyl himself.
+  const isOfSomebody = (token: Token): boolean => {
+    const [link, next] = tokens.slice(tokens.indexOf(token) + 1);
+    return link?.word === 'of' && !next?.figure;
+  };
   const before = words
     .slice(Math.max(0, start - LONGEST_NAME), start)
-    .find((token) => isDropped(token) && isFollowedBy(token, 'of'));
+    .find((token) => isDropped(token) && isOfSomebody(token));
   const after = words
     .slice(start + 1, start + 1 + LONGEST_NAME)
     .find(

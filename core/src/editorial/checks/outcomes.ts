@@ -1,8 +1,10 @@
 import { allTerms, countShared } from '../text/terms.ts';
 import { termSet } from '../text/vocabulary.ts';
+import { wordSet } from '../text/wordList.ts';
 import { mainSentences } from './check.ts';
 
 import type { Sentence } from '../text/terms.ts';
+import type { Token } from '../text/tokens.ts';
 import type { Passage } from './check.ts';
 
 /** Words too grave to be a paraphrase of anything else: a warrant is not an arrest. */
@@ -14,11 +16,12 @@ export const GRAVE_TERMS =
 const OPPOSITES = [
   'rise raise gain higher boost surge jump / fall cut lower plunge slump shrink decline',
   'win victory / lose',
-  'approve pass accept uphold grant allow back support / reject block veto overturn oppose ban',
+  'approve pass accept uphold grant allow back support endorse / reject block veto overturn oppose ban prohibit',
   'admit confirm / deny',
   'convict / acquit',
   'open reopen / close',
-  'begin resume launch / end halt suspend cancel stop',
+  'begin resume restart launch / end halt suspend cancel scrap stop',
+  'defend praise welcome / condemn criticise denounce slam apologise',
   'impose / lift',
   'buy / sell',
   'import / export',
@@ -40,9 +43,30 @@ const OPPOSITES = [
   ];
 });
 
+/** These are mostly written about before they happen: "faces impeachment". */
+const PROCEEDINGS = termSet('impeach extradite deport execute');
+const LOOKS_BACK = wordSet('after following since');
+/** With no check of meaning, one of these that the source lacks is taken for a claim of its own. */
+const WEIGHTY_TERMS = termSet(`destroy damage collapse sink crash attack bomb shoot stab invade
+  capture seize oust topple overthrow evacuate rescue escape flee steal elect choose fake`);
+
+function isOnlyProceeding({ term, word }: Token, { sentences }: Passage): boolean {
+  if (!PROCEEDINGS.has(term) || !word.endsWith('ed')) return false;
+  return !sentences.some(({ tokens }) =>
+    tokens.some(
+      (token, at) =>
+        token.term === term &&
+        (!/(?:ion|ment|ive)s?$/.test(token.word) ||
+          tokens.slice(Math.max(0, at - 2), at).some((lead) => LOOKS_BACK.has(lead.word)))
+    )
+  );
+}
+
 export function outcomeFault(claim: Sentence, passage: Passage): string | null {
   const retold = allTerms(mainSentences(claim, passage));
-  for (const { term, written } of claim.tokens) {
+  for (const token of claim.tokens) {
+    const { term, written } = token;
+    if (isOnlyProceeding(token, passage)) return `The source does not say "${written}".`;
     if (!term || passage.terms.has(term)) continue;
     if (GRAVE_TERMS.has(term)) return `The source does not say "${written}".`;
     const isReversed = OPPOSITES.some(
@@ -56,9 +80,12 @@ export function outcomeFault(claim: Sentence, passage: Passage): string | null {
   return null;
 }
 
-/** Whether a term gives an outcome, such as "reopen", that none of `given` comes near. */
+/** Whether a term that `given` lacks is an outcome of its own, such as "reopen" or "destroy". */
 export function isOwnOutcome(term: string, given: ReadonlySet<string>): boolean {
-  return OPPOSITES.some(({ side }) => side.has(term) && countShared(side, given) === 0);
+  return (
+    WEIGHTY_TERMS.has(term) ||
+    OPPOSITES.some(({ side }) => side.has(term) && countShared(side, given) === 0)
+  );
 }
 
 export function areOnSameSide(term: string, other: string): boolean {

@@ -1,5 +1,6 @@
 // A claim can keep every word of its source and still turn it round.
 import { isTitleCase, namesIn } from '../text/names.ts';
+import { termsIn } from '../text/terms.ts';
 import { wordSet } from '../text/wordList.ts';
 import { MUTUAL_VERBS, PASSIVE_MARKS } from './names.ts';
 
@@ -12,7 +13,7 @@ const LIST_JOINS = wordSet(', and or with');
 const EXCHANGED_NEIGHBOURS = 3;
 const EXCHANGE_REACH = 3;
 const OPPOSITE_LINKS = new Map(
-  ['before after', 'for against', 'to from', 'inside outside'].flatMap((pair) => {
+  ['before after', 'for against', 'to from', 'inside outside', 'more less'].flatMap((pair) => {
     const [one = '', other = ''] = pair.split(' ');
     return [
       [one, other],
@@ -94,6 +95,24 @@ function linkFault(claim: Part[], given: ReadonlySet<string>): string | null {
   return null;
 }
 
+/** "Protesters fired tear gas" from "officers fired tear gas at protesters". */
+function takesObjectAsSubject(claim: Sentence, { tokens }: Sentence): boolean {
+  const [subject, verb, object] = claim.tokens.filter(({ term }) => term);
+  if (!subject || !verb?.word.endsWith('ed') || !object) return false;
+  const isPassive = PASSIVE_MARKS.has(claim.tokens[claim.tokens.indexOf(verb) - 1]?.word ?? '');
+  const at = tokens.findIndex(({ word }) => word === verb.word);
+  const [next, ...later] = termsIn(tokens.slice(at + 1));
+  return (
+    at > 0 &&
+    !MUTUAL_VERBS.has(verb.term) &&
+    !isPassive &&
+    Boolean(tokens[at - 1]?.term) &&
+    next === object.term &&
+    later.includes(subject.term) &&
+    !termsIn(tokens.slice(0, at)).includes(subject.term)
+  );
+}
+
 export function roleFault(claim: Sentence, passage: Passage): string | null {
   const parts = partsOf(claim);
   const sentences = passage.sentences.map((sentence) => keysOf(partsOf(sentence)));
@@ -102,6 +121,10 @@ export function roleFault(claim: Sentence, passage: Passage): string | null {
   const changesVoice =
     passivesIn(keysOf(parts)).some((pair) => given.has(pair)) ||
     sentences.flatMap(passivesIn).some((pair) => claimed.includes(pair) && !given.has(pair));
-  if (changesVoice) return 'The source has who did this to whom the other way round.';
+  if (
+    changesVoice ||
+    passage.sentences.slice(0, 1).some((each) => takesObjectAsSubject(claim, each))
+  )
+    return 'The source has who did this to whom the other way round.';
   return exchangeFault(parts, given) ?? linkFault(parts, given);
 }

@@ -17,7 +17,7 @@ const VERBS = `buy acquire purchase, beat defeat, sue lawsuit file, rescue save,
   back support endorse, promise pledge vow, rise surge soar jump, fall plunge slump tumble,
   seize capture, sell sale, speak speech, fail failure, marry marriage, publish issue,
   reject refuse, ask request, change revise amend, create establish form, appoint name, win victory,
-  cause spark trigger prompt`;
+  cause spark trigger prompt, remain stay, throw hurl`;
 
 const NOUNS = `ship vessel boat, plane aircraft jet airliner, company firm business, car vehicle,
   deal agreement pact, investigation inquiry probe, pupil student, road highway motorway,
@@ -26,7 +26,8 @@ const NOUNS = `ship vessel boat, plane aircraft jet airliner, company firm busin
   bill legislation, poll survey, study research, fire wildfire, police cop, teenager teen,
   chief boss head, talks negotiation discussion, ceasefire truce, game match, title crown,
   mother mum mom, father dad, holiday vacation, country nation, video footage, photograph photo,
-  concern worry fear, dispute row, resident local, soldier troops, doctor physician`;
+  concern worry fear, dispute row, resident local, soldier troops, doctor physician,
+  bag luggage baggage`;
 
 const QUALIFIERS = `day daily, week weekly, month monthly, year annual yearly, ill sick, large big,
   largest biggest, consecutive successive straight, possible potential, main primary`;
