@@ -27,6 +27,8 @@ test('a faithful rewording is kept with no check of meaning', async () => {
     ['Oduya said "it hurts" after she lost the Tarn marathon.', 'Oduya lost the Tarn marathon.'],
     ['Walkers sought shelter in a barn.', 'Walkers sheltered in a barn.'],
     ['Anton Reyl and his son were arrested.', 'Anton Reyl was arrested.'],
+    ['Ilves picks ally Anton Reyl as envoy', 'Ilves picked Anton Reyl as envoy.'],
+    ['The wife of Reyl, Mira Oduya, was arrested.', 'Mira Oduya was arrested.'],
     ['Father of two Anton Reyl was arrested.', 'Anton Reyl was arrested.'],
   ] as const) {
     assert.equal(await faultOf(source, claim), 'kept', claim);

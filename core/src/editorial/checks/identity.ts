@@ -1,4 +1,6 @@
 // Leaving out one word can make a fact about somebody else.
+import { termsIn } from '../text/terms.ts';
+import { restOfClause } from '../text/tokens.ts';
 import { termSet } from '../text/vocabulary.ts';
 
 import type { Sentence } from '../text/terms.ts';
@@ -12,29 +14,21 @@ const LONGEST_NAME = 3;
 
 /** "Reyl was arrested" from "the son of Reyl was arrested" or "Reyl's son was arrested". */
 function droppedAssociate(claim: Sentence, { tokens }: Sentence): Token | undefined {
-  const [subject, ...rest] = claim.tokens.filter(({ term }) => term);
-  const words = tokens.filter(({ term }) => term);
-  const start = words.findIndex(({ term }) => term === subject?.term);
-  if (start < 0 || words.slice(start + 1).some(({ term }) => term === subject?.term)) return;
+  const [subject] = termsIn(claim.tokens);
+  const [mention, another] = tokens.filter(({ term }) => term === subject);
+  if (!mention || another) return undefined;
 
-  const isDropped = ({ term }: Token): boolean => ASSOCIATES.has(term) && !claim.terms.has(term);
-  // "Father of two Anton Reyl" is Reyl himself.
-  const isOfSomebody = (token: Token): boolean => {
-    const [link, next] = tokens.slice(tokens.indexOf(token) + 1);
-    return link?.word === 'of' && !next?.figure;
-  };
-  const before = words
-    .slice(Math.max(0, start - LONGEST_NAME), start)
-    .find((token) => isDropped(token) && isOfSomebody(token));
-  const after = words
-    .slice(start + 1, start + 1 + LONGEST_NAME)
-    .find(
-      (token, at) =>
-        isDropped(token) &&
-        tokens[tokens.indexOf(token) - 1]?.term &&
-        rest.some(({ term }) => term === words[start + at + 2]?.term)
-    );
-  return before ?? after;
+  const following = tokens.slice(tokens.indexOf(mention) + 1);
+  const afterName = following.find(({ kind }) => kind !== 'capitalised');
+  return tokens.find((token, at) => {
+    if (!ASSOCIATES.has(token.term) || claim.terms.has(token.term)) return false;
+    const clause = restOfClause(tokens, at);
+    const next = clause.find(({ term }) => term);
+    if (token === afterName) return next?.kind === 'word' && claim.terms.has(next.term);
+    // "Father of two Anton Reyl" is Reyl himself.
+    const lead = clause.slice(0, LONGEST_NAME + 1);
+    return lead[0]?.word === 'of' && !next?.figure && lead.includes(mention);
+  });
 }
 
 /** "President Marot" from "former President Marot". */
