@@ -42,8 +42,9 @@ function readSlot({ catalog, now }: AdminContext, edition: string, day?: string)
 
 async function rebuildBrief(context: AdminContext, edition: string, day?: string): Promise<void> {
   const slot = readSlot(context, edition, day);
-  await moveClosingTime(context.db, slot, closingTime(slot, context.now()));
-  await orderAtOnce(context.db, slot, context.now());
+  const now = context.now();
+  await moveClosingTime(context.db, slot, closingTime(slot, todayOf(slot.country, now), now));
+  await orderAtOnce(context.db, slot, now);
   console.log(`A worker will rebuild the ${slot.country} brief for ${slot.date}.`);
 }
 
