@@ -1,22 +1,61 @@
 import { crc32 } from 'node:zlib';
 
+import { termOf } from '@evenbrief/core/editorial/text/vocabulary';
+import { isSubject } from '@evenbrief/server/stories/grouping/cluster';
+
 import type { Embedder } from '@evenbrief/server/stories/embedder';
 
 const DIMENSIONS = 384;
 /** Five letters, so that "Chile" meets "Chilean". Shorter words are mostly "the" and "with". */
-const WORD_ROOT = /(?<!\p{L})\p{L}{5}/gu;
+const ROOT_LENGTH = 5;
 /**
  * A real model finds two reports of one event far more alike than their shared words do. Giving
  * every pair this much likeness lets the shipped thresholds serve both.
  */
-const COMMON_LIKENESS = 0.75;
+const COMMON_LIKENESS = 0.47;
+const THEME_WEIGHT = 1.5;
+/** Also the weight of a name, which grouping counts by itself. */
+const STOCK_WORD_WEIGHT = 0.7;
+
+/** Words that reports of one event use in place of each other. */
+const THEMES = `army military soldier troops junta coup, train rail railway locomotive derail commuter,
+  walkout stoppage picket union, plane aircraft airliner airline jet flight,
+  ship vessel boat ferry tanker capsize sink sank coastguard, bus coach lorry truck motorway highway,
+  flood rain downpour inundate deluge, earthquake tremor magnitude, storm hurricane typhoon cyclone,
+  fire wildfire flames burn firefighter, explosion bomb detonate, shooting shot gunman gunfire,
+  missile drone airstrike shelling rocket, ceasefire truce peace, resign departure oust,
+  election ballot voter runoff, corruption graft bribe scandal, interest borrowing benchmark monetary,
+  unemployment jobless, layoff redundancy job workforce, merger takeover acquire acquisition buy,
+  bankrupt bankruptcy insolvency creditor, tariff duty levy, budget deficit fiscal,
+  hack hacker cyber cyberattack ransomware breach, outbreak virus infection epidemic disease,
+  hospital clinic patient, blackout outage electricity grid, rally demonstrator protester,
+  migrant asylum refugee, orbit satellite spacecraft astronaut, bridge viaduct, mine miner colliery`;
+
+const THEME_OF = new Map(
+  THEMES.split(',').flatMap((group, theme) =>
+    (group.match(/\w+/g) ?? []).map((word) => [termOf(word), `theme ${theme}`] as const)
+  )
+);
+
+function featuresOf(text: string): Map<string, number> {
+  const features = new Map<string, number>();
+  for (const word of new Set(text.toLowerCase().match(/\p{L}+/gu))) {
+    const term = termOf(word);
+    const isTelling = isSubject(term) && text.includes(word);
+    if (word.length >= ROOT_LENGTH)
+      features.set(word.slice(0, ROOT_LENGTH), isTelling ? 1 : STOCK_WORD_WEIGHT);
+    const theme = THEME_OF.get(term);
+    if (theme) features.set(theme, (features.get(theme) ?? 0) + THEME_WEIGHT);
+  }
+  return features.size > 0 ? features : features.set(text, 1);
+}
 
 function embed(text: string): Float32Array {
   const counts = new Map<number, number>();
-  for (const root of new Set(text.toLowerCase().match(WORD_ROOT) ?? [text])) {
-    const hash = crc32(root);
+  for (const [feature, weight] of featuresOf(text)) {
+    const hash = crc32(feature);
     const place = 1 + ((hash >>> 1) % (DIMENSIONS - 1));
-    counts.set(place, (counts.get(place) ?? 0) + (hash & 1 ? 1 : -1));
+    counts.set(place, (counts.get(place) ?? 0) + (hash & 1 ? weight : -weight));
   }
   const scale = Math.sqrt(1 - COMMON_LIKENESS) / (Math.hypot(...counts.values()) || 1);
   const vector = new Float32Array(DIMENSIONS);
@@ -25,8 +64,8 @@ function embed(text: string): Float32Array {
   return vector;
 }
 
-/** Hashes word roots into a vector. It needs no download and knows no synonyms, so it counts for less. */
+/** Hashes word roots and themes into a vector. It knows few synonyms, so it counts for less. */
 export const standInEmbedder: Embedder = {
-  weight: 0.5,
+  weight: 0.7,
   embed: (texts) => Promise.resolve(texts.map(embed)),
 };

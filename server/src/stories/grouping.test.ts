@@ -120,6 +120,82 @@ test('the same kind of news about two firms, or in two towns, stays two stories'
   assert.equal(stories.length, 4);
 });
 
+for (const [name, expected, reports] of [
+  [
+    'two bills of one parliament',
+    2,
+    [
+      [
+        'Dutch parliament passes fishing bill',
+        'The Dutch parliament passed a fishing bill on Wednesday. It now goes to the senate.',
+      ],
+      [
+        'Dutch parliament passes rent bill',
+        'The Dutch parliament passed a rent bill on Wednesday. It now goes to the senate.',
+      ],
+    ],
+  ],
+  [
+    'two sets of figures from one office',
+    2,
+    [
+      [
+        'Swedish inflation rises to 2.3%',
+        'The inflation rate in Sweden rose to 2.3% in June, the statistics office said.',
+      ],
+      [
+        'Swedish unemployment rises to 8.1%',
+        'The unemployment rate in Sweden rose to 8.1% in June, the statistics office said.',
+      ],
+    ],
+  ],
+  [
+    'two orders of one leader',
+    2,
+    [
+      [
+        'Okoro signs order on timber',
+        'President Ada Okoro signed an order on timber on Wednesday.',
+      ],
+      ['Okoro signs order on visas', 'President Ada Okoro signed an order on visas on Wednesday.'],
+    ],
+  ],
+  [
+    'one bill under two names, with the same sum and vote',
+    1,
+    [
+      [
+        'US Senate passes defence bill',
+        'The US Senate passed the $895 billion bill by 85 votes to 14 on Wednesday.',
+      ],
+      [
+        'US Senate approves military bill',
+        'Senators voted 85 to 14 on Wednesday for a bill worth $895 billion.',
+      ],
+    ],
+  ],
+  [
+    'loosely worded reports of one coup',
+    1,
+    [
+      [
+        'Army seizes power in Gabon',
+        'Soldiers detained the president and suspended the constitution.',
+      ],
+      ['Gabonese generals oust government', 'A curfew starts at dusk.'],
+      ['Junta closes borders', 'Troops hold the broadcaster in Libreville.'],
+    ],
+  ],
+] as const) {
+  test(`${expected === 1 ? 'one event' : 'two events'}: ${name}`, async () => {
+    const given = reports.map(([title, text]) => sampleArticle(8, title, text));
+    const { changed } = new EventIndex(standInEmbedder).group(
+      await clustersOf(given, standInEmbedder)
+    );
+    assert.equal(changed.length, expected);
+  });
+}
+
 test('six differently worded reports of one event give one story, whose id and time stay', async () => {
   const seen = new Set<string>();
   for (const article of ferry(0.5)) {

@@ -4,11 +4,13 @@ import { contentTerms, termsIn } from '@evenbrief/core/editorial/text/terms';
 import { tokenise } from '@evenbrief/core/editorial/text/tokens';
 
 import { countriesNamed, COUNTRY_NAMES } from '../ranking/countriesNamed.ts';
+import { rareEventsIn, STOCK_TERMS } from './vocabulary.ts';
 
 import type { Embedder } from '../embedder.ts';
 import type { Token } from '@evenbrief/core/editorial/text/tokens';
 
 const LEAD_LENGTH = 400;
+const OPENING_LENGTH = 120;
 const TERMS_KEPT = 80;
 const TITLE_WEIGHT = 2;
 const NAME_WEIGHT = 1.5;
@@ -21,6 +23,9 @@ const COUNTRY_WEIGHT = 0.7;
 export const NAME_MARK = '^';
 export const NAMED_BY_TITLE = '!named';
 const NAME_MARK_WEIGHT = 0.001;
+/** Likewise for a kind of event in a country, such as a coup, whichever words a report has for it. */
+export const RARE_EVENT_MARK = '&';
+const RARE_EVENT_WEIGHT = 2;
 
 const NEWS_WORDS = `said told announced reported according statement spokesperson confirmed officials
   authorities government ministry minister president police people man woman country national state
@@ -33,6 +38,10 @@ const WEAK_TERMS = new Map([
   ),
   ...contentTerms(NEWS_WORDS).map((term) => [term, 0.4] as const),
 ]);
+
+/** Whether a term says what a report is about. Dates, countries and stock terms do not. */
+export const isSubject = (term: string): boolean =>
+  !/^[@~^!]/.test(term) && !STOCK_TERMS.has(term) && !WEAK_TERMS.has(term);
 
 /** What grouping knows of an event. A lone article is a cluster of one. */
 export interface Cluster {
@@ -90,8 +99,13 @@ export function weighTerms(
     weights.set(term, weight * (WEAK_TERMS.get(term) ?? (names.has(term) ? NAME_WEIGHT : 1)));
   }
   const inTitle = countriesNamed(title);
-  for (const code of inTitle.union(countriesNamed(leadOf(text)))) {
+  const countries = inTitle.union(countriesNamed(leadOf(text)));
+  const kinds = rareEventsIn(`${title}. ${text.slice(0, OPENING_LENGTH)}`);
+  for (const code of countries) {
     weights.set(COUNTRY_MARK + code, COUNTRY_WEIGHT);
+    for (const kind of kinds) {
+      weights.set(RARE_EVENT_MARK + kind + code, RARE_EVENT_WEIGHT / countries.size);
+    }
   }
   if (inTitle.size > 0) weights.set(PLACED_BY_TITLE, COUNTRY_WEIGHT);
   const length = Math.hypot(...weights.values());

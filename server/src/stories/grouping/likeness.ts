@@ -1,6 +1,13 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
 
-import { COUNTRY_MARK, NAME_MARK, NAMED_BY_TITLE, PLACED_BY_TITLE } from './cluster.ts';
+import {
+  COUNTRY_MARK,
+  isSubject,
+  NAME_MARK,
+  NAMED_BY_TITLE,
+  PLACED_BY_TITLE,
+  RARE_EVENT_MARK,
+} from './cluster.ts';
 
 import type { Cluster } from './cluster.ts';
 
@@ -11,10 +18,23 @@ const TIME_COST = 0.1;
 const OTHER_COUNTRY_COST = 0.25;
 /** Two firms' job cuts, or fires in two towns, can differ in nothing but the name. */
 const OTHER_NAMES_COST = 0.4;
+/** A farm bill and a defence bill, passed by one senate, differ in little but the subject. */
+const OTHER_SUBJECT_COST = 1.2;
+/** A term with more than this of the weightiest one's weight is, as a rule, from a title. */
+const TITLE_TERM_SHARE = 0.55;
+/** So many shared details, such as a sum and a vote count, show one subject whatever the titles. */
+const ENOUGH_DETAILS = 2;
+/** One town or leader makes news on many subjects, so a word of a name shows less. */
+const NAME_AS_DETAIL = 0.5;
+/** Reports in quite different words share this much in stock terms by chance. */
+const USUAL_STOCK_LIKENESS = 0.08;
+/** One country seldom has two coups, or two earthquakes, in a day. */
+const SAME_RARE_EVENT_ALLOWANCE = 0.15;
 /** Unrelated events can share one weighty term, such as a town or a company. */
 const ONE_TERM_DISCOUNT = 0.6;
 /** Titles alone have less in common than titles with text. This makes up for it. */
 const BARE_TITLES_ALLOWANCE = 0.22;
+const LARGE_EVENT = 3;
 const QUIET_ALLOWANCE = 0.16;
 const BUSY_EVENTS = 400;
 const TERMS_FOR_FULL_ALLOWANCE = 0.1;
@@ -64,20 +84,58 @@ export function termLikeness(
   return product && (product - discount * largest) / Math.sqrt(squaresA * squaresB);
 }
 
+const shareMark = (a: Cluster, b: Cluster, mark: string): boolean =>
+  a.terms.keys().some((term) => term[0] === mark && b.terms.has(term));
+
+function shareName(a: Cluster, b: Cluster): boolean {
+  const mentions = (one: Cluster, other: Cluster): boolean =>
+    other.terms.keys().some((term) => term[0] === NAME_MARK && one.terms.has(term.slice(1)));
+  return mentions(a, b) || mentions(b, a);
+}
+
 function areInOtherCountries(a: Cluster, b: Cluster): boolean {
-  return (
-    a.terms.has(PLACED_BY_TITLE) &&
-    b.terms.has(PLACED_BY_TITLE) &&
-    !a.terms.keys().some((term) => term[0] === COUNTRY_MARK && b.terms.has(term))
-  );
+  const [placed, other] = a.terms.has(PLACED_BY_TITLE) ? [a, b] : [b, a];
+  if (!placed.terms.has(PLACED_BY_TITLE) || shareMark(a, b, COUNTRY_MARK)) return false;
+  if (other.terms.has(PLACED_BY_TITLE)) return true;
+  // The other may be at a place that is on no list of ours. A large event no longer marks its names.
+  const hasOwnPlace =
+    other.terms.has(NAMED_BY_TITLE) ||
+    (other.size >= LARGE_EVENT && placed.terms.keys().some((term) => term[0] === NAME_MARK));
+  return hasOwnPlace && !shareName(a, b);
 }
 
 function areAboutOtherNames(a: Cluster, b: Cluster): boolean {
-  const mentions = (one: Cluster, other: Cluster): boolean =>
-    other.terms.keys().some((term) => term[0] === NAME_MARK && one.terms.has(term.slice(1)));
-  return (
-    a.terms.has(NAMED_BY_TITLE) && b.terms.has(NAMED_BY_TITLE) && !mentions(a, b) && !mentions(b, a)
-  );
+  return a.terms.has(NAMED_BY_TITLE) && b.terms.has(NAMED_BY_TITLE) && !shareName(a, b);
+}
+
+function mentionsSubject(one: Cluster, other: Cluster): boolean {
+  let weightiest = 0;
+  let weightiestShared = 0;
+  let details = 0;
+  other.terms.forEach((weight, term) => {
+    if (!isSubject(term)) return;
+    const isShared = one.terms.has(term);
+    if (other.terms.has(NAME_MARK + term) || (isShared && one.terms.has(NAME_MARK + term))) {
+      if (isShared) details += NAME_AS_DETAIL;
+      return;
+    }
+    weightiest = Math.max(weightiest, weight);
+    if (!isShared) return;
+    weightiestShared = Math.max(weightiestShared, weight);
+    details += 1;
+  });
+  return details >= ENOUGH_DETAILS || weightiestShared >= TITLE_TERM_SHARE * weightiest;
+}
+
+/** Where neither mentions the other's subject, the likeness that stock terms lend them is false. */
+function otherSubjectCost(a: Cluster, b: Cluster): number {
+  if (mentionsSubject(a, b) || mentionsSubject(b, a)) return 0;
+  let product = 0;
+  a.terms.forEach((weight, term) => {
+    if (!isSubject(term)) product += weight * (b.terms.get(term) ?? 0);
+  });
+  const stock = product / (Math.hypot(...a.terms.values()) * Math.hypot(...b.terms.values()));
+  return OTHER_SUBJECT_COST * Math.max(0, stock - USUAL_STOCK_LIKENESS);
 }
 
 /** It needs shared terms, and an event that several titles have formed without it. */
@@ -96,20 +154,26 @@ export function likeness(
   const termWeight = 1 - meaningWeight;
   const terms = termLikeness(a.terms, b.terms, rarity, ONE_TERM_DISCOUNT);
   const gap = Math.min(1, Math.abs(a.meanAt - b.meanAt) / DAY_MS);
+  const sense =
+    meaningWeight * meaningLikeness(a, b) -
+    otherSubjectCost(a, b) -
+    (areAboutOtherNames(a, b) ? OTHER_NAMES_COST : 0) -
+    TIME_COST * gap;
+  const bareAllowance = bareTitlesAllowance(a, b, terms);
+  if (areInOtherCountries(a, b)) return sense + bareAllowance - OTHER_COUNTRY_COST;
+
   // Among few events, a likeness of meaning on the same day is seldom chance.
-  const quiet =
-    Math.max(0, 1 - openEvents / BUSY_EVENTS) * Math.max(0, meaningWeight - termWeight) * (1 - gap);
+  const calm = Math.max(0, 1 - openEvents / BUSY_EVENTS) * (1 - gap);
+  const quiet = calm * Math.max(0, meaningWeight - termWeight);
   const quietAllowance =
     quiet &&
     QUIET_ALLOWANCE *
       quiet *
       Math.min(1, termLikeness(a.terms, b.terms, rarity, 1) / TERMS_FOR_FULL_ALLOWANCE);
   return (
-    meaningWeight * meaningLikeness(a, b) +
+    sense +
     termWeight * terms +
-    Math.max(quietAllowance, bareTitlesAllowance(a, b, terms)) -
-    (areInOtherCountries(a, b) ? OTHER_COUNTRY_COST : 0) -
-    (areAboutOtherNames(a, b) ? OTHER_NAMES_COST : 0) -
-    TIME_COST * gap
+    Math.max(quietAllowance, bareAllowance) +
+    (calm && shareMark(a, b, RARE_EVENT_MARK) ? SAME_RARE_EVENT_ALLOWANCE * calm : 0)
   );
 }
