@@ -156,6 +156,33 @@ for (const [name, list, scope, country] of [
     'global',
     'IS',
   ],
+  [
+    'home news that one other country carries',
+    carriedIn('US US US GB GB', 'Ohio senator retires'),
+    'national',
+    'US',
+  ],
+  [
+    'foreign news that only its address places',
+    carriedIn('GB', 'Premier opens a tram line', {
+      reach: 'national',
+      url: 'https://post.example/australia-news/tram-line',
+    }),
+    'global',
+    'AU',
+  ],
+  [
+    'a world body in a national feed',
+    carriedIn('US', 'NATO picks a new commander', { reach: 'national' }),
+    'global',
+    null,
+  ],
+  [
+    'what another country does to this one',
+    carriedIn('US US', 'China bars three US firms', { reach: 'national' }),
+    'global',
+    'US',
+  ],
   ['news of two countries', carriedIn('US GB', 'India and Nepal open a railway'), 'global', null],
   ['news of no country', carriedIn('US', 'Astronomers find a new comet'), 'global', null],
   [
@@ -172,6 +199,12 @@ test('a name that fills one country’s news places another country’s report t
   const abroad = carriedIn('GB', 'Aides say Harlow will pick a judge', { reach: 'national' });
   const names = learnNames(carriedIn('US US US US US US US US', 'President Harlow signs an order'));
   assert.deepEqual([weigh(abroad).country, weigh(abroad, 12, names).country], ['GB', 'US']);
+});
+
+test('a point of the compass is not learned as one country’s name', () => {
+  const names = learnNames(carriedIn('US US US US US US US US', 'Crisis deepens in South Korea'));
+  const home = carriedIn('GB', 'Trains stop in South West', { reach: 'national' });
+  assert.equal(weigh(home, 12, names).country, 'GB');
 });
 
 test('in a large press, a stray report in an event is not counted', () => {

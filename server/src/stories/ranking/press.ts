@@ -14,6 +14,8 @@ const MIN_MENTIONS = 8;
 const MIN_COUNTRY_SHARE = 0.55;
 /** A name is seldom written without its capital, even though many titles capitalise every word. */
 const MAX_LOWER_CASE_SHARE = 0.1;
+/** A week of news from South Korea does not make "South" Korean. */
+const PART_OF_MANY_NAMES = /^((North|South|East|West)(ern)?|Central|New|United|City)$/;
 
 /** Who is publishing, against which an event's coverage is measured. */
 export interface Press {
@@ -35,6 +37,7 @@ export function learnNames(titles: Pick<Article, 'title' | 'publisherCountry'>[]
     // The first word has a capital whatever it is.
     return wordsOfTitle(title)
       .slice(1)
+      .filter((word) => !PART_OF_MANY_NAMES.test(word))
       .map((word) => ({ word, country }));
   });
   const byWord = Map.groupBy(mentions, ({ word }) => word);

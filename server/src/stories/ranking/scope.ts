@@ -1,4 +1,4 @@
-import { countriesNamed } from './countriesNamed.ts';
+import { countriesNamed, COUNTRY_NAMES } from './countriesNamed.ts';
 import { wordsOfTitle } from './press.ts';
 import { shareOf } from './shareOf.ts';
 
@@ -12,12 +12,24 @@ const WEIGHT_OF_SILENCE = 0.5;
 const MIN_COUNTRY_SHARE = 0.25;
 /** A second country with this much of the first one's weight makes an event international. */
 const RIVAL_SHARE = 0.75;
-const MIN_FOREIGN_SHARE = 0.4;
-/** Of the other countries that have publishers, the share that must carry a home story. */
-const MIN_COUNTRIES_SHARE = 0.2;
+/**
+ * A home story is world news when this share of its publishers is abroad, in this share of the other
+ * countries that have publishers. A few foreign papers carry much of a big country's home news.
+ */
+const CARRIED_ABROAD = [
+  { publishers: 0.65, countries: 0.2 },
+  { publishers: 0.4, countries: 1 / 3 },
+];
+/** News that concerns a second country needs only so many foreign countries to carry it. */
+const CARRIED_ABROAD_IF_SHARED = 3;
 const MIN_CITIES = 3;
 
 const WORLD_DESK = /\/(world|world-news|international|global)\//;
+
+/** Stands among country codes for a part of the world, or a body of many countries. */
+const MANY_COUNTRIES = '*';
+const WORLD_NAMES =
+  /\b(UN|U\.N|United Nations|NATO|Nato|EU|OPEC|Opec|BRICS|G20|World (Bank|Health|Trade)|International (Criminal )?Court|Europe|Eurozone|Asia|(?<!South )Africa|Middle East|(Latin|South|Central) America|Arctic|Antarctica?)\b/;
 
 /** Other countries have these too, but a paper that means another's says whose. */
 const HOME_INSTITUTIONS: Record<string, RegExp> = {
@@ -41,6 +53,15 @@ export interface Place {
 const isWorldNews = ({ reach, url }: Placeable): boolean =>
   reach === 'global' || WORLD_DESK.test(url);
 
+/** An address often has the desk or the place that a title leaves out: /australia-news/. */
+function countriesInAddress({ url, title }: Placeable): Set<string> {
+  const inTitle = new Set(title.toLowerCase().match(/[a-z]+/g));
+  const words = (URL.parse(url)?.pathname.split(/\W+/) ?? []).filter((word) => !inTitle.has(word));
+  return countriesNamed(
+    words.join(' ').replace(/\b(u[sk]\b|[a-z])/g, (start) => start.toUpperCase())
+  );
+}
+
 /** `homeShare` gives the share of the event's publishers that are in a country. */
 function countryWeights(
   report: Placeable,
@@ -52,7 +73,11 @@ function countryWeights(
   const weights = new Map<string, number>();
   for (const code of countriesNamed(lead)) weights.set(code, WEIGHT_IN_TEXT);
   for (const code of countriesNamed(title)) weights.set(code, 1);
+  if (WORLD_NAMES.test(title)) weights.set(MANY_COUNTRIES, 1);
   if (weights.size > 0) return weights;
+
+  const [hinted] = countriesInAddress(report);
+  if (hinted) return weights.set(hinted, WEIGHT_OF_SILENCE);
 
   const isHomeNews =
     (!isWorldNews(report) || HOME_INSTITUTIONS[publisherCountry]?.test(title)) &&
@@ -86,8 +111,9 @@ export function placeEvent(reports: Placeable[], press: Press): Place {
     reports.map((report) => countryWeights(report, press, homeShare))
   );
   const country =
-    (subjects.length === 1 ? subjects[0] : subjects.find((code) => homeShare(code) > 1 / 3)) ??
-    null;
+    subjects.find(
+      (code) => code !== MANY_COUNTRIES && (subjects.length === 1 || homeShare(code) > 1 / 3)
+    ) ?? null;
 
   const isLocal =
     reports.every(({ reach }) => reach === 'local') &&
@@ -98,9 +124,16 @@ export function placeEvent(reports: Placeable[], press: Press): Place {
 
   // Countries are counted, not publishers, so that one country's large press cannot make news global.
   const foreignCountries = new Set(homes.filter((home) => home !== country)).size;
-  const isCarriedAbroad =
-    1 - homeShare(country) >= MIN_FOREIGN_SHARE &&
-    foreignCountries >= MIN_COUNTRIES_SHARE * (press.countries - 1);
-  const isInternational = subjects.length > 1 && shareOf(reports, isWorldNews) >= 0.5;
+  const isCarriedAbroad = CARRIED_ABROAD.some(
+    ({ publishers, countries }) =>
+      1 - homeShare(country) >= publishers && foreignCountries >= countries * (press.countries - 1)
+  );
+  const isOthersDeed = ({ title }: Placeable): boolean =>
+    COUNTRY_NAMES.some(({ code, names }) => code !== country && title.startsWith(`${names[0]} `));
+  const isInternational =
+    subjects.length > 1 &&
+    (shareOf(reports, isWorldNews) >= 0.5 ||
+      shareOf(reports, isOthersDeed) > 0.5 ||
+      foreignCountries >= CARRIED_ABROAD_IF_SHARED);
   return { scope: isCarriedAbroad || isInternational ? 'global' : 'national', country };
 }
