@@ -148,6 +148,26 @@ test('in a large press, later reports under the old news make no second story, a
   assert.deepEqual([before.length, prompts.length], [21, calls]);
 });
 
+test('in a large press, a later title that lifts its figure from the first reports makes no story', async () => {
+  const before = await receive(
+    ...minorItems(20),
+    sampleArticle(
+      8,
+      'Dam bursts in Bolivia',
+      'The Orsa dam in Bolivia burst and flooded 900 farms.'
+    ),
+    sampleArticle(8, 'Orsa dam gives way', 'Water from the Orsa dam in Bolivia flooded two roads.')
+  );
+  const after = await receive(
+    sampleArticle(
+      23,
+      'Orsa dam floods 900 farms',
+      'The Orsa dam burst in Bolivia flooded 900 farms. Engineers finished the Orsa dam in 1961.'
+    )
+  );
+  assert.deepEqual([before.length, after.length], [21, 21]);
+});
+
 test('in a large press, a lone item that the model leaves out costs no second call', async () => {
   const colour = sampleArticle(
     8,

@@ -16,13 +16,15 @@ const FULL_AGREEMENT = 0.55;
 const MAX_COMPARED = 50;
 const CORE_REPORTS = 3;
 
+export type Wording = Pick<EventReport, 'title' | 'text'>;
+
 /** A big event is read again for each article that joins it. */
-const termsByText = new LRUCache<string, Map<string, number>, EventReport>({
+const termsByText = new LRUCache<string, Map<string, number>, Wording>({
   max: 2000,
   memoMethod: (_text, _stale, { context: report }) => weighTerms(report),
 });
 
-const termsOf = (report: EventReport): Map<string, number> =>
+export const termsOf = (report: Wording): Map<string, number> =>
   termsByText.memo(`${report.title}\n${report.text}`, { context: report });
 
 /** The reports that are at least so like `lead`, closest first. Plain, full reports go before others. */

@@ -1,10 +1,13 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
+import { splitSentences } from '@evenbrief/core/editorial/text/sentences';
 import { coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
-import { and, between, desc, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, isNull, or, sql } from 'drizzle-orm';
 
+import { articles } from '../../storage/schema/articles.ts';
+import { developments, eventArticles } from '../../storage/schema/events.ts';
 import { stories } from '../../storage/schema/stories.ts';
-import { weighTerms } from '../grouping/cluster.ts';
 import { termLikeness } from '../grouping/likeness.ts';
+import { termsOf } from '../mainThread.ts';
 import { takesTurn } from '../novelty.ts';
 import { isMajor } from '../ranking/assess.ts';
 import { shareOf } from '../ranking/shareOf.ts';
@@ -12,13 +15,14 @@ import { shareOf } from '../ranking/shareOf.ts';
 import type { Database } from '../../storage/database.ts';
 import type { StoryRow } from '../../storage/schema/stories.ts';
 import type { EventReport } from '../eventReports.ts';
+import type { Wording } from '../mainThread.ts';
 import type { Dossier } from './dossier.ts';
 import type { Sentence } from '@evenbrief/core/editorial/text/terms';
 
 const SAME_TITLE_SHARE = 0.5;
-const STORIES_COMPARED = 5;
-/** Up to so many newsrooms, titles this like a bigger story's are more of that story. */
-const SHADOW = { newsrooms: 6, likeness: 0.47 };
+const STORIES_COMPARED = 8;
+/** Up to so many newsrooms, reports this like a bigger story's are more of that story. */
+const SHADOW = { newsrooms: 6, titles: 0.47, texts: 0.5 };
 /** Once a country has so many world stories, another needs so many newsrooms. */
 const CROWDED = { stories: 3, newsrooms: 3 };
 
@@ -32,22 +36,54 @@ function retells(titles: Sentence[], earlier: Pick<StoryRow, 'headline' | 'sourc
   return shareOf(titles, isOld) >= 0.5;
 }
 
-function pooledTerms(titles: string[]): Map<string, number> {
+function pooledTerms(reports: Wording[]): Map<string, number> {
   const pooled = new Map<string, number>();
-  for (const [term, weight] of titles.flatMap((title) => [...weighTerms({ title, text: '' })])) {
+  for (const [term, weight] of reports.flatMap((report) => [...termsOf(report)])) {
     pooled.set(term, (pooled.get(term) ?? 0) + weight);
   }
   return pooled;
 }
 
-function shadows(titles: Sentence[], { sources }: Pick<StoryRow, 'sources'>): boolean {
-  const theirs = sources.map(({ title }) => title);
-  if (
-    termLikeness(pooledTerms(titles.map(({ text }) => text)), pooledTerms(theirs)) < SHADOW.likeness
-  )
-    return false;
-  const told = theirs.map(readSentence);
-  return shareOf(titles, (title) => takesTurn(title, told)) <= 0.5;
+const titlesOf = (reports: Wording[]): Wording[] =>
+  reports.map(({ title }) => ({ title, text: '' }));
+
+function shadows(ours: Wording[], theirs: Wording[]): boolean {
+  const isAlike =
+    termLikeness(pooledTerms(titlesOf(ours)), pooledTerms(titlesOf(theirs))) >= SHADOW.titles ||
+    termLikeness(pooledTerms(ours), pooledTerms(theirs)) >= SHADOW.texts;
+  if (!isAlike) return false;
+  // A later title often lifts its figure or turn from the first reports' opening lines.
+  const told = theirs
+    .flatMap(({ title, text }) => [title, ...splitSentences(text).slice(0, 1)])
+    .map(readSentence);
+  return shareOf(ours, ({ title }) => takesTurn(readSentence(title), told)) <= 0.5;
+}
+
+/** The articles behind each story, by its id. */
+async function loadSources(
+  db: Database,
+  told: Pick<StoryRow, 'id' | 'sources'>[]
+): Promise<Map<string, Wording[]>> {
+  if (told.length === 0) return new Map();
+  const rows = await db
+    .select({ id: developments.id, title: articles.title, text: articles.text })
+    .from(developments)
+    .innerJoin(eventArticles, eq(eventArticles.eventId, developments.eventId))
+    .innerJoin(articles, eq(articles.id, eventArticles.articleId))
+    .where(
+      or(
+        ...told.map(({ id, sources }) =>
+          and(
+            eq(developments.id, id),
+            inArray(
+              articles.url,
+              sources.map(({ url }) => url)
+            )
+          )
+        )
+      )
+    );
+  return Map.groupBy(rows, ({ id }) => id);
 }
 
 /**
@@ -88,19 +124,25 @@ export async function whyNotToDraft(
     .where(
       and(
         between(stories.publishedAt, new Date(at - DAY_MS), new Date(at + DAY_MS / 2)),
-        country
-          ? or(eq(stories.country, country), isNull(stories.country))
-          : eq(stories.scope, 'global')
+        // Two stories of one event abroad can be filed under two of its countries.
+        or(
+          country ? eq(stories.country, country) : undefined,
+          scope === 'global' ? eq(stories.scope, 'global') : isNull(stories.country)
+        )
       )
     )
     .orderBy(desc(sql`similarity(headline, ${titles[0]?.text})`))
     .limit(STORIES_COMPARED);
 
+  const bigger = await loadSources(
+    db,
+    nearby.filter(({ newsrooms }) => arrivals.length <= Math.min(SHADOW.newsrooms, newsrooms))
+  );
   // A small story must not stand in for a much bigger one.
   const twin = nearby.find(
     (other) =>
       (2 * other.newsrooms >= arrivals.length && retells(titles, [other])) ||
-      (arrivals.length <= Math.min(SHADOW.newsrooms, other.newsrooms) && shadows(titles, other))
+      shadows(reports, bigger.get(other.id) ?? [])
   );
   if (twin) return `it retells story ${twin.id}.`;
   const isSidePiece =
