@@ -12,7 +12,7 @@ import type { Edition } from './editions.ts';
 import type { Reader } from './readers.ts';
 import type { StoriesPage, Story } from '@evenbrief/core/contract/story';
 
-const BYTES_KEPT = 24 * 1024 * 1024;
+const BYTES_KEPT = 16 * 1024 * 1024;
 const MUTE_LISTS_KEPT = 20_000;
 // Half the work of the default level, for a tenth more bytes.
 const QUICK_GZIP = { level: 3 };
