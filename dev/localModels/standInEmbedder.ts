@@ -13,7 +13,8 @@ const ROOT_LENGTH = 5;
  * every pair this much likeness lets the shipped thresholds serve both.
  */
 const COMMON_LIKENESS = 0.47;
-const THEME_WEIGHT = 1.5;
+/** Each further word of a theme adds less, or any two reports on aviation would be one event. */
+const THEME_WEIGHT = 1.8;
 /** Also the weight of a name, which grouping counts by itself. */
 const STOCK_WORD_WEIGHT = 0.7;
 
@@ -45,7 +46,7 @@ function featuresOf(text: string): Map<string, number> {
     if (word.length >= ROOT_LENGTH)
       features.set(word.slice(0, ROOT_LENGTH), isTelling ? 1 : STOCK_WORD_WEIGHT);
     const theme = THEME_OF.get(term);
-    if (theme) features.set(theme, (features.get(theme) ?? 0) + THEME_WEIGHT);
+    if (theme) features.set(theme, Math.hypot(features.get(theme) ?? 0, THEME_WEIGHT));
   }
   return features.size > 0 ? features : features.set(text, 1);
 }
