@@ -5,6 +5,9 @@ export async function tap(page: Page, ...names: (string | RegExp)[]): Promise<vo
   for (const name of names) await page.getByRole('button', { name, exact: true }).click();
 }
 
-export function goBack(page: Page): Promise<void> {
-  return tap(page, 'Back');
+/** The browser's history follows the screen a moment later, and would undo a `goto` made meanwhile. */
+export async function goBack(page: Page): Promise<void> {
+  const left = page.url();
+  await tap(page, 'Back');
+  await page.waitForURL((url) => url.href !== left);
 }
