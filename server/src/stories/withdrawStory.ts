@@ -2,7 +2,7 @@ import { eq, sql } from 'drizzle-orm';
 
 import { developments } from '../storage/schema/events.ts';
 import { stories } from '../storage/schema/stories.ts';
-import { recordDecision } from './drafting/dossier.ts';
+import { recordDecisions } from './decisions.ts';
 import { withEventsLocked } from './lockEvents.ts';
 
 import type { Context } from '../services.ts';
@@ -25,9 +25,12 @@ export function withdrawStory(
       .update(developments)
       .set({ status: 'withdrawn', task: null, needsCheck: false })
       .where(eq(developments.id, id))
-      .returning({ id: developments.id });
-    if (closed.length > 0)
-      await recordDecision(transaction, id, now(), { outcome: 'Withdrawn', detail: reason });
+      .returning({ storyId: developments.id });
+    await recordDecisions(
+      transaction,
+      closed.map(({ storyId }) => ({ storyId, outcome: 'Withdrawn', detail: reason })),
+      now()
+    );
     return true;
   });
 }

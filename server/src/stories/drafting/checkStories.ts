@@ -1,53 +1,44 @@
 import { desc, eq } from 'drizzle-orm';
 
 import { developments } from '../../storage/schema/events.ts';
-import { revisionsOf } from '../eventReports.ts';
-import { commit, loadDossiers, recordDecision, updateDevelopment } from './dossier.ts';
+import { commit } from './commit.ts';
+import { composeStory } from './composeStory.ts';
+import { loadDossiers } from './dossier.ts';
 import { canCheckMeaning } from './meaningProbe.ts';
 import { recheckText } from './recheckText.ts';
-import { saveStory } from './saveStory.ts';
 
 import type { Context } from '../../services.ts';
+import type { Change } from './commit.ts';
 import type { Dossier } from './dossier.ts';
 
 const STORIES_PER_PASS = 20;
 
 const redraftAt = (now: Date) => ({ task: 'draft', queuedAt: now, dueAt: now }) as const;
 
-async function checkStory(context: Context, dossier: Dossier): Promise<void> {
-  const { story, development, reports } = dossier;
-  if (!story)
-    return commit(context, {
-      dossier,
-      write: (db) => updateDevelopment(db, development.id, { needsCheck: false, task: null }),
-    });
+async function checkStory(context: Context, dossier: Dossier): Promise<Change> {
+  const { story } = dossier;
+  if (!story) return { dossier, columns: { needsCheck: false, task: null } };
 
   const text = await recheckText(context, dossier, story);
   const now = context.now();
+  const change = composeStory(dossier, { ...text, news: [] }, story.category, now);
   const lost = text.corrections.slice(story.corrections.length);
-  await commit(context, {
-    dossier,
-    write: async (db) => {
-      const isShown = await saveStory(db, dossier, { ...text, news: [] }, story.category, now);
-      await updateDevelopment(db, story.id, {
-        status: isShown ? 'published' : 'lapsed',
-        needsCheck: false,
-        checked: revisionsOf(reports),
-        ...(lost.length > 0 && redraftAt(now)),
-      });
-      if (lost.length === 0) return;
-      await recordDecision(db, story.id, now, {
-        outcome: 'Corrected',
-        detail: isShown
+  if (lost.length === 0) return change;
+  return {
+    ...change,
+    columns: { ...change.columns, ...redraftAt(now) },
+    decision: {
+      outcome: 'Corrected',
+      detail:
+        change.columns.status === 'published'
           ? 'a source was edited.'
           : 'a source was edited, and the story is hidden until it has enough facts.',
-        refusals: lost.map(({ previous }) => ({
-          text: previous,
-          reason: 'No source says this any more.',
-        })),
-      });
+      refusals: lost.map(({ previous }) => ({
+        text: previous,
+        reason: 'No source says this any more.',
+      })),
     },
-  });
+  };
 }
 
 /** Holds some stories against their new and edited reports. It goes on while drafting cannot. */
@@ -62,7 +53,7 @@ export async function checkStories(context: Context): Promise<void> {
   for (const dossier of due.length > 0 ? await loadDossiers(db, due) : []) {
     if (signal.aborted) return;
     try {
-      await checkStory(context, dossier);
+      await commit(context, await checkStory(context, dossier));
     } catch (err) {
       if (!(await canCheckMeaning(context))) return;
       // The fault lies with this story. A redraft checks it too, and backs off if it fails.
@@ -70,11 +61,7 @@ export async function checkStories(context: Context): Promise<void> {
       log.warn({ err, story: id }, 'cannot check a story against its sources');
       await commit(context, {
         dossier,
-        write: (transaction) =>
-          updateDevelopment(transaction, id, {
-            needsCheck: false,
-            ...(!task && redraftAt(context.now())),
-          }),
+        columns: { needsCheck: false, ...(!task && redraftAt(context.now())) },
       });
     }
   }

@@ -4,7 +4,8 @@ import { ModelError } from '@evenbrief/core/model/modelClient';
 import { noteOutage, readOutages, reasonOf } from '../outages.ts';
 import { isBudgetSpent, usageToday } from '../usage.ts';
 import { attemptDrafts } from './attemptDrafts.ts';
-import { commit, loadDossiers, recordDecision, updateDevelopment } from './dossier.ts';
+import { commit } from './commit.ts';
+import { loadDossiers } from './dossier.ts';
 import { canCheckMeaning } from './meaningProbe.ts';
 import { FULL_BATCH } from './queue.ts';
 
@@ -48,17 +49,14 @@ async function pausedFor(context: Context, error: unknown): Promise<boolean> {
 
 function backOff(context: Context, dossier: Dossier, error: unknown): Promise<void> {
   const { id, failures } = dossier.development;
-  const now = context.now();
   const dueAt = new Date(
-    now.getTime() + Math.min(3 ** (failures + 1) * SECOND_MS, LONGEST_BACKOFF_MS)
+    context.now().getTime() + Math.min(3 ** (failures + 1) * SECOND_MS, LONGEST_BACKOFF_MS)
   );
   context.log.warn({ err: error, story: id }, 'a draft failed and will be tried again');
   return commit(context, {
     dossier,
-    write: async (db) => {
-      await updateDevelopment(db, id, { failures: failures + 1, dueAt });
-      await recordDecision(db, id, now, { outcome: 'Failed', detail: reasonOf(error) });
-    },
+    columns: { failures: failures + 1, dueAt },
+    decision: { outcome: 'Failed', detail: reasonOf(error) },
   });
 }
 

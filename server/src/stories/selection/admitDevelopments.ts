@@ -1,6 +1,6 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { DAY_MS } from '@evenbrief/core/contract/time';
-import { and, between, count, desc, eq, gt, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, gt, inArray, ne, sql } from 'drizzle-orm';
 
 import { bulkInsert } from '../../storage/bulkInsert.ts';
 import { bulkUpsert } from '../../storage/bulkUpsert.ts';
@@ -130,27 +130,4 @@ export function admitDevelopments(context: Context): Promise<void> {
       .set({ status: 'passed-over', task: null })
       .where(inArray(developments.id, passedOver));
   });
-}
-
-/** A refused draft leaves a place free, so the best development passed over near it is judged again. */
-export async function reconsiderRunnerUp(
-  db: Database,
-  { pool, happenedAt }: Development
-): Promise<void> {
-  if (!pool) return;
-  const at = happenedAt.getTime();
-  const runnerUp = db
-    .select({ id: developments.id })
-    .from(developments)
-    .where(
-      and(
-        eq(developments.pool, pool),
-        between(developments.happenedAt, new Date(at - DAY_MS / 4), new Date(at + DAY_MS / 4)),
-        eq(developments.status, 'passed-over'),
-        isNull(developments.task)
-      )
-    )
-    .orderBy(desc(developments.score), developments.id)
-    .limit(1);
-  await db.update(developments).set({ task: 'judge' }).where(inArray(developments.id, runnerUp));
 }

@@ -1,18 +1,16 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { HOUR_MS } from '@evenbrief/core/contract/time';
 
-import { stories } from '../../storage/schema/stories.ts';
+import { revisionsOf } from '../eventReports.ts';
 import { isWide, significanceOf } from '../ranking/assess.ts';
 import { settleCategory } from '../ranking/category.ts';
 import { independentReports } from '../ranking/reprints.ts';
 import { storable } from '../storable.ts';
 import { columnsOf, reportsBehind } from './storyText.ts';
 
-import type { Database } from '../../storage/database.ts';
 import type { StoryRow } from '../../storage/schema/stories.ts';
 import type { EventReport } from '../eventReports.ts';
+import type { Change } from './commit.ts';
 import type { Dossier } from './dossier.ts';
 import type { Merged } from './mergeDraft.ts';
 
@@ -62,14 +60,8 @@ function placeOf({ development, story }: Dossier): Pick<StoryRow, 'scope' | 'cou
   return { scope: scope === 'global' ? scope : 'national', country };
 }
 
-/** Writes a development's story. One with too few facts is hidden. Returns whether it is shown. */
-export async function saveStory(
-  db: Database,
-  dossier: Dossier,
-  text: Merged,
-  category: string,
-  now: Date
-): Promise<boolean> {
+/** Gives a development a story that was held against all its reports. With too few facts it is hidden. */
+export function composeStory(dossier: Dossier, text: Merged, category: string, now: Date): Change {
   const { development, story, reports, others } = dossier;
   const { arrivals, filed } = development.assessment;
   const isShown = text.facts.length >= LIMITS.minFacts;
@@ -90,8 +82,10 @@ export async function saveStory(
     follows: story ? story.follows : (earlier?.story.id ?? null),
     withdrawnAt: isRestored ? null : (story?.withdrawnAt ?? (isShown ? null : now)),
   };
-  // Any write to a story empties the API's caches.
-  if (!isDeepStrictEqual(row, story))
-    await db.insert(stories).values(row).onConflictDoUpdate({ target: stories.id, set: row });
-  return isShown;
+  const status = isShown ? 'published' : 'lapsed';
+  return {
+    dossier,
+    story: row,
+    columns: { status, needsCheck: false, checked: revisionsOf(reports) },
+  };
 }
