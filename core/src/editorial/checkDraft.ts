@@ -2,14 +2,15 @@ import { LIMITS } from '../contract/limits.ts';
 import { isAttributed } from './checks/attribution.ts';
 import { compareFacts, figuresDisagree } from './compareFacts.ts';
 import { withCredit } from './credits.ts';
-import { weighClaims } from './evidence.ts';
 import { readReport } from './readReport.ts';
 import { findSequel } from './sequel.ts';
+import { sift } from './sift.ts';
 import { readSentence } from './text/terms.ts';
-import { judgeWording, leadingFact } from './wording/wording.ts';
+import { leadingFact } from './wording/wording.ts';
 
-import type { Evidence, Source } from '../contract/story.ts';
+import type { Source } from '../contract/story.ts';
 import type { Draft } from './answer.ts';
+import type { Line, Sifted } from './sift.ts';
 import type { CheckedStory, MeaningCheck, Refusal, Report } from './types.ts';
 
 export interface DraftResult {
@@ -19,40 +20,8 @@ export interface DraftResult {
   refusals: Refusal[];
 }
 
-/** A headline or a fact, with the passages that support it. */
-export interface Line {
-  text: string;
-  evidence: Evidence[];
-}
-
-interface Sifted {
-  lines: Line[];
-  refusals: Refusal[];
-}
-
 const REPEATED = 'This says the same as another fact. Give different information.';
 const TOO_FEW = `A story needs ${LIMITS.minFacts} different facts that its sources support.`;
-
-async function sift(
-  texts: string[],
-  kind: 'fact' | 'headline',
-  reports: Report[],
-  meaning?: MeaningCheck
-): Promise<Sifted> {
-  const refusals: Refusal[] = [];
-  const neutral: string[] = [];
-  for (const text of texts) {
-    const reason = await judgeWording(text, kind, meaning);
-    if (reason) refusals.push({ text, reason });
-    else neutral.push(text);
-  }
-  const lines: Line[] = [];
-  for (const { text, evidence, fault } of await weighClaims(neutral, reports, meaning)) {
-    if (fault) refusals.push({ text, reason: fault });
-    else lines.push({ text, evidence });
-  }
-  return { lines, refusals };
-}
 
 async function siftFacts(
   facts: string[],

@@ -1,3 +1,5 @@
+import { isAbridgementOf } from './checks/abridgement.ts';
+import { mainSentences } from './checks/check.ts';
 import { NO_PASSAGE } from './checks/closeness.ts';
 import { readAssertions, withCredit } from './credits.ts';
 import { excerptOf, inContext, isCopyOf, matchReport, quoteFrom } from './passages.ts';
@@ -20,6 +22,8 @@ export interface Verdict {
   evidence: Evidence[];
   /** Why there is no evidence. */
   fault: string | null;
+  /** Set on a rewording whose meaning nothing checked: the sentences that it retells, best first. */
+  originals?: string[];
 }
 
 interface Support extends Match {
@@ -100,6 +104,12 @@ function toEvidence({ report, sentences, claim }: Support): Evidence[] {
   return sentences.map((sentence) => ({ url: report.url, quote: quoteFrom(sentence, claim) }));
 }
 
+const onlyShortens = ({ claim, sentences }: Support): boolean =>
+  sentences.some((sentence) => isAbridgementOf(claim, sentence));
+
+const retoldSentences = (support: Support): string[] =>
+  mainSentences(support.claim, support).map(({ text }) => text);
+
 /** Rejects if the check of meaning cannot run, so that the story waits. */
 export async function weighClaims(
   claims: string[],
@@ -119,7 +129,13 @@ export async function weighClaims(
     const supports = searches.flatMap(standing);
     const speaker = supports.every((each) => each.speaker) ? supports[0]?.speaker : undefined;
     const evidence = supports.filter((each) => each.speaker === speaker).flatMap(toEvidence);
-    return { text: speaker ? withCredit(text, speaker) : text, evidence, fault: null };
+    const isUnchecked = !meaning && !searches.every((each) => standing(each).some(onlyShortens));
+    return {
+      text: speaker ? withCredit(text, speaker) : text,
+      evidence,
+      fault: null,
+      ...(isUnchecked && { originals: supports.flatMap(retoldSentences) }),
+    };
   });
 }
 

@@ -39,7 +39,7 @@ For each assignment write up to maxStories stories, each on one event. If it has
 - category: the one that fits best of ${CATEGORIES.join(', ')}.
 - sourceIdx: the idx of each report used.
 
-Take each fact from one sentence of one report and keep its words. Add nothing that you know yourself. Copy names, numbers, dates and quotations exactly. Keep who said it, and words such as "alleged", "plans to", "up to" and "not". If figures differ, say which publisher gave which. No adjectives of judgement, outrage, speculation or teasers. Start with a name or noun, never He, She, It or They.
+Make each fact by shortening one sentence of one report, and keep its words in their order. Add nothing that you know yourself. Copy names, numbers, dates and quotations exactly. Keep who said it, and words such as "alleged", "plans to", "up to" and "not". If figures differ, say which publisher gave which. No adjectives of judgement, outrage, speculation or teasers. Start with a name or noun, never He, She, It or They.
 
 Answer in JSON on one line: {"stories":[{"headline":string,"facts":string[],"category":string,"sourceIdx":number[]}]}`;
 

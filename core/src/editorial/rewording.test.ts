@@ -12,7 +12,7 @@ async function faultOf(text: string, claim: string, meaning?: MeaningCheck): Pro
   return verdict.fault ?? 'kept';
 }
 
-test('a faithful rewording is kept with no check of meaning', async () => {
+test('a faithful rewording passes the exact checks', async () => {
   for (const [source, claim] of [
     ['Sen. Ilves visited Tarn, Calif., on Monday.', 'Senator Ilves visited Tarn, California.'],
     ['The parliament of Velia passed the budget.', 'The Velian parliament approved the budget.'],

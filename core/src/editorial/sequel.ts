@@ -33,6 +33,7 @@ export async function findSequel(
 
   const candidates = facts.filter(isSequel);
   for (const verdict of await weighClaims(candidates, reports, meaning)) {
+    if (verdict.originals) continue;
     const evidence = verdict.evidence.filter(({ url }) =>
       verdict.evidence.some(({ quote }) => following.includes(`${url} ${quote}`))
     );

@@ -116,7 +116,7 @@ test('a city gets each of its events once', async () => {
 });
 
 test('failed and repeated facts are dropped, and a failed headline gives way', async () => {
-  const repeat = 'Twelve people died when a ferry sank off Tarn.';
+  const repeat = 'A ferry sank off Tarn, killing twelve people.';
   const draft = {
     ...FERRY_DRAFT,
     headline: 'Horrific ferry disaster',

@@ -52,12 +52,12 @@ interface Statement {
   content: Token[];
 }
 
-const isSaying = ({ word }: Token): boolean => SAYING.has(word);
+export const isSaying = ({ word }: Token): boolean => SAYING.has(word);
 const meaningful = (tokens: Token[]): Token[] =>
   tokens.filter(({ term, kind }) => term && kind !== 'date');
 
 /** Reads "Police said X", "X, police said", "X, said police" and "X, according to police". */
-function statementIn({ text, tokens }: Sentence): Statement | null {
+export function statementIn({ text, tokens }: Sentence): Statement | null {
   const at = tokens.findIndex(isSaying);
   if (at < 0) return isSpeech(text) ? { speaker: [], content: tokens } : null;
   const before = tokens.slice(0, at);

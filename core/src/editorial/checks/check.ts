@@ -16,7 +16,10 @@ export type Check = (claim: Sentence, passage: Passage) => string | null;
 const MAIN_SHARE = 0.4;
 
 /** The sentences that the claim retells, without those that only lend it a name or a date. */
-export function mainSentences(claim: Sentence, { sentences }: Passage): Sentence[] {
+export function mainSentences(
+  claim: Sentence,
+  { sentences }: Pick<Passage, 'sentences'>
+): Sentence[] {
   return sentences.filter(
     ({ terms }, at) => at === 0 || coverage(claim.terms, terms) >= MAIN_SHARE
   );

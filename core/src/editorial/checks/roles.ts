@@ -1,13 +1,13 @@
 // A claim can keep every word of its source and still turn it round.
 import { isTitleCase, namesIn } from '../text/names.ts';
 import { termsIn } from '../text/terms.ts';
+import { ARTICLES } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
 import { MUTUAL_VERBS, PASSIVE_MARKS } from './names.ts';
 
 import type { Sentence } from '../text/terms.ts';
 import type { Passage } from './check.ts';
 
-const ARTICLES = wordSet('a an the');
 const LIST_JOINS = wordSet(', and or with');
 /** Of the four neighbours that two parts have. A change to the passive alters two. */
 const EXCHANGED_NEIGHBOURS = 3;

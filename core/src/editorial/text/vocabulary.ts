@@ -2,6 +2,8 @@ import { stemmer } from 'stemmer';
 
 import { wordGroups, wordSet } from './wordList.ts';
 
+export const ARTICLES = wordSet('a an the');
+
 export const AUXILIARIES = wordSet(
   'am is are was were be been being has have had having do does did'
 );

@@ -10,7 +10,7 @@ import { reportsBehind } from './storyText.ts';
 
 import type { Dossier } from './dossier.ts';
 import type { StoryText } from './storyText.ts';
-import type { Line } from '@evenbrief/core/editorial/checkDraft';
+import type { Line } from '@evenbrief/core/editorial/sift';
 
 /** So many new facts always get in, so that the rest of the story still says what happened. */
 const PLACES_FOR_NEWS = 2;

@@ -9,7 +9,7 @@ import type { Context } from '../../services.ts';
 import type { StoryRow } from '../../storage/schema/stories.ts';
 import type { Dossier } from './dossier.ts';
 import type { StoryText } from './storyText.ts';
-import type { Line } from '@evenbrief/core/editorial/checkDraft';
+import type { Line } from '@evenbrief/core/editorial/sift';
 
 /**
  * Holds a story against the reports that are new or edited since it last was, with no call to the

@@ -5,7 +5,7 @@ import { leadingFact } from '@evenbrief/core/editorial/wording/wording';
 import type { StoryRow } from '../../storage/schema/stories.ts';
 import type { EventReport } from '../eventReports.ts';
 import type { Correction } from '@evenbrief/core/contract/story';
-import type { Line } from '@evenbrief/core/editorial/checkDraft';
+import type { Line } from '@evenbrief/core/editorial/sift';
 
 const SOURCES_PER_LINE = 3;
 

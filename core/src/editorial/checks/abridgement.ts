@@ -1,0 +1,135 @@
+// The same words in another order or with other links can say anything. Without a check of meaning,
+// only a sentence that was merely shortened is known to say what its source says.
+import { isTitleCase } from '../text/names.ts';
+import { inNamesOf, inWordsOf } from '../text/nearMeanings.ts';
+import { termsIn } from '../text/terms.ts';
+import { endsClause, restOfClause, takeUntil } from '../text/tokens.ts';
+import { ARTICLES, AUXILIARIES, PREPOSITIONS } from '../text/vocabulary.ts';
+import { wordSet } from '../text/wordList.ts';
+import { isSaying, statementIn } from './attribution.ts';
+import { PASSIVE_MARKS } from './names.ts';
+
+import type { Sentence } from '../text/terms.ts';
+import type { Token } from '../text/tokens.ts';
+
+const CLOSING_MARKS = new Map(Object.entries({ ',': ',', '(': ')', '—': '—' }));
+const SILENT = wordSet(', ( ) — that this these also now');
+const CLAUSE_STARTS = wordSet(', ; — but while after as because although');
+const POINTERS = wordSet('this these his her its their');
+/** Cutting before one of these changes the verb: "the strike was called off". */
+const PARTICLES = wordSet('off out up against than');
+/** Leaving one of these out names something else: "a toy gun", "South Sudan". */
+const DEFINING = wordSet(`former ex late vice deputy acting interim assistant shadow incoming future
+  non anti pro self half near fake false mock toy replica bogus alleged suspected attempted failed
+  proposed planned draft possible potential apparent north south east west northern southern new`);
+const LONGEST_MODIFIER = 3;
+
+const keyOf = ({ term, word }: Token): string => term || word;
+const isSilent = ({ word }: Token): boolean =>
+  SILENT.has(word) || ARTICLES.has(word) || AUXILIARIES.has(word);
+
+const opensDate = (tokens: Token[], at: number): boolean =>
+  tokens[at]?.word === 'on' && tokens[at + 1]?.kind === 'date';
+
+function canStartAt(tokens: Token[], at: number): boolean {
+  const previous = tokens[at - 1];
+  return !previous || CLAUSE_STARTS.has(previous.word) || isSaying(previous);
+}
+
+function canEndAt(tokens: Token[], at: number): boolean {
+  const next = tokens[at];
+  if (!next || endsClause(next) || next.word === 'that') return true;
+  return PREPOSITIONS.has(next.word) && !PARTICLES.has(next.word);
+}
+
+/** "Reyl, 54, was arrested". What follows must not belong to the aside, as ", who" would. */
+function pastAside(tokens: Token[], at: number): number[] {
+  const closing = CLOSING_MARKS.get(tokens[at]?.word ?? '');
+  const end = tokens.findIndex(({ word }, place) => place > at && word === closing) + 1;
+  const next = end > 0 ? tokens[end] : undefined;
+  const resumes =
+    next && (closing === ')' || !(canEndAt(tokens, end) || next.word.endsWith('ing')));
+  return resumes ? [end] : [];
+}
+
+/** "A new tram line" as "a line", and "Anton Reyl" as "Reyl". */
+function pastModifiers(tokens: Token[], at: number): number[] {
+  const lead = tokens[at - 1]?.word ?? '';
+  const opensPhrase = ARTICLES.has(lead) || POINTERS.has(lead);
+  const isPart = ({ kind, term }: Token): boolean =>
+    kind === 'capitalised' || (opensPhrase && kind === 'word' && term !== '');
+  const phrase = takeUntil(tokens.slice(at, at + LONGEST_MODIFIER + 1), (token) => !isPart(token));
+  return takeUntil(
+    phrase.slice(0, -1),
+    ({ word, written }) => DEFINING.has(word) && written !== 'new'
+  ).map((_, skipped) => at + skipped + 1);
+}
+
+/** The places at which reading can go on from `at` with nothing of weight left out. */
+function shortcutsFrom(tokens: Token[], at: number): number[] {
+  const token = tokens[at];
+  if (!token) return [];
+  const isDate = token.kind === 'date' || opensDate(tokens, at);
+  return [
+    ...(isSilent(token) || isDate ? [at + 1] : []),
+    ...pastAside(tokens, at),
+    ...(isTitleCase(tokens) ? [] : pastModifiers(tokens, at)),
+  ];
+}
+
+/** "Died" counts as one, because it shares its term with "was killed". */
+const isPassiveAt = (tokens: Token[], at: number): boolean =>
+  tokens[at]?.word === 'died' ||
+  (PASSIVE_MARKS.has(tokens[at - 1]?.word ?? '') && !tokens[at]?.word.endsWith('ing'));
+
+function shortens(claimed: Token[], given: Token[], showsVoice: boolean): boolean {
+  let places = new Set([...given.keys()].filter((at) => canStartAt(given, at)));
+  for (const [index, token] of claimed.entries()) {
+    if (isSilent(token) || opensDate(claimed, index)) continue;
+    for (const at of places) for (const next of shortcutsFrom(given, at)) places.add(next);
+    const isSame = (at: number): boolean =>
+      given[at] !== undefined &&
+      keyOf(given[at]) === keyOf(token) &&
+      !(showsVoice && isPassiveAt(given, at) !== isPassiveAt(claimed, index));
+    places = new Set([...places].filter(isSame).map((at) => at + 1));
+  }
+  return [...places].some((at) => canEndAt(given, at) || given[at]?.kind === 'date');
+}
+
+/** "In May, prices rose" as "prices rose in May". */
+function withOpeningLast(tokens: Token[]): Token[][] {
+  const opening = takeUntil(tokens, endsClause);
+  const clause = restOfClause(tokens, opening.length);
+  const isPhrase = PREPOSITIONS.has(tokens[0]?.word ?? '') && tokens[opening.length]?.word === ',';
+  return isPhrase ? [[...clause, ...opening]] : [];
+}
+
+/** What each says, if both give it as the word of the same speaker. */
+function statementsOfOneSpeaker(claim: Sentence, sentence: Sentence): [Token[], Token[]][] {
+  const [claimed, given] = [statementIn(claim), statementIn(sentence)];
+  if (!claimed?.speaker[0] || !given) return [];
+  const around = ({ tokens }: Sentence, content: Token[]): string[] =>
+    termsIn(tokens.filter((token) => !content.includes(token) && !isSaying(token)));
+  const credit = around(sentence, given.content);
+  const isSameSpeaker =
+    termsIn(given.speaker).every((term) => around(claim, claimed.content).includes(term)) &&
+    around(claim, claimed.content).every((term) => credit.includes(term));
+  return isSameSpeaker ? [[claimed.content, given.content]] : [];
+}
+
+/**
+ * Whether the claim is the sentence less whole clauses, asides and modifiers. Only the speaker and
+ * an opening phrase may have moved.
+ */
+export function isAbridgementOf(written: Sentence, sentence: Sentence): boolean {
+  const claim = inWordsOf(sentence.terms, inNamesOf(sentence.terms, written));
+  // Headlines leave out the "was" of a passive, so theirs cannot be compared.
+  const showsVoice = [written, sentence].every(({ text }) => /\.["”’']?$/.test(text));
+  const pairs: [Token[], Token[]][] = [
+    [claim.tokens, sentence.tokens],
+    ...statementsOfOneSpeaker(claim, sentence),
+  ];
+  return pairs.some(([claimed, given]) =>
+    [given, ...withOpeningLast(given)].some((order) => shortens(claimed, order, showsVoice))
+  );
+}
