@@ -31,7 +31,10 @@ export async function findSequel(
     );
   });
 
-  const candidates = facts.filter(isSequel);
+  const retold = meaning ? [] : await weighClaims(facts, reports);
+  const candidates = [...facts, ...retold.flatMap(({ originals = [] }) => originals)].filter(
+    isSequel
+  );
   for (const verdict of await weighClaims(candidates, reports, meaning)) {
     if (verdict.originals) continue;
     const evidence = verdict.evidence.filter(({ url }) =>

@@ -24,6 +24,7 @@ test('with no check of meaning, a shortened sentence is published as written', a
   for (const [source, claim] of [
     ['Anton Reyl, 54, was arrested in Tarn on Monday after a chase.', 'Reyl was arrested in Tarn.'],
     ['The council approved a northbound tram line.', 'The council approved a tram line.'],
+    ['Police named Anton Reyl, 54, who died in May.', 'Reyl died in May.'],
     ['In May, prices rose by four percent.', 'Prices rose by 4% in May.'],
     ['The road is closed, police said.', 'Police said the road is closed.'],
     ['Nordbank bought Finlo on Monday.', 'Nordbank acquired Finlo.'],
@@ -36,6 +37,7 @@ test('with no check of meaning, anything else gives way to the source’s senten
   for (const [source, claim] of [
     ['Marot won the Tarn vote, ahead of Ilves.', 'In Tarn, the vote was won by Ilves.'],
     ['The dockers’ strike was called off on Monday.', 'The dockers’ strike was called.'],
+    ['Arrivals rose to 900 above the target.', 'Arrivals rose to 900.'],
     ['Reyl carried a toy gun into the bank.', 'Reyl carried a gun into the bank.'],
     ['A power cut in Tarn followed the fire.', 'The fire in Tarn came with a power cut.'],
   ] as const) {

@@ -17,7 +17,7 @@ const SILENT = wordSet(', ( ) — that this these also now');
 const CLAUSE_STARTS = wordSet(', ; — but while after as because although');
 const POINTERS = wordSet('this these his her its their');
 /** Cutting before one of these changes the verb: "the strike was called off". */
-const PARTICLES = wordSet('off out up against than');
+const PARTICLES = wordSet('off out up against than above below per');
 /** Leaving one of these out names something else: "a toy gun", "South Sudan". */
 const DEFINING = wordSet(`former ex late vice deputy acting interim assistant shadow incoming future
   non anti pro self half near fake false mock toy replica bogus alleged suspected attempted failed
@@ -25,11 +25,14 @@ const DEFINING = wordSet(`former ex late vice deputy acting interim assistant sh
 const LONGEST_MODIFIER = 3;
 
 const keyOf = ({ term, word }: Token): string => term || word;
-const isSilent = ({ word }: Token): boolean =>
-  SILENT.has(word) || ARTICLES.has(word) || AUXILIARIES.has(word);
 
-const opensDate = (tokens: Token[], at: number): boolean =>
-  tokens[at]?.word === 'on' && tokens[at + 1]?.kind === 'date';
+/** Whether a word can come or go with no change of meaning, as in "[on] Monday" or "five [people]". */
+function isSilentAt(tokens: Token[], at: number): boolean {
+  const word = tokens[at]?.word ?? '';
+  if (word === 'on') return tokens[at + 1]?.kind === 'date';
+  if (word === 'people') return tokens[at - 1]?.kind === 'figure';
+  return SILENT.has(word) || ARTICLES.has(word) || AUXILIARIES.has(word);
+}
 
 function canStartAt(tokens: Token[], at: number): boolean {
   const previous = tokens[at - 1];
@@ -69,31 +72,39 @@ function pastModifiers(tokens: Token[], at: number): number[] {
 function shortcutsFrom(tokens: Token[], at: number): number[] {
   const token = tokens[at];
   if (!token) return [];
-  const isDate = token.kind === 'date' || opensDate(tokens, at);
   return [
-    ...(isSilent(token) || isDate ? [at + 1] : []),
+    ...(isSilentAt(tokens, at) || token.kind === 'date' ? [at + 1] : []),
     ...pastAside(tokens, at),
     ...(isTitleCase(tokens) ? [] : pastModifiers(tokens, at)),
   ];
 }
 
 /** "Died" counts as one, because it shares its term with "was killed". */
-const isPassiveAt = (tokens: Token[], at: number): boolean =>
-  tokens[at]?.word === 'died' ||
-  (PASSIVE_MARKS.has(tokens[at - 1]?.word ?? '') && !tokens[at]?.word.endsWith('ing'));
+function isPassiveAt(tokens: Token[], at: number): boolean {
+  const lead = tokens[at - (SILENT.has(tokens[at - 1]?.word ?? '') ? 2 : 1)];
+  const word = tokens[at]?.word ?? '';
+  return word === 'died' || (PASSIVE_MARKS.has(lead?.word ?? '') && !word.endsWith('ing'));
+}
 
 function shortens(claimed: Token[], given: Token[], showsVoice: boolean): boolean {
   let places = new Set([...given.keys()].filter((at) => canStartAt(given, at)));
-  for (const [index, token] of claimed.entries()) {
-    if (isSilent(token) || opensDate(claimed, index)) continue;
+  const reachable = (): number[] => {
     for (const at of places) for (const next of shortcutsFrom(given, at)) places.add(next);
+    return [...places];
+  };
+  for (const [index, token] of claimed.entries()) {
+    if (isSilentAt(claimed, index)) continue;
     const isSame = (at: number): boolean =>
       given[at] !== undefined &&
       keyOf(given[at]) === keyOf(token) &&
       !(showsVoice && isPassiveAt(given, at) !== isPassiveAt(claimed, index));
-    places = new Set([...places].filter(isSame).map((at) => at + 1));
+    places = new Set(
+      reachable()
+        .filter(isSame)
+        .map((at) => at + 1)
+    );
   }
-  return [...places].some((at) => canEndAt(given, at) || given[at]?.kind === 'date');
+  return reachable().some((at) => canEndAt(given, at));
 }
 
 /** "In May, prices rose" as "prices rose in May". */
@@ -102,6 +113,18 @@ function withOpeningLast(tokens: Token[]): Token[][] {
   const clause = restOfClause(tokens, opening.length);
   const isPhrase = PREPOSITIONS.has(tokens[0]?.word ?? '') && tokens[opening.length]?.word === ',';
   return isPhrase ? [[...clause, ...opening]] : [];
+}
+
+/** "…to Anton Reyl, 54, who died in May" as "Anton Reyl died in May". */
+function relativeClauses(tokens: Token[]): Token[][] {
+  return tokens.flatMap(({ word }, at) => {
+    if (word !== 'who' || tokens[at - 1]?.word !== ',') return [];
+    const before = tokens.slice(0, tokens[at - 2]?.figure ? at - 3 : at - 1).reverse();
+    const name = takeUntil(before, ({ kind }) => kind !== 'capitalised');
+    // In "the son of Reyl, who died", either may have died.
+    const isClear = name.length > 0 && before[name.length]?.word !== 'of';
+    return isClear ? [[...name.reverse(), ...tokens.slice(at + 1)]] : [];
+  });
 }
 
 /** What each says, if both give it as the word of the same speaker. */
@@ -130,6 +153,8 @@ export function isAbridgementOf(written: Sentence, sentence: Sentence): boolean 
     ...statementsOfOneSpeaker(claim, sentence),
   ];
   return pairs.some(([claimed, given]) =>
-    [given, ...withOpeningLast(given)].some((order) => shortens(claimed, order, showsVoice))
+    [given, ...withOpeningLast(given), ...relativeClauses(given)].some((order) =>
+      shortens(claimed, order, showsVoice)
+    )
   );
 }

@@ -19,8 +19,11 @@ const LONGEST_SPEAKER = 8;
 
 // "Acme said it will close the plant" is Acme's own act, so "Acme will close the plant" stands.
 const OWN_PLAN = /\b(?:said|says) (?:on \w+ )?(?:that )?(?:it|he|she|they) (?:will|would|plans?)\b/;
-/** The writer's own account resumes after 'said "…"'. */
-const AFTER_QUOTATION = /\b(?:said|says) ["“][^"“”]+["”],? (?:after|as|when|following) ([^"“”]+)$/;
+/** The writer's own account resumes after 'said "…"', and to give a statement's background. */
+const WRITER_RESUMES = [
+  /\b(?:said|says) ["“][^"“”]+["”],? (?:after|as|when|following) ([^"“”]+)$/,
+  /((?: despite| amid|, (?:reversing|prompting|sparking|marking|risking)) (?:(?!said|says)[^,"“”])+)$/,
+];
 const SPEAKER_FORMS = [
   /(?:^A|\ba)ccording to ([^,.;"“”]{3,80})(?:,|\.?$)/,
   /, (?:said|says?) ([^,.;"“”]{3,60})\.?$/,
@@ -107,14 +110,17 @@ export function attributionFault(claim: Sentence, passage: Passage): string | nu
   if (speaker?.[0] && !speaker.some(({ term }) => passage.reportTerms.has(term))) {
     return `The source does not attribute this to "${speaker[0].written}".`;
   }
-  const narrated = contentTerms(AFTER_QUOTATION.exec(closest.text)?.[1] ?? '');
+  const narrated = WRITER_RESUMES.flatMap((form) =>
+    contentTerms(form.exec(closest.text)?.[1] ?? '')
+  );
   const stated = new Set(termsIn(given.content).filter((term) => !narrated.includes(term)));
   // A verb of the statement itself, as in "a body was found, police said", attributes nothing.
   const ownWords = claim.tokens.filter(({ term }) => !stated.has(term));
   if (speaker || isAttributed({ ...claim, tokens: ownWords }) || OWN_PLAN.test(closest.text))
     return null;
 
-  return countShared(stated, claim.terms) > claim.terms.size / 2
+  const unnarrated = [...claim.terms].filter((term) => !narrated.includes(term));
+  return countShared(unnarrated, stated) > Math.max(1, unnarrated.length / 2)
     ? 'The source gives this as somebody’s statement. Say who said it.'
     : null;
 }

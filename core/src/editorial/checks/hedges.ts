@@ -1,7 +1,7 @@
-import { restOfClause } from '../text/tokens.ts';
+import { restOfClause, takeUntil } from '../text/tokens.ts';
 import { AUXILIARIES, termOf } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
-import { hasSameSpeaker } from './attribution.ts';
+import { hasSameSpeaker, isSaying } from './attribution.ts';
 import { mainSentences } from './check.ts';
 
 import type { Sentence } from '../text/terms.ts';
@@ -21,7 +21,7 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
   [
     'a possibility',
     wordSet(`may might could possible possibly potential potentially likely probably perhaps
-      appears_to appeared_to if unless whether concern_that concerns_that fears_that`),
+      appears_to appeared_to if unless whether unclear uncertain concern_that concerns_that fears_that`),
   ],
   [
     'a proposal',
@@ -61,6 +61,7 @@ const DOUBTED_REPORTS =
   /^(?:(?:den(?:y|ie[sd])|dismiss\w*|reject\w*|false) reports \w+| reports that)$/;
 const CLAIMING = wordSet('claim claims claimed');
 const CONDITIONS = wordSet('if unless');
+const RESTRICTIONS = wordSet('that who with where');
 const HEADLINE_SUBJECT_WORDS = 4;
 
 /** Headlines write the future as "Council to close library". */
@@ -89,7 +90,11 @@ function hedgesIn(sentence: Sentence): { hedge: Hedge; cue: Token; scope: Token[
   return sentence.tokens.flatMap((cue, at) => {
     const hedge = hedgeAt(sentence, at);
     if (!hedge) return [];
-    const clause = restOfClause(sentence.tokens, at).filter(({ term }) => term);
+    const rest = restOfClause(sentence.tokens, at);
+    const clause = [
+      ...rest.slice(0, 1),
+      ...takeUntil(rest.slice(1), ({ word }) => word === 'as'),
+    ].filter(({ term }) => term);
     const deeds = clause.filter(({ kind }) => kind === 'word' || kind === 'figure');
     return { hedge, cue, scope: deeds.length > 0 ? deeds : clause };
   });
@@ -110,6 +115,27 @@ function dropsCondition(
       ({ word }, at) => CONDITIONS.has(word) && governed[at - 1]?.word !== 'even'
     );
   });
+}
+
+/** "Phones that have the app" keeps "if they have the app", and a headline's "to sell" its "will". */
+function keepsInOtherWords(
+  { text, tokens }: Sentence,
+  hedge: Hedge,
+  cue: Token,
+  first?: Token
+): boolean {
+  const at = tokens.findIndex(({ term }) => term === first?.term);
+  const before = tokens.slice(0, Math.max(at, 0));
+  const lead = before.filter(({ word }) => !AUXILIARIES.has(word)).at(-1)?.word ?? '';
+  if (CONDITIONS.has(cue.word))
+    return cue.word === 'if' && RESTRICTIONS.has(lead) && !before.some(isSaying);
+  const isAhead = hedge === 'still to come' || hedge === 'a plan';
+  return (
+    isAhead &&
+    lead === 'to' &&
+    !text.endsWith('.') &&
+    !before.some(({ word }) => word.endsWith('ed'))
+  );
 }
 
 /** Catches an allegation, a possibility or a plan that is retold as something that happened. */
@@ -133,6 +159,7 @@ export function hedgeFault(claim: Sentence, passage: Passage): string | null {
     const keepsCue = cue.term && claim.tokens.some(({ word }) => termOf(word) === cue.term);
     if (keepsCue || KEPT_BY[hedge].some((each) => kept.includes(each))) continue;
     const retold = scope.filter(isRetold);
+    if (keepsInOtherWords(claim, hedge, cue, retold[0])) continue;
     // "Will miss the final" casts no doubt on the final, so a future binds only its verb.
     const retellsMost = hedge !== 'still to come' && retold.length > scope.length / 2;
     if (retellsMost || scope.slice(0, 1).some(isRetold)) {

@@ -12,7 +12,7 @@ const VERBS = `buy acquire purchase, beat defeat, sue lawsuit file, rescue save,
   approve pass adopt, raise rise hike, cut lower slash, cancel scrap axe, repair fix,
   halt stop suspend pause, choose select pick tap, reopen resume restart, supply provide,
   expand extend, due schedule, fund finance, move shift relocate, visit travel trip,
-  reveal disclose unveil, persuade convince, criticise slam condemn denounce, warn caution,
+  reveal disclose unveil show, persuade convince, criticise slam condemn denounce, warn caution,
   suggest indicate signal, begin launch, end conclude, oust topple overthrow depose, leave depart,
   back support endorse, promise pledge vow, rise surge soar jump, fall plunge slump tumble,
   seize capture, sell sale, speak speech, fail failure, marry marriage, publish issue,
@@ -36,7 +36,8 @@ const SHORT_FORMS = `senator sen, representative rep, governor gov, general gen,
   colonel col, sergeant sgt, captain capt, professor prof, reverend rev, saint st, street st,
   mount mt, fort ft, republican gop, corporation corp, california calif, florida fla, michigan mich,
   wisconsin wis, arizona ariz, colorado colo, tennessee tenn, connecticut conn, minnesota minn,
-  pennsylvania pa, virginia va, kentucky ky`;
+  pennsylvania pa, virginia va, kentucky ky, north northern, south southern, east eastern,
+  west western`;
 
 function byTerm(groups: string): ReadonlyMap<string, string[]> {
   const near = new Map<string, string[]>();
