@@ -9,7 +9,7 @@ import { briefs } from '@evenbrief/server/storage/schema/briefs';
 import { events } from '@evenbrief/server/storage/schema/events';
 import { stories } from '@evenbrief/server/storage/schema/stories';
 import { draftStoriesJob } from '@evenbrief/server/stories/draftStoriesJob';
-import { UNGROUPED } from '@evenbrief/server/stories/groupArticlesJob';
+import { UNGROUPED } from '@evenbrief/server/stories/pendingWork';
 import { eq } from 'drizzle-orm';
 
 import type { Context } from '@evenbrief/server/services';

@@ -3,7 +3,7 @@ import DataLoader from 'dataloader';
 
 import { coveredCountries } from '../feeds/catalog.ts';
 import { lastIngestAt } from '../feeds/feedHealth.ts';
-import { hasWork } from '../jobs/job.ts';
+import { isIdle } from '../jobs/job.ts';
 import { PIPELINE } from '../jobs/pipeline.ts';
 
 import type { Context } from '../services.ts';
@@ -13,7 +13,7 @@ import type { Health, Publishers } from '@evenbrief/core/contract/status';
 const HEALTH_BATCH_MS = 50;
 
 async function readHealth(context: Context): Promise<Health> {
-  const idle = !(await hasWork(context, PIPELINE));
+  const idle = await isIdle(context, PIPELINE);
   const problems = (await Promise.all(PIPELINE.map((job) => job.problems?.(context) ?? []))).flat();
   return {
     status: problems.some((problem) => problem.delaysStories) ? 'delayed' : 'ok',

@@ -33,8 +33,8 @@ const articlesStored = new Counter({
   help: 'New articles stored',
 });
 
-/** Writes queue on a database lock anyway. Queueing here leaves the connections to the API. */
-const oneAtATime = pLimit(1);
+/** One feed is prepared while another holds the database lock. More would only take the API's connections. */
+const twoAtATime = pLimit(2);
 
 const isDeadlock = (error: unknown): boolean =>
   error instanceof Error && error.cause instanceof pg.DatabaseError && error.cause.code === '40P01';
@@ -137,7 +137,7 @@ export async function pollFeed(
     const address = state?.movedTo ?? feed.url;
     const fetched = await fetchFeed(address, settings, { known: state?.version, signal });
     const content = fetched.feed;
-    if (content) await oneAtATime(() => saveNewVersion(context, feed, fetched, content));
+    if (content) await twoAtATime(() => saveNewVersion(context, feed, fetched, content));
     else
       await saveState(db, feed.url, afterSuccess(context, feed.url, fetched, state?.lastNewItemAt));
     polls.inc({ outcome: content ? 'read' : 'unchanged' });

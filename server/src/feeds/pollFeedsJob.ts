@@ -31,6 +31,11 @@ async function findDueFeeds({ db, catalog, now }: Context): Promise<PublisherFee
   return catalogFeeds(catalog).filter(({ url }) => !waitingUrls.has(url));
 }
 
+export async function shareOfFeedsDue(context: Context): Promise<number> {
+  const { length } = await findDueFeeds(context);
+  return length && length / catalogFeeds(context.catalog).length;
+}
+
 async function startRound(
   { db, now }: Context,
   due: PublisherFeed[]

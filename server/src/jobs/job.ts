@@ -18,6 +18,8 @@ export interface Job {
   isDue(context: Context): Promise<boolean>;
   /** Whether work is being held back for a short while, as for a batch to fill. */
   isWaiting?(context: Context): Promise<boolean>;
+  /** Whether work is left, even if it is not due because a model is away. */
+  isUnfinished?(context: Context): Promise<boolean>;
   run(context: Context): Promise<void>;
   problems?(context: Context): Promise<Problem[]>;
   /** Deletes what this step stored and no longer needs. Called hourly. */
@@ -30,4 +32,11 @@ export async function hasWork(context: Context, jobs: Job[]): Promise<boolean> {
     if ((await job.isWaiting?.(context)) || (await job.isDue(context))) return true;
   }
   return false;
+}
+
+export async function isIdle(context: Context, jobs: Job[]): Promise<boolean> {
+  for (const job of jobs) {
+    if ((await job.isUnfinished?.(context)) || (await hasWork(context, [job]))) return false;
+  }
+  return true;
 }

@@ -51,8 +51,8 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
 
   const workerIds = new Map<string, string>();
 
-  async function requestDueJobs(): Promise<void> {
-    for (const job of PIPELINE) {
+  async function requestDueJobs(jobs: Job[]): Promise<void> {
+    for (const job of jobs) {
       try {
         if (signal.aborted || !(await job.isDue(context))) continue;
         const workerId = workerIds.get(job.name);
@@ -79,10 +79,11 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
     }
   }
 
-  for (const job of [...PIPELINE, RETENTION]) {
+  for (const [step, job] of [...PIPELINE, RETENTION].entries()) {
     await boss.createQueue(job.name, QUEUE_OPTIONS);
     const workerId = await boss.work(job.name, { pollingIntervalSeconds: 1 }, async ([turn]) => {
       if (turn && !signal.aborted) await run(job, turn.signal);
+      await requestDueJobs(PIPELINE.slice(step + 1));
     });
     workerIds.set(job.name, workerId);
   }
@@ -91,7 +92,7 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
 
   const checking = (async (): Promise<void> => {
     while (!signal.aborted) {
-      await requestDueJobs();
+      await requestDueJobs(PIPELINE);
       await pause(CHECK_EVERY_MS);
     }
   })();

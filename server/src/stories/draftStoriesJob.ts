@@ -1,48 +1,33 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { DAY_MS } from '@evenbrief/core/contract/time';
-import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lt } from 'drizzle-orm';
 
-import { articles } from '../storage/schema/articles.ts';
-import { developments, events } from '../storage/schema/events.ts';
-import { modelOutages } from '../storage/schema/modelState.ts';
+import { developments } from '../storage/schema/events.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { checkStories } from './drafting/checkStories.ts';
 import { draftBatch } from './drafting/draftBatch.ts';
 import { canCheckMeaning } from './drafting/meaningProbe.ts';
 import { readQueue } from './drafting/queue.ts';
-import { UNGROUPED } from './groupArticlesJob.ts';
 import { withEventsLocked } from './lockEvents.ts';
 import { isPaused, outageProblems } from './outages.ts';
+import { pendingWork } from './pendingWork.ts';
 import { admitDevelopments } from './selection/admitDevelopments.ts';
 import { reviewEvents } from './selection/reviewEvents.ts';
 import { isBudgetSpent, usageToday } from './usage.ts';
 
 import type { Job, Problem } from '../jobs/job.ts';
 import type { Context } from '../services.ts';
+import type { Steps } from './pendingWork.ts';
 
 /** Fewer failing drafts than this are those events' own trouble. */
 const MANY_FAILING = 3;
 
-type Step = 'review' | 'admit' | 'probe' | 'check';
-
 /** What needs no drafting model. Selection waits for grouping, so that it sees each event whole. */
-async function dueSteps(context: Context): Promise<Record<Step, boolean>> {
-  const { rows } = await context.db.execute<Record<Step | 'grouping', boolean>>(sql`select
-    exists (select from ${articles} where ${UNGROUPED}) as grouping,
-    exists (select from ${events} where needs_review) as review,
-    exists (select from ${developments} where task = 'judge') as admit,
-    exists (select from ${modelOutages} where model = 'meaning') as probe,
-    exists (select from ${developments} where needs_check) as check`);
-  const {
-    grouping = false,
-    review = false,
-    admit = false,
-    probe = false,
-    check = false,
-  } = rows[0] ?? {};
+async function dueSteps(context: Context): Promise<Steps> {
+  const { group, review, admit, probe, check } = await pendingWork(context.db);
   return {
-    review: review && !grouping,
-    admit: admit && !review && !grouping,
+    review: review && !group,
+    admit: admit && !review && !group,
     probe: probe && !(await isPaused(context, ['meaning'])),
     check: check && !probe,
   };
@@ -80,6 +65,11 @@ export const draftStoriesJob: Job = {
 
   async isWaiting(context) {
     return (await readQueue(context)).next.length > 0;
+  },
+
+  async isUnfinished({ db }) {
+    const { draft = false, check = false } = await pendingWork(db);
+    return draft || check;
   },
 
   async run(context) {

@@ -6,8 +6,10 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { ModelError } from '@evenbrief/core/model/modelClient';
 import { atHour, sampleArticle } from '@evenbrief/dev/testing/sampleArticle';
 import { useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
+import { eq } from 'drizzle-orm';
 
-import { hasWork } from '../jobs/job.ts';
+import { hasWork, isIdle } from '../jobs/job.ts';
+import { developments } from '../storage/schema/events.ts';
 import { feeds } from '../storage/schema/feeds.ts';
 import { draftStoriesJob } from './draftStoriesJob.ts';
 import { groupArticlesJob } from './groupArticlesJob.ts';
@@ -118,6 +120,49 @@ test('a backlog that arrives feed by feed is judged as a whole', async (t) => {
   );
 });
 
+test('a backlog waits for a silent feed in proportion to its share of the catalogue', async (t) => {
+  t.after(() => context.db.delete(feeds));
+  await context.db
+    .insert(feeds)
+    .values({ url: 'https://courier.example/US', lastTriedAt: atHour(20), nextPollAt: atHour(21) });
+  await receive({ ...minorItem(1), firstSeenAt: atHour(20) });
+
+  assert.deepEqual(await wait(2 * SECOND_MS), []);
+  assert.equal((await wait(SECOND_MS)).length, 1);
+});
+
+test('the places of refused drafts go to the runners-up', async () => {
+  const { model } = context;
+  context.model = {
+    async complete(request) {
+      const answer = await model.complete(request);
+      const { stories } = JSON.parse(answer.text) as { stories: unknown[] };
+      const kept = prompts.length <= 2 ? stories.slice(2) : stories;
+      return { ...answer, text: JSON.stringify({ stories: kept }) };
+    },
+  };
+  assert.equal((await receive(...minorItems(45))).length, 30);
+  assert.equal(await context.db.$count(developments, eq(developments.status, 'refused')), 4);
+});
+
+test('a development that changes during its draft is not overwritten, and its batch is saved', async () => {
+  const { model, db } = context;
+  let withdrawnId = '';
+  context.model = {
+    async complete(request) {
+      withdrawnId = (await db.select().from(developments).limit(1))[0]?.id ?? '';
+      await db
+        .update(developments)
+        .set({ status: 'withdrawn', task: null })
+        .where(eq(developments.id, withdrawnId));
+      return model.complete(request);
+    },
+  };
+  const published = await receive(...minorItems(3));
+  assert.deepEqual([published.length, batchSizes()], [2, [3]]);
+  assert.ok(published.every(({ id }) => id !== withdrawnId));
+});
+
 test('in a large press, later reports under the old news make no second story, and a lone claim no update', async () => {
   const quake = [
     ...earthquake(9),
@@ -205,11 +250,13 @@ for (const [kind, code] of [
     await receive(...minorItems(10), ...earthquake(9));
     for (let hour = 0; hour < 4; hour++) assert.deepEqual(await wait(HOUR_MS), []);
     assert.deepEqual(await problemCodes(), [code]);
+    assert.equal(await isIdle(context, [draftStoriesJob]), false);
 
     mend();
     assert.equal((await wait(MINUTE_MS)).length, 11);
     assert.match(prompts[0]?.slice(0, 200) ?? '', /earthquake/i);
     assert.deepEqual(await problemCodes(), []);
+    assert.equal(await isIdle(context, [draftStoriesJob]), true);
   });
 }
 

@@ -1,5 +1,4 @@
-import { and, eq, inArray } from 'drizzle-orm';
-
+import { isAnyOf } from '../storage/isAnyOf.ts';
 import { ARTICLE_COLUMNS, articles } from '../storage/schema/articles.ts';
 import { eventArticles } from '../storage/schema/events.ts';
 import { creditNewsrooms } from './ranking/reprints.ts';
@@ -26,14 +25,22 @@ export async function loadReports(
   db: Database,
   eventIds: number[]
 ): Promise<Map<number, EventReport[]>> {
-  const rows = await db
-    .select({ ...ARTICLE_COLUMNS, eventId: eventArticles.eventId })
+  // Joined, or filtered by kind, these read every article while a backlog has no statistics.
+  const members = await db
+    .select()
     .from(eventArticles)
-    .innerJoin(articles, eq(articles.id, eventArticles.articleId))
-    .where(and(inArray(eventArticles.eventId, eventIds), eq(articles.kind, 'news')))
+    .where(isAnyOf(eventArticles.eventId, eventIds));
+  const eventOf = new Map(members.map(({ articleId, eventId }) => [articleId, eventId]));
+  const rows = await db
+    .select(ARTICLE_COLUMNS)
+    .from(articles)
+    .where(isAnyOf(articles.id, [...eventOf.keys()]))
     .orderBy(articles.publishedAt, articles.url);
-  const byEvent = Map.groupBy(rows, (row) => row.eventId);
-  return new Map(byEvent.entries().map(([eventId, list]) => [eventId, toReports(list)]));
+  const byEvent = Map.groupBy(
+    rows.filter(({ kind }) => kind === 'news'),
+    ({ id }) => eventOf.get(id)
+  );
+  return new Map(eventIds.map((eventId) => [eventId, toReports(byEvent.get(eventId) ?? [])]));
 }
 
 export function revisionsOf(reports: EventReport[]): Revisions {

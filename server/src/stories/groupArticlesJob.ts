@@ -1,8 +1,9 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
-import { and, eq, gt, inArray, lt, max, min, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, max, min, not, sql } from 'drizzle-orm';
 
-import { pollFeedsJob } from '../feeds/pollFeedsJob.ts';
+import { shareOfFeedsDue } from '../feeds/pollFeedsJob.ts';
+import { isAnyOf } from '../storage/isAnyOf.ts';
 import { articles } from '../storage/schema/articles.ts';
 import { events } from '../storage/schema/events.ts';
 import { feeds } from '../storage/schema/feeds.ts';
@@ -10,6 +11,7 @@ import { clustersOf } from './grouping/cluster.ts';
 import { openIndex, reviewEventsOf, saveGrouping } from './grouping/eventStore.ts';
 import { withEventsLocked } from './lockEvents.ts';
 import { endOutage, isPaused, noteOutage, outageProblems } from './outages.ts';
+import { pendingWork, UNGROUPED } from './pendingWork.ts';
 import { addUsage } from './usage.ts';
 
 import type { Job } from '../jobs/job.ts';
@@ -18,15 +20,16 @@ import type { Database } from '../storage/database.ts';
 import type { Cluster } from './grouping/cluster.ts';
 import type { LoadedIndex } from './grouping/eventStore.ts';
 
-export const UNGROUPED = sql`kind = 'news' and grouped_revision < revision`;
-
 const ARTICLES_PER_PASS = 200;
 /** Bounds the events in memory when one pass would otherwise span weeks. */
 const PASS_SPAN_MS = 12 * HOUR_MS;
-const BACKLOG_QUIET_MS = 6 * SECOND_MS;
+/** A backlog is over after a silence, which is the longer the more of the feeds are still unread. */
+const BACKLOG_SILENCE_MS = { least: 1.5 * SECOND_MS, most: 6 * SECOND_MS };
 const LONGEST_BACKLOG_WAIT_MS = 10 * MINUTE_MS;
 
 const indexes = new WeakMap<Database, LoadedIndex>();
+
+const idsOf = (list: { id: number }[]): number[] => list.map(({ id }) => id);
 
 /**
  * After a first start or an outage, days of news arrive feed by feed. Taken as they come, the first
@@ -34,32 +37,27 @@ const indexes = new WeakMap<Database, LoadedIndex>();
  */
 async function isBacklogArriving(context: Context): Promise<boolean> {
   const { db } = context;
+  const unread = await shareOfFeedsDue(context);
+  if (unread === 0) return false;
+
   const now = context.now().getTime();
+  const silenceMs = Math.max(BACKLOG_SILENCE_MS.least, unread * BACKLOG_SILENCE_MS.most);
+  const lately = new Date(now - silenceMs);
   const [seen] = await db
     .select({ first: min(articles.firstSeenAt), last: max(articles.firstSeenAt) })
     .from(articles)
     .where(and(UNGROUPED, sql`first_seen_at > published_at + interval '3 hours'`));
   if (!seen?.first || !seen.last) return false;
-  if (
-    now - seen.last.getTime() > BACKLOG_QUIET_MS ||
-    now - seen.first.getTime() > LONGEST_BACKLOG_WAIT_MS
-  )
-    return false;
-  const justPolled = await db.$count(
-    feeds,
-    gt(feeds.lastTriedAt, new Date(now - BACKLOG_QUIET_MS))
-  );
-  return justPolled > 0 && pollFeedsJob.isDue(context);
+  if (seen.last < lately || now - seen.first.getTime() > LONGEST_BACKLOG_WAIT_MS) return false;
+  return (await db.$count(feeds, gt(feeds.lastTriedAt, lately))) > 0;
+}
+
+async function isUnfinished({ db }: Context): Promise<boolean> {
+  return (await pendingWork(db)).group ?? false;
 }
 
 async function isWaiting(context: Context): Promise<boolean> {
-  const [waiting] = await context.db
-    .select({ id: articles.id })
-    .from(articles)
-    .where(UNGROUPED)
-    .orderBy(articles.publishedAt)
-    .limit(1);
-  return waiting !== undefined && !(await isPaused(context, ['embedder']));
+  return (await isUnfinished(context)) && !(await isPaused(context, ['embedder']));
 }
 
 async function isDue(context: Context): Promise<boolean> {
@@ -71,21 +69,21 @@ function noteEdits(db: Database, ids: number[]): Promise<void> {
     await transaction
       .update(articles)
       .set({ groupedRevision: articles.revision })
-      .where(inArray(articles.id, ids));
+      .where(isAnyOf(articles.id, ids));
     await reviewEventsOf(transaction, ids);
   });
 }
 
 async function place(context: Context, clusters: Cluster[]): Promise<void> {
+  if (clusters.length === 0) return;
   // An index that a failed transaction has changed must not be used again.
   const last = indexes.get(context.db);
   indexes.delete(context.db);
   const loaded = await withEventsLocked(context.db, async (db) => {
-    const ids = clusters.map(({ id }) => id);
     const claimed = await db
       .update(articles)
       .set({ groupedRevision: articles.revision })
-      .where(and(inArray(articles.id, ids), eq(articles.groupedRevision, 0)))
+      .where(and(isAnyOf(articles.id, idsOf(clusters)), eq(articles.groupedRevision, 0)))
       .returning({ id: articles.id });
     const ours = clusters.filter(({ id }) => claimed.some((article) => article.id === id));
     if (ours.length === 0) return undefined;
@@ -93,32 +91,45 @@ async function place(context: Context, clusters: Cluster[]): Promise<void> {
     const opened = await openIndex(db, ours, context.embedder, last);
     await saveGrouping(db, opened.index.group(ours));
     await addUsage({ ...context, db }, { articles: ours.length });
-    await endOutage(db, 'embedder');
     return opened;
   });
   if (loaded) indexes.set(context.db, loaded);
 }
 
-async function groupOldest(context: Context): Promise<void> {
+/** Embeds the oldest articles that wait, apart from those `inHand`. */
+async function embedOldest(context: Context, inHand: Cluster[]): Promise<Cluster[]> {
   const { id, title, text, publishedAt, groupedRevision } = articles;
   const oldest = await context.db
     .select({ id, title, text, publishedAt, groupedRevision })
     .from(articles)
-    .where(UNGROUPED)
+    .where(and(UNGROUPED, not(isAnyOf(id, idsOf(inHand)))))
     .orderBy(publishedAt, articles.url)
     .limit(ARTICLES_PER_PASS);
+  if (!oldest[0]) return [];
 
   // An edited article stays in its event, so that no edit can bring it back as news.
-  const editedIds = oldest.flatMap((article) => (article.groupedRevision > 0 ? article.id : []));
-  if (editedIds.length > 0) return noteEdits(context.db, editedIds);
+  const edited = oldest.filter((article) => article.groupedRevision > 0);
+  if (edited.length > 0) {
+    await noteEdits(context.db, idsOf(edited));
+    return [];
+  }
 
-  const until = (oldest[0]?.publishedAt.getTime() ?? 0) + PASS_SPAN_MS;
+  const until = oldest[0].publishedAt.getTime() + PASS_SPAN_MS;
   const pass = oldest.filter((article) => article.publishedAt.getTime() <= until);
   const clusters = await clustersOf(pass, context.embedder).catch((error: unknown) => {
     context.signal.throwIfAborted();
     return noteOutage(context, { model: 'embedder', code: 'embedder_unavailable', error });
   });
-  if (clusters) await place(context, clusters);
+  if (clusters) await endOutage(context.db, 'embedder');
+  return clusters ?? [];
+}
+
+/** One pass is embedded while the one before it is saved. */
+async function run(context: Context): Promise<void> {
+  let inHand: Cluster[] = [];
+  while (!context.signal.aborted && (await isDue(context))) {
+    [inHand] = await Promise.all([embedOldest(context, inHand), place(context, inHand)]);
+  }
 }
 
 /** Puts each news article into an event, in the order of the articles' own dates. */
@@ -126,9 +137,8 @@ export const groupArticlesJob: Job = {
   name: 'group-articles',
   isDue,
   isWaiting,
-  async run(context) {
-    while (!context.signal.aborted && (await isDue(context))) await groupOldest(context);
-  },
+  isUnfinished,
+  run,
   problems: ({ db }) => outageProblems(db, ['embedder']),
   removeExpired: ({ db, now }) =>
     withEventsLocked(db, async (transaction) => {

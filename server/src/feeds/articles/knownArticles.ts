@@ -1,6 +1,7 @@
 import { foldedWords } from '@evenbrief/core/filtering/phrases';
-import { or, sql } from 'drizzle-orm';
+import { or } from 'drizzle-orm';
 
+import { isAnyOf } from '../../storage/isAnyOf.ts';
 import { ARTICLE_COLUMNS, articles } from '../../storage/schema/articles.ts';
 import { listings } from '../../storage/schema/feeds.ts';
 import { pageIdentity } from '../reading/links.ts';
@@ -9,7 +10,7 @@ import type { Database } from '../../storage/database.ts';
 import type { Article } from '../../storage/schema/articles.ts';
 import type { Listing } from '../../storage/schema/feeds.ts';
 import type { Candidate } from './candidates.ts';
-import type { Column, SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 
 const LEAST_SHARED_WORDS = 0.3;
 
@@ -19,10 +20,6 @@ export interface Match {
   /** The earlier listings that show it to be the same. */
   listings: Listing[];
 }
-
-/** `inArray` with one parameter, however long the list. */
-const isAnyOf = (column: Column, values: unknown[]): SQL =>
-  sql`${column} = any(${sql.param(values.filter((value) => value !== null))})`;
 
 function sharesWords(a: Candidate['article'], b: Candidate['article']): boolean {
   const words = ({ title, text }: Candidate['article']): Set<string> =>

@@ -24,13 +24,15 @@ export interface Dossier {
 
 export async function loadDossiers(db: Database, wanted: Development[]): Promise<Dossier[]> {
   const eventIds = wanted.map(({ eventId }) => eventId);
-  const reports = await loadReports(db, eventIds);
-  const written = await db
-    .select({ development: developments, story: stories })
-    .from(developments)
-    .innerJoin(stories, eq(stories.id, developments.id))
-    .where(inArray(developments.eventId, eventIds))
-    .orderBy(stories.publishedAt, stories.id);
+  const [reports, written] = await Promise.all([
+    loadReports(db, eventIds),
+    db
+      .select({ development: developments, story: stories })
+      .from(developments)
+      .innerJoin(stories, eq(stories.id, developments.id))
+      .where(inArray(developments.eventId, eventIds))
+      .orderBy(stories.publishedAt, stories.id),
+  ]);
 
   return wanted.map((development) => {
     const ofEvent = written.filter((each) => each.development.eventId === development.eventId);

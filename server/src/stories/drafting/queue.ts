@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
-import { and, desc, eq, lt, lte, notExists, or } from 'drizzle-orm';
+import { and, desc, eq, isNull, lt, lte, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
 import { developments } from '../../storage/schema/events.ts';
@@ -26,6 +26,8 @@ interface Queue {
   isDue: boolean;
 }
 
+const EMPTY: Queue = { next: [], isDue: false };
+
 /** The columns that put a development in the queue. */
 export function queued(score: number, now: Date): Pick<Development, 'task' | 'queuedAt' | 'dueAt'> {
   return {
@@ -50,7 +52,8 @@ export async function readQueue(context: Context): Promise<Queue> {
         eq(earlier.status, 'admitted'),
         eq(earlier.failures, 0)
       )
-    );
+    )
+    .limit(1);
   const waiting = await db
     .select()
     .from(developments)
@@ -58,16 +61,19 @@ export async function readQueue(context: Context): Promise<Queue> {
       and(
         eq(developments.task, 'draft'),
         or(eq(developments.failures, 0), lte(developments.dueAt, now)),
-        notExists(unwrittenEarlier)
+        // `not exists` becomes a join, which reads every development while a backlog has no statistics.
+        isNull(unwrittenEarlier)
       )
     )
     .orderBy(desc(developments.score), developments.id)
     .limit(FULL_BATCH);
-  if (waiting.length === 0) return { next: [], isDue: false };
+  if (waiting.length === 0) return EMPTY;
 
-  const usage = await usageToday(context);
-  if (isBudgetSpent(usage, settings) || (await isPaused(context, ['drafting', 'meaning'])))
-    return { next: [], isDue: false };
+  const [usage, isModelAway] = await Promise.all([
+    usageToday(context),
+    isPaused(context, ['drafting', 'meaning']),
+  ]);
+  if (isModelAway || isBudgetSpent(usage, settings)) return EMPTY;
   return {
     // In one call, a draft could be taken for the wrong development of its event.
     next: waiting.filter(
