@@ -9,7 +9,7 @@ import type { ModelThread } from '../models/modelThread.ts';
 async function judge(...entailments: number[]): Promise<[boolean | undefined, number]> {
   let readings = 0;
   const thread: ModelThread = {
-    run: async <Output>() => ({ entailment: entailments[readings++] }) as Output,
+    run: async <Output>() => [entailments[readings++]] as Output,
     close: async () => undefined,
   };
   const [verdict] = await createMeaningCheck(thread).supports([

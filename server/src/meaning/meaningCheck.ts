@@ -6,15 +6,15 @@ import slantProbe from './slantProbe.json' with { type: 'json' };
 import teaserProbe from './teaserProbe.json' with { type: 'json' };
 
 import type { ModelThread } from '../models/modelThread.ts';
-import type { EntailmentInput, EntailmentOutput } from './entailmentTask.ts';
+import type { EntailmentInput } from './entailmentTask.ts';
 import type { MeaningCheck } from '@evenbrief/core/editorial/types';
 
 const TASK = new URL('./entailmentTask.ts', import.meta.url);
 
 // docs/scorecard.md says how these were chosen.
-const LEAST_SUPPORT = 4.2;
+const LEAST_SUPPORT = 3;
 const PHRASING_WEIGHT = 4;
-const MOST_SLANT = 0.3;
+const MOST_SLANT = 0.6;
 const JUDGEMENT_WEIGHT = 2;
 const MOST_TEASING = 0.7;
 
@@ -30,10 +30,7 @@ function sharedPhrasing(claim: string, passage: string): number {
   return coverage(pairsIn(claim), pairsIn(passage));
 }
 
-export function readWithModel(
-  thread: ModelThread,
-  input: EntailmentInput
-): Promise<EntailmentOutput> {
+export function readWithModel(thread: ModelThread, input: EntailmentInput): Promise<number[]> {
   return thread.run(TASK, input);
 }
 
@@ -46,12 +43,12 @@ export function createMeaningCheck(thread: ModelThread): Required<MeaningCheck> 
     { weights, bias }: typeof slantProbe,
     passage: string
   ): Promise<number> {
-    const { state } = await readWithModel(thread, { passage });
+    const state = await readWithModel(thread, { passage });
     return weights.reduce((sum, weight, at) => sum + weight * (state[at] ?? 0), bias);
   }
 
   async function weigh(passage: string, claim: string): Promise<number> {
-    const { entailment } = await readWithModel(thread, { passage, claim });
+    const [entailment = 0] = await readWithModel(thread, { passage, claim });
     return Math.log(entailment / (1 - entailment));
   }
 

@@ -7,19 +7,19 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { ensureGraph } from './modelFiles.ts';
+import { ensureGraphs } from './modelFiles.ts';
 import { relativePositions } from './positions.ts';
 import { openDeberta } from './session.ts';
 
 import type { AddressInfo } from 'node:net';
 
-const ARCHITECTURE = { layers: 1, heads: 2, headSize: 4, stateLayer: 0 };
+const ARCHITECTURE = { layers: 2, heads: 2, headSize: 4 };
 const WIDTH = ARCHITECTURE.heads * ARCHITECTURE.headSize;
 
 /** A checkpoint with the real one's layout and arbitrary weights. */
 function tinyCheckpoint(): Buffer {
   const inLayer = (names: string): string[] =>
-    names.split(' ').map((name) => `deberta.encoder.layer.0.${name}`);
+    names.split(' ').flatMap((name) => [0, 1].map((at) => `deberta.encoder.layer.${at}.${name}`));
   const withBias = (name: string, ...shape: number[]): [string, number[]][] => [
     [`${name}.weight`, shape],
     [`${name}.bias`, shape.slice(0, 1)],
@@ -65,27 +65,31 @@ test('a checkpoint is downloaded once, checked, converted and run', async () => 
   const url = `http://127.0.0.1:${(hub.address() as AddressInfo).port}/model`;
   const checkpoint = { ...ARCHITECTURE, url, sha256: hash('sha256', file) };
 
-  await assert.rejects(ensureGraph({ ...checkpoint, url: `${url}-gone` }, folder.path), /HTTP 404/);
   await assert.rejects(
-    ensureGraph({ ...checkpoint, sha256: 'other' }, folder.path),
+    ensureGraphs({ ...checkpoint, url: `${url}-gone` }, folder.path),
+    /HTTP 404/
+  );
+  await assert.rejects(
+    ensureGraphs({ ...checkpoint, sha256: 'other' }, folder.path),
     /not the file/
   );
   assert.deepEqual(await readdir(folder.path), []);
 
-  const graphPath = await ensureGraph(checkpoint, folder.path);
-  assert.equal(await ensureGraph(checkpoint, folder.path), graphPath);
+  const graphPaths = await ensureGraphs(checkpoint, folder.path);
+  assert.deepEqual(await ensureGraphs(checkpoint, folder.path), graphPaths);
   assert.equal(downloads, 3);
 
-  const run = await openDeberta(graphPath, { intraOpNumThreads: 1 });
-  const { logits, state } = await run([1, 5, 9, 2]);
+  const deberta = await openDeberta(graphPaths, { intraOpNumThreads: 1 });
+  const logits = await deberta.logits([1, 5, 9, 2]);
+  const state = await deberta.state([1, 5, 9, 2]);
   assert.deepEqual(
     [logits, state].map((values) => values.filter(Number.isFinite).length),
     [3, WIDTH]
   );
   // Word order reaches the model through relative attention alone.
-  const reordered = (await run([1, 9, 5, 2])).state;
+  const reordered = await deberta.state([1, 9, 5, 2]);
   assert.ok(reordered.some((value, at) => Math.abs(value - (state[at] ?? NaN)) > 0.02));
-  assert.ok((await run(Array(512).fill(3))).logits.every(Number.isFinite));
+  assert.ok((await deberta.logits(Array(512).fill(3))).every(Number.isFinite));
 });
 
 test('near distances have a bucket each, and far ones share', () => {

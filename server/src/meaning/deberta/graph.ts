@@ -5,9 +5,10 @@ export interface Architecture {
   layers: number;
   heads: number;
   headSize: number;
-  /** The layer, counted from 0, whose mean hidden state is the graph's second output. */
-  stateLayer: number;
 }
+
+/** Wording shows best in the middle of the model, so judging it takes only the lower half. */
+export type Half = 'lower' | 'upper';
 
 const LAYER_NORM_EPSILON = 1e-7;
 /** Seven bits, because eight overflow the integer multiply of processors without VNNI. */
@@ -29,13 +30,15 @@ function quantise({ shape: [outputs = 0, inputs = 0], values }: HalfTensor): {
 }
 
 /**
- * Writes DeBERTa-v3 with a classification head (He et al., arXiv:2111.09543) for one unpadded
- * sequence. Inputs: `tokens`, and the `buckets` and `distances` of `relativePositions`.
+ * Writes one half of DeBERTa-v3 with a classification head (He et al., arXiv:2111.09543) for one
+ * unpadded sequence. The lower turns `tokens` into `hidden` and its mean, `state`. The upper turns
+ * `hidden` into `logits`. Both take the `buckets` and `distances` of `relativePositions`.
  */
 export function writeDebertaGraph(
   graph: GraphWriter,
   tensor: (name: string) => HalfTensor,
-  { layers, heads, headSize, stateLayer }: Architecture
+  { layers, heads, headSize }: Architecture,
+  half: Half
 ): Uint8Array {
   const { apply, integers } = graph;
   const floats = (name: string): string => {
@@ -62,7 +65,6 @@ export function writeDebertaGraph(
     return apply('Add', [apply('Mul', [product, size]), floats(`${name}.bias`)]);
   };
 
-  const tokens = graph.input('tokens', 'INT32');
   const buckets = graph.input('buckets', 'INT32');
   const distances = apply('Expand', [graph.input('distances', 'INT32'), integers(heads, 1, 1)]);
   const flip = (value: string): string => apply('Transpose', [value], { perm: [0, 2, 1] });
@@ -106,27 +108,35 @@ export function writeDebertaGraph(
   const addResidual = (name: string, value: string, residual: string): string =>
     normalise(`${name}.LayerNorm`, apply('Add', [dense(`${name}.dense`, value), residual]));
 
-  const words = tensor('deberta.embeddings.word_embeddings.weight');
-  const embedded = apply('Gather', [graph.weights('FLOAT16', words.shape, words.values), tokens]);
-  let hidden = normalise('deberta.embeddings.LayerNorm', apply('CastLike', [embedded, scoreScale]));
-  let state = hidden;
-  for (let layer = 0; layer < layers; layer += 1) {
-    const name = `deberta.encoder.layer.${layer}`;
-    hidden = addResidual(
-      `${name}.attention.output`,
-      attend(`${name}.attention.self`, hidden),
-      hidden
+  const throughLayers = (first: number, input: string): string => {
+    let hidden = input;
+    for (let layer = first; layer < first + layers / 2; layer += 1) {
+      const name = `deberta.encoder.layer.${layer}`;
+      const attended = attend(`${name}.attention.self`, hidden);
+      hidden = addResidual(`${name}.attention.output`, attended, hidden);
+      const widened = apply('com.microsoft.Gelu', [dense(`${name}.intermediate.dense`, hidden)]);
+      hidden = addResidual(`${name}.output`, widened, hidden);
+    }
+    return hidden;
+  };
+
+  if (half === 'lower') {
+    const words = tensor('deberta.embeddings.word_embeddings.weight');
+    const embedded = apply('Gather', [
+      graph.weights('FLOAT16', words.shape, words.values),
+      graph.input('tokens', 'INT32'),
+    ]);
+    const start = normalise(
+      'deberta.embeddings.LayerNorm',
+      apply('CastLike', [embedded, scoreScale])
     );
-    const widened = apply('com.microsoft.Gelu', [dense(`${name}.intermediate.dense`, hidden)]);
-    hidden = addResidual(`${name}.output`, widened, hidden);
-    if (layer === stateLayer) state = hidden;
+    const hidden = throughLayers(0, start);
+    return graph.encode({ hidden, state: apply('ReduceMean', [hidden], { axes: [0] }) });
   }
 
+  const hidden = throughLayers(layers / 2, graph.input('hidden', 'FLOAT'));
   const pooled = apply('com.microsoft.Gelu', [
     exactDense('pooler.dense', apply('Gather', [hidden, integers(0)])),
   ]);
-  return graph.encode({
-    logits: exactDense('classifier', pooled),
-    state: apply('ReduceMean', [state], { axes: [0] }),
-  });
+  return graph.encode({ logits: exactDense('classifier', pooled) });
 }

@@ -8,7 +8,7 @@ import { writeDebertaGraph } from './graph.ts';
 import { createGraphWriter } from './graphWriter.ts';
 import { tensorReader } from './safetensors.ts';
 
-import type { Architecture } from './graph.ts';
+import type { Architecture, Half } from './graph.ts';
 
 export interface Checkpoint extends Architecture {
   /** The address of its `model.safetensors`. */
@@ -16,9 +16,9 @@ export interface Checkpoint extends Architecture {
   sha256: string;
 }
 
-// Rename both when the graph changes, so that servers convert again.
-const GRAPH_FILE = 'graph-1.onnx';
-const WEIGHTS_FILE = 'graph-1.weights';
+// Renumber both when the graph changes, so that servers convert again.
+const graphFile = (half: Half): string => `${half}-1.onnx`;
+const weightsFile = (half: Half): string => `${half}-1.weights`;
 
 async function download({ url, sha256 }: Checkpoint, file: string): Promise<void> {
   const { ok, body, status } = await fetch(url);
@@ -32,10 +32,17 @@ async function download({ url, sha256 }: Checkpoint, file: string): Promise<void
   }
 }
 
-/** Downloads and converts the checkpoint on first use. Returns the path of its ONNX graph. */
-export async function ensureGraph(checkpoint: Checkpoint, folder: string): Promise<string> {
-  const graphPath = join(folder, GRAPH_FILE);
-  if (existsSync(graphPath)) return graphPath;
+/** Downloads and converts the checkpoint on first use. Returns the paths of its ONNX graphs. */
+export async function ensureGraphs(
+  checkpoint: Checkpoint,
+  folder: string
+): Promise<Record<Half, string>> {
+  const paths = {
+    lower: join(folder, graphFile('lower')),
+    upper: join(folder, graphFile('upper')),
+  };
+  // The upper graph moves in last, so its presence means that the conversion is whole.
+  if (existsSync(paths.upper)) return paths;
 
   await mkdir(folder, { recursive: true });
   await using work = await mkdtempDisposable(join(folder, 'converting-'));
@@ -43,13 +50,14 @@ export async function ensureGraph(checkpoint: Checkpoint, folder: string): Promi
   await download(checkpoint, source);
 
   await using file = await open(source);
-  const writer = createGraphWriter(join(work.path, WEIGHTS_FILE));
-  await writeFile(
-    join(work.path, GRAPH_FILE),
-    writeDebertaGraph(writer, tensorReader(file.fd), checkpoint)
-  );
-  // The graph moves last, so its presence means that the conversion is whole.
-  for (const name of [WEIGHTS_FILE, GRAPH_FILE])
-    await rename(join(work.path, name), join(folder, name));
-  return graphPath;
+  for (const half of ['lower', 'upper'] as const) {
+    const writer = createGraphWriter(join(work.path, weightsFile(half)));
+    await writeFile(
+      join(work.path, graphFile(half)),
+      writeDebertaGraph(writer, tensorReader(file.fd), checkpoint, half)
+    );
+    for (const name of [weightsFile(half), graphFile(half)])
+      await rename(join(work.path, name), join(folder, name));
+  }
+  return paths;
 }

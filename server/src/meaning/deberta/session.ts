@@ -2,33 +2,37 @@ import { InferenceSession, Tensor } from 'onnxruntime-node';
 
 import { relativePositions } from './positions.ts';
 
-export interface DebertaOutput {
-  logits: number[];
-  /** The mean hidden state of the tokens at the architecture's `stateLayer`. */
-  state: number[];
+import type { Half } from './graph.ts';
+
+export interface Deberta {
+  /** The mean hidden state of the tokens in the middle of the model. */
+  state(tokens: number[]): Promise<number[]>;
+  logits(tokens: number[]): Promise<number[]>;
+}
+
+const valuesOf = (tensor?: Tensor): number[] => [...(tensor?.data as Float32Array)];
+
+function positionsOf({ length }: number[]): InferenceSession.FeedsType {
+  const { buckets, distances } = relativePositions(length);
+  return { buckets: new Tensor(buckets), distances: new Tensor(distances, [1, length, length]) };
 }
 
 export async function openDeberta(
-  graphPath: string,
+  graphPaths: Record<Half, string>,
   options: InferenceSession.SessionOptions
-): Promise<(tokens: number[]) => Promise<DebertaOutput>> {
+): Promise<Deberta> {
   // Every input has another length, so an arena would only hold on to memory.
-  const session = await InferenceSession.create(graphPath, {
-    ...options,
-    enableCpuMemArena: false,
-    enableMemPattern: false,
-  });
-  return async (tokens) => {
-    const { length } = tokens;
-    const { buckets, distances } = relativePositions(length);
-    const outputs = await session.run({
-      tokens: new Tensor(Int32Array.from(tokens)),
-      buckets: new Tensor(buckets),
-      distances: new Tensor(distances, [1, length, length]),
-    });
-    const valuesOf = (name: keyof DebertaOutput): number[] => [
-      ...(outputs[name]?.data as Float32Array),
-    ];
-    return { logits: valuesOf('logits'), state: valuesOf('state') };
+  const lean = { ...options, enableCpuMemArena: false, enableMemPattern: false };
+  const lower = await InferenceSession.create(graphPaths.lower, lean);
+  const upper = await InferenceSession.create(graphPaths.upper, lean);
+  const runLower = (tokens: number[]): Promise<InferenceSession.ReturnType> =>
+    lower.run({ tokens: new Tensor(Int32Array.from(tokens)), ...positionsOf(tokens) });
+
+  return {
+    state: async (tokens) => valuesOf((await runLower(tokens)).state),
+    async logits(tokens) {
+      const hidden = (await runLower(tokens)).hidden as Tensor;
+      return valuesOf((await upper.run({ hidden, ...positionsOf(tokens) })).logits);
+    },
   };
 }
