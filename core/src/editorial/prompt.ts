@@ -41,7 +41,7 @@ For each assignment write up to maxStories stories, each on one event. If it has
 
 Make each fact by shortening one sentence of one report, and keep its words in their order. Add nothing that you know yourself. Copy names, numbers, dates and quotations exactly. Keep who said it, and words such as "alleged", "plans to", "up to" and "not". If figures differ, say which publisher gave which. No adjectives of judgement, outrage, speculation or teasers. Start with a name or noun, never He, She, It or They.
 
-Answer in JSON on one line: {"stories":[{"headline":string,"facts":string[],"category":string,"sourceIdx":number[]}]}`;
+Answer in JSON on one line: {"stories":[{"headline":string,"facts":[string,string,...],"category":string,"sourceIdx":[number,...]}]}`;
 
 const strictObject = (properties: Record<string, unknown>): Record<string, unknown> => ({
   type: 'object',
