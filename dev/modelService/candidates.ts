@@ -63,8 +63,8 @@ const FLAWS: Flaws = [
 ];
 const SENTENCE_FLAWS: Flaws = [
   ...FLAWS,
-  [/.{170}/, 0.5],
-  [/.{220}/, 1],
+  [/^.{170}/, 0.5],
+  [/^.{220}/, 1],
   // Some feeds end their excerpt at the first full stop, even an abbreviation's.
   [/ (?:by|on|of) the U\.[SKN]\.$/, 1.25],
   [
@@ -81,8 +81,8 @@ const TITLE_FLAWS: Flaws = [
   ...FLAWS,
   [/(?:^|\s)["“'‘]/, 0.5],
   [/\b[A-Z]{5,}\b|, [a-z]+ed$/, 1],
-  [/^The [a-z]|.{90}/, 1],
-  [/.{110}|(?:[a-z]{3}|[A-Z]{2})\. /, 2],
+  [/^The [a-z]|^.{90}/, 1],
+  [/^.{110}|(?:[a-z]{3}|[A-Z]{2})\. /, 2],
   [
     /\b(?:^inside|^meet|talking points|how|why|what|could|may|might|takeaways|analysis|explained)\b/i,
     2.5,

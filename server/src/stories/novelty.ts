@@ -1,9 +1,13 @@
 import { readReport } from '@evenbrief/core/editorial/readReport';
 import { isTitleCase, namesIn } from '@evenbrief/core/editorial/text/names';
-import { countShared } from '@evenbrief/core/editorial/text/terms';
+import { countShared, readSentence } from '@evenbrief/core/editorial/text/terms';
 import { termSet } from '@evenbrief/core/editorial/text/vocabulary';
 
+import { isTelling } from './grouping/cluster.ts';
+import { isProspect } from './prospects.ts';
+
 import type { Development } from '../storage/schema/events.ts';
+import type { EventReport } from './eventReports.ts';
 import type { Sentence } from '@evenbrief/core/editorial/text/terms';
 import type { Report } from '@evenbrief/core/editorial/types';
 
@@ -18,10 +22,20 @@ const MIN_NEW_TERMS = 4;
 /** One such word can be the whole news: "Police arrest suspect" after "Police seek suspect". */
 const TURNS = termSet(`arrest charge indict convict acquit sentence pardon release rescue die kill
   resign oust impeach appoint elect flee capture surrender withdraw lift cancel approve reject veto
-  sign overturn reopen evacuate collapse topple overthrow seize ceasefire`);
+  sign overturn reopen evacuate collapse topple overthrow seize ceasefire win lose survive`);
+
+export const isTurn = (term: string): boolean => TURNS.has(term);
+export const isTurnOrFigure = (term: string): boolean => isTurn(term) || term.startsWith('#');
 
 /** The terms of each report that earlier drafts read. */
 export type Knowledge = ReadonlySet<string>[];
+
+/** What sentences make known. A turn that they only foresee is still news when it comes. */
+export function settledTerms(sentences: Sentence[]): string[] {
+  return sentences.flatMap(({ text, terms }) =>
+    [...terms].filter((term) => !TURNS.has(term) || !isProspect(text))
+  );
+}
 
 export function knowledgeOf(drafts: Pick<Development, 'drafted'>[]): Knowledge {
   return drafts
@@ -30,7 +44,7 @@ export function knowledgeOf(drafts: Pick<Development, 'drafted'>[]): Knowledge {
 }
 
 /** Whether a sentence gives a new figure, turn or name, or is more than a rewording can explain. */
-export function isNews({ terms, tokens }: Sentence, knowledge: Knowledge): boolean {
+export function isNews({ text, terms, tokens }: Sentence, knowledge: Knowledge): boolean {
   const isUnknown = (term: string): boolean => !knowledge.some((known) => known.has(term));
   if (tokens.some(({ figure, term }) => figure && isUnknown(term))) return true;
 
@@ -42,7 +56,7 @@ export function isNews({ terms, tokens }: Sentence, knowledge: Knowledge): boole
   const added = [...terms].filter(
     (term) => !term.startsWith('@') && !closest.some(({ known }) => known.has(term))
   );
-  if (added.some((term) => TURNS.has(term))) return true;
+  if (added.some((term) => TURNS.has(term)) && !isProspect(text)) return true;
 
   const hasNewName =
     !isTitleCase(tokens) &&
@@ -53,15 +67,47 @@ export function isNews({ terms, tokens }: Sentence, knowledge: Knowledge): boole
 }
 
 /** Whether a title gives a turn or a figure that none of the earlier ones has. */
-export function takesTurn({ terms }: Sentence, earlier: Sentence[]): boolean {
-  return [...terms].some(
-    (term) =>
-      (TURNS.has(term) || term.startsWith('#')) && !earlier.some((title) => title.terms.has(term))
-  );
+export function takesTurn(
+  { terms }: Sentence,
+  earlier: Sentence[],
+  counts = isTurnOrFigure
+): boolean {
+  const told = new Set(settledTerms(earlier));
+  return [...terms].some((term) => counts(term) && !told.has(term));
 }
 
 export function bringsNews(report: Report, knowledge: Knowledge): boolean {
   return readReport(report)
     .sentences.slice(0, SENTENCES_READ)
     .some((sentence) => isNews(sentence, knowledge));
+}
+
+/** A report's title, and any turn or figure in its opening sentences. */
+export function leadingTerms(report: Report, sentences = 0): string[] {
+  const { title, body } = readReport(report);
+  return [
+    ...settledTerms(title ? [title] : []),
+    ...settledTerms(body.slice(0, sentences)).filter(isTurnOrFigure),
+  ];
+}
+
+/**
+ * The terms with which at least so many newsrooms lead. Each side piece on a big story finds words of
+ * its own, whereas real news puts the same new words into several titles.
+ */
+export function agreedTerms(reports: EventReport[], least: number, sentences = 0): string[] {
+  const newsrooms = new Map<string, Set<string>>();
+  for (const report of reports) {
+    for (const term of leadingTerms(report, sentences))
+      newsrooms.set(term, (newsrooms.get(term) ?? new Set()).add(report.newsroom));
+  }
+  return [...newsrooms].flatMap(([term, { size }]) =>
+    size >= least && isTelling(term) ? term : []
+  );
+}
+
+/** The reports whose titles give a turn that this fact gives. */
+export function confirming<Item extends Report>(fact: string, reports: Item[]): Item[] {
+  const turns = settledTerms([readSentence(fact)]).filter(isTurn);
+  return reports.filter((report) => leadingTerms(report).some((term) => turns.includes(term)));
 }

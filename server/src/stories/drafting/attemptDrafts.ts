@@ -7,9 +7,8 @@ import { endOutage } from '../outages.ts';
 import { isMinor } from '../ranking/assess.ts';
 import { addUsage } from '../usage.ts';
 import { changeFromDraft } from './changeFromDraft.ts';
-import { chooseReports } from './chooseReports.ts';
 import { commit } from './commit.ts';
-import { whyNotToDraft } from './whyNotToDraft.ts';
+import { planDrafts } from './planDrafts.ts';
 
 import type { Context } from '../../services.ts';
 import type { Change } from './commit.ts';
@@ -77,13 +76,7 @@ export async function attemptDrafts(
   // A failed repair call does not reject, but the drafts that it was to mend must not count as refused.
   const model = meteredModel(context, attempt);
   try {
-    const assignments = await Promise.all(
-      dossiers.map(async (dossier) => {
-        const chosen = chooseReports(dossier);
-        const declined = await whyNotToDraft(context.db, dossier, chosen);
-        return { dossier, declined, reports: declined ? [] : chosen, maxStories: 1 };
-      })
-    );
+    const assignments = await planDrafts(context.db, dossiers);
     const results = await writeStories(assignments, { model, meaning, repair: true, signal });
     const wroteAny = results.some(({ stories, refusals }) => stories.length + refusals.length > 0);
     attempt.wasEmpty =

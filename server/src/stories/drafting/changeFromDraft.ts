@@ -2,9 +2,12 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { readReport } from '@evenbrief/core/editorial/readReport';
 
 import { revisionsOf } from '../eventReports.ts';
+import { settledTerms } from '../novelty.ts';
+import { chooseCategory } from '../ranking/chooseCategory.ts';
 import { composeStory } from './composeStory.ts';
 import { keepRemainders } from './keepRemainders.ts';
 import { firstText, mergeDraft } from './mergeDraft.ts';
+import { NOTHING_NEW } from './planDrafts.ts';
 import { recheckText } from './recheckText.ts';
 import { textOf } from './storyText.ts';
 
@@ -36,7 +39,10 @@ function markDrafted({ development, reports }: Dossier, { given, checked }: Draf
   const marks = reports.map((report) => {
     const before = development.drafted[report.id]?.terms ?? [];
     const terms = [
-      ...new Set([...before, ...(checked && read.has(report.url) ? readReport(report).terms : [])]),
+      ...new Set([
+        ...before,
+        ...(checked && read.has(report.url) ? settledTerms(readReport(report).sentences) : []),
+      ]),
     ];
     return [report.id, { revision: report.revision, terms }];
   });
@@ -86,13 +92,14 @@ function foldInto(development: Development, dossier: Dossier, draft: Draft): Cha
   };
 }
 
-function publishFirst(dossier: Dossier, draft: Draft, now: Date): Change {
+async function publishFirst(context: Context, dossier: Dossier, draft: Draft): Promise<Change> {
   const { development, others } = dossier;
   const { checked, given, refusals, declined } = draft;
   const text = checked && firstText(textOf(checked), dossier);
 
   if (text && text.news.length > 0 && text.facts.length >= LIMITS.minFacts) {
-    const change = composeStory(dossier, text, checked.category, now);
+    const category = await chooseCategory(checked, given, context.embedder);
+    const change = composeStory(dossier, text, category, context.now());
     const detail = `${text.facts.length} facts passed the checks.`;
     return {
       ...change,
@@ -109,7 +116,9 @@ function publishFirst(dossier: Dossier, draft: Draft, now: Date): Change {
 
   const nearest =
     others.findLast(({ story }) => story.publishedAt < development.happenedAt) ?? others[0];
-  if (nearest && (text || declined)) return foldInto(nearest.development, dossier, draft);
+  // One that merely has too few newsrooms for its news keeps its reports, and may yet get more.
+  if (nearest && (text || declined === NOTHING_NEW))
+    return foldInto(nearest.development, dossier, draft);
   const detail =
     declined ??
     (refusals.length > 0 ? 'too few facts passed the checks.' : 'the model wrote no story.');
@@ -128,5 +137,5 @@ export async function changeFromDraft(
 ): Promise<Change> {
   return dossier.story
     ? update(context, dossier, dossier.story, draft)
-    : publishFirst(dossier, draft, context.now());
+    : publishFirst(context, dossier, draft);
 }

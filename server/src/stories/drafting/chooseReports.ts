@@ -1,13 +1,29 @@
 import { mainThread, reportsLike, SAME_NEWS, SAME_SUBJECT } from '../mainThread.ts';
-import { bringsNews } from '../novelty.ts';
+import { agreedTerms, bringsNews, isTurnOrFigure, leadingTerms } from '../novelty.ts';
 import { isWide } from '../ranking/assess.ts';
 import { UPDATE_WINDOW_MS } from '../selection/splitEvent.ts';
 
 import type { EventReport } from '../eventReports.ts';
+import type { Knowledge } from '../novelty.ts';
 import type { Dossier } from './dossier.ts';
 
 /** After each failure alone, fewer reports: one of them may be too long, or upset the model. */
 const REPORTS_AFTER_FAILURES = [16, 3, 2];
+
+const OPENING_SENTENCES = 3;
+
+/** Those that agree with another newsroom on a new turn or figure, or on two other new words. */
+function withAgreedNews(reports: EventReport[], knowledge: Knowledge): EventReport[] {
+  const agreed = new Set(
+    agreedTerms(reports, 2, OPENING_SENTENCES).filter(
+      (term) => !knowledge.some((known) => known.has(term))
+    )
+  );
+  return reports.filter((report) => {
+    const terms = new Set(leadingTerms(report, OPENING_SENTENCES)).intersection(agreed);
+    return terms.size > 1 || terms.values().some(isTurnOrFigure);
+  });
+}
 
 /** The reports that no draft has read and that hold something new, best first. */
 export function reportsWithNews({
@@ -23,7 +39,9 @@ export function reportsWithNews({
     )
     .filter((report) => knowledge.length === 0 || bringsNews(report, knowledge));
   if (!assessment.isLargePress) return mainThread(news, 0);
-  return mainThread(news, isWide(assessment) && status !== 'admitted' ? SAME_NEWS : SAME_SUBJECT);
+  return isWide(assessment) && status !== 'admitted'
+    ? mainThread(withAgreedNews(news, knowledge), SAME_NEWS)
+    : mainThread(news, SAME_SUBJECT);
 }
 
 /**

@@ -2,6 +2,7 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { HOUR_MS } from '@evenbrief/core/contract/time';
 
 import { revisionsOf } from '../eventReports.ts';
+import { confirming } from '../novelty.ts';
 import { isWide, significanceOf } from '../ranking/assess.ts';
 import { settleCategory } from '../ranking/category.ts';
 import { independentReports } from '../ranking/reprints.ts';
@@ -30,6 +31,11 @@ function timesOf({ development, story, reports, others }: Dossier, text: Merged,
   // An edit is no new report, and an undated one may be of any age.
   const reported = sources.flatMap(
     (list) => list.find((report) => report.hasTrustedDate && !isEdit(report))?.at ?? []
+  );
+  // A turn can be quoted from a rolling article that keeps its early date, while others break it.
+  const fresh = story ? reports.filter((report) => report.hasTrustedDate && !isEdit(report)) : [];
+  reported.push(
+    ...text.news.flatMap((fact) => independentReports(confirming(fact.text, fresh))[1]?.at ?? [])
   );
   const added = sources.map((list) => list.find((report) => !isEdit(report))?.at ?? now.getTime());
   const corrected = text.corrections.map(({ correctedAt }) => Date.parse(correctedAt));

@@ -3,7 +3,8 @@ import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 import { isSequel } from '@evenbrief/core/editorial/sequel';
 import { contentTerms, coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
 
-import { isNews, takesTurn } from '../novelty.ts';
+import { isNews, isTurn, takesTurn } from '../novelty.ts';
+import { isProspect } from '../prospects.ts';
 import { isWide } from '../ranking/assess.ts';
 import { independentReports } from '../ranking/reprints.ts';
 import { reportsBehind } from './storyText.ts';
@@ -138,11 +139,22 @@ function newsroomsBehind(line: Line, { reports }: Dossier): number {
   return independentReports(reportsBehind(line, reports)).length;
 }
 
-/** In their own order: the first that was reported, any just corrected, then the best supported. */
-function bestFacts(facts: Line[], count: number, drafted: Line[], dossier: Dossier): Line[] {
+/** In their own order: one that bears the headline, any just corrected, then the best supported. */
+function bestFacts(
+  { headline, facts }: StoryText,
+  count: number,
+  drafted: Line[],
+  dossier: Dossier
+): Line[] {
   const firstReported = (line: Line): number =>
     reportsBehind(line, dossier.reports)[0]?.at ?? Infinity;
-  const [founding] = facts.toSorted((a, b) => firstReported(a) - firstReported(b));
+  // A headline falls if no fact keeps one of its sources listed.
+  const bearing = facts.filter(
+    (fact) => reportsBehind(fact, reportsBehind(headline, dossier.reports)).length > 0
+  );
+  const [founding] = (bearing.length > 0 ? bearing : facts).toSorted(
+    (a, b) => firstReported(a) - firstReported(b)
+  );
   const chosenAgain = drafted.map(({ text }) => text);
   const worth = (fact: Line): number =>
     fact === founding || drafted.includes(fact)
@@ -152,17 +164,25 @@ function bestFacts(facts: Line[], count: number, drafted: Line[], dossier: Dossi
   return facts.filter((fact) => best.includes(fact));
 }
 
+/** Whether a draft tells the outcome of what the story only looked ahead to. */
+function bringsOutcome({ headline }: StoryText, added: Line[], current: StoryText): boolean {
+  const told = [current.headline, ...current.facts].map(({ text }) => readSentence(text));
+  const isOutcome = ({ text }: Line): boolean =>
+    !isProspect(text) && takesTurn(readSentence(text), told, isTurn);
+  return isProspect(current.headline.text) && added.length > 0 && isOutcome(headline);
+}
+
 /** Whether a draft's headline shows that the event has moved on, and is not just a side of it. */
 function supersedes({ headline, facts }: StoryText, current: Line, dossier: Dossier): boolean {
   if (echoes(headline, current.text)) return false;
   const newsrooms = newsroomsBehind(headline, dossier);
-  const isTurn = takesTurn(readSentence(headline.text), [readSentence(current.text)]);
+  const hasTurned = takesTurn(readSentence(headline.text), [readSentence(current.text)]);
   if (!isWide(dossier.development.assessment)) {
     return (
-      isNewLine(headline, dossier) && (isTurn || newsrooms >= newsroomsBehind(current, dossier))
+      isNewLine(headline, dossier) && (hasTurned || newsrooms >= newsroomsBehind(current, dossier))
     );
   }
-  return headline.text !== facts[0]?.text && (newsrooms > 1 || isTurn);
+  return headline.text !== facts[0]?.text && (newsrooms > 1 || hasTurned);
 }
 
 /** Updates a story in place. Facts that stay keep their words, so that a reader sees only what is new. */
@@ -179,12 +199,11 @@ export function mergeDraft(
     corrected.facts.every((fact) => compareFacts(fact.text, text) === 'different');
 
   const told = [current.headline, ...corrected.facts].map(({ text }) => readSentence(text));
-  const isTurn = ({ text }: Line): boolean => takesTurn(readSentence(text), told);
   const candidates = fresh.filter(isDifferent);
   // A model may give the turn in its headline alone, which has passed the same checks as a fact.
   if (
     candidates.length === 0 &&
-    isTurn(draft.headline) &&
+    takesTurn(readSentence(draft.headline.text), told) &&
     isNewLine(draft.headline, dossier) &&
     figuresOf(draft.headline.text).size === 0
   ) {
@@ -195,8 +214,16 @@ export function mergeDraft(
     0,
     Math.max(PLACES_FOR_NEWS, LIMITS.maxFacts - corrected.facts.length)
   );
-  const kept = bestFacts(corrected.facts, LIMITS.maxFacts - added.length, draft.facts, dossier);
-  const hasMovedOn = added.length > 0 && supersedes(draft, current.headline, dossier);
+  const isSettled = bringsOutcome(draft, added, current);
+  const hasMovedOn =
+    isSettled || (added.length > 0 && supersedes(draft, current.headline, dossier));
+  const standing = corrected.facts.filter(({ text }) => !isSettled || !isProspect(text));
+  const kept = bestFacts(
+    { ...corrected, facts: standing },
+    LIMITS.maxFacts - added.length,
+    draft.facts,
+    dossier
+  );
   const facts = withoutStrandedSequels(
     hasMovedOn ? [...added, ...kept] : [...kept, ...added],
     current,
@@ -205,7 +232,8 @@ export function mergeDraft(
   const spare = draft.facts.filter(
     (fact) => !facts.includes(fact) && !isSequel(fact.text) && isDifferent(fact)
   );
-  facts.push(...spare.slice(0, Math.max(0, LIMITS.minFacts - facts.length)));
+  const overtaken = corrected.facts.filter((fact) => !standing.includes(fact));
+  facts.push(...[...spare, ...overtaken].slice(0, Math.max(0, LIMITS.minFacts - facts.length)));
 
   // One new figure can take the place of two facts. The story then waits for more.
   if (facts.length < Math.min(LIMITS.minFacts, current.facts.length))

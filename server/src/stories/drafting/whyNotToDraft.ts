@@ -1,155 +1,73 @@
-import { DAY_MS } from '@evenbrief/core/contract/time';
-import { splitSentences } from '@evenbrief/core/editorial/text/sentences';
-import { coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
-import { and, between, desc, eq, inArray, isNull, or, sql } from 'drizzle-orm';
+import { COUNTRY_MARK } from '../grouping/cluster.ts';
+import { agreedTerms, isTurn } from '../novelty.ts';
 
-import { articles } from '../../storage/schema/articles.ts';
-import { developments, eventArticles } from '../../storage/schema/events.ts';
-import { stories } from '../../storage/schema/stories.ts';
-import { termLikeness } from '../grouping/likeness.ts';
-import { termsOf } from '../mainThread.ts';
-import { takesTurn } from '../novelty.ts';
-import { isMajor } from '../ranking/assess.ts';
-import { shareOf } from '../ranking/shareOf.ts';
-
-import type { Database } from '../../storage/database.ts';
-import type { StoryRow } from '../../storage/schema/stories.ts';
 import type { EventReport } from '../eventReports.ts';
-import type { Wording } from '../mainThread.ts';
 import type { Dossier } from './dossier.ts';
-import type { Sentence } from '@evenbrief/core/editorial/text/terms';
+import type { Gist, Told } from './toldStories.ts';
 
-const SAME_TITLE_SHARE = 0.5;
-const STORIES_COMPARED = 8;
-/** Up to so many newsrooms, reports this like a bigger story's are more of that story. */
-const SHADOW = { newsrooms: 6, titles: 0.47, texts: 0.5 };
-/** Once a country has so many world stories, another needs so many newsrooms. */
-const CROWDED = { stories: 3, newsrooms: 3 };
+/** Stories this alike belong to one running affair, such as a war, a manhunt or a storm. */
+const SAME_AFFAIR = 0.3;
+/** World news from one country is mostly of one affair, however it is worded. */
+const SAME_AFFAIR_ABROAD = 0.2;
+/** Stories this alike are mostly the same news. */
+const SAME_NEWS = 0.5;
+const STORIES_COMPARED = 3;
+/** So many of a development's newsrooms must have a new word in their titles for it to count. */
+const AGREEING = { share: 0.3, newsrooms: 2, newsroomsIfSuspect: 3 };
+/** So many newsrooms seldom take up a story that has nothing new. */
+const WIDELY_REPORTED = 7;
 
-function retells(titles: Sentence[], earlier: Pick<StoryRow, 'headline' | 'sources'>[]): boolean {
-  const told = earlier
-    .flatMap(({ headline, sources }) => [headline, ...sources.map(({ title }) => title)])
-    .map(readSentence);
-  const isOld = (title: Sentence): boolean =>
-    !takesTurn(title, told) &&
-    told.some(({ terms }) => coverage(title.terms, terms) > SAME_TITLE_SHARE);
-  return shareOf(titles, isOld) >= 0.5;
+function closeness(a: Gist, b: Gist): number {
+  let product = 0;
+  b.weights.forEach((weight, term) => (product += weight * (a.weights.get(term) ?? 0)));
+  return product;
 }
 
-function pooledTerms(reports: Wording[]): Map<string, number> {
-  const pooled = new Map<string, number>();
-  for (const [term, weight] of reports.flatMap((report) => [...termsOf(report)])) {
-    pooled.set(term, (pooled.get(term) ?? 0) + weight);
-  }
-  return pooled;
-}
-
-const titlesOf = (reports: Wording[]): Wording[] =>
-  reports.map(({ title }) => ({ title, text: '' }));
-
-function shadows(ours: Wording[], theirs: Wording[]): boolean {
-  const isAlike =
-    termLikeness(pooledTerms(titlesOf(ours)), pooledTerms(titlesOf(theirs))) >= SHADOW.titles ||
-    termLikeness(pooledTerms(ours), pooledTerms(theirs)) >= SHADOW.texts;
-  if (!isAlike) return false;
-  // A later title often lifts its figure or turn from the first reports' opening lines.
-  const told = theirs
-    .flatMap(({ title, text }) => [title, ...splitSentences(text).slice(0, 1)])
-    .map(readSentence);
-  return shareOf(ours, ({ title }) => takesTurn(readSentence(title), told)) <= 0.5;
-}
-
-/** The articles behind each story, by its id. */
-async function loadSources(
-  db: Database,
-  told: Pick<StoryRow, 'id' | 'sources'>[]
-): Promise<Map<string, Wording[]>> {
-  if (told.length === 0) return new Map();
-  const rows = await db
-    .select({ id: developments.id, title: articles.title, text: articles.text })
-    .from(developments)
-    .innerJoin(eventArticles, eq(eventArticles.eventId, developments.eventId))
-    .innerJoin(articles, eq(articles.id, eventArticles.articleId))
-    .where(
-      or(
-        ...told.map(({ id, sources }) =>
-          and(
-            eq(developments.id, id),
-            inArray(
-              articles.url,
-              sources.map(({ url }) => url)
-            )
-          )
-        )
-      )
-    );
-  return Map.groupBy(rows, ({ id }) => id);
+/** How many new words make news, if none of them is a turn such as an arrest. */
+function wordsNeeded(coverage: number, likeness: number): number {
+  if (coverage >= WIDELY_REPORTED) return 1;
+  return likeness >= SAME_NEWS ? 3 : 2;
 }
 
 /**
- * A large press repeats a story for days, with some fresh detail under the old news, and surrounds
- * a big one with side pieces. Gives the reason if a development's first story would be one of those.
+ * A large press repeats a story for days, and surrounds a big one with side pieces. Gives the reason
+ * if a development's newsrooms agree on nothing that the stories near it have not said.
  */
-export async function whyNotToDraft(
-  db: Database,
-  { development, story, others }: Dossier,
-  reports: EventReport[]
-): Promise<string | undefined> {
-  const { isLargePress, arrivals, scope, country } = development.assessment;
-  if (story) return undefined;
-  if (reports.length === 0) return 'the reports hold nothing new.';
-  if (!isLargePress || isMajor(development.score)) return undefined;
-  const titles = reports.map(({ title }) => readSentence(title));
-  if (
-    retells(
-      titles,
-      others.map((other) => other.story)
-    )
-  )
-    return 'later reports retold it.';
-  if (scope !== 'global' && arrivals.length === 1) return undefined;
-
-  const at = development.happenedAt.getTime();
-  const nearby = await db
-    .select({
-      id: stories.id,
-      headline: stories.headline,
-      sources: stories.sources,
-      newsrooms: stories.independentSources,
-      crowd: sql`count(*) filter (where scope = 'global' and country = ${country}) over ()`.mapWith(
-        Number
-      ),
-    })
-    .from(stories)
-    .where(
-      and(
-        between(stories.publishedAt, new Date(at - DAY_MS), new Date(at + DAY_MS / 2)),
-        // Two stories of one event abroad can be filed under two of its countries.
-        or(
-          country ? eq(stories.country, country) : undefined,
-          scope === 'global' ? eq(stories.scope, 'global') : isNull(stories.country)
-        )
-      )
-    )
-    .orderBy(desc(sql`similarity(headline, ${titles[0]?.text})`))
-    .limit(STORIES_COMPARED);
-
-  const bigger = await loadSources(
-    db,
-    nearby.filter(({ newsrooms }) => arrivals.length <= Math.min(SHADOW.newsrooms, newsrooms))
+export function whyNotToDraft(
+  { development, others }: Dossier,
+  reports: EventReport[],
+  gist: Gist,
+  near: Told[]
+): string | undefined {
+  const { arrivals, scope } = development.assessment;
+  const coverage = arrivals.length;
+  const countries = [...gist.weights.keys()].filter(
+    (term) => scope === 'global' && term.startsWith(COUNTRY_MARK)
   );
-  // A small story must not stand in for a much bigger one.
-  const twin = nearby.find(
-    (other) =>
-      (2 * other.newsrooms >= arrivals.length && retells(titles, [other])) ||
-      shadows(reports, bigger.get(other.id) ?? [])
+  const related = near
+    .map((story) => ({ story, likeness: closeness(story, gist) }))
+    .filter(
+      ({ story, likeness }) =>
+        likeness >=
+          (countries.some((term) => story.weights.has(term)) ? SAME_AFFAIR_ABROAD : SAME_AFFAIR) ||
+        others.some((other) => other.story.id === story.id)
+    )
+    // A small story must not stand in for a much bigger one.
+    .filter(({ story }) => coverage < WIDELY_REPORTED || 2 * story.newsrooms >= coverage)
+    .sort((a, b) => b.likeness - a.likeness)
+    .slice(0, STORIES_COMPARED);
+  const [closest] = related;
+  if (!closest) return undefined;
+
+  const newsrooms = new Set(reports.map(({ newsroom }) => newsroom)).size;
+  const isSuspect =
+    closest.likeness >= SAME_NEWS || (related[STORIES_COMPARED - 1]?.likeness ?? 0) >= SAME_AFFAIR;
+  const least = isSuspect ? AGREEING.newsroomsIfSuspect : AGREEING.newsrooms;
+  const news = agreedTerms(reports, Math.max(least, AGREEING.share * newsrooms)).filter(
+    (term) => !related.some(({ story }) => story.said.has(term))
   );
-  if (twin) return `it retells story ${twin.id}.`;
-  const isSidePiece =
-    scope === 'global' &&
-    arrivals.length < CROWDED.newsrooms &&
-    (nearby[0]?.crowd ?? 0) >= CROWDED.stories;
-  return isSidePiece
-    ? 'few newsrooms report it, and its country already has several world stories.'
-    : undefined;
+  const hasComeToPass = closest.story.isPreview && !gist.isPreview && newsrooms > least;
+  const isNews =
+    hasComeToPass || news.some(isTurn) || news.length >= wordsNeeded(coverage, closest.likeness);
+  return isNews ? undefined : `its newsrooms agree on nothing new since story ${closest.story.id}.`;
 }

@@ -39,9 +39,11 @@ const WEAK_TERMS = new Map([
   ...contentTerms(NEWS_WORDS).map((term) => [term, 0.4] as const),
 ]);
 
-/** Whether a term says what a report is about. Dates, countries and stock terms do not. */
-export const isSubject = (term: string): boolean =>
-  !/^[@~^!]/.test(term) && !STOCK_TERMS.has(term) && !WEAK_TERMS.has(term);
+/** Whether a term can tell one report from another. Dates, countries and everyday words cannot. */
+export const isTelling = (term: string): boolean => !/^[@~^!]/.test(term) && !WEAK_TERMS.has(term);
+
+/** Whether a term says what a report is about. Stock terms say only who acts, and how. */
+export const isSubject = (term: string): boolean => isTelling(term) && !STOCK_TERMS.has(term);
 
 /** What grouping knows of an event. A lone article is a cluster of one. */
 export interface Cluster {

@@ -15,7 +15,13 @@ import type { Article } from '../../storage/schema/articles.ts';
 import type { Assessment } from './assess.ts';
 
 const weigh = (list: Article[], publishers = 12, names = learnNames([])): Assessment =>
-  assess(toReports(list), { publishers, countries: 6, covered: ['US', 'GB'], names });
+  assess(toReports(list), {
+    publishers,
+    countries: 6,
+    covered: ['US', 'GB'],
+    names,
+    publishersIn: new Map([['US', publishers / 2]]),
+  });
 
 /** The same news from a publisher in each of these countries, each in words of its own. */
 const carriedIn = (countries: string, title: string, fields?: Partial<Article>): Article[] =>
@@ -197,7 +203,9 @@ for (const [name, list, scope, country] of [
 
 test('a name that fills one country’s news places another country’s report there', () => {
   const abroad = carriedIn('GB', 'Aides say Harlow will pick a judge', { reach: 'national' });
-  const names = learnNames(carriedIn('US US US US US US US US', 'President Harlow signs an order'));
+  const names = learnNames(
+    carriedIn('US US US US US US US US', 'President Harlow signs an order', { reach: 'national' })
+  );
   assert.deepEqual([weigh(abroad).country, weigh(abroad, 12, names).country], ['GB', 'US']);
 });
 

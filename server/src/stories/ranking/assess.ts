@@ -3,8 +3,9 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { mainThread, SAME_SUBJECT } from '../mainThread.ts';
 import { filedCategory } from './category.ts';
 import { consequenceOf } from './consequence.ts';
+import { isLarge, isMuchWatched } from './press.ts';
 import { independentReports } from './reprints.ts';
-import { placeEvent } from './scope.ts';
+import { isNationwide, placeEvent } from './scope.ts';
 import { shareOf } from './shareOf.ts';
 import { isLurid, isPlain } from './tone.ts';
 
@@ -28,8 +29,6 @@ const MANY_COUNTRIES = 6;
 /** Even the biggest event misses part of a large press: all of 3 publishers, but 22 of 38. */
 const FULL_COVERAGE_EXPONENT = 0.85;
 const MAJOR_MIN_NEWSROOMS = 3;
-/** From so many publishers on, whatever matters is reported more than once. */
-const LARGE_PRESS = 20;
 /** A small press cannot earn the points for many newsrooms, so its words count for more. */
 const SMALL_PRESS_CREDENCE = { usual: 1.15, confirmedGraveTurn: 1.4 };
 const WIDE_NEWSROOMS = 4;
@@ -43,6 +42,8 @@ export interface Assessment extends Place {
   arrivals: number[];
   filed: Category | undefined;
   isLargePress: boolean;
+  /** One newsroom of a large press has it, and it is no affair of a whole nation. */
+  isSlight?: boolean;
   /** Why it cannot be a story, whatever its score. */
   unfit: string | undefined;
 }
@@ -50,14 +51,29 @@ export interface Assessment extends Place {
 const towards = (count: number, full: number): number =>
   Math.min(1, Math.log(count) / Math.log(full));
 
-function whyUnfit(reports: EventReport[], newsrooms: number, { scope }: Place): string | undefined {
+function whyUnfit(
+  reports: EventReport[],
+  newsrooms: number,
+  { scope, country }: Place,
+  press: Press
+): string | undefined {
   if (scope === 'local') return 'Only local feeds report it.';
+  if (scope === 'national' && !press.covered.includes(country ?? ''))
+    return 'It is the home news of a country that has no national coverage.';
   if (newsrooms > 1) return undefined;
   if (reports.every(({ text }) => /^(?:[^.]*…)?$/.test(text)))
     return 'Its only newsroom gives no whole sentence beyond a title.';
   if (consequenceOf(reports) < 2 && reports.every(isLurid))
     return 'Its only newsroom gives it a lurid title.';
   return undefined;
+}
+
+/** Whether others would have reported one newsroom's item too, if it mattered to its readers. */
+function isSlight(reports: EventReport[], { scope, country }: Place, press: Press): boolean {
+  if (scope === 'global' || !country) return true;
+  const isNationalAffair = (report: EventReport): boolean =>
+    isPlain(report) && isNationwide(report, country, press) && consequenceOf([report]) > 0;
+  return isMuchWatched(country, press) && !reports.some(isNationalAffair);
 }
 
 function consequencePoints(
@@ -89,7 +105,7 @@ export function isWide({ isLargePress, arrivals }: Assessment): boolean {
 
 /** Weighs one or more reports of an event, oldest first, before any model is paid. */
 export function assess(all: EventReport[], press: Press, isFollowUp = false): Assessment {
-  const isLargePress = press.publishers >= LARGE_PRESS;
+  const isLargePress = isLarge(press);
   const reports = isLargePress
     ? mainThread(all, SAME_SUBJECT).toSorted((a, b) => a.at - b.at)
     : all;
@@ -124,7 +140,8 @@ export function assess(all: EventReport[], press: Press, isFollowUp = false): As
     arrivals: independent.map(({ at }) => at),
     filed,
     isLargePress,
-    unfit: whyUnfit(reports, independent.length, place),
+    isSlight: isLargePress && independent.length === 1 && isSlight(reports, place, press),
+    unfit: whyUnfit(reports, independent.length, place, press),
   };
 }
 

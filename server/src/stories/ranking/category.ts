@@ -1,9 +1,10 @@
+import { tollOf } from './consequence.ts';
 import { shareOf } from './shareOf.ts';
 
 import type { Article } from '../../storage/schema/articles.ts';
 import type { Category } from '@evenbrief/core/contract/categories';
 
-type Filed = Pick<Article, 'title' | 'text' | 'url' | 'section'>;
+export type Filed = Pick<Article, 'title' | 'text' | 'url' | 'section'>;
 
 /** What publishers call their desks, in a feed's section or a folder of an article's address. */
 const DESK_NAMES: Partial<Record<Category, string>> = {
@@ -18,6 +19,10 @@ const DESK_NAMES: Partial<Record<Category, string>> = {
   health: 'health healthcare',
   environment: 'environment climate',
   politics: 'politics elections',
+  crime: 'crime true-crime courts',
+  conflict: 'defence defense military',
+  disaster: 'weather',
+  society: 'education religion transport',
 };
 const DESKS = new Map(
   Object.entries(DESK_NAMES).flatMap(([category, names]) =>
@@ -33,7 +38,7 @@ const SET_SCORES = /\b(?:[67][-–][0-6]|[0-6][-–][67])(?: ?\([\d/-]+\))?,? [0
 const SPORT_WORDS =
   /\b(?:football(?:er)?|soccer|cricket(?:er)?|rugby|tennis|golf(?:er)?|basketball|baseball|hockey|boxing|athletics|athlete|marathon|sprinter|swimmer|quarterback|touchdown|wicket|inning|batsman|midfielder|goalkeeper|striker|winger|head coach|play-?off|semi-?final|quarter-?final|cup final|tournament|championship|league|hat-trick|equali[sz]er|half-?time|extra time|stoppage time|penalty shoot-?out|scored|unbeaten|relegation|stadium|trophy|gold medal|world record|straight sets|home run|rebound(?=s)|beat(?= .{3,30} \d+[-–]\d+))(?=s?\b)/g;
 
-function deskOf({ url, section }: Filed): Category | undefined {
+export function deskOf({ url, section }: Filed): Category | undefined {
   const folders = url.toLowerCase().split('/').slice(3, -1);
   const desks = [...folders.toReversed(), section?.toLowerCase() ?? ''].flatMap(
     (name) => DESKS.get(name) ?? []
@@ -41,11 +46,12 @@ function deskOf({ url, section }: Filed): Category | undefined {
   return desks.includes('sports') ? 'sports' : desks[0];
 }
 
+/** Deaths at a stadium are news to those who mute sport too. */
+export const isDeadly = (title: string): boolean =>
+  tollOf(title.toLowerCase()) > 1 || /\b(?:stampede|crowd crush|deadly crush)\b/i.test(title);
+
 function readsAsSport({ title, text }: Filed): boolean {
   const lead = `${title}. ${text.slice(0, 300)}`;
-  // Deaths at a stadium are news to those who mute sport too.
-  if (/\b(?:kill(?:s|ed)|dead|stampede)\b/i.test(title) && !/\bdead at \d/i.test(title))
-    return false;
   return (
     SPORT_NAMES.test(lead) ||
     SET_SCORES.test(lead) ||
@@ -62,14 +68,12 @@ export function filedCategory(reports: Filed[]): Category | undefined {
     reports,
     (report) => deskOf(report) === 'sports' || readsAsSport(report)
   );
-  if (deskShare('sports') >= 1 / 3 || sportShare >= 0.5) return 'sports';
+  if (deskShare('sports') >= 1 / 3 || sportShare >= 0.5)
+    return reports.some(({ title }) => isDeadly(title)) ? undefined : 'sports';
   return desks.find((desk) => desk && deskShare(desk) >= 0.5);
 }
 
-/**
- * A model can be wrong, or be talked round by feed text, and a sports mute must hold regardless.
- * `society` is where a model's unknown categories land, so there too the publishers know better.
- */
-export function settleCategory(drafted: string, filed: Category | undefined): string {
-  return filed === 'sports' || drafted === 'society' ? (filed ?? drafted) : drafted;
+/** A sports mute must hold whatever a model says, and whatever the first few reports looked like. */
+export function settleCategory(chosen: string, filed: Category | undefined): string {
+  return filed === 'sports' ? filed : chosen;
 }

@@ -1,5 +1,7 @@
 import { anyPhrase } from '@evenbrief/core/editorial/text/wordList';
 
+import { PROSPECT } from '../prospects.ts';
+
 import type { Article } from '../../storage/schema/articles.ts';
 
 /** 0: none that the words show. 1: public affairs. 2: a nation is affected. 3: a grave turn. */
@@ -62,11 +64,6 @@ const VAGUE_COUNTS: Record<string, number> = {
   thousands: 2000,
 };
 
-/** What follows one of these has not happened yet. */
-const PROSPECT = anyPhrase(
-  'could|may|might|would|will|if|set to|poised|expected|likely|risks?|faces?|facing|brink|fears?',
-  'calls? for|urges?|demands?|warns?|threatens?|denies'
-);
 const NOT_NOW = anyPhrase(
   'looms?|plot|drill|anniversary|years ago|(?:killed|dead|died)(?: (?!worst|deadliest|strongest|biggest)\\w+)* since'
 );
@@ -74,7 +71,7 @@ const NOT_NOW = anyPhrase(
 /** For days after a grave turn, reports of other things mention it in such a clause. */
 const BACKGROUND = /\b(?:after|following|amid|over|(?<!^|the )who|whose)\b[^,]*/g;
 
-function tollOf(text: string): number {
+export function tollOf(text: string): number {
   const [, after, before] = TOLL.exec(text) ?? [];
   const count = after ?? before;
   if (!count) return 0;

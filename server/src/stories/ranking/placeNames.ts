@@ -4,7 +4,8 @@
  */
 export const PLACE_NAMES: Record<string, string> = {
   US: `US, USA, America, Washington, White House, Capitol Hill, Pentagon, Wall Street, Federal Reserve,
-    Fed, FBI, CIA, FDA, CDC, IRS, FAA, FCC, FTC, EPA, FEMA, DOJ, NYPD, GOP, Republican, Democrat,
+    Fed, FBI, CIA, FDA, CDC, IRS, FAA, FCC, FTC, EPA, FEMA, DOJ, USDA, TSA, DEA, NOAA,
+    NTSB, NYPD, LAPD, GOP, Republican, Democrat,
     Justice Department, State Department, Homeland Security, Secret Service, Medicaid, Social Security,
     NFL, NBA, MLB, NCAA, Thanksgiving, Midwest, New England, Puerto Rico, Alabama, Alaska, Arizona,
     Arkansas, California, Colorado, Connecticut, Delaware, Florida, Hawaii, Idaho, Illinois, Indiana,
@@ -16,10 +17,13 @@ export const PLACE_NAMES: Record<string, string> = {
     Las Vegas, Baltimore, Minneapolis, New Orleans, Nashville, Memphis, Pittsburgh, Portland`,
   GB: `UK, Britain, Briton, Brit, England, Scotland, Scottish, Wales, Welsh, Northern Ireland,
     Downing Street, Westminster, Whitehall, Holyrood, Stormont, Home Office, House of Lords, Old Bailey,
-    Buckingham Palace, NHS, HMRC, Ofcom, Ofsted, Ofgem, Ofwat, Met Office, Met Police, Tory, Tories, SNP,
+    Buckingham Palace, MI5, MI6, GCHQ, ONS, DWP, Senedd, Scotland Yard, Old Trafford,
+    NHS, HMRC, Ofcom, Ofsted, Ofgem, Ofwat, Met Office, Met Police, Tory, Tories, SNP,
     Liberal Democrat, Lib Dem, Premier League, Thames, Manchester, Birmingham, Liverpool, Leeds, Glasgow,
     Edinburgh, Cardiff, Belfast, Bristol, Sheffield, Nottingham, Leicester, Southampton, Yorkshire,
-    Lancashire, Essex, Sussex, Devon, Cornwall, Midlands, Heathrow, Gatwick`,
+    Lancashire, Essex, Sussex, Devon, Cornwall, Midlands, Heathrow, Gatwick, Merseyside, Cumbria,
+    Cheshire, Derbyshire, Dorset, Hertfordshire, Lincolnshire, Oxfordshire, Shropshire, Staffordshire,
+    Wiltshire, Aberdeen, Bradford, Coventry, Dundee, Sunderland, Swansea, Shetland, Orkney, Hebrides`,
   CA: `Ontario, Quebec, British Columbia, Alberta, Manitoba, Saskatchewan, Nova Scotia, New Brunswick,
     Newfoundland, Nunavut, Yukon, Toronto, Montreal, Vancouver, Calgary, Edmonton, Winnipeg, RCMP`,
   AU: `Aussie, New South Wales, NSW, Queensland, Tasmania, Northern Territory, Sydney, Melbourne,
@@ -56,7 +60,8 @@ export const PLACE_NAMES: Record<string, string> = {
 };
 
 /** Names that hold or equal a country's name and seldom mean that country. */
-export const MISLEADING_NAMES = `Georgia, Jordan, Chad, Sofia, Santiago, Brussels, Latin America,
+export const MISLEADING_NAMES = `Georgia, Jordan, Chad, Sofia, Santiago, Kingston, Georgetown,
+  San Jose, Nassau, Brussels, Latin America,
   Latin American, South America, South American, Central America, Central American, North America,
   North American, Indian Ocean, Prince of Wales, Princess of Wales, New York Times, Washington Post,
   Wall Street Journal, Times of India, Americas`;

@@ -116,7 +116,12 @@ export function admitDevelopments(context: Context): Promise<void> {
         newsrooms: candidate.assessment.arrivals.length,
         isAdmitted: false,
       };
-      const verdict = judge(contender, pools.get(candidate.pool) ?? [], now.getTime());
+      const verdict = judge(
+        contender,
+        pools.get(candidate.pool) ?? [],
+        now.getTime(),
+        candidate.assessment.isSlight
+      );
       if (verdict.isAdmitted && at > now.getTime() - LIMITS.serverDays * DAY_MS) {
         contender.isAdmitted = true;
         dividedAnew.add(candidate.eventId);

@@ -5,6 +5,8 @@ import { isMajor } from '../ranking/assess.ts';
 const STORIES_PER_DAY = 30;
 /** Where half a day's places go to events with so many newsrooms, a lone item would be filler. */
 const WELL_COVERED_NEWSROOMS = 3;
+/** A slight item, which is mostly a town's news or a feature, is filler beside so many shared ones. */
+const ENOUGH_CONFIRMED = 2;
 
 /** Places beyond a full day for what many newsrooms report, however light its subject. */
 const MOST_COVERED_PLACES = 6;
@@ -29,7 +31,12 @@ export interface Verdict {
  * Ranks a candidate within 24 hours of its pool, which must be sorted by falling score. The hours
  * are the last 24 for fresh news, and those around it for a backlog.
  */
-export function judge(candidate: Contender, pool: Contender[], now: number): Verdict {
+export function judge(
+  candidate: Contender,
+  pool: Contender[],
+  now: number,
+  isSlight = false
+): Verdict {
   const end = Math.min(now, candidate.at + DAY_MS / 2);
   const isRival = (other: Contender): boolean =>
     other !== candidate && other.at > end - DAY_MS && other.at <= end;
@@ -44,9 +51,10 @@ export function judge(candidate: Contender, pool: Contender[], now: number): Ver
       0,
       pool.filter((other) => other.isAdmitted && isRival(other)).length - STORIES_PER_DAY
     );
-  const isFiller =
-    candidate.newsrooms === 1 &&
-    (best[STORIES_PER_DAY / 2 - 1]?.newsrooms ?? 0) >= WELL_COVERED_NEWSROOMS;
+  const isFiller = isSlight
+    ? best.filter(({ newsrooms }) => newsrooms > 1).length >= ENOUGH_CONFIRMED
+    : candidate.newsrooms === 1 &&
+      (best[STORIES_PER_DAY / 2 - 1]?.newsrooms ?? 0) >= WELL_COVERED_NEWSROOMS;
   const isMostCovered =
     candidate.newsrooms > WELL_COVERED_NEWSROOMS &&
     best.filter(({ newsrooms }) => newsrooms > candidate.newsrooms).length < STORIES_PER_DAY / 2;
