@@ -28,6 +28,7 @@ test('check 6: muting a publisher hides its source, and a story that has no othe
   await expect(page.getByTestId('fact')).toHaveText([new RegExp(REOPENED)]);
   await goBack(page);
   await expect(page.getByTestId('card-headline')).toHaveText(['Bridge reopens']);
+  await expect(card(page, 'Bridge reopens')).toContainText('a publisher that you muted');
 
   await page.goto('/story/one');
   await expect(page.getByText('This story is muted')).toBeVisible();

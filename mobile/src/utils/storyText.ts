@@ -1,3 +1,4 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
 import { foldText } from '@evenbrief/core/filtering/phrases';
 
 import type { TaggedStory } from '@/services/personal/mergeStories';
@@ -14,6 +15,17 @@ export function factsBesideHeadline({ headline, facts }: Story): string[] {
   const bare = (text: string): string => text.toLowerCase().replace(/[.\s]+$/, '');
   return facts.filter((fact) => bare(fact) !== bare(headline));
 }
+
+/** A card has two bullets or more, so a story of two facts repeats its headline, after the other. */
+export function cardBullets(story: Story): string[] {
+  const others = factsBesideHeadline(story);
+  return story.facts.length === LIMITS.minFacts
+    ? [...new Set([...others, ...story.facts])]
+    : others;
+}
+
+/** No story is published with fewer facts, so a publisher mute has taken the rest. */
+export const isCutByMute = ({ facts }: Story): boolean => facts.length < LIMITS.minFacts;
 
 interface QuotePart {
   text: string;

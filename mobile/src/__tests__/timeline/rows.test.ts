@@ -1,6 +1,6 @@
 import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
 
-import { factsBesideHeadline, markSharedWords, searchStories } from '@/utils/storyText';
+import { cardBullets, markSharedWords, searchStories } from '@/utils/storyText';
 import { followDays, storiesOf } from '@/utils/timeline/dayChain';
 import { buildRows } from '@/utils/timeline/rows';
 
@@ -63,9 +63,13 @@ test('a story saved under two time zones shows once, as last fetched', () => {
   ).toEqual([revised]);
 });
 
-test('a fact that stands in as the headline is not shown twice', () => {
-  const story = sampleStory({ headline: 'The Calder Bridge reopened to traffic on Monday' });
-  expect(factsBesideHeadline(story)).toEqual(['The repairs took 14 months.']);
+test('a card repeats its headline only to make up two bullets', () => {
+  const [lead, repairs, tolls] = ['The bridge reopened.', 'Repairs took a year.', 'Tolls resume.'];
+  const bullets = (...facts: string[]) =>
+    cardBullets(sampleStory({ headline: 'The bridge reopened', facts }));
+  expect(bullets(lead, repairs, tolls)).toEqual([repairs, tolls]);
+  expect(bullets(lead, repairs)).toEqual([repairs, lead]);
+  expect(bullets(lead)).toEqual([]);
 });
 
 test('a passage keeps every character, and marks only the telling words that its fact shares', () => {

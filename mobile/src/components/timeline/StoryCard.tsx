@@ -10,9 +10,10 @@ import { correctionsOwed, useSeenLines } from '@/stores/seenLines';
 import { FONTS, SPACE, themedStyles } from '@/theme';
 import { formatMoment } from '@/utils/formatTime';
 import { openStory } from '@/utils/storyLinks';
-import { factsBesideHeadline } from '@/utils/storyText';
+import { cardBullets, isCutByMute } from '@/utils/storyText';
 
 import { Card } from '../Card';
+import { MutedFactsNote } from '../story/MutedFactsNote';
 import { StoryLabels } from '../story/StoryLabels';
 import { Tag } from '../Tag';
 import { Text } from '../Text';
@@ -57,7 +58,7 @@ export const StoryCard = memo(function StoryCard({ story }: { story: TaggedStory
         {story.headline}
       </Text>
       {/* Keyed by position, so that a recycled card reuses its views. */}
-      {factsBesideHeadline(story).map((fact, index) => (
+      {cardBullets(story).map((fact, index) => (
         <View key={index} style={styles.fact}>
           <Text aria-hidden tone={seen ? 'secondary' : 'action'} style={styles.bullet}>
             •
@@ -67,6 +68,7 @@ export const StoryCard = memo(function StoryCard({ story }: { story: TaggedStory
           </Text>
         </View>
       ))}
+      {isCutByMute(story) && <MutedFactsNote />}
       <View style={styles.foot}>
         <Text variant="tag" tone={seen ? 'secondary' : 'action'} style={styles.sources}>
           {t('timeline.card.sources', { count: story.sources.length })}

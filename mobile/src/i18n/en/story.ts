@@ -8,6 +8,7 @@ export const story = {
     isNew: 'New since you last looked',
     show: { one: 'Show passage', other: 'Show %{count} passages' },
     hide: { one: 'Hide passage', other: 'Hide passages' },
+    muted: 'More facts come from a publisher that you muted.',
     readAt: 'Read at %{publisher}',
   },
   correction: {
