@@ -91,7 +91,7 @@ export function createMuteFilter(mutes: readonly MuteRule[]): MuteFilter {
   return {
     mutesCategory,
     mutesPublisher,
-    mutesText: (text) => hasKeyword(readWording([text])),
+    mutesText: (text) => keywords.length > 0 && hasKeyword(readWording([text])),
     apply(story) {
       if (mutesCategory(story.category)) return null;
       if (keywords.length > 0 && hasKeyword(storyWording(story))) return null;

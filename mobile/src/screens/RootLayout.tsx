@@ -1,12 +1,13 @@
 import { useEffect } from 'react';
 
-import { QueryClientProvider } from '@tanstack/react-query';
+import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
 
 import { AlertsHost } from '@/components/alerts/AlertsHost';
 import { ScreenStack } from '@/components/ScreenStack';
 import { ToastHost } from '@/components/ToastHost';
 import { startUpkeep } from '@/services/launch';
 import { queryClient } from '@/services/queryClient';
+import { useIsTimelineRestored } from '@/services/timeline/restore';
 import { usePreferences } from '@/stores/preferences';
 import { AppTheme } from '@/theme/AppTheme';
 
@@ -25,11 +26,15 @@ function Screens(): ReactNode {
 
 export function RootLayout(): ReactNode {
   const theme = usePreferences((preferences) => preferences.theme);
+  const isRestored = useIsTimelineRestored();
   return (
     <QueryClientProvider client={queryClient}>
-      <AppTheme choice={theme}>
-        <Screens />
-      </AppTheme>
+      {/* No screen starts a request until the saved days are back, which follows the first card. */}
+      <IsRestoringProvider value={!isRestored}>
+        <AppTheme choice={theme}>
+          <Screens />
+        </AppTheme>
+      </IsRestoringProvider>
     </QueryClientProvider>
   );
 }

@@ -1,10 +1,16 @@
 import { SECOND_MS } from '@evenbrief/core/contract/time';
 
+import { useBriefList } from '@/stores/briefs';
 import { useCalendar, watchCalendar } from '@/stores/calendar';
+import { useBuiltStories, useFeedRecords } from '@/stores/feeds';
+import { useFollows } from '@/stores/follows';
+import { useListening } from '@/stores/playback';
 import { usePreferences } from '@/stores/preferences';
 import { useReadingHistory } from '@/stores/readingHistory';
 import { useSeenLines } from '@/stores/seenLines';
 import { beginVisit, useVisits } from '@/stores/visits';
+import { useWithdrawnStories } from '@/stores/withdrawnStories';
+import { loadFonts } from '@/theme/loadFonts';
 import { currentDay } from '@/utils/days';
 
 import { watchConnection } from './network';
@@ -13,22 +19,35 @@ import { startProfileSync } from './profileSync';
 import { queryClient } from './queryClient';
 import { healthQuery, publishersQuery } from './serverStatus';
 import { reloadAllDays } from './timeline';
-import { dayQuery } from './timeline/dayQueries';
+import { cachedDays, dayQuery } from './timeline/dayQueries';
 import { restoreFirstStories, restoreTimeline } from './timeline/restore';
 
-/** Reads what the first screen needs from storage, and asks for today without waiting for it. */
-export async function prepareLaunch(): Promise<void> {
-  watchConnection();
+const askForToday = (): void => void queryClient.prefetchQuery(dayQuery(currentDay()));
+
+/** All that the first screen shows, so that no late store has it drawn again. */
+async function readFirstScreen(): Promise<void> {
+  await Promise.all([usePreferences.load(), restoreFirstStories()]);
+  // With today saved, its stories go on screen before any request is made.
+  if (!cachedDays().has(currentDay())) askForToday();
   await Promise.all([
-    usePreferences.load(),
+    useVisits.load().then(beginVisit),
     useReadingHistory.load(),
     useSeenLines.load(),
-    useVisits.load().then(beginVisit),
+    useWithdrawnStories.load(),
+    useFollows.load(),
+    useFeedRecords.load(),
+    useBuiltStories.load(),
+    useBriefList.load(),
+    useListening.load(),
     publishersQuery.restore(),
     healthQuery.restore(),
-    restoreFirstStories(),
   ]);
-  void queryClient.prefetchQuery(dayQuery(currentDay()));
+}
+
+/** Resolves once the first screen can be drawn. It waits for no server. */
+export async function prepareLaunch(): Promise<void> {
+  watchConnection();
+  await Promise.all([loadFonts(), readFirstScreen()]);
 }
 
 /** Starts what runs for as long as the app has a screen. Returns a way to stop it. */
@@ -45,6 +64,7 @@ export function startUpkeep(): () => void {
   // The first card needs none of this.
   const idle = requestIdleCallback(
     () => {
+      askForToday();
       void restoreTimeline();
       running.push(startProfileSync(), startPersonalFeeds());
     },

@@ -55,15 +55,16 @@ export function createSavedStore<T extends object>(options: SavedStoreOptions<T>
     for (const slot of slots) saved ??= await readSlot(slot, () => (wasRefused = true));
     isUnread = wasRefused && !saved && !session.aborted;
 
+    const initial = store.getInitialState();
+    const changedMeanwhile = Object.entries(store.getState()).filter(
+      ([field, value]) => value !== initial[field as keyof T]
+    );
     if (saved && (options.survivesReset || !session.aborted)) {
-      const initial = store.getInitialState();
-      const changedMeanwhile = Object.entries(store.getState()).filter(
-        ([field, value]) => value !== initial[field as keyof T]
-      );
       store.setState({ ...saved, ...Object.fromEntries(changedMeanwhile) });
     }
     store.subscribe(save);
-    void save();
+    // Writing choices back keeps a new identifier, and mends a damaged copy.
+    if (options.holdsChoices || changedMeanwhile.length > 0) void save();
     loaded.setState(true);
   }
 

@@ -4,6 +4,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { FlashList } from '@shopify/flash-list';
 
 import { useSeenCards } from '@/hooks/timeline/useSeenCards';
+import { useIsTimelineRestored } from '@/services/timeline/restore';
 import { useDockClearance } from '@/stores/dock';
 import { COLUMN, SPACE, useTheme } from '@/theme';
 
@@ -19,6 +20,7 @@ import type { ReactNode, Ref } from 'react';
 
 /** How many screens before the end the next day is asked for. */
 const SCREENS_AHEAD = 4;
+const DRAW_DISTANCE = 250;
 
 const keyOf = (row: TimelineRow): string => row.key;
 const kindOf = (row: TimelineRow): string => row.kind;
@@ -72,6 +74,8 @@ export function TimelineList({
       renderItem={renderRow}
       keyExtractor={keyOf}
       getItemType={kindOf}
+      // At launch, rows beyond the screen can wait.
+      drawDistance={useIsTimelineRestored() ? DRAW_DISTANCE : 0}
       onEndReachedThreshold={SCREENS_AHEAD}
       ListFooterComponent={<View style={[styles.row, { paddingBottom }]}>{footer}</View>}
       refreshControl={
