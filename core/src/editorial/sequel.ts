@@ -6,7 +6,8 @@ import { judgeWording, wordingFault } from './wording/wording.ts';
 import type { Verdict } from './evidence.ts';
 import type { MeaningCheck, Report } from './types.ts';
 
-const PRONOUN = /^(?:He|She|It|They)\b/;
+const PRONOUN =
+  /^(?:He|She|It|They|His|Her|Its|Their|(?:This|These)(?! (?:is|are|was|were|comes?|came)\b))\b/;
 /** A fact with less of its sentence may have left out whoever the pronoun means. */
 const RETOLD_SHARE = 0.7;
 

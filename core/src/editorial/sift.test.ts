@@ -37,7 +37,7 @@ test('with no check of meaning, anything else gives way to the source’s senten
   for (const [source, claim] of [
     ['Marot won the Tarn vote, ahead of Ilves.', 'In Tarn, the vote was won by Ilves.'],
     ['The dockers’ strike was called off on Monday.', 'The dockers’ strike was called.'],
-    ['Arrivals rose to 900 above the target.', 'Arrivals rose to 900.'],
+    ['Reyl was fined £90 per day.', 'Reyl was fined £90.'],
     ['Reyl carried a toy gun into the bank.', 'Reyl carried a gun into the bank.'],
     ['A power cut in Tarn followed the fire.', 'The fire in Tarn came with a power cut.'],
   ] as const) {

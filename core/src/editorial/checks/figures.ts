@@ -24,9 +24,13 @@ export interface Count extends Figure {
   noun: string;
   /** "from", "to" or "by", which tell a level from a change. */
   role: string;
+  /** It is a gap, as in "4C above average". */
+  isGap: boolean;
 }
 
 const ROLES = wordSet('from to by');
+const GAPS = wordSet('above below higher lower');
+const COMPARISON = /\b(?:above|below|than|over|under|higher|lower|exceed\w*|short|by)\b/;
 const SUBJECT_REACH = 6;
 const STRICT_UNITS = wordSet('% percentage');
 const PAIR =
@@ -37,7 +41,8 @@ const endsSubject = (token: Token): boolean => endsClause(token) || token.kind =
 
 export function countsIn(sentence: Sentence): Count[] {
   const { tokens } = sentence;
-  return tokens.flatMap(({ figure, written }, at) => {
+  return tokens.flatMap((token, at) => {
+    const { figure, written } = token;
     if (!figure) return [];
     const lead = takeUntil(
       tokens.slice(Math.max(0, at - SUBJECT_REACH), at).reverse(),
@@ -66,6 +71,9 @@ export function countsIn(sentence: Sentence): Count[] {
       ].filter((token) => token.term && !token.figure),
       noun: tail[0]?.term ?? '',
       role: ROLES.has(previous) && figure.bound === 'exact' ? previous : '',
+      isGap:
+        tokens.slice(at + 1, at + 3).some(({ word }) => GAPS.has(word)) &&
+        !endsClause(tokens[at + 1] ?? token),
     };
   });
 }
@@ -112,15 +120,18 @@ function borrowsClause(
   );
 }
 
-/** "40 schools" from "40 homes and a school". */
+/** "40 schools" from "40 homes and a school", and "five fines by judges" from "five judges". */
 function borrowsNoun(claim: Sentence, claimed: Count, given: Count): boolean {
-  if (claimed.unit || !given.noun || claim.terms.has(given.noun)) return false;
-  return given.sentence.terms.has(claimed.noun) && !termsIn(given.clause).includes(claimed.noun);
+  if (claimed.unit || !given.noun || !given.sentence.terms.has(claimed.noun)) return false;
+  return claim.terms.has(given.noun)
+    ? !claimed.after.some((term) => given.subject.includes(term))
+    : !termsIn(given.clause).includes(claimed.noun);
 }
 
 function hasOtherSubject(claim: Sentence, claimed: Count, given: Count, all: Count[]): boolean {
   if (claimed.role && given.role && claimed.role !== given.role) return true;
   if (!claimed.isAmount || !given.isAmount) return false;
+  if (given.isGap && !COMPARISON.test(claim.text)) return true;
   const rivals = all.filter(
     (other) => other.isAmount && other.value !== given.value && other.unit === given.unit
   );

@@ -21,7 +21,7 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
   [
     'a possibility',
     wordSet(`may might could possible possibly potential potentially likely probably perhaps
-      appears_to appeared_to if unless whether unclear uncertain concern_that concerns_that fears_that`),
+      appears_to appeared_to if unless whether unclear uncertain concerned worried concern_that concerns_that fears_that`),
   ],
   [
     'a proposal',
@@ -56,11 +56,12 @@ const KEPT_BY: Record<Hedge, Hedge[]> = {
 };
 const HEDGE_BY_CUE = new Map(CUES.flatMap(([hedge, cues]) => [...cues].map((cue) => [cue, hedge])));
 const NO_HEDGE =
-  /^(?:could not|will (?:remain|continue|keep)|would (?:prefer|rather)|(?:seek\w*|sought) (?:shelter|refuge|cover))$/;
+  /^(?:could not|(?:concerned|worried) (?:about|at|by|over|with)|will (?:remain|continue|keep)|would (?:prefer|rather)|(?:seek\w*|sought) (?:shelter|refuge|cover))$/;
 const DOUBTED_REPORTS =
   /^(?:(?:den(?:y|ie[sd])|dismiss\w*|reject\w*|false) reports \w+| reports that)$/;
 const CLAIMING = wordSet('claim claims claimed');
 const CONDITIONS = wordSet('if unless');
+const FUTURES = wordSet('will would');
 const RESTRICTIONS = wordSet('that who with where');
 const HEADLINE_SUBJECT_WORDS = 4;
 
@@ -108,11 +109,12 @@ function dropsCondition(
 ): boolean {
   const tokens = sentences[0]?.tokens ?? [];
   return given.some(({ cue, scope: [verb] }) => {
-    if (cue.word !== 'will' || !tokens.includes(cue) || !claim.terms.has(verb?.term ?? ''))
+    if (!FUTURES.has(cue.word) || !tokens.includes(cue) || !claim.terms.has(verb?.term ?? ''))
       return false;
     const governed = [...tokens.slice(0, 1), ...restOfClause(tokens, tokens.indexOf(cue))];
     return governed.some(
-      ({ word }, at) => CONDITIONS.has(word) && governed[at - 1]?.word !== 'even'
+      ({ word }, at) =>
+        (CONDITIONS.has(word) || word === 'should') && governed[at - 1]?.word !== 'even'
     );
   });
 }

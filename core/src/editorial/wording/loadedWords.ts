@@ -67,7 +67,7 @@ export const COLOURED_WORDS = wordSet(`
   weird wild wise worse worst wrong xenophobia xenophobic`);
 
 export const LOADED_PHRASE = anyPhrase(
-  '(?<!grand |poetry )slam(?:s|med|ming)?(?! into| dunk| shut| on the brakes| the door)',
+  '(?<!grand |poetry )slam(?:s|med|ming)?(?! into| dunk| shut| on the brakes| the door|(?: \\S+){1,3} (?:onto|into|against|to the ground))',
   'lash(?:es|ed|ing)? out|blasted(?! off| through| into| open)|nosedive[sd]?|yet again|fierce (?:debate|backlash|row)',
   '(?:rips?|ripped|tears|tore) into',
   '(?:sparks?|sparked|sparking|provok\\w+) (?:\\w+ )?(?:outrage|fury|uproar|firestorm)',

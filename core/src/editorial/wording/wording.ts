@@ -17,6 +17,9 @@ const LEAST_TERMS = 2;
 const MARKUP = /https?:|www\.|<\/?[a-z][^>]*>|&(?:[a-z]+|#\d+);|[{}|`]|\]\(/i;
 const FRAGMENT =
   /^[a-z]+ |(?:…|\.\.\.)\W*$|[,;:–—-]$|\b(?:the|an?|of|and|or|Mrs?|Ms|Dr|Lt|Gen|Sen|Rep|Gov)\.?$/;
+/** "A baker told the Herald", cut from what the baker told it. */
+const ONLY_A_SPEAKER =
+  /^[^,:;"“”‘—–]+ (?:said|says|added|told(?: the)?(?: \p{Lu}\S*| reporters)+)(?: on \p{L}+day)?\.?$/u;
 const ABOUT_THE_TEXT = anyPhrase(
   '(?:the|this) (?:provided |given )?(?:article|passage|text|summary|sources?) (?:does|do|discusses|describes|mentions?|provides?)',
   'as an ai|here (?:is|are) (?:the|a)|no (?:further|other|additional) (?:facts|information) (?:is|are)',
@@ -30,7 +33,7 @@ const REFERS_BACK =
 const PERSONAL =
   /\b(?:(?:we|our|ours|us|you|your|me|my)\b(?![.-]\w)|^(?:We|Our|You|Your|My|Let)\b)|(?:^|\b(?:\p{Ll}+|Later|Then|When),? )I(?:['’]| \p{Ll})/u;
 const SPECULATION =
-  /\b(?:(?<!(?:ways|how|so|if|whether|before) \w+ )could(?! not|n['’]t)|might|may(?! not)|(?<!more |less |as )(?:un)?likely|almost certainly|perhaps|probably|possibly|seem(?:s|ed|ingly)?|should|ought|remains to be seen|time will tell|rais(?:es|ing) (?:\w+ )?(?:questions|fears|concerns|doubts))\b/;
+  /\b(?:(?<!(?:ways|how|so|if|whether|before) \w+ )could(?! not|n['’]t)|might|may(?! not)|(?<!more |less |as )(?:un)?likely|almost certainly|perhaps|probably|possibly|seem(?:s|ed|ingly)?|(?<!(?:how|whether|if|who|what) (?:\S+ ){0,4})should|ought|remains to be seen|time will tell|rais(?:es|ing) (?:\w+ )?(?:questions|fears|concerns|doubts))\b/;
 
 export function readsAsOpinion(text: string): boolean {
   return judgementScore(text) >= 1;
@@ -55,7 +58,12 @@ export function wordingFault(text: string): string | null {
   if (isInstruction(text) || MARKUP.test(text) || ABOUT_THE_TEXT.test(unquoted)) {
     return 'This is not a fact about the event.';
   }
-  if (sentence.terms.size < LEAST_TERMS || FRAGMENT.test(text) || /["“”]/.test(unquoted)) {
+  if (
+    sentence.terms.size < LEAST_TERMS ||
+    FRAGMENT.test(text) ||
+    ONLY_A_SPEAKER.test(text) ||
+    /["“”]/.test(unquoted)
+  ) {
     return 'This is not a whole sentence.';
   }
   if (/\?|!$/.test(unquoted)) return 'A question or an exclamation is not a fact.';
