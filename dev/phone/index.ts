@@ -17,15 +17,28 @@ import { createLocalAlertChannel } from './localAlertChannel';
 globalThis.requestIdleCallback ??= (callback) => window.setTimeout(callback);
 globalThis.cancelIdleCallback ??= (handle) => clearTimeout(handle);
 
-start({
+const common = {
   config: devConfig,
   createModelClient: createChatClient,
   alerts: createLocalAlertChannel(),
-  ...(Platform.OS === 'web'
-    ? { secrets: browserSecretStore, audioFiles: browserAudioFiles, system: browserSystem }
-    : {
-        secrets: secretStore,
-        audioFiles,
-        system: { ...system, openPage: (url) => system.openPage(onDevMachine(url)) },
-      }),
-});
+};
+
+if (Platform.OS === 'web') {
+  // Expo throws and catches an error as it loads. If the bundle's top level is still running then,
+  // Chromium parses the whole bundle a second time for the stack trace.
+  queueMicrotask(() =>
+    start({
+      ...common,
+      secrets: browserSecretStore,
+      audioFiles: browserAudioFiles,
+      system: browserSystem,
+    })
+  );
+} else {
+  start({
+    ...common,
+    secrets: secretStore,
+    audioFiles,
+    system: { ...system, openPage: (url) => system.openPage(onDevMachine(url)) },
+  });
+}
