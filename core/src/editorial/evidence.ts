@@ -2,7 +2,7 @@ import { isAbridgementOf } from './checks/abridgement.ts';
 import { mainSentences } from './checks/check.ts';
 import { NO_PASSAGE } from './checks/closeness.ts';
 import { readAssertions, withCredit } from './credits.ts';
-import { excerptOf, inContext, isCopyOf, matchReport, quoteFrom } from './passages.ts';
+import { inContext, isCopyOf, matchReport, quoteFrom } from './passages.ts';
 import { readSentence } from './text/terms.ts';
 
 import type { Evidence } from '../contract/story.ts';
@@ -90,7 +90,6 @@ async function confirm(supports: Support[], meaning?: MeaningCheck): Promise<Set
   const answers = await meaning.supports(
     reworded.map((support) => ({
       passage: inContext(support, support.claim),
-      excerpt: excerptOf(support),
       claim: support.claim.text,
     }))
   );

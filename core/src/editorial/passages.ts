@@ -166,14 +166,6 @@ export function quoteFrom({ text }: Sentence, claim: Sentence): string {
   return best.quote;
 }
 
-/** The sentences in the report's own order. */
-export function excerptOf({ report, sentences }: Pick<Match, 'report' | 'sentences'>): string {
-  return readReport(report)
-    .sentences.filter((sentence) => sentences.includes(sentence))
-    .map(({ text }) => (/[\p{L}\p{N}]$/u.test(text) ? `${text}.` : text))
-    .join(' ');
-}
-
 /** The passage among the report's most related sentences, which say who "he" or "the firm" is. */
 export function inContext({ report, sentences }: Match, claim: Sentence): string {
   const all = readReport(report).sentences;
@@ -186,5 +178,8 @@ export function inContext({ report, sentences }: Match, claim: Sentence): string
     chosen.add(sentence);
     length += sentence.text.length;
   }
-  return excerptOf({ report, sentences: [...chosen] });
+  return all
+    .filter((sentence) => chosen.has(sentence))
+    .map(({ text }) => (/[\p{L}\p{N}]$/u.test(text) ? `${text}.` : text))
+    .join(' ');
 }

@@ -37,8 +37,8 @@ export interface AssignmentResult {
 
 /** Judges meaning, which exact checks cannot. A rejection means that the story must wait. */
 export interface MeaningCheck {
-  /** For each pair, whether the passage supports the claim. `excerpt` is its quoted part. */
-  supports(pairs: { passage: string; excerpt?: string; claim: string }[]): Promise<boolean[]>;
+  /** For each pair, whether the passage supports the claim. */
+  supports(pairs: { passage: string; claim: string }[]): Promise<boolean[]>;
   /** These two catch wording that no list of words can. */
   isSlanted?(sentence: string): Promise<boolean>;
   isTeaser?(headline: string): Promise<boolean>;

@@ -5,22 +5,19 @@ import { createMeaningCheck } from './meaningCheck.ts';
 
 import type { ModelThread } from '../models/modelThread.ts';
 
-/** The verdict and the number of readings, when the model gives these entailments in turn. */
-async function judge(...entailments: number[]): Promise<[boolean | undefined, number]> {
-  let readings = 0;
+async function passes(claim: string, entailment: number): Promise<boolean | undefined> {
   const thread: ModelThread = {
-    run: async <Output>() => [entailments[readings++]] as Output,
+    run: async <Output>() => [entailment] as Output,
     close: async () => undefined,
   };
-  const [verdict] = await createMeaningCheck(thread).supports([
-    { passage: 'It rained. The dam held.', excerpt: 'The dam held.', claim: 'The dam held.' },
-  ]);
-  return [verdict, readings];
+  const passage = 'The Tarn dam held through the night.';
+  const [verdict] = await createMeaningCheck(thread).supports([{ passage, claim }]);
+  return verdict;
 }
 
-test('a claim that is doubted in context is read again beside its excerpt, and both count', async () => {
-  assert.deepEqual(await judge(0.99), [true, 1]);
-  assert.deepEqual(await judge(0.1, 0.99), [true, 2]);
-  assert.deepEqual(await judge(0.1, 0.5), [false, 2]);
-  assert.deepEqual(await judge(0.001, 0.99), [false, 2]);
+test('a free rewording needs the model to be surer than a near copy does', async () => {
+  assert.equal(await passes('The Tarn dam held.', 0.3), false);
+  assert.equal(await passes('The Tarn dam held.', 0.8), true);
+  assert.equal(await passes('No dam burst at Tarn.', 0.8), false);
+  assert.equal(await passes('No dam burst at Tarn.', 0.999), true);
 });

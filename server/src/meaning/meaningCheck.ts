@@ -12,7 +12,7 @@ import type { MeaningCheck } from '@evenbrief/core/editorial/types';
 const TASK = new URL('./entailmentTask.ts', import.meta.url);
 
 // docs/scorecard.md says how these were chosen.
-const LEAST_SUPPORT = 3;
+const LEAST_SUPPORT = 4.5;
 const PHRASING_WEIGHT = 4;
 const MOST_SLANT = 0.6;
 const JUDGEMENT_WEIGHT = 2;
@@ -47,19 +47,12 @@ export function createMeaningCheck(thread: ModelThread): Required<MeaningCheck> 
     return weights.reduce((sum, weight, at) => sum + weight * (state[at] ?? 0), bias);
   }
 
-  async function weigh(passage: string, claim: string): Promise<number> {
-    const [entailment = 0] = await readWithModel(thread, { passage, claim });
-    return Math.log(entailment / (1 - entailment));
-  }
-
   return {
     supports: (pairs) =>
-      Array.fromAsync(pairs, async ({ passage, excerpt = passage, claim }) => {
-        const needed = LEAST_SUPPORT - PHRASING_WEIGHT * sharedPhrasing(claim, passage);
-        const logOdds = await weigh(passage, claim);
-        if (logOdds >= needed) return true;
-        // Context says who is meant, but it also distracts the model, so a doubt gets a second reading.
-        return excerpt !== passage && (logOdds + (await weigh(excerpt, claim))) / 2 >= needed;
+      Array.fromAsync(pairs, async ({ passage, claim }) => {
+        const [entailment = 0] = await readWithModel(thread, { passage, claim });
+        const logOdds = Math.log(entailment / (1 - entailment));
+        return logOdds + PHRASING_WEIGHT * sharedPhrasing(claim, passage) >= LEAST_SUPPORT;
       }),
     isSlanted: async (sentence) =>
       (await applyProbe(slantProbe, sentence)) + JUDGEMENT_WEIGHT * judgementScore(sentence) >
