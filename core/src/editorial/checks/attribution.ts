@@ -15,6 +15,8 @@ const OTHER_REPORTING = termSet(`tell report announce confirm accuse allege desc
 const REPORTING_FORMS =
   wordSet(`stated stating statement added noted notes cited citing calls called
   calling shows showed finds found ruled indicated signaled signalled cautioned`);
+/** These give somebody's word only at the end of a sentence: "…, the minister has pledged". */
+const CLOSING_VERBS = wordSet('pledged promised vowed predicted predicts alleged');
 const LONGEST_SPEAKER = 8;
 
 // "Acme said it will close the plant" is Acme's own act, so "Acme will close the plant" stands.
@@ -61,7 +63,11 @@ const meaningful = (tokens: Token[]): Token[] =>
 
 /** Reads "Police said X", "X, police said", "X, said police" and "X, according to police". */
 export function statementIn({ text, tokens }: Sentence): Statement | null {
-  const at = tokens.findIndex(isSaying);
+  const closesWithSpeaker = (token: Token): boolean =>
+    token === tokens.at(-1) &&
+    CLOSING_VERBS.has(token.word) &&
+    tokens.slice(-LONGEST_SPEAKER).some(({ word }) => word === ',');
+  const at = tokens.findIndex((token) => isSaying(token) || closesWithSpeaker(token));
   if (at < 0) return isSpeech(text) ? { speaker: [], content: tokens } : null;
   const before = tokens.slice(0, at);
   const after = tokens.slice(at + 1);

@@ -69,7 +69,8 @@ const HEADLINE_SUBJECT_WORDS = 4;
 function isHeadlineFuture({ text, tokens }: Sentence, at: number): boolean {
   if (at === 0 || at > HEADLINE_SUBJECT_WORDS || text.endsWith('.')) return false;
   const isVerb = ({ word, kind }: Token): boolean =>
-    AUXILIARIES.has(word) || (kind === 'word' && /(?:ed|s)$/.test(word));
+    AUXILIARIES.has(word) ||
+    (kind === 'word' && /(?:ed|s|^paid|^sent|^sold|^taken|^given|^brought)$/.test(word));
   const next = tokens[at + 1];
   return !tokens.slice(1, at).some(isVerb) && Boolean(next?.term) && !next?.figure;
 }

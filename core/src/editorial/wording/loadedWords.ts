@@ -71,7 +71,7 @@ export const LOADED_PHRASE = anyPhrase(
   'lash(?:es|ed|ing)? out|blasted(?! off| through| into| open)|nosedive[sd]?|yet again|fierce (?:debate|backlash|row)',
   '(?:rips?|ripped|tears|tore) into',
   '(?:sparks?|sparked|sparking|provok\\w+) (?:\\w+ )?(?:outrage|fury|uproar|firestorm)',
-  '(?:sends?|sent|sending) shock ?waves',
+  '(?:sends?|sent|sending) shock ?waves|(?:shock|stunn)ed the (?:nation|country|world)',
   '(?:major|huge|massive|crushing|bitter|devastating) blow',
   'shock (?:\\w+ ){0,2}(?:move|decision|twist|claim|result|exit|win|defeat|resignation|announcement|pardon)',
   'explosive (?:claim|exchange|allegation|row|interview|testimony)s?',

@@ -16,7 +16,7 @@ const LEAST_TERMS = 2;
 
 const MARKUP = /https?:|www\.|<\/?[a-z][^>]*>|&(?:[a-z]+|#\d+);|[{}|`]|\]\(/i;
 const FRAGMENT =
-  /^[a-z]+ |(?:…|\.\.\.)\W*$|[,;:–—-]$|\b(?:the|an?|of|and|or|Mrs?|Ms|Dr|Lt|Gen|Sen|Rep|Gov)\.?$/;
+  /^[a-z]+ |(?:…|\.\.\.)\W*$|[,;:–—-]$|\bof$|\b(?:the|an?|and|or|Mrs?|Ms|Dr|Lt|Gen|Sen|Rep|Gov)\.?$/;
 /** "A baker told the Herald", cut from what the baker told it. */
 const ONLY_A_SPEAKER =
   /^[^,:;"“”‘—–]+ (?:said|says|added|told(?: the)?(?: \p{Lu}\S*| reporters)+)(?: on \p{L}+day)?\.?$/u;
