@@ -13,30 +13,8 @@ const ROOT_LENGTH = 5;
  * every pair this much likeness lets the shipped thresholds serve both.
  */
 const COMMON_LIKENESS = 0.47;
-/** Each further word of a theme adds less, or any two reports on aviation would be one event. */
-const THEME_WEIGHT = 1.8;
 /** Also the weight of a name, which grouping counts by itself. */
 const STOCK_WORD_WEIGHT = 0.7;
-
-/** Words that reports of one event use in place of each other. */
-const THEMES = `army military soldier troops junta coup, train rail railway locomotive derail commuter,
-  walkout stoppage picket union, plane aircraft airliner airline jet flight,
-  ship vessel boat ferry tanker capsize sink sank coastguard, bus coach lorry truck motorway highway,
-  flood rain downpour inundate deluge, earthquake tremor magnitude, storm hurricane typhoon cyclone,
-  fire wildfire flames burn firefighter, explosion bomb detonate, shooting shot gunman gunfire,
-  missile drone airstrike shelling rocket, ceasefire truce peace, resign departure oust,
-  election ballot voter runoff, corruption graft bribe scandal, interest borrowing benchmark monetary,
-  unemployment jobless, layoff redundancy job workforce, merger takeover acquire acquisition buy,
-  bankrupt bankruptcy insolvency creditor, tariff duty levy, budget deficit fiscal,
-  hack hacker cyber cyberattack ransomware breach, outbreak virus infection epidemic disease,
-  hospital clinic patient, blackout outage electricity grid, rally demonstrator protester,
-  migrant asylum refugee, orbit satellite spacecraft astronaut, bridge viaduct, mine miner colliery`;
-
-const THEME_OF = new Map(
-  THEMES.split(',').flatMap((group, theme) =>
-    (group.match(/\w+/g) ?? []).map((word) => [termOf(word), `theme ${theme}`] as const)
-  )
-);
 
 function featuresOf(text: string): Map<string, number> {
   const features = new Map<string, number>();
@@ -45,8 +23,6 @@ function featuresOf(text: string): Map<string, number> {
     const isTelling = isSubject(term) && text.includes(word);
     if (word.length >= ROOT_LENGTH)
       features.set(word.slice(0, ROOT_LENGTH), isTelling ? 1 : STOCK_WORD_WEIGHT);
-    const theme = THEME_OF.get(term);
-    if (theme) features.set(theme, Math.hypot(features.get(theme) ?? 0, THEME_WEIGHT));
   }
   return features.size > 0 ? features : features.set(text, 1);
 }
@@ -65,7 +41,7 @@ function embed(text: string): Float32Array {
   return vector;
 }
 
-/** Hashes word roots and themes into a vector. It knows few synonyms, so it counts for less. */
+/** Hashes word roots into a vector. It knows no synonyms, so it counts for less. */
 export const standInEmbedder: Embedder = {
   weight: 0.7,
   embed: (texts) => Promise.resolve(texts.map(embed)),

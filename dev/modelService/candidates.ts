@@ -5,6 +5,8 @@ import { anyPhrase } from '@evenbrief/core/editorial/text/wordList';
 import { judgementScore } from '@evenbrief/core/editorial/wording/judgement';
 import { headlineFault, wordingFault } from '@evenbrief/core/editorial/wording/wording';
 
+import { asTwoSentences, beginningsOf, TELLS_OF_AN_ACT, withoutComment } from './clauses.ts';
+
 import type { PromptData } from '@evenbrief/core/editorial/prompt';
 import type { Sentence } from '@evenbrief/core/editorial/text/terms';
 
@@ -21,6 +23,7 @@ export interface Candidate extends Sentence {
 
 const SENTENCES_READ = 5;
 const MIN_WORDS = 3;
+const PLAIN_FLAWS = 1;
 const MOST_FLAWS = 3;
 const LONG_SENTENCE = 140;
 const FLAWS_PER_JUDGEMENT = 3;
@@ -29,30 +32,27 @@ const TITLE_LABEL =
   /^(?:breaking|exclusive|revealed|update|video|watch)\s*[:|-]\s*|\s[|–]\s[^|–]{1,25}$/gi;
 const DATELINE = /^[A-Z][A-Z .]{3,}(?:, [\w. ]+)?(?:\(\w+\) )?[–—:-]+ /;
 const PICTURE_NOTE = / \((?:pictured|inset|left|right|above)[^)]*\)/g;
-/** A last clause in which the writer says what it all means: ", marking…", ", a move that…". */
-const CLOSING_COMMENT =
-  /(?<=^.{60,})(?:, (?:(?!accord|includ|dur|say|tell|add|den|pend|follow)[a-z]+ing (?!and|or)|(?:in )?(?:an? |the latest |part of |what )|amid |as (?:he|she|it|they) )|(?<!—.*) ?— ?)[^,\d"“”—]+\.$/;
 
 const ENDS_A_SENTENCE = /(?<!\.|\b(?:Jan|Feb|Aug|Sept?|Oct|Nov|Dec|Rs|Ste))\.["”'’]?$/;
+const CUT_OFF = /(?:…|\.\.\.)\]?$/;
 const LEANS_ON_CONTEXT =
   /^(?:so|meanwhile|still|now|then|here|there['’]s|both|plus|since then|though|among (?:them|those)|there (?:was|were) also)\b/i;
 const SPEAKS_TO_READER = /\b(?:I|[Ww]e|[Oo]ur|[Mm]y|[Yy]our?)\b|[?!]|\.\.\.|…|^(?:\w+: )?["“'‘]/;
 const ABOUT_THE_COVERAGE =
-  /\b(?:reports|explains|reporting)\.$|\bha(?:s|ve) (?:more|the (?:latest|details|story))\b(?! than)|\bjoin(?:s|ed)? .*(?:to discuss|with more)|\b(?:correspondent|newsletter|podcast|episode|sign up|subscribe|takes? a look|looks at|hosts? discuss\w*|breaks? down|(?:speaks|talks|spoke) (?:with|to)|viral|made headlines|weighs in)\b|\.com\b/i;
-const TELLS_OF_AN_ACT = anyPhrase(
-  '(?<!\\b(?:an?|the|of|its|his|her|their) |-)[a-z]+[a-df-z]ed|agreed|freed|will|was|were|ha[sd]|have|did|says?|said',
-  'told|took|gave|made|went|came|found|held|left|led|met|paid|sold|bought|sent|spent|built|won|lost',
-  'beat|rose|fell|grew|began|struck|hit|cut|shut|put|set|ran|sank|broke|fled|flew|shot|quit|became|withdrew|upheld'
-);
+  /\b(?:reports|explains|reporting)\.$|\bha(?:s|ve) (?:more|the (?:latest|details|story))\b(?! than)|\bjoin(?:s|ed)? .*(?:to discuss|with more)|\b(?:correspondent|newsletter|podcast|episode|sign up|subscribe|takes? a look|looks at|hosts? discuss\w*|breaks? down|(?:speaks|talks|spoke) (?:with|to)|viral|made headlines|weighs in)\b|\.com\b|^(?:follow|learn|find out|here are|see)\b|\bhears how\b/i;
 const NO_MAIN_VERB =
-  /^(?!.*\b(?:is|are|must|can)\b)(?:\S+ ){1,3}(?:[a-z]+ing (?:to|after|the|an?)|(?<=, )to) /;
+  /^(?!.*\b(?:is|are|must|can)\b)(?:\S+ ){1,4}(?:[a-z]+ing (?:to|after|the|an?)|(?<=, )to|to be) /;
+const IS_UNDER_WAY = /\b(?:is|are) [a-z]+ing\b/;
 const FIGURE_OF_SPEECH = anyPhrase(
   'spark(?:s|ed|ing)|fuel(?:l?ed|l?ing)|loom(?:s|ed|ing)|reel(?:s|ing)|roil\\w*|rattl\\w+|rock(?:ed|y)|(?:re)?ignit\\w+|blockbuster|rumou?red',
   'showdown|spotlight|crosshairs|firing line|under fire|turmoil|saga|twist|blow|setback|headwinds?|woes|u-turn',
   'landmark|historic|ambitious|hefty|lofty|mysterious|bloody|long-awaited|high.stakes|razor.thin|defining',
   'brac(?:es?|ing) for|grappl\\w+|mulls?|eyes|teases?|reveal(?:s|ing)?|stirred|shocked|stunned|quietly|simmer\\w*|swirl\\w*',
   'sights on|signs? of|questions? (?:about|over|remain)|uncertainty|legacy|poised',
-  'soar\\w*|batter(?:s|ed)|raked|milestone|landscape|green light|feud|hotspot'
+  'soar\\w*|batter(?:s|ed)|raked|milestone|landscape|green light|feud|hotspot',
+  'giants?|foray|spree|flock\\w*|juggl\\w+|havoc|slew|sunk|shake-up|opened up|draws? a line|cold water|lights on',
+  'reborn|swe(?:ep|pt)s? (?:through|across)|melt\\w* away|breathes?|dreams?|hopes? (?:fade|rise)\\w*|hails?|hailed|iconic|charming',
+  'scrambl\\w+|plung\\w+ into|chaos|drama|limbo|brink|shadow of|race against|uphill|tit-for-tat|strongman|few would'
 );
 
 type Flaws = [RegExp, number][];
@@ -70,6 +70,15 @@ const SENTENCE_FLAWS: Flaws = [
   [
     /^[^,]{0,30}, (?:he|she|it|they) |^(?!An? |The )\S+(?: [a-z]+){0,3} (?:he|she|him|his) |, (?:he|she|it) sa\w+\.$/,
     1.25,
+  ],
+  // Background, and a standfirst that leaves out its articles and verbs.
+  [
+    /\b(?:ha(?:s|ve) long|for (?:years|decades)|increasingly|continues? to|ha(?:s|ve) (?:faced|become|drawn))\b/,
+    1,
+  ],
+  [
+    /^(?!.*\b(?:[Tt]he|[Aa]n?|is|are|was|were|ha[sd]|have|will|must|can|its|their|[a-z]+ed)\b).{70}/,
+    1.5,
   ],
   [/^(?:With|While|Despite|If|As|For its|There|\w+ly,)(?= )/, 1],
   [
@@ -109,23 +118,39 @@ export function titleOf(report: PromptReport): Candidate | undefined {
 function vagueness({ text, tokens }: Sentence): number {
   if (TELLS_OF_AN_ACT.test(text)) return 0;
   if (NO_MAIN_VERB.test(text)) return Infinity;
+  if (IS_UNDER_WAY.test(text)) return 0.5;
   if (text.length > LONG_SENTENCE) return 2;
   return tokens.some(({ kind }) => kind === 'figure' || kind === 'date') ? 0 : 1.25;
 }
 
-function shortened(text: string): string {
-  const start = text.length > LONG_SENTENCE ? text.replace(CLOSING_COMMENT, '.') : text;
-  return TELLS_OF_AN_ACT.test(start.replace(/, wh[oi].*?(?:,|$)/, '')) ? start : text;
+function toCandidate(text: string, report: PromptReport, position: number): Candidate {
+  const sentence = readSentence(text);
+  const flaws = flawsIn(text, SENTENCE_FLAWS) + vagueness(sentence);
+  return { ...sentence, report, position, flaws };
+}
+
+const canBeFact = (each: Candidate): boolean =>
+  isFit(each) && (wordingFault(each.text) === null || isSequel(each.text));
+
+/** A sentence that the feed cut off, or that ends in colour, may begin with a plain fact. */
+function plainestForm(text: string, report: PromptReport, position: number): Candidate[] {
+  const read = (forms: string[]): Candidate[] =>
+    forms.map((form) => toCandidate(form, report, position)).filter(canBeFact);
+  const whole = read(ENDS_A_SENTENCE.test(text) ? [withoutComment(text)] : []);
+  if (whole.some(({ flaws }) => flaws < PLAIN_FLAWS)) return whole;
+  const start = read(beginningsOf(text)).find(({ flaws }) => flaws < PLAIN_FLAWS);
+  return start ? [start] : whole;
 }
 
 export function sentencesOf(report: PromptReport): Candidate[] {
   return splitSentences(report.text.replace(DATELINE, '').replace(PICTURE_NOTE, ''))
-    .filter((text) => ENDS_A_SENTENCE.test(text))
+    .filter((text) => ENDS_A_SENTENCE.test(text) || CUT_OFF.test(text))
     .slice(0, SENTENCES_READ)
-    .map((text, position) => {
-      const sentence = readSentence(shortened(text));
-      const flaws = flawsIn(sentence.text, SENTENCE_FLAWS) + vagueness(sentence);
-      return { ...sentence, report, position, flaws };
-    })
-    .filter((each) => isFit(each) && (wordingFault(each.text) === null || isSequel(each.text)));
+    .flatMap((text, position) => plainestForm(text, report, position));
+}
+
+/** The two facts that one sentence holds, or nothing. */
+export function halvesOf({ text, report, position }: Candidate): Candidate[] {
+  const halves = asTwoSentences(text).map((half) => toCandidate(half, report, position));
+  return halves.every(canBeFact) ? halves : [];
 }

@@ -1,6 +1,5 @@
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 import { isSequel } from '@evenbrief/core/editorial/sequel';
-import { isTitleCase } from '@evenbrief/core/editorial/text/names';
 import {
   allTerms,
   contentTerms,
@@ -10,6 +9,9 @@ import {
 } from '@evenbrief/core/editorial/text/terms';
 import { termSet } from '@evenbrief/core/editorial/text/vocabulary';
 import { refersBack } from '@evenbrief/core/editorial/wording/wording';
+import { isProspect } from '@evenbrief/server/stories/prospects';
+
+import { halvesOf } from './candidates.ts';
 
 import type { Candidate } from './candidates.ts';
 import type { Sentence } from '@evenbrief/core/editorial/text/terms';
@@ -18,6 +20,7 @@ import type { Sentence } from '@evenbrief/core/editorial/text/terms';
 const TELLS_THE_HEADLINE = 0.4;
 const RETELLS_THE_HEADLINE = 0.55;
 const MOST_ALREADY_SAID = 0.5;
+const ECHOED_SHARE = 0.3;
 const NEARLY_ALL = 0.8;
 
 const WORDS_OF_A_RETELLING = 3;
@@ -26,9 +29,9 @@ const HEADLINE_WEIGHT = 4;
 const OVERLAP_WEIGHT = 3;
 /** By the number of facts chosen so far: the longer the story, the plainer the next must be. */
 const FLAWS_ALLOWED = [1.25, 1, 0.5, 0];
-const FLAWS_OF_A_REPEAT = 1;
-const FLAWS_OF_ANOTHER_TITLE = 2.25;
-const FLAWS_PER_ECHOED_WORD = 0.5;
+const FLAWS_OF_A_LOOSE_SPARE = 1.25;
+const FLAWS_OF_A_SPARE = 2.1;
+const WORDS_OF_A_DETAIL = 6;
 
 const EMPTY_WORDS = termSet('say tell new year elect president official');
 const COUNTS_NOTHING =
@@ -78,7 +81,8 @@ function chooseLead(headline: Candidate, sentences: Candidate[]): Fact[] {
   return lowestFirst(leads, (each) => {
     const lateness =
       each.position / 2 +
-      Number(refersBack(each.text)) -
+      2 * Number(refersBack(each.text)) +
+      1.5 * Number(isProspect(each.text) && !isProspect(headline.text)) -
       Number(isOwnOpening(each) && told(each) >= TELLS_THE_HEADLINE);
     return (
       each.flaws +
@@ -89,12 +93,22 @@ function chooseLead(headline: Candidate, sentences: Candidate[]): Fact[] {
   }).slice(0, 1);
 }
 
+const figuresOf = ({ text }: Fact): string[] =>
+  contentTerms(text.replace(COUNTS_NOTHING, '')).filter((term) => term.startsWith('#'));
+
+function repeatsFigure(next: Candidate, facts: Fact[]): boolean {
+  const figures = figuresOf(next);
+  return figures.length > 0 && 2 * countShared(figures, allTerms(facts)) >= figures.length;
+}
+
+/** Whether both give the same large part of the headline. */
+const bothTell = (headline: Candidate, one: Sentence, said: ReadonlySet<string>): boolean =>
+  coverage(headline.terms, new Set(one.terms).intersection(said)) >= TELLS_THE_HEADLINE;
+
 /** A writer rarely says a thing twice, but each publisher opens with the same news in its own words. */
 function retells(next: Candidate, headline: Candidate, facts: Fact[]): boolean {
   const said = allTerms(facts.filter(({ report }) => report !== next.report));
-  const figures = contentTerms(next.text.replace(COUNTS_NOTHING, '')).filter((term) =>
-    term.startsWith('#')
-  );
+  const figures = figuresOf(next);
   const isNewCount =
     isTerse(next) &&
     figures.length > 0 &&
@@ -102,14 +116,30 @@ function retells(next: Candidate, headline: Candidate, facts: Fact[]): boolean {
   if (said.size === 0 || isNewCount) return false;
   return (
     (next.position === 0 && !isTerse(next)) ||
-    (figures.length > 0 && countShared(figures, said) === figures.length) ||
+    (next.position === 0 && bothTell(headline, next, said)) ||
+    repeatsFigure(next, facts) ||
     coverage(next.terms, said) > MOST_ALREADY_SAID ||
     coverage(headline.terms, next.terms) >= RETELLS_THE_HEADLINE ||
     countShared([...plainWords(next), ...figures], said) >= WORDS_OF_A_RETELLING
   );
 }
 
-/** Makes a lone fact two, with the least bad of a loose sentence, a retelling and a title. */
+/** Whether a sentence has enough of its own to be worth the news that it says again. */
+function addsDetail(next: Candidate, headline: Candidate, fact: Fact): boolean {
+  const added = next.terms.size - countShared(next.terms, allTerms([headline, fact]));
+  const leads = coverage(headline.terms, fact.terms) < TELLS_THE_HEADLINE;
+  return (
+    (leads || added >= WORDS_OF_A_DETAIL) &&
+    coverage(plainWords(next), fact.terms) <= ECHOED_SHARE &&
+    !bothTell(headline, next, fact.terms) &&
+    !repeatsFigure(next, [fact])
+  );
+}
+
+/**
+ * Makes a lone fact two: with a looser sentence, by dividing it, or with another publisher's wording
+ * if that adds detail. The headline is the last resort, because a card does not show it twice.
+ */
 function paired(
   fact: Fact,
   headline: Candidate,
@@ -118,35 +148,43 @@ function paired(
 ): Fact[] {
   const follows = ({ report, position }: Fact): boolean =>
     report === fact.report && position === fact.position + 1;
-  const isOutOfPlace = fact.text.length > SHORT_SENTENCE && isTitleCase(headline.tokens);
-  const title = asFact(isOutOfPlace ? { ...headline, flaws: FLAWS_OF_ANOTHER_TITLE } : headline);
-  const otherTitles = titles
-    .filter((each) => each !== headline && each.flaws === 0 && !isTitleCase(each.tokens))
-    .map((each) => asFact({ ...each, flaws: FLAWS_OF_ANOTHER_TITLE }));
-  const spares = sentences
-    .filter((each) => !isSequel(each.text) || follows(each))
-    .map((each) => {
-      const isRepeat = retells(each, headline, [fact]);
-      const echo =
-        isRepeat && !isTerse(each) ? countShared(plainWords(each), allTerms([headline, fact])) : 0;
-      return { ...each, isRepeat, flaws: each.flaws + echo * FLAWS_PER_ECHOED_WORD };
-    });
-  const [spare] = lowestFirst(
-    [title, ...spares, ...otherTitles].filter((each) => differs(each, [fact])),
-    ({ flaws, isRepeat, terms }) =>
-      flaws +
-      (isRepeat ? FLAWS_OF_A_REPEAT : 0) +
-      OVERLAP_WEIGHT * coverage(terms, allTerms([headline, fact]))
+  const spares = lowestFirst(
+    sentences.filter(
+      (each) =>
+        (!isSequel(each.text) || follows(each)) &&
+        each.flaws <= FLAWS_OF_A_SPARE &&
+        differs(each, [fact])
+    ),
+    ({ flaws, terms }) => flaws + OVERLAP_WEIGHT * coverage(terms, allTerms([headline, fact]))
   );
-  if (!spare) return [];
-  return spare === title ? [spare, fact] : [fact, spare];
+  const loose = spares.find((each) => !retells(each, headline, [fact]));
+  if (loose && loose.flaws <= FLAWS_OF_A_LOOSE_SPARE) return [fact, loose];
+
+  const [first, second] = fact === headline ? [] : halvesOf(fact);
+  if (first && second && differs(second, [first])) return [first, second];
+
+  const told = ({ terms }: Fact): number => coverage(headline.terms, terms);
+  const spare = spares.find((each) => each === loose || addsDetail(each, headline, fact));
+  if (spare)
+    return told(spare) > told(fact) + ECHOED_SHARE && !isSequel(spare.text)
+      ? [spare, fact]
+      : [fact, spare];
+
+  const said = allTerms([headline, fact]);
+  const otherTitle = titles.find(
+    (title) => coverage(title.terms, said) <= MOST_ALREADY_SAID && differs(title, [fact])
+  );
+  if (otherTitle) return [fact, asFact(otherTitle)];
+  const [retelling] = spares;
+  if (retelling) return [fact, { ...retelling, isRepeat: true }];
+  return differs(headline, [fact]) ? [asFact(headline), fact] : [];
 }
 
 /** The lead, then the plain sentences that add to it, those of the headline's own report first. */
 export function chooseFacts(
   headline: Candidate,
   sentences: Candidate[],
-  titles: Candidate[]
+  reserve: { sentences: Candidate[]; titles: Candidate[] }
 ): Fact[] {
   const named = sentences.filter(({ text }) => !isSequel(text));
   const facts = named.includes(headline) ? [headline] : chooseLead(headline, named);
@@ -162,11 +200,9 @@ export function chooseFacts(
   }
   const [first, ...rest] = facts;
   if (!first) return [];
-  if (rest.length === 0) return paired(first, headline, sentences, titles);
+  if (rest.length === 0)
+    return paired(first, headline, [...sentences, ...reserve.sentences], reserve.titles);
   const isSpare =
-    first !== headline &&
-    rest.length > 1 &&
-    rest.some(isOwn) &&
-    coverage(first.terms, headline.terms) >= NEARLY_ALL;
+    rest.length > 1 && rest.some(isOwn) && coverage(first.terms, headline.terms) >= NEARLY_ALL;
   return [...(isSpare ? [] : [first]), ...lowestFirst(rest, ({ position }) => position)];
 }

@@ -7,6 +7,7 @@ import {
   readSentence,
 } from '@evenbrief/core/editorial/text/terms';
 import { refersBack } from '@evenbrief/core/editorial/wording/wording';
+import { isProspect } from '@evenbrief/server/stories/prospects';
 
 import { sentencesOf, titleOf } from './candidates.ts';
 import { chooseFacts, isTerse, plainWords, reportsBehind } from './chooseFacts.ts';
@@ -20,9 +21,9 @@ import type { Sentence } from '@evenbrief/core/editorial/text/terms';
 /** Each is a share of content words. */
 const SAME_EVENT = 0.35;
 const SAME_ANGLE = 0.45;
-const SUPPORTS_THE_HEADLINE = 0.8;
 
 const WORDS_OF_ONE_ANGLE = 2;
+const WORDS_OF_ONE_EVENT = 4;
 const PLAIN_FLAWS = 1.4;
 /** The more publishers report an event, the worse it would be to write nothing. */
 const FLAWS_FORGIVEN_PER_REPORT = 0.5;
@@ -94,8 +95,7 @@ function isWorthWriting(attempt: Attempt, materials: Material[]): boolean {
   const { headline, facts } = attempt;
   // The checks keep a headline only if the source of some fact supports it.
   const isSupported = facts.some(
-    ({ report, terms }) =>
-      report === headline.report || coverage(headline.terms, terms) >= SUPPORTS_THE_HEADLINE
+    ({ report, terms }) => report === headline.report || coverage(headline.terms, terms) === 1
   );
   const flaws = flawsOf(attempt) / (facts.some(({ isRepeat }) => isRepeat) ? 1 : 2);
   // A pun or a verdict is in words that the other reports lack.
@@ -122,18 +122,20 @@ function costOf(attempt: Attempt, materials: Material[]): number {
   // Reports come best first, and for an update the first is the one with the news.
   const isFirst = materials[0]?.headlines.includes(headline);
   const repeats = facts.some(({ isRepeat }) => isRepeat);
-  const isTitle = !facts[0]?.text.startsWith(headline.text);
+  const isTitle = !sentences.includes(headline);
   const faults: [weight: number, degree: number | boolean][] = [
     [1, flawsOf(attempt) + headline.flaws],
     [1, isTitleCase(headline.tokens)],
-    [1.5, repeats],
+    [1, isProspect(headline.text)],
+    [4, repeats],
+    [1.5, facts.some(({ text }) => text.startsWith(headline.text))],
     [1.5, reportsBehind(facts, sentences) === 1],
     [materials.length > 2 ? 0.5 : 2, !isFirst],
     [2.5, 1 - coverage(headline.terms, allTerms(facts.slice(0, 1)))],
-    [4.5, !isTitle],
-    [2.5, facts.includes(headline)],
+    [3.5, !isTitle],
+    [1, facts.includes(headline)],
     // Two reports cannot outvote each other.
-    [5, materials.length > 2 && sum(unshared) / materials.length],
+    [7, materials.length > 2 && sum(unshared) / materials.length],
   ];
   return sum(faults.map(([weight, degree]) => weight * Number(degree)));
 }
@@ -147,12 +149,19 @@ function draftEvent(reports: PromptReport[], refused: Set<string>): Draft[] {
       const sentences = materials.flatMap((other) =>
         other.sentences.filter((each) => near.includes(other) || opensWithCount(each))
       );
-      const titles = near.flatMap(({ headlines, sentences }) =>
-        headlines.filter((each) => !sentences.includes(each))
-      );
+      const openings = materials
+        .filter((other) => !near.includes(other))
+        .flatMap((other) => other.sentences)
+        .filter(
+          (each) =>
+            each.position === 0 && countShared(each.terms, own.whole.terms) >= WORDS_OF_ONE_EVENT
+        );
+      const titles = near
+        .flatMap((other) => other.headlines.filter((each) => !other.sentences.includes(each)))
+        .filter(({ flaws, tokens }) => flaws === 0 && !isTitleCase(tokens));
       return own.headlines.map((headline) => ({
         headline,
-        facts: chooseFacts(headline, sentences, titles),
+        facts: chooseFacts(headline, sentences, { sentences: openings, titles }),
       }));
     })
     .filter((attempt) => isWorthWriting(attempt, materials))

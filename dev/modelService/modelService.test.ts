@@ -181,6 +181,20 @@ test('colour alone gives no story, and the shortest plain report gives one', asy
   ]);
 });
 
+test('one sentence on two things gives two facts, and a cut-off one gives its whole clause', async () => {
+  const factsOf = async (text: string) =>
+    (await write({ reports: [report('Otley evacuated as river floods', text)] }))[0]?.facts;
+  const evacuation = 'Firefighters evacuated 300 residents from the centre of Otley on Monday';
+  assert.deepEqual(
+    await factsOf(`${evacuation} after the River Wharfe broke through a flood wall.`),
+    [`${evacuation}.`, 'The River Wharfe broke through a flood wall.']
+  );
+  assert.equal(
+    (await factsOf(`${evacuation} when the river that runs…`))?.at(-1),
+    `${evacuation}.`
+  );
+});
+
 test('the headline decides the category, and a word said often counts once', () => {
   assert.equal(
     guessCategory('Drone strike hits port', 'Police said that police and more police came.'),

@@ -175,6 +175,21 @@ for (const [name, expected, reports] of [
     ],
   ],
   [
+    'reports of a line each that share only a name, a figure or a theme',
+    1,
+    [
+      [
+        'Data breach exposes 40 million Telvia customers',
+        'Names and addresses were copied from Telvia.',
+      ],
+      [
+        'Hackers steal records from mobile operator',
+        'Staff at Telvia found the intrusion last week.',
+      ],
+      ['Phone company admits cyberattack', 'Details of 40 million subscribers were taken.'],
+    ],
+  ],
+  [
     'loosely worded reports of one coup',
     1,
     [

@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
 
+import { sectionOf } from '../../stories/ranking/category.ts';
 import { pageIdentity } from '../reading/links.ts';
 import { articleKind, isAllCommentary } from './kind.ts';
 
@@ -52,7 +53,7 @@ export function toCandidates(feed: PublisherFeed, items: FeedItem[], now: Date):
         publisher: feed.publisher,
         publisherCountry: feed.country,
         reach: feed.reach,
-        section: feed.section ?? null,
+        section: sectionOf(feed.section, item.categories),
         city: (isLocal && feed.city) || null,
         region: (isLocal && feed.region) || null,
         publishedAt: publishedAt && publishedAt < now ? publishedAt : now,

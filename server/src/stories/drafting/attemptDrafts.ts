@@ -85,7 +85,7 @@ export async function attemptDrafts(
       assignments.filter(({ reports }) => reports.length > 0).length > 1;
 
     const changes: Change[] = [];
-    for (const [index, { dossier, declined, reports }] of assignments.entries()) {
+    for (const [index, { dossier, kinship, reports }] of assignments.entries()) {
       const { stories: [checked] = [], refusals = [] } = results[index] ?? {};
       const wasSkipped =
         (wroteAny || attempt.wasEmpty) &&
@@ -94,7 +94,7 @@ export async function attemptDrafts(
         !isMinor(dossier.development);
       if (!checked && (attempt.error || wasSkipped)) continue;
       changes.push(
-        await changeFromDraft(context, dossier, { given: reports, checked, refusals, declined })
+        await changeFromDraft(context, dossier, { given: reports, checked, refusals, ...kinship })
       );
     }
     await commit(context, ...changes);

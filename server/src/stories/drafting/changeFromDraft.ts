@@ -17,19 +17,18 @@ import type { StoryRow } from '../../storage/schema/stories.ts';
 import type { EventReport } from '../eventReports.ts';
 import type { Change } from './commit.ts';
 import type { Dossier } from './dossier.ts';
+import type { Kinship } from './retellings.ts';
 import type { CheckedStory, Refusal } from '@evenbrief/core/editorial/types';
 
 /** The model reads so many of the reports that it is given. */
 const REPORTS_READ = 6;
 const DONE = { task: null, dueAt: null, failures: 0 } as const;
 
-interface Draft {
+interface Draft extends Kinship {
   /** The reports that the model was given, best first. */
   given: EventReport[];
   checked: CheckedStory | undefined;
   refusals: Refusal[];
-  /** Why the model was not asked at all. */
-  declined: string | undefined;
 }
 
 function markDrafted({ development, reports }: Dossier, { given, checked }: Draft): Drafted {
@@ -94,12 +93,19 @@ function foldInto(development: Development, dossier: Dossier, draft: Draft): Cha
 
 async function publishFirst(context: Context, dossier: Dossier, draft: Draft): Promise<Change> {
   const { development, others } = dossier;
-  const { checked, given, refusals, declined } = draft;
+  const { checked, given, refusals, declined, adoptedBy, follows } = draft;
+  if (adoptedBy)
+    return {
+      dossier,
+      adoptedBy,
+      columns: {},
+      decision: { outcome: 'Unchanged', detail: declined ?? '' },
+    };
   const text = checked && firstText(textOf(checked), dossier);
 
   if (text && text.news.length > 0 && text.facts.length >= LIMITS.minFacts) {
     const category = await chooseCategory(checked, given, context.embedder);
-    const change = composeStory(dossier, text, category, context.now());
+    const change = composeStory(dossier, text, category, context.now(), follows);
     const detail = `${text.facts.length} facts passed the checks.`;
     return {
       ...change,

@@ -1,10 +1,12 @@
 import { desc, eq } from 'drizzle-orm';
 
 import { developments } from '../../storage/schema/events.ts';
+import { canBeFilledOut } from './chooseReports.ts';
 import { commit } from './commit.ts';
 import { composeStory } from './composeStory.ts';
 import { loadDossiers } from './dossier.ts';
 import { canCheckMeaning } from './meaningProbe.ts';
+import { queued } from './queue.ts';
 import { recheckText } from './recheckText.ts';
 
 import type { Context } from '../../services.ts';
@@ -23,7 +25,10 @@ async function checkStory(context: Context, dossier: Dossier): Promise<Change> {
   const now = context.now();
   const change = composeStory(dossier, { ...text, news: [] }, story.category, now);
   const lost = text.corrections.slice(story.corrections.length);
-  if (lost.length === 0) return change;
+  if (lost.length === 0) {
+    const redraft = canBeFilledOut(dossier) && queued(dossier.development.score, now);
+    return { ...change, columns: { ...change.columns, ...redraft } };
+  }
   return {
     ...change,
     columns: { ...change.columns, ...redraftAt(now) },

@@ -1,10 +1,14 @@
 import { mainThread, reportsLike, SAME_NEWS, SAME_SUBJECT } from '../mainThread.ts';
 import { agreedTerms, bringsNews, isTurnOrFigure, leadingTerms } from '../novelty.ts';
 import { isWide } from '../ranking/assess.ts';
+import { cluesOf } from '../ranking/placeReport.ts';
+import { independentReports } from '../ranking/reprints.ts';
 import { UPDATE_WINDOW_MS } from '../selection/splitEvent.ts';
+import { isThin } from './storyText.ts';
 
 import type { EventReport } from '../eventReports.ts';
 import type { Knowledge } from '../novelty.ts';
+import type { Clues } from '../ranking/placeReport.ts';
 import type { Dossier } from './dossier.ts';
 
 /** After each failure alone, fewer reports: one of them may be too long, or upset the model. */
@@ -25,6 +29,25 @@ function withAgreedNews(reports: EventReport[], knowledge: Knowledge): EventRepo
   });
 }
 
+/** Leaves out a report of the same deed in another country, which shares all words but the place. */
+function withoutStrays(reports: EventReport[]): EventReport[] {
+  if (reports.length < 3) return reports;
+  const clues = reports.map(cluesOf);
+  const mentions = ({ inTitle, inLead }: Clues, code: string): boolean =>
+    inTitle.has(code) || inLead.has(code);
+  const isStray = (own: Clues): boolean => {
+    const others = clues.filter((each) => each !== own);
+    const common = [...(others[0]?.inTitle ?? [])].filter((code) =>
+      others.every((other) => mentions(other, code))
+    );
+    return (
+      common.some((code) => !mentions(own, code)) &&
+      [...own.inTitle].some((code) => !others.some((other) => mentions(other, code)))
+    );
+  };
+  return reports.filter((report) => !isStray(cluesOf(report)));
+}
+
 /** The reports that no draft has read and that hold something new, best first. */
 export function reportsWithNews({
   development,
@@ -41,7 +64,17 @@ export function reportsWithNews({
   if (!assessment.isLargePress) return mainThread(news, 0);
   return isWide(assessment) && status !== 'admitted'
     ? mainThread(withAgreedNews(news, knowledge), SAME_NEWS)
-    : mainThread(news, SAME_SUBJECT);
+    : withoutStrays(mainThread(news, SAME_SUBJECT));
+}
+
+/** A large press's first reports can be a line each. Two more newsrooms may fill the story out. */
+export function canBeFilledOut({ development, story, reports }: Dossier): boolean {
+  const { assessment, drafted, happenedAt, task } = development;
+  if (task || !story || !assessment.isLargePress || !isThin(story)) return false;
+  const unread = reports.filter(
+    ({ id, at }) => !(id in drafted) && at < happenedAt.getTime() + UPDATE_WINDOW_MS
+  );
+  return independentReports(unread).length > 1;
 }
 
 /**

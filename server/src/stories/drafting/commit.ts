@@ -11,6 +11,7 @@ import { recordDecisions } from '../decisions.ts';
 import { withEventsLocked } from '../lockEvents.ts';
 import { isMajor } from '../ranking/assess.ts';
 import { reconsiderRunnersUp } from '../selection/runnersUp.ts';
+import { adoptReports } from './adoptReports.ts';
 
 import type { Context } from '../../services.ts';
 import type { Database } from '../../storage/database.ts';
@@ -34,6 +35,8 @@ export interface Change {
   decision?: Decision;
   /** The development that takes the dossier's place, and to which the columns and the decision go. */
   foldedInto?: string;
+  /** The story of another event that takes the dossier's reports and the decision. */
+  adoptedBy?: string;
 }
 
 async function write(db: Database, changes: Change[], now: Date): Promise<void> {
@@ -46,14 +49,16 @@ async function write(db: Database, changes: Change[], now: Date): Promise<void> 
   const revised: Development[] = [];
   const vacated: Development[] = [];
   const decisions = [];
-  for (const { dossier, columns, decision, foldedInto } of changes) {
+  for (const { dossier, columns, decision, foldedInto, adoptedBy } of changes) {
     const { development } = dossier;
-    if (foldedInto) {
+    const heir = foldedInto ?? adoptedBy;
+    if (adoptedBy) await adoptReports(db, development, adoptedBy);
+    else if (foldedInto) {
       await db.delete(developments).where(eq(developments.id, development.id));
       await db.update(developments).set(columns).where(eq(developments.id, foldedInto));
     } else revised.push({ ...development, ...columns });
-    if (foldedInto || columns.status === 'refused') vacated.push(development);
-    if (decision) decisions.push({ ...decision, storyId: foldedInto ?? development.id });
+    if (heir || columns.status === 'refused') vacated.push(development);
+    if (decision) decisions.push({ ...decision, storyId: heir ?? development.id });
   }
   await bulkUpsert(db, developments, revised);
   await recordDecisions(db, decisions, now);

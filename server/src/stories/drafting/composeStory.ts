@@ -67,7 +67,13 @@ function placeOf({ development, story }: Dossier): Pick<StoryRow, 'scope' | 'cou
 }
 
 /** Gives a development a story that was held against all its reports. With too few facts it is hidden. */
-export function composeStory(dossier: Dossier, text: Merged, category: string, now: Date): Change {
+export function composeStory(
+  dossier: Dossier,
+  text: Merged,
+  category: string,
+  now: Date,
+  follows?: string
+): Change {
   const { development, story, reports, others } = dossier;
   const { arrivals, filed } = development.assessment;
   const isShown = text.facts.length >= LIMITS.minFacts;
@@ -85,7 +91,7 @@ export function composeStory(dossier: Dossier, text: Merged, category: string, n
     ...placeOf(dossier),
     significance: significanceOf(development.score),
     independentSources: Math.max(arrivals.length, independentReports(listed).length),
-    follows: story ? story.follows : (earlier?.story.id ?? null),
+    follows: story ? story.follows : (earlier?.story.id ?? follows ?? null),
     withdrawnAt: isRestored ? null : (story?.withdrawnAt ?? (isShown ? null : now)),
   };
   const status = isShown ? 'published' : 'lapsed';

@@ -1,13 +1,18 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 import { isSequel } from '@evenbrief/core/editorial/sequel';
-import { contentTerms, coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
+import {
+  allTerms,
+  contentTerms,
+  coverage,
+  readSentence,
+} from '@evenbrief/core/editorial/text/terms';
 
 import { isNews, isTurn, takesTurn } from '../novelty.ts';
 import { isProspect } from '../prospects.ts';
 import { isWide } from '../ranking/assess.ts';
 import { independentReports } from '../ranking/reprints.ts';
-import { reportsBehind } from './storyText.ts';
+import { bears, isThin, reportsBehind } from './storyText.ts';
 
 import type { Dossier } from './dossier.ts';
 import type { StoryText } from './storyText.ts';
@@ -16,6 +21,8 @@ import type { Line } from '@evenbrief/core/editorial/sift';
 /** So many new facts always get in, so that the rest of the story still says what happened. */
 const PLACES_FOR_NEWS = 2;
 const ECHO_SHARE = 0.8;
+/** A fact with less than this of its words already in a story does not say the same again. */
+const FRESH_SHARE = 0.4;
 
 /** "Dozens" neither corrects a count nor is corrected by one. */
 const VAGUE_AMOUNTS = /\b(?:tens|dozens|hundreds|thousands|millions|billions)\b/gi;
@@ -148,10 +155,7 @@ function bestFacts(
 ): Line[] {
   const firstReported = (line: Line): number =>
     reportsBehind(line, dossier.reports)[0]?.at ?? Infinity;
-  // A headline falls if no fact keeps one of its sources listed.
-  const bearing = facts.filter(
-    (fact) => reportsBehind(fact, reportsBehind(headline, dossier.reports)).length > 0
-  );
+  const bearing = facts.filter((fact) => bears(fact, headline));
   const [founding] = (bearing.length > 0 ? bearing : facts).toSorted(
     (a, b) => firstReported(a) - firstReported(b)
   );
@@ -175,6 +179,7 @@ function bringsOutcome({ headline }: StoryText, added: Line[], current: StoryTex
 /** Whether a draft's headline shows that the event has moved on, and is not just a side of it. */
 function supersedes({ headline, facts }: StoryText, current: Line, dossier: Dossier): boolean {
   if (echoes(headline, current.text)) return false;
+  const isLookingAhead = isProspect(headline.text) && !isProspect(current.text);
   const newsrooms = newsroomsBehind(headline, dossier);
   const hasTurned = takesTurn(readSentence(headline.text), [readSentence(current.text)]);
   if (!isWide(dossier.development.assessment)) {
@@ -182,7 +187,7 @@ function supersedes({ headline, facts }: StoryText, current: Line, dossier: Doss
       isNewLine(headline, dossier) && (hasTurned || newsrooms >= newsroomsBehind(current, dossier))
     );
   }
-  return headline.text !== facts[0]?.text && (newsrooms > 1 || hasTurned);
+  return !isLookingAhead && headline.text !== facts[0]?.text && (newsrooms > 1 || hasTurned);
 }
 
 /** Updates a story in place. Facts that stay keep their words, so that a reader sees only what is new. */
@@ -210,6 +215,9 @@ export function mergeDraft(
     fresh.push({ ...draft.headline, text: draft.headline.text.replace(/\.?$/, '.') });
     candidates.push(...fresh.slice(-1));
   }
+  const bearsHeadline = (fact: Line): number => Number(bears(fact, draft.headline));
+  if (!candidates.slice(0, PLACES_FOR_NEWS).some(bearsHeadline))
+    candidates.sort((a, b) => bearsHeadline(b) - bearsHeadline(a));
   const added = candidates.slice(
     0,
     Math.max(PLACES_FOR_NEWS, LIMITS.maxFacts - corrected.facts.length)
@@ -235,6 +243,13 @@ export function mergeDraft(
   const overtaken = corrected.facts.filter((fact) => !standing.includes(fact));
   facts.push(...[...spare, ...overtaken].slice(0, Math.max(0, LIMITS.minFacts - facts.length)));
 
+  if (isThin({ headline: current.headline.text, facts: facts.map(({ text }) => text) })) {
+    const said = allTerms(facts.map(({ text }) => readSentence(text)));
+    const isFresh = ({ text }: Line): boolean =>
+      coverage(readSentence(text).terms, said) < FRESH_SHARE;
+    facts.push(...spare.filter(isFresh).slice(0, 1));
+  }
+
   // One new figure can take the place of two facts. The story then waits for more.
   if (facts.length < Math.min(LIMITS.minFacts, current.facts.length))
     return { ...current, news: [] };
@@ -243,11 +258,12 @@ export function mergeDraft(
   // An edit that took the headline away left the first remaining fact in its place.
   const isMakeshift =
     current.corrections.length > 0 && current.headline.text === current.facts[0]?.text;
-  const headline = (
+  const headlines = (
     hasMovedOn || isMakeshift
       ? [draft.headline, current.headline]
       : [current.headline, draft.headline]
-  ).find((each) => !isOutdated(each, merged));
+  ).filter((each) => !isOutdated(each, merged));
+  const headline = headlines.find((each) => facts.some((fact) => bears(fact, each)));
   return {
     ...merged,
     headline: headline ?? { ...current.headline, evidence: [] },

@@ -1,10 +1,11 @@
 import { chooseReports } from './chooseReports.ts';
+import { findKinship } from './retellings.ts';
 import { gistOf, isNear, loadTold } from './toldStories.ts';
-import { whyNotToDraft } from './whyNotToDraft.ts';
 
 import type { Database } from '../../storage/database.ts';
 import type { EventReport } from '../eventReports.ts';
 import type { Dossier } from './dossier.ts';
+import type { Kinship } from './retellings.ts';
 
 const REPORTS_COMPARED = 8;
 
@@ -12,8 +13,8 @@ export const NOTHING_NEW = 'the reports hold nothing new.';
 
 export interface Plan {
   dossier: Dossier;
-  /** Why the model is not asked. There are then no reports. */
-  declined: string | undefined;
+  kinship: Kinship;
+  /** None if it is declined. */
   reports: EventReport[];
   maxStories: 1;
 }
@@ -28,24 +29,33 @@ export async function planDrafts(db: Database, dossiers: Dossier[]): Promise<Pla
     dossiers.filter(mayRetell).map(({ development }) => development)
   );
 
-  function whyDeclined(dossier: Dossier, reports: EventReport[]): string | undefined {
-    if (!dossier.story && reports.length === 0) return NOTHING_NEW;
-    if (!mayRetell(dossier)) return undefined;
-    const { id, happenedAt, assessment } = dossier.development;
+  function kinshipOf(dossier: Dossier, reports: EventReport[]): Kinship {
+    if (!dossier.story && reports.length === 0) return { declined: NOTHING_NEW };
+    if (!mayRetell(dossier)) return {};
+    const { id, score, happenedAt, assessment } = dossier.development;
     const gist = gistOf(reports.slice(0, REPORTS_COMPARED));
     const near = told.filter((story) => isNear(dossier.development, story));
-    const reason = whyNotToDraft(dossier, reports, gist, near);
+    const kinship = findKinship(dossier, reports, gist, near);
     // The rest of the batch must not retell this one either.
-    if (!reason) {
+    if (!kinship.declined) {
       const { scope, country, arrivals } = assessment;
-      told.push({ ...gist, id, scope, country, at: happenedAt, newsrooms: arrivals.length });
+      told.push({
+        ...gist,
+        id,
+        scope,
+        country,
+        at: happenedAt,
+        newsrooms: arrivals.length,
+        isShown: false,
+        significance: score,
+      });
     }
-    return reason;
+    return kinship;
   }
 
   return dossiers.map((dossier) => {
     const reports = chooseReports(dossier);
-    const declined = whyDeclined(dossier, reports);
-    return { dossier, declined, reports: declined ? [] : reports, maxStories: 1 };
+    const kinship = kinshipOf(dossier, reports);
+    return { dossier, kinship, reports: kinship.declined ? [] : reports, maxStories: 1 };
   });
 }

@@ -1,3 +1,4 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
 import { toSource } from '@evenbrief/core/editorial/checkDraft';
 import { MAX_SOURCES } from '@evenbrief/core/editorial/evidence';
 import { leadingFact } from '@evenbrief/core/editorial/wording/wording';
@@ -25,6 +26,16 @@ export function reportsBehind(line: Line, reports: EventReport[]): EventReport[]
   return reports.filter(({ url }) => urls.includes(url));
 }
 
+/** A headline falls unless some fact keeps one of its sources listed. */
+export function bears(fact: Line, headline: Line): boolean {
+  return urlsOf(fact).some((url) => urlsOf(headline).includes(url));
+}
+
+/** One of its two facts is its headline, so its card has a single bullet. */
+export function isThin({ headline, facts }: Pick<StoryRow, 'headline' | 'facts'>): boolean {
+  return facts.length === LIMITS.minFacts && facts.some((fact) => fact.startsWith(headline));
+}
+
 export function textOf(story: TextColumns & { corrections?: Correction[] }): StoryText {
   return {
     headline: { text: story.headline, evidence: story.headlineEvidence },
@@ -42,7 +53,11 @@ export function columnsOf(
   const turns = text.facts
     .flatMap((fact) => urlsOf(fact).map((url, turn) => ({ fact, url, turn })))
     .sort((a, b) => a.turn - b.turn);
-  const listed = [...new Set(turns.map(({ url }) => url))].slice(0, MAX_SOURCES);
+  const needed = [
+    ...turns.filter(({ turn }) => turn === 0),
+    ...turns.filter(({ url }) => urlsOf(text.headline).includes(url)).slice(0, 1),
+  ];
+  const listed = [...new Set([...needed, ...turns].map(({ url }) => url))].slice(0, MAX_SOURCES);
   const kept = turns.filter(
     (each) =>
       listed.includes(each.url) &&

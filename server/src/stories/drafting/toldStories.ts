@@ -1,6 +1,6 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
 import { readSentence } from '@evenbrief/core/editorial/text/terms';
-import { and, between, eq, inArray, or } from 'drizzle-orm';
+import { and, between, eq, inArray, isNull, or } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
 import { stories } from '../../storage/schema/stories.ts';
@@ -31,6 +31,9 @@ export interface Told extends Gist {
   country: string | null;
   at: Date;
   newsrooms: number;
+  /** Not so if it was withdrawn, or is only about to be drafted. */
+  isShown: boolean;
+  significance: number;
 }
 
 const gists = new LRUCache<string, Gist>({ max: 3000 });
@@ -79,6 +82,8 @@ export async function loadTold(db: Database, wanted: Development[]): Promise<Tol
       scope,
       country,
       updatedAt,
+      significance: stories.significance,
+      isShown: isNull(stories.withdrawnAt).mapWith(Boolean),
       at: publishedAt,
       newsrooms: stories.independentSources,
     })

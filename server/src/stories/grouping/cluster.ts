@@ -11,8 +11,10 @@ import type { Token } from '@evenbrief/core/editorial/text/tokens';
 
 const LEAD_LENGTH = 400;
 const OPENING_LENGTH = 120;
-const TERMS_KEPT = 80;
+export const TERMS_KEPT = 80;
 const TITLE_WEIGHT = 2;
+/** A term with more than this of the weightiest one's weight is, as a rule, from a title. */
+export const TITLE_TERM_SHARE = 0.55;
 const NAME_WEIGHT = 1.5;
 /** Each country that an article points to is a term too: this mark and its code. */
 export const COUNTRY_MARK = '~';

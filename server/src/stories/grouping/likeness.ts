@@ -1,5 +1,6 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
 
+import { circumstantialLikeness, shareName } from './circumstances.ts';
 import {
   COUNTRY_MARK,
   isSubject,
@@ -7,11 +8,14 @@ import {
   NAMED_BY_TITLE,
   PLACED_BY_TITLE,
   RARE_EVENT_MARK,
+  TERMS_KEPT,
+  TITLE_TERM_SHARE,
 } from './cluster.ts';
 
 import type { Cluster } from './cluster.ts';
 
-const LOOSENESS_COST = 0.5;
+/** Among few events, long reports that differ are mostly of neighbouring ones. */
+const LOOSENESS_COST = { usual: 0.5, ifQuietAndLong: 0.9 };
 /** What a day or more between two clusters takes from their likeness. */
 const TIME_COST = 0.1;
 /** Two earthquakes, or two cuts in interest rates, differ in little but the place. */
@@ -20,8 +24,7 @@ const OTHER_COUNTRY_COST = 0.25;
 const OTHER_NAMES_COST = 0.4;
 /** A farm bill and a defence bill, passed by one senate, differ in little but the subject. */
 const OTHER_SUBJECT_COST = 1.2;
-/** A term with more than this of the weightiest one's weight is, as a rule, from a title. */
-const TITLE_TERM_SHARE = 0.55;
+const CLEARLY_OTHER_SUBJECT = 0.15;
 /** So many shared details, such as a sum and a vote count, show one subject whatever the titles. */
 const ENOUGH_DETAILS = 2;
 /** One town or leader makes news on many subjects, so a word of a name shows less. */
@@ -38,6 +41,8 @@ const LARGE_EVENT = 3;
 const QUIET_ALLOWANCE = 0.16;
 const BUSY_EVENTS = 400;
 const TERMS_FOR_FULL_ALLOWANCE = 0.1;
+/** How many terms a title with one line has, and one with a paragraph. */
+const TERMS_OF = { brief: 20, long: 32 };
 
 interface Yardstick {
   meaningWeight: number;
@@ -45,7 +50,7 @@ interface Yardstick {
   rarity(term: string): number;
 }
 
-function meaningLikeness(a: Cluster, b: Cluster): number {
+function meaningLikeness(a: Cluster, b: Cluster, loosenessCost: number): number {
   let product = 0;
   let squaresA = 0;
   let squaresB = 0;
@@ -59,7 +64,7 @@ function meaningLikeness(a: Cluster, b: Cluster): number {
   const lengths = Math.sqrt(squaresA * squaresB);
   // The centre of a loose cluster is near everything on its subject, so looseness costs it.
   const tightness = lengths / (a.size * b.size);
-  return (product / lengths) * tightness ** LOOSENESS_COST;
+  return (product / lengths) * tightness ** loosenessCost;
 }
 
 /** The cosine of two sets of term weights, less `discount` of what its weightiest term adds. */
@@ -86,12 +91,6 @@ export function termLikeness(
 
 const shareMark = (a: Cluster, b: Cluster, mark: string): boolean =>
   a.terms.keys().some((term) => term[0] === mark && b.terms.has(term));
-
-function shareName(a: Cluster, b: Cluster): boolean {
-  const mentions = (one: Cluster, other: Cluster): boolean =>
-    other.terms.keys().some((term) => term[0] === NAME_MARK && one.terms.has(term.slice(1)));
-  return mentions(a, b) || mentions(b, a);
-}
 
 function areInOtherCountries(a: Cluster, b: Cluster): boolean {
   const [placed, other] = a.terms.has(PLACED_BY_TITLE) ? [a, b] : [b, a];
@@ -145,6 +144,14 @@ function bareTitlesAllowance(a: Cluster, b: Cluster, terms: number): number {
   return BARE_TITLES_ALLOWANCE * bareShare * formed * Math.min(1, terms / TERMS_FOR_FULL_ALLOWANCE);
 }
 
+/** From 0 for reports of a paragraph to 1 for those of a line. */
+function brevityOf({ terms, size }: Cluster): number {
+  if (terms.size >= TERMS_KEPT) return 0;
+  // Each further report repeats some terms.
+  const each = terms.size / size ** 0.75;
+  return Math.max(0, Math.min(1, (TERMS_OF.long - each) / (TERMS_OF.long - TERMS_OF.brief)));
+}
+
 /** How surely two clusters are one event: meaning, names and terms, less the time between them. */
 export function likeness(
   a: Cluster,
@@ -154,24 +161,34 @@ export function likeness(
   const termWeight = 1 - meaningWeight;
   const terms = termLikeness(a.terms, b.terms, rarity, ONE_TERM_DISCOUNT);
   const gap = Math.min(1, Math.abs(a.meanAt - b.meanAt) / DAY_MS);
+  // Among few events, a likeness of meaning on the same day is seldom chance.
+  const fewness = Math.max(0, 1 - openEvents / BUSY_EVENTS);
+  const calm = fewness * (1 - gap);
+  const brevity = Math.max(brevityOf(a), brevityOf(b));
+  const loosenessCost =
+    LOOSENESS_COST.usual + LOOSENESS_COST.ifQuietAndLong * fewness * (1 - brevity);
+  const subjectCost = otherSubjectCost(a, b);
   const sense =
-    meaningWeight * meaningLikeness(a, b) -
-    otherSubjectCost(a, b) -
+    meaningWeight * meaningLikeness(a, b, loosenessCost) -
+    subjectCost -
     (areAboutOtherNames(a, b) ? OTHER_NAMES_COST : 0) -
     TIME_COST * gap;
   const bareAllowance = bareTitlesAllowance(a, b, terms);
   if (areInOtherCountries(a, b)) return sense + bareAllowance - OTHER_COUNTRY_COST;
 
-  // Among few events, a likeness of meaning on the same day is seldom chance.
-  const calm = Math.max(0, 1 - openEvents / BUSY_EVENTS) * (1 - gap);
   const quiet = calm * Math.max(0, meaningWeight - termWeight);
   const quietAllowance =
     quiet &&
     QUIET_ALLOWANCE *
       quiet *
       Math.min(1, termLikeness(a.terms, b.terms, rarity, 1) / TERMS_FOR_FULL_ALLOWANCE);
+  // Chance likenesses of this kind grow quickly with the number of events.
+  const hasText = a.bareTitles + b.bareTitles < a.size + b.size;
+  const trust = hasText && subjectCost < CLEARLY_OTHER_SUBJECT ? brevity * calm ** 4 : 0;
+  const circumstances = trust && trust * circumstantialLikeness(a, b, meaningWeight);
   return (
     sense +
+    circumstances +
     termWeight * terms +
     Math.max(quietAllowance, bareAllowance) +
     (calm && shareMark(a, b, RARE_EVENT_MARK) ? SAME_RARE_EVENT_ALLOWANCE * calm : 0)

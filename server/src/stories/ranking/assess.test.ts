@@ -201,6 +201,30 @@ for (const [name, list, scope, country] of [
   test(`scope: ${name}`, () => assert.partialDeepStrictEqual(weigh(list), { scope, country }));
 }
 
+test('in a large press, a few foreign papers do not make home news global', () => {
+  const title = 'Ohio court upholds a fine';
+  assert.partialDeepStrictEqual(weigh(carriedIn('GB FR IN', title), 40), {
+    scope: 'national',
+    country: 'US',
+  });
+  assert.equal(weigh(carriedIn('US US GB GB FR IN JP CA', title), 40).scope, 'global');
+
+  const url = 'https://post.example/australia-news/tram-fares';
+  assert.match(
+    weigh(carriedIn('GB GB', 'Sydney tram fares rise', { url }), 40).unfit ?? '',
+    /home news/
+  );
+});
+
+test('in a large press, a lone item is slight unless it is an affair of the nation', () => {
+  const titles = ['Senate passes farm bill', 'Ohio diner reopens', 'Astronomers find a comet'];
+  assert.deepEqual(
+    titles.map((title) => weigh(carriedIn('US', title), 40).isSlight),
+    [false, true, true]
+  );
+  assert.equal(weigh(carriedIn('GB', 'Leeds diner reopens'), 40).isSlight, false);
+});
+
 test('a name that fills one country’s news places another country’s report there', () => {
   const abroad = carriedIn('GB', 'Aides say Harlow will pick a judge', { reach: 'national' });
   const names = learnNames(

@@ -38,6 +38,19 @@ const SET_SCORES = /\b(?:[67][-–][0-6]|[0-6][-–][67])(?: ?\([\d/-]+\))?,? [0
 const SPORT_WORDS =
   /\b(?:football(?:er)?|soccer|cricket(?:er)?|rugby|tennis|golf(?:er)?|basketball|baseball|hockey|boxing|athletics|athlete|marathon|sprinter|swimmer|quarterback|touchdown|wicket|inning|batsman|midfielder|goalkeeper|striker|winger|head coach|play-?off|semi-?final|quarter-?final|cup final|tournament|championship|league|hat-trick|equali[sz]er|half-?time|extra time|stoppage time|penalty shoot-?out|scored|unbeaten|relegation|stadium|trophy|gold medal|world record|straight sets|home run|rebound(?=s)|beat(?= .{3,30} \d+[-–]\d+))(?=s?\b)/g;
 
+/** An article's section: its feed's if that is a desk, or else the one desk that its tags name. */
+export function sectionOf(feedSection: string | undefined, tags: string[]): string | null {
+  const named = tags
+    .flatMap((tag) => tag.toLowerCase().split(/ ?[/|>:] ?/))
+    .filter((name) => DESKS.has(name));
+  const isOneDesk = new Set(named.map((name) => DESKS.get(name))).size === 1;
+  return (
+    named.find((name) => DESKS.get(name) === 'sports') ??
+    (isOneDesk && !DESKS.has(feedSection ?? '') ? named[0] : feedSection) ??
+    null
+  );
+}
+
 export function deskOf({ url, section }: Filed): Category | undefined {
   const folders = url.toLowerCase().split('/').slice(3, -1);
   const desks = [...folders.toReversed(), section?.toLowerCase() ?? ''].flatMap(

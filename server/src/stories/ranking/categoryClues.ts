@@ -26,10 +26,10 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
       insurgent insurgency shelling artillery bombardment invasion front-line frontline warplane warship
       drone-strike drone-attack military-aid armed-forces jihadist paramilitary landmine ammunition
       nuclear-weapon chemical-weapon buffer-zone peacekeeper genocide battlefield hamas hezbollah idf
-      houthi isis islamic-state nato gaza peace-deal peace-talks`,
+      houthi isis islamic-state nato gaza sectarian peace-deal peace-talks`,
     hints: `military army soldier navy forces offensive fighter weapons arms hostage bomb bombing attack
       strikes clash fighting seize capture defence defense drills regime overthrow topple ukraine
-      israeli siege drone`,
+      israeli siege drone occupied violence`,
   },
   crime: {
     sure: `arrest murder murderer homicide manslaughter jail sentenced convict conviction prosecutor
@@ -37,10 +37,12 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
       smuggling trafficking gunman shooter shooting killer jury juror rape raping rapist arson cartel gang
       cocaine heroin kidnap kidnapping abduct indict indictment manhunt bribery laundering felony
       sexual-assault sex-offender paedophile stalking stalker scam scammer extortion embezzlement
-      detective crime criminal charged-with shot-dead death-sentence bail extradition mugshot`,
+      detective crime criminal charged-with shot-dead death-sentence bail extradition mugshot
+      fires-shot fired-shot shots-fired open-fire opened-fire bomb-threat espionage`,
     hints: `police charge trial court judge prison prisoner inmate accuse allegedly assault abuse victim
       stolen steal stole investigation investigator officer sheriff fbi killing shot terrorist terror
-      corruption custody plead verdict sentence execution raid missing body knife gun offence`,
+      corruption custody plead verdict sentence execution raid knife gun offence
+      violent`,
   },
   disaster: {
     sure: `earthquake quake aftershock tsunami flood floodwater hurricane typhoon cyclone tornado
@@ -48,17 +50,17 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
       derail derailment capsize shipwreck stampede snowstorm blizzard sinkhole storm crash collision
       accident aground blackout heatwave snowfall rescuer drown pile-up gas-leak`,
     hints: `fire explosion blast evacuate evacuation rescue collapse snow rain weather winds injured
-      trapped missing survivor crush sink sank wreckage debris emergency search toll overturn climber
-      hiker power-cut outage lifeboat coastguard fatal hit-by`,
+      trapped missing survivor crush sink sank wreckage debris emergency search overturn climber
+      hiker power-cut outage lifeboat coastguard fatal hit-by injuries overboard death-toll`,
   },
   business: {
     sure: `economy economic inflation recession gdp profit revenue earnings merger takeover acquisition
       buyout tariff investor shareholder stocks stock-market wall-street retailer bankruptcy insolvency
       unemployment layoff redundancy interest-rate central-bank federal-reserve mortgage bitcoin
       cryptocurrency crypto antitrust carmaker automaker insurer lender ipo trade-war trade-deal
-      free-trade house-price job-cut export payroll hedge-fund private-equity manufacturer
+      free-trade house-price job-cut jobless payroll hedge-fund private-equity manufacturer
       manufacturing business currency bond dividend`,
-    hints: `company firm shares stock market bank trade price sales sale jobs import factory airline
+    hints: `company firm shares stock market bank trade price sales sale jobs import export factory airline
       store supermarket ceo executive union wage pay tax deal billion billionaire customer consumer
       industry invest investment growth debt loan fund subsidy workers strike cost rates oil steel
       brand chain buy sell finance financial fee bills regulator hiring`,
@@ -118,7 +120,7 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
       oscar grammy emmy bafta golden-globe box-office comedian comedy musical musician cinema broadway
       netflix sitcom sequel tv-show tv-series video-game songwriter filmmaker painter booker eurovision`,
     hints: `singer rapper actor actress festival television tv presenter music band tour star hollywood
-      artist art author book award prize exhibition painting show series stage drama documentary studio
+      artist art author book award prize exhibition painting series stage drama documentary studio
       premiere streaming`,
   },
   celebrity: {
@@ -129,7 +131,7 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
   },
 };
 /** Figures of speech, and names that hold a clue word. */
-const NO_CLUES = `under-fire open-fire opened-fire culture-war price-war bidding-war star-wars
+const NO_CLUES = `under-fire culture-war price-war bidding-war star-wars
   crown-prince royal-commission royal-mail royal-navy first-class landslide-victory landslide-win storm-out flood-of`;
 
 const WEIGHTS = new Map<string, [Category, number][]>(

@@ -17,20 +17,24 @@ export const CATEGORY_EXAMPLES: Partial<Record<Category, string>> = {
     Navy and air force hold military drills near a disputed border; Militants ambush soldiers;
     Army reports its war casualties; Aid cannot reach people displaced by fighting;
     Nuclear weapons programme and missile test; Regime falls to insurgents in a civil war;
-    Suicide bombing claimed by an armed group; Prisoners of war are exchanged`,
+    Suicide bombing claimed by an armed group; Prisoners of war are exchanged;
+    Sectarian or tribal clashes kill dozens; Bomb kills an official in occupied territory`,
   crime: `Man arrested and charged with murder; Police hunt a gunman after a shooting;
     Jury finds the defendant guilty at trial; Woman jailed for fraud; Teenager stabbed in a street attack;
     Officers seize drugs from a smuggling gang; Thieves steal goods in a robbery;
     Former official accused of bribery and corruption; Man accused of rape and sexual abuse;
     Detectives investigate after a body is found; Court hears how the victim was killed;
     Prosecutors seek a long prison sentence; Arson attack treated as a hate crime;
-    Police appeal over a missing person; Gang violence and kidnappings; Inmate is executed`,
+    Police appeal over a missing person; Gang violence and kidnappings; Inmate is executed;
+    Officers open fire on a suspect; Police clear a building after a threat; Terrorism suspect faces trial;
+    Foreign national charged with spying or arms trafficking; Passenger assaulted and badly hurt`,
   disaster: `Earthquake destroys buildings; Storm brings high winds, power cuts and travel disruption;
     Floods force thousands from their homes; Wildfire spreads and residents are evacuated;
     Volcano erupts; Plane crashes, killing those on board; People injured in a road crash;
     Child dies after being hit by a car; Train derails; Boat sinks and passengers drown;
     Explosion and fire at a building; Rescuers search for missing climbers;
-    Forecasters issue a warning of heavy snow; Workers trapped after a collapse; Person killed by an animal`,
+    Forecasters issue a warning of heavy snow; Workers trapped after a collapse; Person killed by an animal;
+    Inquest hears that a man died in a fall; Wreckage and bodies are recovered from the sea`,
   business: `Company agrees to buy a rival; Firm reports profits and its shares rise;
     Central bank changes interest rates; Inflation and consumer prices rise; Employers add jobs as wages grow;
     Manufacturer cuts jobs and closes a factory; Workers strike over pay; New tariffs and export restrictions;

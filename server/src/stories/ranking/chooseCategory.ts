@@ -19,6 +19,8 @@ const WEIGHT_OF_LEAD = 0.4;
 const FEW_CLUES = 0.4;
 /** A category that is this much closer in meaning than another gets e times its votes. */
 const CLEAR_LEAD = 0.04;
+/** Meaning casts all its votes when the closest category is this far ahead of the average. */
+const SURE_LEAD = 0.15;
 
 type Drafted = Pick<CheckedStory, 'headline' | 'facts' | 'category'>;
 type Examples = { category: Category; vectors: Float32Array[] }[];
@@ -49,13 +51,14 @@ function cosine(a: Float32Array, b: Float32Array): number {
 async function scoreMeaning(text: string, embedder: Embedder): Promise<CategoryScores> {
   const examples = await embedExamples(embedder);
   const [story = new Float32Array()] = await embedder.embed([text]);
-  return new Map(
-    examples.map(({ category, vectors }) => {
-      const cosines = vectors.map((vector) => cosine(story, vector)).sort((a, b) => b - a);
-      const likeness = (sum(cosines.slice(0, 2)) + sum(cosines) / cosines.length) / 3;
-      return [category, Math.exp(likeness / CLEAR_LEAD)];
-    })
-  );
+  const likenesses = examples.map(({ vectors }) => {
+    const cosines = vectors.map((vector) => cosine(story, vector)).sort((a, b) => b - a);
+    return (sum(cosines.slice(0, 2)) + sum(cosines) / cosines.length) / 3;
+  });
+  const lead = Math.max(...likenesses) - sum(likenesses) / likenesses.length;
+  const odds = likenesses.map((likeness) => Math.exp(likeness / CLEAR_LEAD));
+  const scale = Math.min(1, lead / SURE_LEAD) / sum(odds);
+  return new Map(examples.map(({ category }, index) => [category, scale * (odds[index] ?? 0)]));
 }
 
 /**
@@ -89,7 +92,7 @@ export async function chooseCategory(
   const lines = new Set([headline, ...reports.slice(0, 3).map(({ title }) => title), facts[0]]);
   // Grouping reports an embedder that cannot run. A story need not wait for it.
   const meaning = await scoreMeaning([...lines].join('. '), embedder).catch(() => new Map());
-  cast(meaning, VOTES.meaning / sum(meaning.values()));
+  cast(meaning, VOTES.meaning);
 
   if (reports.some(({ title }) => isDeadly(title))) votes.delete('sports');
   return bestCategory(votes);

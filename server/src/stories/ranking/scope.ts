@@ -128,6 +128,7 @@ function isCarriedAbroad(country: string, reports: Report[], press: Press): bool
       return true;
   }
 
+  if (isLarge(press) && foreignCountries < 2) return false;
   return CARRIED_ABROAD.some(
     ({ publishers, countries }) =>
       abroad.length >= publishers * homes.length &&

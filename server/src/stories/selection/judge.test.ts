@@ -58,3 +58,15 @@ test('one of the most covered events gets into a full day whatever its score', (
     judge({ at: 1, score: 25, newsrooms, isAdmitted: false }, day, 1).isAdmitted;
   assert.deepEqual([withNewsrooms(3), withNewsrooms(6)], [false, true]);
 });
+
+test('a slight item is filler as soon as its pool has news that newsrooms share', () => {
+  const slight: Contender = { at: 1, score: 15, newsrooms: 1, isAdmitted: false };
+  const among = (newsrooms: number): boolean =>
+    judge(
+      slight,
+      Array<Contender>(2).fill({ at: 0, score: 20, newsrooms, isAdmitted: true }),
+      1,
+      true
+    ).isAdmitted;
+  assert.deepEqual([among(1), among(2)], [true, false]);
+});
