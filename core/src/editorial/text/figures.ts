@@ -94,6 +94,9 @@ function readAmount(words: string[], start: number): { amount: number; end: numb
   return { amount: Number((total + group).toPrecision(14)), end };
 }
 
+export const mayStartFigure = (word: string): boolean =>
+  CURRENCY_SIGNS.has(word) || readFigure([word], 0) !== null;
+
 /** The figure that starts at `words[start]`, if one does, and the index after its last word. */
 export function readFigure(words: string[], start: number): { figure: Figure; end: number } | null {
   const found = (

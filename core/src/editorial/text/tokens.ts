@@ -1,6 +1,7 @@
 import { foldText } from '../../filtering/phrases.ts';
-import { readFigure } from './figures.ts';
-import { CALENDAR_WORDS, termOf } from './vocabulary.ts';
+import { mayStartFigure, readFigure } from './figures.ts';
+import { remembering } from './remembering.ts';
+import { CALENDAR_WORDS, REMEMBERED_WORDS, termOf } from './vocabulary.ts';
 import { wordSet } from './wordList.ts';
 
 import type { Figure } from './figures.ts';
@@ -43,6 +44,7 @@ const SPELLINGS: [RegExp, string][] = [
 const CLAUSE_ENDS = wordSet(`, ; : ( ) — and but while whereas although though after before because
   when which who despite`);
 const ALSO_VERBS = wordSet('may march');
+const REMEMBERED_TEXTS = 500;
 
 function wordToken(written: string, word: string): Token {
   const isCapitalised = written[0] !== written[0]?.toLowerCase();
@@ -53,26 +55,39 @@ function wordToken(written: string, word: string): Token {
   return { written, word, term, kind: isCapitalised && term ? 'capitalised' : 'word' };
 }
 
-export function tokenise(text: string): Token[] {
+const readPiece = remembering(REMEMBERED_WORDS, (written) => {
+  const word = /[À-ỿ]/.test(written) ? foldText(written) : written.toLowerCase();
+  return { token: wordToken(written, word), isNumeric: mayStartFigure(word) };
+});
+
+const readTokens = remembering(REMEMBERED_TEXTS, (text): Token[] => {
   const respelled = SPELLINGS.reduce((result, [from, to]) => result.replace(from, to), text);
-  const pieces = respelled.match(TOKEN) ?? [];
-  const words = pieces.map((piece) =>
-    /[À-ỿ]/.test(piece) ? foldText(piece) : piece.toLowerCase()
-  );
+  const written = respelled.match(TOKEN) ?? [];
+  const pieces = written.map(readPiece);
+  const words = pieces.map(({ token }) => token.word);
 
   const tokens: Token[] = [];
-  for (let at = 0; at < words.length;) {
-    const word = words[at] ?? '';
-    const { figure, end = at + 1 } = readFigure(words, at) ?? {};
-    const written = pieces.slice(at, end).join(' ');
-    tokens.push(
-      figure
-        ? { written, word, term: `#${figure.value}`, kind: 'figure', figure }
-        : wordToken(written, word)
-    );
-    at = end;
-  }
+  let figureEnd = 0;
+  pieces.forEach(({ token, isNumeric }, at) => {
+    if (at < figureEnd) return;
+    const found = isNumeric && readFigure(words, at);
+    if (!found) return void tokens.push(token);
+    const { figure, end } = found;
+    tokens.push({
+      written: written.slice(at, end).join(' '),
+      word: token.word,
+      term: `#${figure.value}`,
+      kind: 'figure',
+      figure,
+    });
+    figureEnd = end;
+  });
   return tokens;
+});
+
+/** Each token is an object of its own, because the checks tell two uses of a word apart by identity. */
+export function tokenise(text: string): Token[] {
+  return readTokens(text).map((token) => ({ ...token }));
 }
 
 export function endsClause(token: Token): boolean {

@@ -1,5 +1,6 @@
 import { stemmer } from 'stemmer';
 
+import { remembering } from './remembering.ts';
 import { wordGroups, wordSet } from './wordList.ts';
 
 export const ARTICLES = wordSet('a an the');
@@ -66,22 +67,15 @@ const SHARED_STEMS = new Map(
   ])
 );
 
-const REMEMBERED_TERMS = 20_000;
-const termsByWord = new Map<string, string>();
+/** About the vocabulary of a fortnight's news. */
+export const REMEMBERED_WORDS = 50_000;
 
 /** What a lower-case word shares with its other forms and plain synonyms. Empty for a stop word. */
-export function termOf(word: string): string {
-  let term = termsByWord.get(word);
-  if (term === undefined) {
-    const isStopWord =
-      AUXILIARIES.has(word) || PREPOSITIONS.has(word) || OTHER_STOP_WORDS.has(word);
-    const root = stem(word);
-    term = isStopWord ? '' : (SHARED_STEMS.get(root) ?? root);
-    if (termsByWord.size >= REMEMBERED_TERMS) termsByWord.clear();
-    termsByWord.set(word, term);
-  }
-  return term;
-}
+export const termOf = remembering(REMEMBERED_WORDS, (word): string => {
+  if (AUXILIARIES.has(word) || PREPOSITIONS.has(word) || OTHER_STOP_WORDS.has(word)) return '';
+  const root = stem(word);
+  return SHARED_STEMS.get(root) ?? root;
+});
 
 export function termSet(words: string): ReadonlySet<string> {
   return new Set([...wordSet(words)].map(termOf).filter(Boolean));
