@@ -29,6 +29,12 @@ export interface Grouping {
   absorbed: Map<number, number>;
 }
 
+interface Entry {
+  event: Cluster;
+  /** The weight that it shares with the event being looked for. Zero between searches. */
+  shared: number;
+}
+
 function canMeet(a: Cluster, b: Cluster): boolean {
   const silence = Math.max(a.firstAt, b.firstAt) - Math.min(a.lastAt, b.lastAt);
   const span = Math.max(a.lastAt, b.lastAt) - Math.min(a.firstAt, b.firstAt);
@@ -37,8 +43,8 @@ function canMeet(a: Cluster, b: Cluster): boolean {
 
 /** The open events, searchable by term. It knows nothing of the database or the clock. */
 export class EventIndex {
-  readonly #events = new Map<number, Cluster>();
-  readonly #byTerm = new Map<string, Map<Cluster, number>>();
+  readonly #events = new Map<number, Entry>();
+  readonly #byTerm = new Map<string, Map<Entry, number>>();
   readonly #meaningWeight: number;
 
   constructor(embedder: Embedder) {
@@ -51,16 +57,18 @@ export class EventIndex {
 
   put(event: Cluster): void {
     this.#remove(event.id);
-    this.#events.set(event.id, event);
+    const entry = { event, shared: 0 };
+    this.#events.set(event.id, entry);
     const length = Math.hypot(...event.terms.values());
     event.terms.forEach((weight, term) => {
-      const holders = this.#byTerm.get(term) ?? new Map<Cluster, number>();
-      this.#byTerm.set(term, holders.set(event, weight / length));
+      const holders = this.#byTerm.get(term) ?? new Map<Entry, number>();
+      if (holders.size === 0) this.#byTerm.set(term, holders);
+      holders.set(entry, weight / length);
     });
   }
 
   forgetSilentBefore(time: number): void {
-    for (const event of this.#events.values()) if (event.lastAt < time) this.#remove(event.id);
+    for (const { event } of this.#events.values()) if (event.lastAt < time) this.#remove(event.id);
   }
 
   /** Adds each article, in the order given, to the event that it reports, or starts one. */
@@ -84,17 +92,19 @@ export class EventIndex {
       }
       this.put(event);
     }
-    const changed = [...new Set(eventOf.values())].flatMap((id) => this.#events.get(id) ?? []);
+    const changed = [...new Set(eventOf.values())].flatMap(
+      (id) => this.#events.get(id)?.event ?? []
+    );
     return { changed, eventOf, absorbed };
   }
 
   #remove(id: number): void {
-    const event = this.#events.get(id);
-    if (!event) return;
+    const entry = this.#events.get(id);
+    if (!entry) return;
     this.#events.delete(id);
-    for (const term of event.terms.keys()) {
+    for (const term of entry.event.terms.keys()) {
       const holders = this.#byTerm.get(term);
-      holders?.delete(event);
+      holders?.delete(entry);
       if (holders?.size === 0) this.#byTerm.delete(term);
     }
   }
@@ -108,25 +118,24 @@ export class EventIndex {
       }))
       .sort((a, b) => b.weight - a.weight);
 
-    const shared = new Map<Cluster, number>();
+    const sharers: Entry[] = [];
     let read = 0;
     for (const { holders, weight } of postings) {
-      holders?.forEach((held, event) =>
-        shared.set(event, (shared.get(event) ?? 0) + weight * held)
-      );
+      holders?.forEach((held, entry) => {
+        if (entry.shared === 0) sharers.push(entry);
+        entry.shared += weight * held;
+      });
       read += holders?.size ?? 0;
       if (read > MAX_POSTINGS_READ) break;
     }
     const best: { event: Cluster; share: number }[] = [];
-    shared.forEach((share, event) => {
-      if (
-        share <= (best[MAX_CANDIDATES - 1]?.share ?? 0) ||
-        event.id === wanted.id ||
-        !canMeet(event, wanted)
-      )
-        return;
-      best.splice(best.findLastIndex((other) => other.share >= share) + 1, 0, { event, share });
-    });
+    for (const entry of sharers) {
+      const { event, shared: share } = entry;
+      entry.shared = 0;
+      const isAmongBest = share > (best[MAX_CANDIDATES - 1]?.share ?? 0);
+      if (isAmongBest && event.id !== wanted.id && canMeet(event, wanted))
+        best.splice(best.findLastIndex((other) => other.share >= share) + 1, 0, { event, share });
+    }
     const least = LEAST_SHARE_OF_BEST * (best[0]?.share ?? 0);
     return best
       .slice(0, MAX_CANDIDATES)

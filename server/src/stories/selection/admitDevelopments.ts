@@ -1,6 +1,6 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { DAY_MS } from '@evenbrief/core/contract/time';
-import { and, between, count, desc, eq, gt, inArray, ne, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, gt, inArray, ne, or, sql } from 'drizzle-orm';
 
 import { bulkInsert } from '../../storage/bulkInsert.ts';
 import { bulkUpsert } from '../../storage/bulkUpsert.ts';
@@ -15,35 +15,42 @@ import type { Context } from '../../services.ts';
 import type { Database } from '../../storage/database.ts';
 import type { Development } from '../../storage/schema/events.ts';
 import type { Contender, Verdict } from './judge.ts';
+import type { SQL } from 'drizzle-orm';
 
 const CANDIDATES_PER_PASS = 2000;
 
 type Pools = Map<string | null, (Contender & { id: string })[]>;
 
+/** The hours of their pools in which these candidates can have rivals. */
+function surroundingsOf(candidates: Development[]): SQL | undefined {
+  const byPoolAndDay = Map.groupBy(
+    candidates,
+    ({ pool, happenedAt }) => `${pool} ${Math.floor(happenedAt.getTime() / DAY_MS)}`
+  );
+  const spans = byPoolAndDay.values().map((group) => {
+    const times = group.map(({ happenedAt }) => happenedAt.getTime());
+    return and(
+      eq(developments.pool, group[0]?.pool ?? ''),
+      between(
+        developments.happenedAt,
+        new Date(Math.min(...times) - DAY_MS),
+        new Date(Math.max(...times) + DAY_MS / 2)
+      )
+    );
+  });
+  return or(...spans);
+}
+
 async function loadPools(db: Database, candidates: Development[]): Promise<Pools> {
-  const times = candidates.map(({ happenedAt }) => happenedAt.getTime());
   const { id, pool, happenedAt, score, status } = developments;
+  const at = sql<number>`round(date_part('epoch', ${happenedAt}) * 1000)`;
   const newsrooms = sql<number>`jsonb_array_length(${developments.assessment} -> 'arrivals')`;
   const rows = await db
-    .select({ id, pool, happenedAt, score, status, newsrooms })
+    .select({ id, pool, at, score, status, newsrooms })
     .from(developments)
-    .where(
-      and(
-        inArray(pool, [...new Set(candidates.flatMap((candidate) => candidate.pool ?? []))]),
-        between(
-          happenedAt,
-          new Date(Math.min(...times) - DAY_MS),
-          new Date(Math.max(...times) + DAY_MS / 2)
-        ),
-        ne(status, 'refused')
-      )
-    )
+    .where(and(surroundingsOf(candidates), ne(status, 'refused')))
     .orderBy(desc(score), id);
-  const contenders = rows.map((row) => ({
-    ...row,
-    at: row.happenedAt.getTime(),
-    isAdmitted: isAdmitted(row),
-  }));
+  const contenders = rows.map((row) => ({ ...row, isAdmitted: isAdmitted(row) }));
   return Map.groupBy(contenders, (contender) => contender.pool);
 }
 
