@@ -28,20 +28,22 @@ const RELATIVE_CLAUSE = new RegExp(
 );
 const PRONOUN = /\b(?:he|she|it|they|him|his|her|its|them|their)\b/;
 
-const OPENS_WITH_ASIDE = /^(?:As|After|When|While|If|Although|Because|Despite|\w+ing) /;
+/** What comes later completes such a beginning. */
+const UNFINISHED =
+  /^(?:As|After|When|While|Although|Because|Despite|\w+ing) |\b(?:[Ii]f|whether|between|both|either)\b|\b(?:said|that)(?: \S+){0,4}$/;
 const CLAUSE_START =
-  /(?<=^.{50,})(?:, (?:wh(?:ich|o|ere)|but|and|with|(?!includ|dur)[a-z]+ing)|(?<!\b(?:days?|hours?|weeks?|months?|years?|comes?|came)),? (?:when|after|because|while|amid|as (?:it|he|she|they|the))) /g;
+  /(?<=^.{50,})(?:, (?:wh(?:ich|o|ere)(?=[^,…]*[^.]\.$)|but|with|(?!includ|dur)[a-z]+ing)|(?<!\b(?:days?|hours?|weeks?|months?|years?|comes?|came)),? (?:when|after|because|while|amid|as (?:it|he|she|they|the))) /g;
 const CREDIT = /\b(?:sa(?:id|ys?)|told|according|hear[ds]|warned|reported|shows?|found)\b/;
 
 const hasMainVerb = (text: string): boolean =>
-  TELLS_OF_AN_ACT.test(text.replace(/,? (?:wh[oi]|that ).*?(?:,|$)/, ''));
+  TELLS_OF_AN_ACT.test(text.replace(/(?:, (?:an?|the) |,? (?:wh[oi]|that )).*?(?:,|$)/g, ''));
 
 /** The sentence cut before each of its later clauses, longest first. A speaker is never cut off. */
 export function beginningsOf(text: string): string[] {
   return [...text.matchAll(CLAUSE_START)]
     .filter(({ index }) => !CREDIT.test(text.slice(index)))
     .map(({ index }) => `${text.slice(0, index)}.`)
-    .filter((start) => hasMainVerb(start) && !OPENS_WITH_ASIDE.test(start))
+    .filter((start) => hasMainVerb(start) && !UNFINISHED.test(start))
     .reverse();
 }
 

@@ -91,7 +91,10 @@ function retoldStory(
   const [closest, , third] = rivals;
   if (!closest) return undefined;
 
-  const isSuspect = closest.likeness >= ALIKE.sameAffair || (third?.likeness ?? 0) >= ALIKE.related;
+  const isInShadow =
+    development.assessment.scope === 'global' && closest.story.newsrooms >= 3 * coverage;
+  const isSuspect =
+    isInShadow || closest.likeness >= ALIKE.sameAffair || (third?.likeness ?? 0) >= ALIKE.related;
   const agreeing = AGREEING[isSuspect ? 'suspect' : 'usual'];
   const newsrooms = newsroomsOf(reports);
   const least = Math.max(agreeing.newsrooms, agreeing.share * newsrooms);

@@ -13,6 +13,8 @@ const MAX_SPAN_MS = 96 * HOUR_MS;
 /** Bounds the work for one article, however many events are open. */
 const MAX_POSTINGS_READ = 250;
 const MAX_CANDIDATES = 5;
+/** So few can all be compared, which finds the report that shares no word with its event. */
+const FEW_EVENTS = 40;
 /** An event that shares less than this of what the best one does is not worth comparing. */
 const LEAST_SHARE_OF_BEST = 0.4;
 const LIKENESS_TO_JOIN = 0.52;
@@ -80,8 +82,8 @@ export class EventIndex {
       let event = match ? combine(match, article) : article;
       eventOf.set(article.id, event.id);
       // Early reports of one event can be too unlike to meet until later ones bridge them.
-      const twin = match && this.#bestMatch(event, LIKENESS_TO_MERGE);
-      if (twin) {
+      let twin = match && this.#bestMatch(event, LIKENESS_TO_MERGE);
+      while (twin) {
         const [larger, smaller] = twin.size >= event.size ? [twin, event] : [event, twin];
         this.#remove(smaller.id);
         absorbed.set(smaller.id, larger.id);
@@ -89,6 +91,8 @@ export class EventIndex {
           for (const [key, id] of ids) if (id === smaller.id) ids.set(key, larger.id);
         }
         event = combine(larger, smaller);
+        twin =
+          this.#events.size <= FEW_EVENTS ? this.#bestMatch(event, LIKENESS_TO_MERGE) : undefined;
       }
       this.put(event);
     }
@@ -111,6 +115,11 @@ export class EventIndex {
 
   /** The few events that share the most weight in rare terms. */
   #candidates(wanted: Cluster): Cluster[] {
+    if (this.#events.size <= FEW_EVENTS) {
+      return [...this.#events.values()].flatMap(({ event }) =>
+        event.id !== wanted.id && canMeet(event, wanted) ? event : []
+      );
+    }
     const postings = [...wanted.terms]
       .map(([term, weight]) => ({
         holders: this.#byTerm.get(term),

@@ -63,7 +63,8 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
     hints: `company firm shares stock market bank trade price sales sale jobs import export factory airline
       store supermarket ceo executive union wage pay tax deal billion billionaire customer consumer
       industry invest investment growth debt loan fund subsidy workers strike cost rates oil steel
-      brand chain buy sell finance financial fee bills regulator hiring`,
+      brand chain buy sell finance financial fee bills regulator hiring bought sold buyer maker owner
+      production administrators shoppers contract spending`,
   },
   technology: {
     sure: `ai artificial-intelligence chatbot chatgpt openai software app smartphone iphone android
@@ -87,7 +88,7 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
       alzheimer nhs medicare medicaid fda cdc patient medicine mental-health public-health
       health-insurance clinical-trial weight-loss life-expectancy gp`,
     hints: `health healthcare hospital cancer doctor nurse medical clinic surgery drug treatment therapy
-      illness symptom diagnosis screening pregnancy abortion recall diet brain heart blood smoking
+      illness symptom diagnosis screening pregnancy abortion recall diet heart blood smoking
       contamination ambulance`,
   },
   environment: {
@@ -104,7 +105,8 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
       poverty lgbtq transgender discrimination birth-rate commuter public-transport dictionary`,
     hints: `student housing homes rent museum train rail railway bus bridge road passenger airport
       resident council community migrant refugee asylum immigration citizenship family children women
-      rights racism holiday tourist tourism population volunteer college travel equal`,
+      rights racism holiday tourist tourism population volunteer college travel equal
+      disabled disability elderly parents benefits language`,
   },
   sports: {
     sure: `football footballer soccer cricket cricketer rugby tennis golf golfer basketball baseball hockey
@@ -127,7 +129,8 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
     sure: `celebrity royal-family duchess princess supermodel socialite paparazzi red-carpet reality-star
       buckingham-palace kensington-palace`,
     hints: `prince royal king queen duke wedding marry marries married divorce engagement dating romance
-      girlfriend boyfriend influencer star singer rapper actor actress`,
+      girlfriend boyfriend influencer star singer rapper actor actress rumor rumour
+      talk-show mansion famous`,
   },
 };
 /** Figures of speech, and names that hold a clue word. */
@@ -167,12 +170,19 @@ function cluesIn(text: string): Set<string> {
   return clues;
 }
 
-/** How strongly the words of these texts point to each category. A word counts once in a text. */
+/**
+ * How strongly the words of these texts point to each category. Several different clues say more
+ * than one that every text repeats.
+ */
 export function scoreClues(texts: [text: string, weight: number][]): CategoryScores {
+  const mentions = new Map<string, number>();
+  for (const [text, weight] of texts)
+    for (const clue of cluesIn(text)) mentions.set(clue, (mentions.get(clue) ?? 0) + weight);
+
   const scores: CategoryScores = new Map();
-  for (const [text, textWeight] of texts) {
-    for (const [category, weight] of [...cluesIn(text)].flatMap((clue) => WEIGHTS.get(clue) ?? []))
-      scores.set(category, (scores.get(category) ?? 0) + textWeight * weight);
+  for (const [clue, count] of mentions) {
+    for (const [category, weight] of WEIGHTS.get(clue) ?? [])
+      scores.set(category, (scores.get(category) ?? 0) + weight * Math.sqrt(count));
   }
   return scores;
 }

@@ -11,12 +11,12 @@ import type { Category } from '@evenbrief/core/contract/categories';
 import type { CheckedStory } from '@evenbrief/core/editorial/types';
 
 /** Each witness shares its votes among the categories. Any two can outvote a third. */
-const VOTES = { model: 0.3, desks: 0.6, words: 1, meaning: 1 };
+const VOTES = { model: 0.25, desks: 0.7, words: 1.2, meaning: 1 };
 const REPORTS_READ = 6;
 const LEAD_LENGTH = 250;
 const WEIGHT_OF_LEAD = 0.4;
-/** Clues that add up to this for each report get half of their votes. */
-const FEW_CLUES = 0.4;
+/** Clues of this weight in every title get half of the words' votes. */
+const FEW_CLUES = 0.7;
 /** A category that is this much closer in meaning than another gets e times its votes. */
 const CLEAR_LEAD = 0.04;
 /** Meaning casts all its votes when the closest category is this far ahead of the average. */
@@ -88,7 +88,7 @@ export async function chooseCategory(
       [text.slice(0, LEAD_LENGTH), WEIGHT_OF_LEAD],
     ])
   );
-  cast(words, VOTES.words / (sum(words.values()) + FEW_CLUES * reports.length));
+  cast(words, VOTES.words / (sum(words.values()) + FEW_CLUES * Math.sqrt(reports.length)));
   const lines = new Set([headline, ...reports.slice(0, 3).map(({ title }) => title), facts[0]]);
   // Grouping reports an embedder that cannot run. A story need not wait for it.
   const meaning = await scoreMeaning([...lines].join('. '), embedder).catch(() => new Map());
