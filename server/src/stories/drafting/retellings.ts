@@ -81,12 +81,12 @@ function retoldStory(
   if (isMajor(development.score)) return undefined;
   const coverage = development.assessment.arrivals.length;
   const isWidelyReported = coverage >= WIDELY_REPORTED;
-  // A small story must not stand in for a much bigger one.
+  // Neither a much smaller story nor, in a backlog, the next day's stands in for a wide one.
+  const canStandIn = ({ story, likeness }: Relative): boolean =>
+    story.at.getTime() < development.happenedAt.getTime() + UPDATE_WINDOW_MS &&
+    (2 * story.newsrooms >= coverage || likeness >= ALIKE.sameNews);
   const rivals = relatives
-    .filter(
-      ({ story, likeness }) =>
-        !isWidelyReported || 2 * story.newsrooms >= coverage || likeness >= ALIKE.sameNews
-    )
+    .filter((relative) => !isWidelyReported || canStandIn(relative))
     .slice(0, STORIES_COMPARED);
   const [closest, , third] = rivals;
   if (!closest) return undefined;
