@@ -1,5 +1,6 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
 import { splitSentences } from '@evenbrief/core/editorial/text/sentences';
+import { countShared } from '@evenbrief/core/editorial/text/terms';
 import { foldedWords } from '@evenbrief/core/filtering/phrases';
 
 import type { Candidate } from './recentNews.ts';
@@ -38,12 +39,12 @@ interface Fingerprint {
 }
 
 function isCopy(a: Fingerprint, b: Fingerprint): boolean {
-  const titleShare = a.title.intersection(b.title).size / Math.max(a.title.size, b.title.size);
+  const titleShare = countShared(a.title, b.title) / Math.max(a.title.size, b.title.size);
   if (titleShare === 1) return true;
   // One publisher may put the same blurb under every title.
   if (a.publisher === b.publisher && titleShare === 0) return false;
   const shorter = Math.min(a.text.size, b.text.size);
-  return shorter >= MIN_COPIED_PAIRS && a.text.intersection(b.text).size >= COPY_SHARE * shorter;
+  return shorter >= MIN_COPIED_PAIRS && countShared(a.text, b.text) >= COPY_SHARE * shorter;
 }
 
 /** The best few by relevance and age, each report once, without what the reader has muted. */

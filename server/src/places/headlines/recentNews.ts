@@ -60,7 +60,8 @@ function spansBetween(since: Date, now: Date): string[] {
 /**
  * Asks the text index for one span after another, newest first, until there is enough. Given a plain
  * range of dates, PostgreSQL reads either every match or the whole week, so `offset 0` keeps that
- * range from it. A query of stop words alone has no nodes, and would match the whole span.
+ * range from it. As a condition of its own, a span lets the index skip all that lies outside it.
+ * A query of stop words alone has no nodes, and would match the whole span.
  */
 function matching(context: Context, query: SQL): Promise<Candidate[]> {
   const since = oldestWanted(context);
@@ -70,7 +71,7 @@ function matching(context: Context, query: SQL): Promise<Candidate[]> {
       with ordinality as spans (span, turn),
     lateral (
       select id, published_at from ${articles}
-      where kind = 'news' and search @@ ((${query}) && span) offset 0
+      where kind = 'news' and search @@ (${query}) and search @@ span offset 0
     ) found
     where numnode(${query}) > 0 and found.published_at > ${since}
     order by turn, found.published_at desc limit ${MAX_MATCHES}`;
