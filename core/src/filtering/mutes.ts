@@ -14,12 +14,12 @@ export interface MuteFilter {
 
 interface Wording {
   spaced: string;
-  words: Set<string>;
+  words: string[];
 }
 
 function readWording(texts: string[]): Wording {
   const spaced = texts.map(spacedWords).join('\n');
-  return { spaced, words: new Set(spaced.split(' ')) };
+  return { spaced, words: [...new Set(spaced.split(' '))] };
 }
 
 // The server tests one story against thousands of readers' keywords.
@@ -76,9 +76,11 @@ export function createMuteFilter(mutes: readonly MuteRule[]): MuteFilter {
     mutes.filter((mute) => mute.kind === kind).map((mute) => mute.value);
   const categories = new Set(valuesOf('category').map(foldText));
   const publishers = new Set(valuesOf('publisher').map(foldText));
-  const keywords = valuesOf('keyword')
-    .map(spacedWords)
-    .map((spaced) => ({ spaced, firstWord: spaced.slice(1, spaced.indexOf(' ', 1)) }));
+  const keywordsByFirstWord = new Map<string, string[]>();
+  for (const keyword of valuesOf('keyword').map(spacedWords)) {
+    const firstWord = keyword.slice(1, keyword.indexOf(' ', 1));
+    keywordsByFirstWord.set(firstWord, [...(keywordsByFirstWord.get(firstWord) ?? []), keyword]);
+  }
 
   const mutesCategory = (name: string): boolean =>
     categories.size > 0 && categories.has(foldText(name));
@@ -86,15 +88,17 @@ export function createMuteFilter(mutes: readonly MuteRule[]): MuteFilter {
     publishers.size > 0 && publishers.has(foldText(name));
   // Looking up a keyword's first word is far quicker than searching the text for it.
   const hasKeyword = ({ spaced, words }: Wording): boolean =>
-    keywords.some((keyword) => words.has(keyword.firstWord) && spaced.includes(keyword.spaced));
+    words.some((word) =>
+      keywordsByFirstWord.get(word)?.some((keyword) => spaced.includes(keyword))
+    );
 
   return {
     mutesCategory,
     mutesPublisher,
-    mutesText: (text) => keywords.length > 0 && hasKeyword(readWording([text])),
+    mutesText: (text) => keywordsByFirstWord.size > 0 && hasKeyword(readWording([text])),
     apply(story) {
       if (mutesCategory(story.category)) return null;
-      if (keywords.length > 0 && hasKeyword(storyWording(story))) return null;
+      if (keywordsByFirstWord.size > 0 && hasKeyword(storyWording(story))) return null;
       return withoutPublishers(story, mutesPublisher);
     },
   };

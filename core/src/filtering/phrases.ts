@@ -1,7 +1,9 @@
 const TOKEN = /[\p{L}\p{N}]+|[^\s\p{L}\p{N}]/gu;
+const PLAIN_WORDS = /^\w+(?: \w+)*$/;
 
 /** The form in which two spellings of a name compare equal, whatever their case or accents. */
 export function foldText(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .replace(/[\u0300-\u036f\p{Cf}]/gu, '')

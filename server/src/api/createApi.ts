@@ -32,8 +32,13 @@ const BODY_LIMIT_BYTES = 160 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
 
 /** A blank parameter, as in `?day=&scope=`, counts as left out. */
-const parseQuery = (query: string): Record<string, string> =>
-  Object.fromEntries([...new URLSearchParams(query)].filter(([, value]) => value !== ''));
+function parseQuery(query: string): Record<string, string> {
+  const parameters: Record<string, string> = {};
+  new URLSearchParams(query).forEach((value, name) => {
+    if (value !== '') parameters[name] = value;
+  });
+  return parameters;
+}
 
 /** Many HTTP clients name a content type on a POST or DELETE that has no body. */
 const ignoreTypeOfEmptyBody: onRequestHookHandler = ({ raw: { headers } }, _reply, done) => {
@@ -53,6 +58,7 @@ export async function createApi(context: Context): Promise<Api> {
     loggerInstance: context.log as FastifyBaseLogger,
     // Request logs would hold addresses and search terms.
     logController: new LogController({ disableRequestLogging: true }),
+    childLoggerFactory: (log) => log,
     trustProxy: context.settings.TRUST_PROXY.length > 0 && context.settings.TRUST_PROXY,
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,

@@ -5,7 +5,7 @@ import { gzip } from 'node:zlib';
 import { applyMutes } from '@evenbrief/core/filtering/mutes';
 import { LRUCache } from 'lru-cache';
 
-import { loadMutes } from './readers.ts';
+import { createMutesLookup } from './readers.ts';
 
 import type { Database } from '../storage/database.ts';
 import type { Edition } from './editions.ts';
@@ -14,8 +14,9 @@ import type { StoriesPage, Story } from '@evenbrief/core/contract/story';
 
 const BYTES_KEPT = 16 * 1024 * 1024;
 const MUTE_LISTS_KEPT = 20_000;
-// Half the work of the default level, for a tenth more bytes.
-const QUICK_GZIP = { level: 3 };
+const OUTCOMES_KEPT = 2000;
+// A third of the default level's work, for a fifth more bytes. One chunk holds a usual day.
+const QUICK_GZIP = { level: 1, chunkSize: 32 * 1024 };
 
 const compress = promisify(gzip);
 
@@ -47,7 +48,9 @@ function serialise({ stories, ...rest }: StoriesPage): Buffer {
 export function createBodyCache(
   db: Database
 ): (edition: Edition, reader: Reader, encoding: Encoding) => Promise<Body> {
+  const mutesOf = createMutesLookup(db);
   const etags = new LRUCache<string, string>({ max: MUTE_LISTS_KEPT });
+  const askedFor = new LRUCache<string, true>({ max: OUTCOMES_KEPT });
   const bodies = new LRUCache<string, Buffer, () => Promise<Buffer>>({
     maxSize: BYTES_KEPT,
     sizeCalculation: (bytes) => bytes.buffer.byteLength,
@@ -60,12 +63,12 @@ export function createBodyCache(
     const knownBytes = knownEtag && bodies.get(knownEtag + encoding);
     if (knownBytes) return { etag: knownEtag, bytes: knownBytes };
 
-    const mutes = await loadMutes(db, reader);
+    const mutes = await mutesOf(reader);
     const stories = applyMutes(edition.page.stories, mutes.filter);
-    const outcome = stories.map(({ id, sources }) => [
-      id,
-      sources.map((source) => source.publisher),
-    ]);
+    const whole = new Set(edition.page.stories);
+    const outcome = stories.map((story) =>
+      whole.has(story) ? story.id : [story.id, story.sources.map(({ publisher }) => publisher)]
+    );
     const etag = `W/"${hash('sha1', edition.tag + JSON.stringify(outcome), 'base64url')}"`;
     etags.set(`${edition.tag} ${mutes.key}`, etag);
 
@@ -73,6 +76,10 @@ export function createBodyCache(
       const json = serialise({ ...edition.page, stories });
       return encoding === 'gzip' ? compress(json, mutes.key ? QUICK_GZIP : {}) : json;
     };
+    // Bodies that only one reader wants would push out those that many share.
+    const isShared = !mutes.key || askedFor.has(etag);
+    askedFor.set(etag, true);
+    if (!isShared) return { etag, bytes: await encode() };
     return { etag, bytes: await bodies.forceFetch(etag + encoding, { context: encode }) };
   };
 }

@@ -18,6 +18,11 @@ export interface Reader {
   storyChanges: number;
 }
 
+interface Mutes {
+  key: Reader['mutesKey'];
+  filter: MuteFilter;
+}
+
 /**
  * Looks up all the requests that arrive together in one query. Nothing is remembered between
  * requests, so a mute or a withdrawal made through another process shows in the very next answer.
@@ -58,15 +63,16 @@ export function createReaderLookup(context: Context): (deviceHash: string) => Pr
   return (deviceHash) => loader.load(deviceHash);
 }
 
-export async function loadMutes(
-  db: Database,
-  reader: Reader
-): Promise<{ key: string | null; filter: MuteFilter }> {
-  const [row] = reader.mutesKey
-    ? await db
-        .select({ key: profiles.mutesKey, mutes: profiles.mutes })
-        .from(profiles)
-        .where(eq(profiles.deviceHash, reader.deviceHash))
-    : [];
-  return { key: row?.key ?? null, filter: createMuteFilter(row?.mutes ?? []) };
+const NO_MUTES: Mutes = { key: null, filter: createMuteFilter([]) };
+
+export function createMutesLookup(db: Database): (reader: Reader) => Promise<Mutes> {
+  const query = db
+    .select({ key: profiles.mutesKey, mutes: profiles.mutes })
+    .from(profiles)
+    .where(eq(profiles.deviceHash, sql.placeholder('deviceHash')))
+    .prepare('mutes');
+  return async ({ mutesKey, deviceHash }) => {
+    const [row] = mutesKey ? await query.execute({ deviceHash }) : [];
+    return row ? { key: row.key, filter: createMuteFilter(row.mutes) } : NO_MUTES;
+  };
 }

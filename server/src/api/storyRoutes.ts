@@ -14,7 +14,7 @@ import { storyFromRow } from '../storage/storyRows.ts';
 import { createBodyCache } from './editionBodies.ts';
 import { createEditionCache } from './editions.ts';
 import { ApiError } from './errors.ts';
-import { loadMutes } from './readers.ts';
+import { createMutesLookup } from './readers.ts';
 import { idParamsSchema, timeZoneSchema } from './route.ts';
 
 import type { Context } from '../services.ts';
@@ -31,6 +31,7 @@ export function registerStoryRoutes(api: Api, context: Context): void {
   const { db } = context;
   const countries = coveredCountries(context.catalog);
   const editionFor = createEditionCache(context);
+  const mutesOf = createMutesLookup(db);
   const bodyFor = createBodyCache(db);
 
   api.get<{ Querystring: z.output<typeof storiesQuerySchema>; Reply: Buffer }>(
@@ -69,7 +70,7 @@ export function registerStoryRoutes(api: Api, context: Context): void {
       if (!row) throw new ApiError(404, 'There is no such story.');
       if (row.withdrawnAt) throw new ApiError(404, 'This story was withdrawn.', 'story_withdrawn');
 
-      const { filter } = await loadMutes(db, reader);
+      const { filter } = await mutesOf(reader);
       const story = filter.apply(storyFromRow(row, context.now()));
       if (!story)
         throw new ApiError(404, "This story is hidden by the reader's mutes.", 'story_muted');

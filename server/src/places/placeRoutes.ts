@@ -3,7 +3,7 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { citiesSchema, headlinesSchema } from '@evenbrief/core/contract/places';
 import { z } from 'zod';
 
-import { loadMutes } from '../api/readers.ts';
+import { createMutesLookup } from '../api/readers.ts';
 import { catalogFeeds } from '../feeds/catalog.ts';
 import { loadGazetteer, regionLabel } from './cities/gazetteer.ts';
 import { locateFeeds } from './cities/localFeeds.ts';
@@ -48,6 +48,7 @@ export async function registerPlaceRoutes(api: Api, context: Context): Promise<v
   const feedCities = new Set(
     catalogFeeds(context.catalog).map(({ city }) => city && nameKey(city))
   );
+  const mutesOf = createMutesLookup(context.db);
   let places: Places | undefined;
   async function loadPlaces(): Promise<Places> {
     const gazetteer = await loadGazetteer();
@@ -100,7 +101,7 @@ export async function registerPlaceRoutes(api: Api, context: Context): Promise<v
           ? await (await loadPlaces()).cityNews({ name: q, region, country })
           : undefined;
       const candidates = ofCity ?? (await newsOn(q));
-      const { filter } = await loadMutes(context.db, reader);
+      const { filter } = await mutesOf(reader);
       return { headlines: chooseHeadlines(candidates, filter, context.now()) };
     }
   );
