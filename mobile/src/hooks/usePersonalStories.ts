@@ -4,22 +4,16 @@ import { feedsOf } from '@/services/personal/feeds/feed';
 import { gatherPersonalStories } from '@/services/personal/mergeStories';
 import { useBuiltStories, useFeedRecords } from '@/stores/feeds';
 import { useFollows } from '@/stores/follows';
-import { useIsLoaded } from '@/stores/savedStore';
 
 import type { PersonalStories } from '@/services/personal/mergeStories';
 
-export function usePersonalStories(): PersonalStories & { isLoaded: boolean } {
+export function usePersonalStories(): PersonalStories {
   const follows = useFollows();
   const { records } = useFeedRecords();
   const { stories } = useBuiltStories();
-  const isLoaded = [
-    useIsLoaded(useFollows),
-    useIsLoaded(useFeedRecords),
-    useIsLoaded(useBuiltStories),
-  ].every(Boolean);
 
   return useMemo(
-    () => ({ ...gatherPersonalStories(feedsOf(follows), records, stories), isLoaded }),
-    [follows, records, stories, isLoaded]
+    () => gatherPersonalStories(feedsOf(follows), records, stories),
+    [follows, records, stories]
   );
 }

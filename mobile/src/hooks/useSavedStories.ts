@@ -17,5 +17,5 @@ export function useSavedStories(): { stories: TaggedStory[]; isLoaded: boolean }
     () => mergePersonalStories(storiesOf([...pages.values()]), personal),
     [pages, personal]
   );
-  return { stories, isLoaded: useIsTimelineRestored() && personal.isLoaded };
+  return { stories, isLoaded: useIsTimelineRestored() };
 }

@@ -66,6 +66,19 @@ test('a full store gives up neither a preference nor a newer day for an older on
   expect(await storedNames('')).toEqual(['cache/day/2027-03-10', 'note']);
 });
 
+test('opening a store writes nothing, unless it was changed while it loaded', async () => {
+  const open = (name: string) =>
+    createSavedStore({
+      ...slot(name),
+      schema: z.object({ count: z.int() }),
+      initial: () => ({ count: 0 }),
+    });
+  const [untouched, changed] = [open('untouched'), open('changed')];
+  changed.setState({ count: 1 });
+  await Promise.all([untouched.load(), changed.load()]);
+  expect(await storedNames('')).toEqual(['changed']);
+});
+
 test('a damaged copy of the preferences is mended from the spare', async () => {
   (await openChoices()).setState({ theme: 'dark' });
   await storedNames('');

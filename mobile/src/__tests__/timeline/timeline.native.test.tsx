@@ -4,6 +4,9 @@ import { getCalendars } from 'expo-localization';
 import { addNetworkStateListener } from 'expo-network';
 import { router } from 'expo-router';
 
+import { queryClient } from '@/services/queryClient';
+import { prefetchTimeline } from '@/services/timeline';
+import { useIsTimelineRestored } from '@/services/timeline/restore';
 import { addMute, removeMute } from '@/stores/preferences';
 import { openSettings } from '@/stores/settingsSheet';
 
@@ -46,6 +49,20 @@ beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-03-10T12:00:00Z') });
   services = await freshInstall();
   serve(bridge);
+});
+
+test('a relaunch draws today’s saved stories before any request, and then asks for new ones', async () => {
+  await prefetchTimeline();
+  queryClient.clear();
+  useIsTimelineRestored.setState(false);
+  testServer.reset();
+  serve(ferry, bridge);
+  const whenIdle = jest.spyOn(globalThis, 'requestIdleCallback').mockReturnValueOnce(0);
+
+  await launch();
+  expect(['GET /stories', 'GET /briefs', 'GET /health'].flatMap(testServer.requests)).toEqual([]);
+  await act(whenIdle.mock.calls[0][0]);
+  expect(await screen.findByText(ferry.headline)).toBeOnTheScreen();
 });
 
 test('pull to refresh brings new stories, and gives the saved feed back after 8 s', async () => {

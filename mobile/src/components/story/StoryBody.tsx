@@ -9,12 +9,14 @@ import { factsRead, markRead } from '@/stores/readingHistory';
 import { correctionsOwed, noteStorySeen, seenWith } from '@/stores/seenLines';
 import { SPACE } from '@/theme';
 import { formatMoment } from '@/utils/formatTime';
+import { isCutByMute } from '@/utils/storyText';
 
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
 import { CorrectionLine } from './CorrectionLine';
 import { Developments } from './Developments';
 import { FactRow } from './FactRow';
+import { MutedFactsNote } from './MutedFactsNote';
 import { SourceList } from './SourceList';
 import { StoryLabels } from './StoryLabels';
 
@@ -70,6 +72,7 @@ export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
           />
         ))}
       </RowGroup>
+      {isCutByMute(story) && <MutedFactsNote />}
       <Developments story={story} />
       <SourceList story={story} />
     </>

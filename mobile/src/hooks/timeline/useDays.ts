@@ -5,7 +5,6 @@ import { addDays } from '@evenbrief/core/contract/time';
 import { useQueries, useQuery } from '@tanstack/react-query';
 
 import { dayQuery } from '@/services/timeline/dayQueries';
-import { useIsTimelineRestored } from '@/services/timeline/restore';
 import { useRetryingDays } from '@/stores/retryingDays';
 import { followDays, storiesOf } from '@/utils/timeline/dayChain';
 
@@ -45,7 +44,7 @@ export function useDays(): Days {
 
   // Older days wait for today's answer, so that a server in trouble gets one request and not seven.
   const first = useQuery(dayQuery(today));
-  const enabled = useIsTimelineRestored() && first.dataUpdatedAt > 0 && !first.isError;
+  const enabled = first.dataUpdatedAt > 0 && !first.isError;
   const olderFailedAt = useQueries({
     queries: days.slice(1).map((day) => ({ ...dayQuery(day), enabled })),
     combine: lastFailure,
