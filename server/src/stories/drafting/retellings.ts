@@ -23,6 +23,8 @@ const STORIES_COMPARED = 3;
 const AGREEING = { usual: { newsrooms: 2, share: 0.3 }, suspect: { newsrooms: 3, share: 0.35 } };
 /** So many newsrooms seldom take up a story that has nothing new. */
 const WIDELY_REPORTED = 7;
+/** Beside a story with so many times its newsrooms, a development is probably a side piece. */
+const OVERSHADOWING = 3;
 
 /** How a development stands to the stories that readers already have. */
 export interface Kinship {
@@ -91,8 +93,7 @@ function retoldStory(
   const [closest, , third] = rivals;
   if (!closest) return undefined;
 
-  const isInShadow =
-    development.assessment.scope === 'global' && closest.story.newsrooms >= 3 * coverage;
+  const isInShadow = closest.story.newsrooms >= OVERSHADOWING * coverage;
   const isSuspect =
     isInShadow || closest.likeness >= ALIKE.sameAffair || (third?.likeness ?? 0) >= ALIKE.related;
   const agreeing = AGREEING[isSuspect ? 'suspect' : 'usual'];

@@ -157,10 +157,11 @@ export function placeEvent(reports: Report[], press: Press): Place {
   const weighing = (least: number): string[] =>
     weighed.flatMap(([code, share]) => (share >= least ? code : []));
   const subjects = weighing(Math.max(MIN_COUNTRY_SHARE, RIVAL_SHARE * (weighed[0]?.[1] ?? 0)));
+  const isHome = (code: string): boolean =>
+    homeShare(code) > 1 / 3 || shareOf(reports, (report) => cluesOf(report).desk === code) >= 0.5;
   const country =
-    subjects.find(
-      (code) => code !== MANY_COUNTRIES && (subjects.length === 1 || homeShare(code) > 1 / 3)
-    ) ?? null;
+    subjects.find((code) => code !== MANY_COUNTRIES && (subjects.length === 1 || isHome(code))) ??
+    null;
 
   const isLocal =
     reports.every(({ reach }) => reach === 'local') &&
