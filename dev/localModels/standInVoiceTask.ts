@@ -1,5 +1,5 @@
 import loadEspeak from '@echogarden/espeak-ng-emscripten';
-import { joinSamples } from '@evenbrief/server/briefs/audio/samples';
+import { joinSamples, mapSamples } from '@evenbrief/server/briefs/audio/samples';
 
 import type { Speech } from '@evenbrief/server/briefs/voice';
 
@@ -14,5 +14,8 @@ espeak.set_rate(WORDS_PER_MINUTE);
 export default function speak(sentence: string): Speech {
   const parts: Int16Array[] = [];
   espeak.synthesize(sentence, (part) => void parts.push(part));
-  return { samples: joinSamples(parts).map((sample) => sample / FULL_SCALE), sampleRate: 22050 };
+  return {
+    samples: mapSamples(joinSamples(parts), (sample) => sample / FULL_SCALE),
+    sampleRate: 22050,
+  };
 }

@@ -1,5 +1,7 @@
 // Loudness as ITU-R BS.1770 defines it: K-weighted power, averaged over the blocks that hold sound.
 
+import { mapSamples } from './samples.ts';
+
 /** The usual level for mono speech. It plays as loud as stereo at -16. */
 const TARGET_LUFS = -19;
 const BLOCK_STEPS = 4;
@@ -43,13 +45,20 @@ function filter(samples: Float32Array, [b0, b1, b2, a1, a2]: Biquad): Float32Arr
 
 const mean = (values: number[]): number => values.reduce((a, b) => a + b, 0) / values.length;
 
+function energyOf(samples: Float32Array): number {
+  let energy = 0;
+  for (let at = 0; at < samples.length; at++) energy += (samples[at] ?? 0) ** 2;
+  return energy;
+}
+
 function measureLufs(samples: Float32Array, sampleRate: number): number {
   const weighted = kWeighting(sampleRate).reduce(filter, samples);
   const stepLength = Math.round(STEP_SEC * sampleRate);
-  const steps = Array.from({ length: Math.ceil(weighted.length / stepLength) }, (_, index) => {
-    const step = weighted.subarray(index * stepLength, (index + 1) * stepLength);
-    return step.reduce((power, sample) => power + sample * sample, 0) / stepLength;
-  });
+  const steps = Array.from(
+    { length: Math.ceil(weighted.length / stepLength) },
+    (_, index) =>
+      energyOf(weighted.subarray(index * stepLength, (index + 1) * stepLength)) / stepLength
+  );
   const blocks = Array.from({ length: Math.max(1, steps.length - BLOCK_STEPS + 1) }, (_, index) =>
     mean(steps.slice(index, index + BLOCK_STEPS))
   );
@@ -67,5 +76,5 @@ function roundOffPeak(sample: number): number {
 export function evenLoudness(samples: Float32Array, sampleRate: number): Float32Array {
   const gain = 10 ** ((TARGET_LUFS - measureLufs(samples, sampleRate)) / 20);
   if (!Number.isFinite(gain)) throw new Error('The voice gave no sound.');
-  return samples.map((sample) => roundOffPeak(sample * gain));
+  return mapSamples(samples, (sample) => roundOffPeak(sample * gain));
 }

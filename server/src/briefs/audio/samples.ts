@@ -14,9 +14,20 @@ export function joinSamples(parts: ArrayLike<number>[]): Float32Array {
   return joined;
 }
 
+/** Several times quicker than a typed array's own `map`. */
+export function mapSamples(
+  samples: Float32Array,
+  change: (sample: number) => number
+): Float32Array {
+  const changed = new Float32Array(samples.length);
+  for (let at = 0; at < samples.length; at++) changed[at] = change(samples[at] ?? 0);
+  return changed;
+}
+
 /** Drops the silence at both ends, but for a margin that keeps soft consonants whole. */
 export function trimSilence(samples: Float32Array, sampleRate: number): Float32Array {
-  const peak = samples.reduce((loudest, sample) => Math.max(loudest, Math.abs(sample)), 0);
+  let peak = 0;
+  for (let at = 0; at < samples.length; at++) peak = Math.max(peak, Math.abs(samples[at] ?? 0));
   const isSound = (sample: number): boolean => Math.abs(sample) > peak * SILENCE_BELOW_PEAK;
   const margin = Math.round(MARGIN_SEC * sampleRate);
   return samples.subarray(

@@ -34,7 +34,8 @@ const clipSeconds = new Counter({
 const encoder = new Piscina<EncodeInput, Uint8Array>({
   filename: new URL('./encodeTask.ts', import.meta.url).href,
   minThreads: 0,
-  maxThreads: 1,
+  // The second starts only for a voice that outruns the first.
+  maxThreads: 2,
   idleTimeout: MINUTE_MS,
   atomics: 'disabled',
 });
@@ -65,17 +66,26 @@ export function createStudio(context: StudioContext): Studio {
     }
   }
 
-  return {
-    async record(text, pauseSec) {
-      const words = spokenForm(text);
-      const name = hash('sha1', JSON.stringify([voice.name, BITRATE_KBPS, pauseSec, words]));
-      const path = mediaPath(context, 'clips', name);
+  async function findOrPerform(text: string, pauseSec: number): Promise<Uint8Array | null> {
+    const words = spokenForm(text);
+    const name = hash('sha1', JSON.stringify([voice.name, BITRATE_KBPS, pauseSec, words]));
+    const path = mediaPath(context, 'clips', name);
 
-      const kept = await readFile(path).catch(() => null);
-      const clip = kept ?? (await performOrSkip(words, pauseSec));
-      if (!clip) return null;
-      if (!kept) await writeMedia(context, path, clip);
-      clipSeconds.inc({ origin: kept ? 'reused' : 'voiced' }, secondsOf(clip));
+    const kept = await readFile(path).catch(() => null);
+    const clip = kept ?? (await performOrSkip(words, pauseSec));
+    if (!clip) return null;
+    if (!kept) await writeMedia(context, path, clip);
+    clipSeconds.inc({ origin: kept ? 'reused' : 'voiced' }, secondsOf(clip));
+    return clip;
+  }
+
+  // A brief's announcements are asked for again with each story that is tried.
+  const clips = new Map<string, Promise<Uint8Array | null>>();
+  return {
+    record(text, pauseSec) {
+      const key = `${pauseSec} ${text}`;
+      const clip = clips.get(key) ?? findOrPerform(text, pauseSec);
+      clips.set(key, clip);
       return clip;
     },
   };
