@@ -44,11 +44,15 @@ const createDatabase = (url: string): Promise<void> =>
     `create database ${pg.escapeIdentifier(nameOf(url))} encoding 'UTF8' template template0`
   );
 
-export function dropDatabase(url: string): Promise<void> {
-  return execute(
-    withName(url, 'postgres'),
-    `drop database if exists ${pg.escapeIdentifier(nameOf(url))} with (force)`
-  );
+export async function dropDatabase(url: string): Promise<void> {
+  const INSUFFICIENT_PRIVILEGE = '42501';
+  const server = withName(url, 'postgres');
+  const drop = `drop database if exists ${pg.escapeIdentifier(nameOf(url))}`;
+  await execute(server, `${drop} with (force)`).catch((error: SetupError) => {
+    if (error.cause !== INSUFFICIENT_PRIVILEGE) throw error;
+    // An ordinary role may not force out autovacuum, which gives way to a plain drop.
+    return execute(server, drop);
+  });
 }
 
 export async function createDatabaseIfMissing(url: string): Promise<void> {
