@@ -88,6 +88,9 @@ function openingOf(report: Report): string {
   return opening.trim();
 }
 
+export const storiesWanted = (assignments: Assignment[]): number =>
+  assignments.reduce((sum, { maxStories }) => sum + maxStories, 0);
+
 export function buildPrompt(assignments: (Assignment & { refused?: Refusal[] })[]): Prompt {
   const shown: Report[] = [];
   const data: PromptData = {
@@ -103,7 +106,7 @@ export function buildPrompt(assignments: (Assignment & { refused?: Refusal[] })[
       refused: assignment.refused,
     })),
   };
-  const stories = assignments.reduce((sum, { maxStories }) => sum + maxStories, 0);
+  const stories = storiesWanted(assignments);
   return {
     shown,
     request: {

@@ -109,6 +109,17 @@ test('two events never share a story, on the server or in one city', async () =>
   assert.deepEqual((await write([city], [mixed])).facts, [[SANK, BOATS]]);
 });
 
+test('an event that a retelling crowded out is asked for again', async () => {
+  const { facts } = await write(
+    [event(FERRY), event(TRAM)],
+    [answer(FERRY_DRAFT, FERRY_DRAFT), answer(TRAM_DRAFT)]
+  );
+  assert.deepEqual(facts, [
+    [SANK, BOATS],
+    [VOTED, COST],
+  ]);
+});
+
 test('a city gets each of its events once', async () => {
   const city = { reports: [FERRY, TRAM], maxStories: 3, subject: 'Tarn' };
   const { facts } = await write([city], [answer(FERRY_DRAFT, FERRY_DRAFT, TRAM_DRAFT)]);

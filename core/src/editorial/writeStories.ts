@@ -3,7 +3,7 @@ import { readAnswer } from './answer.ts';
 import { checkDraft } from './checkDraft.ts';
 import { compareFacts } from './compareFacts.ts';
 import { placeDraft } from './placeDraft.ts';
-import { buildPrompt } from './prompt.ts';
+import { buildPrompt, storiesWanted } from './prompt.ts';
 
 import type { ModelClient } from '../model/modelClient.ts';
 import type { Answer } from './answer.ts';
@@ -78,7 +78,7 @@ async function repair(desks: Desk[], options: WritingOptions): Promise<void> {
 
 /**
  * One model call for all assignments, and one more if `repair` is set and a draft was refused or
- * the answer was cut short. One result per assignment. Rejects with a `ModelError` if the first
+ * the answer ran out of room. One result per assignment. Rejects with a `ModelError` if the first
  * call fails or is unreadable, and with the check's own error if meaning cannot be checked.
  */
 export async function writeStories(
@@ -98,8 +98,10 @@ export async function writeStories(
     if (drafts.length === 0 && !isComplete) {
       throw new ModelError('bad-answer', 'The model’s answer held no story in JSON.');
     }
+    // A small model can use up its list on retellings of the first events.
+    const ranOut = !isComplete || drafts.length >= storiesWanted(staffed);
     const unfinished = staffed.filter((desk) =>
-      desk.refused ? hasRoom(desk) : !isComplete && desk.stories.length === 0
+      desk.refused ? hasRoom(desk) : ranOut && desk.stories.length === 0
     );
     if (options.repair && unfinished.length > 0) await repair(unfinished, options);
   }

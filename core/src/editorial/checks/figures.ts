@@ -132,9 +132,11 @@ function hasOtherSubject(claim: Sentence, claimed: Count, given: Count, all: Cou
   if (claimed.role && given.role && claimed.role !== given.role) return true;
   if (!claimed.isAmount || !given.isAmount) return false;
   if (given.isGap && !COMPARISON.test(claim.text)) return true;
-  const rivals = all.filter(
-    (other) => other.isAmount && other.value !== given.value && other.unit === given.unit
-  );
+  // A clause that is wholly in the figure's own sentence has borrowed from no other.
+  const isAtHome = termsIn(claimed.clause).every((term) => given.sentence.terms.has(term));
+  const rivals = all
+    .filter((other) => other.isAmount && other.value !== given.value && other.unit === given.unit)
+    .filter((other) => !isAtHome || other.sentence === given.sentence);
   return (
     borrowsNoun(claim, claimed, given) ||
     rivals.some(
