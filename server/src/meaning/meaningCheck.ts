@@ -1,8 +1,7 @@
-import { coverage } from '@evenbrief/core/editorial/text/terms';
 import { judgementScore } from '@evenbrief/core/editorial/wording/judgement';
-import { foldText } from '@evenbrief/core/filtering/phrases';
 
 import slantProbe from './slantProbe.json' with { type: 'json' };
+import { isSupported } from './support.ts';
 import teaserProbe from './teaserProbe.json' with { type: 'json' };
 
 import type { ModelThread } from '../models/modelThread.ts';
@@ -12,23 +11,9 @@ import type { MeaningCheck } from '@evenbrief/core/editorial/types';
 const TASK = new URL('./entailmentTask.ts', import.meta.url);
 
 // docs/scorecard.md says how these were chosen.
-const LEAST_SUPPORT = 4.5;
-const PHRASING_WEIGHT = 4;
 const MOST_SLANT = 0.6;
 const JUDGEMENT_WEIGHT = 2;
 const MOST_TEASING = 0.7;
-
-/**
- * The share of the claim's word pairs that the passage has. A free rewording needs the model to be
- * surer than a near copy does.
- */
-function sharedPhrasing(claim: string, passage: string): number {
-  const pairsIn = (text: string): Set<string> => {
-    const words = foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
-    return new Set(words.slice(1).map((word, at) => `${words[at]} ${word}`));
-  };
-  return coverage(pairsIn(claim), pairsIn(passage));
-}
 
 export function readWithModel(thread: ModelThread, input: EntailmentInput): Promise<number[]> {
   return thread.run(TASK, input);
@@ -49,11 +34,7 @@ export function createMeaningCheck(thread: ModelThread): Required<MeaningCheck> 
 
   return {
     supports: (pairs) =>
-      Array.fromAsync(pairs, async ({ passage, claim }) => {
-        const [entailment = 0] = await readWithModel(thread, { passage, claim });
-        const logOdds = Math.log(entailment / (1 - entailment));
-        return logOdds + PHRASING_WEIGHT * sharedPhrasing(claim, passage) >= LEAST_SUPPORT;
-      }),
+      Array.fromAsync(pairs, async (pair) => isSupported(pair, await readWithModel(thread, pair))),
     isSlanted: async (sentence) =>
       (await applyProbe(slantProbe, sentence)) + JUDGEMENT_WEIGHT * judgementScore(sentence) >
       MOST_SLANT,

@@ -1,0 +1,33 @@
+import { splitSentences } from '@evenbrief/core/editorial/text/sentences';
+import { coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
+import { foldText } from '@evenbrief/core/filtering/phrases';
+
+// docs/scorecard.md says how these were chosen.
+const LEAST_ENTAILMENT = 0.75;
+const LEAST_SUPPORT = 14.75;
+const PHRASING_WEIGHT = 8;
+const COVERAGE_WEIGHT = 10;
+
+function wordPairsIn(text: string): Set<string> {
+  const words = foldText(text).match(/[\p{L}\p{N}]+/gu) ?? [];
+  return new Set(words.slice(1).map((word, at) => `${words[at]} ${word}`));
+}
+
+/**
+ * Weighs the entailment model's three chances. A claim that brings words of its own, or is pieced
+ * together from several sentences, needs the model to be surer than a near copy does.
+ */
+export function isSupported(
+  { passage, claim }: { passage: string; claim: string },
+  [entailment = 0, neutral = 1, contradiction = 1]: number[]
+): boolean {
+  const pairs = wordPairsIn(claim);
+  const phrasing = Math.max(
+    ...splitSentences(passage).map((sentence) => coverage(pairs, wordPairsIn(sentence)))
+  );
+  const support =
+    Math.log(entailment / Math.sqrt(neutral * contradiction)) +
+    PHRASING_WEIGHT * phrasing +
+    COVERAGE_WEIGHT * coverage(readSentence(claim).terms, readSentence(passage).terms);
+  return entailment >= LEAST_ENTAILMENT && support >= LEAST_SUPPORT;
+}
