@@ -42,7 +42,7 @@ const hasMainVerb = (text: string): boolean =>
 export function beginningsOf(text: string): string[] {
   return [...text.matchAll(CLAUSE_START)]
     .filter(({ index }) => !CREDIT.test(text.slice(index)))
-    .map(({ index }) => `${text.slice(0, index)}.`)
+    .map(({ index }) => `${text.slice(0, index).replace(/ [–—-]+$/, '')}.`)
     .filter((start) => hasMainVerb(start) && !UNFINISHED.test(start))
     .reverse();
 }

@@ -17,12 +17,13 @@ import { bears, isThin, reportsBehind } from './storyText.ts';
 import type { Dossier } from './dossier.ts';
 import type { StoryText } from './storyText.ts';
 import type { Line } from '@evenbrief/core/editorial/sift';
+import type { Sentence } from '@evenbrief/core/editorial/text/terms';
 
 /** So many new facts always get in, so that the rest of the story still says what happened. */
 const PLACES_FOR_NEWS = 2;
 const ECHO_SHARE = 0.8;
 /** A fact with less than this of its words already in a story does not say the same again. */
-const FRESH_SHARE = 0.4;
+const FRESH_SHARE = 0.35;
 
 /** "Dozens" neither corrects a count nor is corrected by one. */
 const VAGUE_AMOUNTS = /\b(?:tens|dozens|hundreds|thousands|millions|billions)\b/gi;
@@ -38,6 +39,9 @@ const repeats = (line: Line, told: string[]): boolean =>
 /** Stricter than `repeats`, because one word can be all that is new in a headline. */
 const echoes = (headline: Line, earlier: string): boolean =>
   coverage(readSentence(headline.text).terms, readSentence(earlier).terms) > ECHO_SHARE;
+
+const isFresh = (text: string, said: Sentence[]): boolean =>
+  coverage(readSentence(text).terms, allTerms(said)) < FRESH_SHARE;
 
 const figuresOf = (text: string): Set<string> =>
   new Set(contentTerms(text).filter((term) => term.startsWith('#')));
@@ -190,6 +194,17 @@ function supersedes({ headline, facts }: StoryText, current: Line, dossier: Doss
   return !isLookingAhead && headline.text !== facts[0]?.text && (newsrooms > 1 || hasTurned);
 }
 
+/** Each newsroom of a large press opens with the known news, in words of its own. */
+function withoutRetellings(facts: Line[], told: Sentence[]): Line[] {
+  const said = [...told];
+  return facts.filter(({ text }) => {
+    const sentence = readSentence(text);
+    const isWanted = takesTurn(sentence, said) || isFresh(text, said);
+    if (isWanted) said.push(sentence);
+    return isWanted;
+  });
+}
+
 /** Updates a story in place. Facts that stay keep their words, so that a reader sees only what is new. */
 export function mergeDraft(
   current: StoryText,
@@ -204,7 +219,10 @@ export function mergeDraft(
     corrected.facts.every((fact) => compareFacts(fact.text, text) === 'different');
 
   const told = [current.headline, ...corrected.facts].map(({ text }) => readSentence(text));
-  const candidates = fresh.filter(isDifferent);
+  const different = fresh.filter(isDifferent);
+  const candidates = dossier.development.assessment.isLargePress
+    ? withoutRetellings(different, told)
+    : different;
   // A model may give the turn in its headline alone, which has passed the same checks as a fact.
   if (
     candidates.length === 0 &&
@@ -244,10 +262,8 @@ export function mergeDraft(
   facts.push(...[...spare, ...overtaken].slice(0, Math.max(0, LIMITS.minFacts - facts.length)));
 
   if (isThin({ headline: current.headline.text, facts: facts.map(({ text }) => text) })) {
-    const said = allTerms(facts.map(({ text }) => readSentence(text)));
-    const isFresh = ({ text }: Line): boolean =>
-      coverage(readSentence(text).terms, said) < FRESH_SHARE;
-    facts.push(...spare.filter(isFresh).slice(0, 1));
+    const said = facts.map(({ text }) => readSentence(text));
+    facts.push(...spare.filter(({ text }) => isFresh(text, said)).slice(0, 1));
   }
 
   // One new figure can take the place of two facts. The story then waits for more.

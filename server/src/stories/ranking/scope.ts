@@ -176,9 +176,12 @@ export function placeEvent(reports: Report[], press: Press): Place {
   return { scope: isGlobal ? 'global' : 'national', country };
 }
 
-/** Whether a title speaks of the country as a whole, its institutions or its leading figures. */
+/** Whether a national desk filed it, or its title is on the country, its institutions or its leaders. */
 export function isNationwide(report: Report, country: string, press: Press): boolean {
+  const { desk, inTitle } = cluesOf(report);
+  if (inTitle.values().some((code) => code !== country)) return false;
   return (
+    desk === country ||
     WHOLE_NATION.test(report.title) ||
     HOME_INSTITUTIONS[country]?.test(report.title) ||
     countriesOfNames(report, press).includes(country)
