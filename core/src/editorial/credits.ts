@@ -9,7 +9,7 @@ export interface Assertion {
   publisher?: string;
 }
 
-const REPORTED = '(?:has |have )?(?:report(?:s|ed)?|says|said|counted|gave|puts?)';
+const REPORTED = '(?:has |have )?(?:report(?:s|ed)?|says|said|counted|valued|estimated|gave|puts?)';
 const CREDIT_FORMS = [
   /^according to (?<name>[^,]+), (?<rest>.+)$/i,
   /^(?<rest>.+?),? (?:according to|as reported by) (?<name>[^,]+)$/i,

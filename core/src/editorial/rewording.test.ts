@@ -65,6 +65,13 @@ test('a rewording that changes the facts is refused, even if the check of meanin
     ['Dockers would strike should talks fail.', 'Dockers will strike.', /condition/],
     ['Locals are concerned the dam will close.', 'The dam will close.', /possibility/],
     ['The dam will be fixed, Ilves has pledged.', 'The dam will be fixed.', /who said it/],
+    ['Reyl, a former partner of Ilves, spoke.', 'Reyl, a partner of Ilves, spoke.', /"former"/],
+    ['Thieves took 90 tonnes of oil.', 'Thieves took 90 barrels of oil.', /figure/],
+    [
+      'Velia is considering selling the port in a bid to save jobs.',
+      'Velia is selling the port in a bid to save jobs.',
+      /"considering"/,
+    ],
     ['The victims were children.', 'The two victims were children.', /figure/],
     ['The son of Anton Reyl was arrested.', 'Anton Reyl was arrested.', /"son"/],
     ['Anton Reyl’s brother was arrested.', 'Anton Reyl was arrested.', /"brother"/],

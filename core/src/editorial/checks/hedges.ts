@@ -149,8 +149,8 @@ export function hedgeFault(claim: Sentence, passage: Passage): string | null {
     )
   );
   if (given.length === 0) return null;
-  const kept = hedgesIn(claim).map(({ hedge }) => hedge);
-  if (kept.every((hedge) => hedge === 'still to come') && dropsCondition(claim, given, passage))
+  const kept = hedgesIn(claim);
+  if (kept.every(({ hedge }) => hedge === 'still to come') && dropsCondition(claim, given, passage))
     return 'In the source this has a condition. Keep its "if" or "unless".';
   const hedged = new Set(given.flatMap(({ scope }) => scope));
   const plainTerms = new Set(
@@ -160,8 +160,13 @@ export function hedgeFault(claim: Sentence, passage: Passage): string | null {
 
   for (const { hedge, cue, scope } of given) {
     const keepsCue = cue.term && claim.tokens.some(({ word }) => termOf(word) === cue.term);
-    if (keepsCue || KEPT_BY[hedge].some((each) => kept.includes(each))) continue;
     const retold = scope.filter(isRetold);
+    // "Is selling in a bid to save jobs" has a hedge of the source, but not its "considers".
+    const retoldAt = claim.tokens.findIndex(({ term }) => term === retold[0]?.term);
+    const isAnother = (own: Token): boolean =>
+      claim.tokens.indexOf(own) > retoldAt && scope.some(({ word }) => word === own.word);
+    const isKept = kept.some((own) => KEPT_BY[hedge].includes(own.hedge) && !isAnother(own.cue));
+    if (keepsCue || isKept) continue;
     if (keepsInOtherWords(claim, hedge, cue, retold[0])) continue;
     // "Will miss the final" casts no doubt on the final, so a future binds only its verb.
     const retellsMost = hedge !== 'still to come' && retold.length > scope.length / 2;

@@ -31,13 +31,14 @@ function droppedAssociate(claim: Sentence, { tokens }: Sentence): Token | undefi
   });
 }
 
-/** "President Marot" from "former President Marot". */
+/** "President Marot" from "former President Marot", and "a partner" from "a former partner". */
 function droppedFormer(claim: Sentence, { tokens }: Sentence): Token | undefined {
   if (claim.terms.has('former')) return undefined;
   return tokens.find(({ term }, at) => {
-    const { [at + 1]: office, [at + 2]: next } = tokens;
+    if (term !== 'former') return false;
+    const { [at - 1]: article, [at + 1]: office, [at + 2]: next } = tokens;
+    if (article?.word === 'a' && claim.text.includes(`, a ${office?.written} `)) return true;
     return (
-      term === 'former' &&
       next?.kind === 'capitalised' &&
       claim.tokens[0]?.term === office?.term &&
       claim.tokens[1]?.term === next.term &&

@@ -49,7 +49,7 @@ const UNITS = wordGroups(`% percent pct, $ dollar dollars, £ pound pounds, € 
   metre metres meter meters, foot feet ft, cm centimetres centimeters, mm millimetres millimeters,
   inch inches, kg kilogram kilograms kilos, ton tons tonne tonnes, acre acres, hectare hectares,
   litre litres liter liters, gallon gallons, minute minutes, hour hours, day days, week weeks,
-  month months, year years, decade decades, am, pm`);
+  month months, year years, decade decades, barrel barrels, am, pm`);
 
 const BOUNDS: [Figure['bound'], RegExp][] = [
   ['below', /\b(?:up to|(?:less|fewer|no more) than|under|below|nearly|almost|at most|as \w+ as)$/],
