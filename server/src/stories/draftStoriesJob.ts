@@ -1,19 +1,16 @@
-import { LIMITS } from '@evenbrief/core/contract/limits';
-import { DAY_MS } from '@evenbrief/core/contract/time';
-import { and, eq, gt, inArray, lt } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 
 import { developments } from '../storage/schema/events.ts';
-import { stories } from '../storage/schema/stories.ts';
 import { checkStories } from './drafting/checkStories.ts';
 import { draftBatch } from './drafting/draftBatch.ts';
 import { canCheckMeaning } from './drafting/meaningProbe.ts';
 import { readQueue } from './drafting/queue.ts';
-import { withEventsLocked } from './lockEvents.ts';
 import { isPaused, outageProblems } from './outages.ts';
 import { pendingWork } from './pendingWork.ts';
 import { admitDevelopments } from './selection/admitDevelopments.ts';
 import { reviewEvents } from './selection/reviewEvents.ts';
 import { isBudgetSpent, usageToday } from './usage.ts';
+import { removeExpiredStories } from './withdrawStory.ts';
 
 import type { Job, Problem } from '../jobs/job.ts';
 import type { Context } from '../services.ts';
@@ -56,6 +53,7 @@ async function problems(context: Context): Promise<Problem[]> {
 export const draftStoriesJob: Job = {
   name: 'draft-stories',
   problems,
+  removeExpired: removeExpiredStories,
 
   async isDue(context) {
     return (
@@ -89,22 +87,5 @@ export const draftStoriesJob: Job = {
         else if (!isDrafting) return;
       }
     }
-  },
-
-  removeExpired({ db, now }) {
-    const cutoff = new Date(now().getTime() - LIMITS.serverDays * DAY_MS);
-    return withEventsLocked(db, async (transaction) => {
-      const expired = await transaction
-        .delete(stories)
-        .where(lt(stories.publishedAt, cutoff))
-        .returning({ id: stories.id });
-      const ids = expired.map(({ id }) => id);
-      await transaction.update(stories).set({ follows: null }).where(inArray(stories.follows, ids));
-      // The event may outlive its story by a few days, and must not write it again.
-      await transaction
-        .update(developments)
-        .set({ status: 'withdrawn', task: null, needsCheck: false })
-        .where(inArray(developments.id, ids));
-    });
   },
 };
