@@ -1,3 +1,4 @@
+import type { AppConfig } from './src/config/appConfig';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
 const HTTPS_ADDRESS = /^https:\/\/[^\s/@]+(\/\S*)?$/i;
@@ -21,7 +22,7 @@ export default function configure({ config }: ConfigContext): Partial<ExpoConfig
     return value;
   }
 
-  const extra = {
+  const extra: AppConfig = {
     apiUrl: address('API_URL', 'apiUrl'),
     keyService: {
       name: text('KEY_SERVICE_NAME', 'keyService.name'),

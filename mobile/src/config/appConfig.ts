@@ -1,21 +1,12 @@
-import { webAddressSchema } from '@evenbrief/core/contract/fields';
 import Constants from 'expo-constants';
-import { z } from 'zod';
 
-const appConfigSchema = z.object({
-  apiUrl: webAddressSchema,
+export interface AppConfig {
+  apiUrl: string;
   /** The model service that Key Setup points to. */
-  keyService: z.object({
-    name: z.string().min(1),
-    keyPage: webAddressSchema,
-    url: webAddressSchema,
-    model: z.string().min(1),
-  }),
-});
+  keyService: { name: string; keyPage: string; url: string; model: string };
+}
 
-export type AppConfig = z.infer<typeof appConfigSchema>;
-
-/** The values that the build put in the app's configuration. */
+/** The values that app.config.ts checked and put in the build. */
 export function readAppConfig(): AppConfig {
-  return appConfigSchema.parse(Constants.expoConfig?.extra);
+  return Constants.expoConfig?.extra as AppConfig;
 }

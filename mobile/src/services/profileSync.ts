@@ -18,7 +18,7 @@ import type { MuteRule, Profile } from '@evenbrief/core/contract/profile';
 const useAbandonedIds = createSavedStore({
   name: 'abandoned-ids',
   version: 1,
-  schema: z.object({ ids: z.array(z.guid()) }),
+  schema: () => z.object({ ids: z.array(z.guid()) }),
   initial: () => ({ ids: [] }),
   survivesReset: true,
 });
@@ -27,7 +27,7 @@ const useAbandonedIds = createSavedStore({
 const useServerMutes = createSavedStore({
   name: 'server-mutes',
   version: 1,
-  schema: z.object({ mutes: z.array(muteSchema) }),
+  schema: () => z.object({ mutes: z.array(muteSchema) }),
   initial: () => ({ mutes: [] }),
 });
 

@@ -16,7 +16,11 @@ interface SavedQuery<T> {
   restore(): Promise<void>;
 }
 
-function savedQuery<T>(route: string, schema: z.ZodType<T>, staleTime: number): SavedQuery<T> {
+function savedQuery<T>(
+  route: string,
+  schema: () => z.ZodType<T>,
+  staleTime: number
+): SavedQuery<T> {
   const slot = { name: `cache/${route}`, version: 1, schema };
   const queryKey = [route];
   return {
@@ -24,7 +28,7 @@ function savedQuery<T>(route: string, schema: z.ZodType<T>, staleTime: number): 
     staleTime,
     gcTime: Infinity,
     async queryFn({ signal }) {
-      const answer = await request({ path: `/${route}`, schema, signal });
+      const answer = await request({ path: `/${route}`, schema: schema(), signal });
       void writeSlot(slot, answer);
       return answer;
     },
@@ -37,6 +41,6 @@ function savedQuery<T>(route: string, schema: z.ZodType<T>, staleTime: number): 
   };
 }
 
-export const healthQuery = savedQuery('health', healthSchema, MINUTE_MS);
+export const healthQuery = savedQuery('health', () => healthSchema, MINUTE_MS);
 
-export const publishersQuery = savedQuery('publishers', publishersSchema, HOUR_MS);
+export const publishersQuery = savedQuery('publishers', () => publishersSchema, HOUR_MS);

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 
 import type { z } from 'zod';
 
@@ -10,8 +11,13 @@ export interface Slot<T> {
   name: string;
   /** A value saved under another version is ignored. */
   version: number;
-  schema: z.ZodType<T>;
+  /** Checks a value that has no seal of this release. */
+  schema(): z.ZodType<T>;
 }
+
+/** What this release wrote needs no second check, which would be a tenth of a relaunch. */
+const sealOf = (value: unknown): string =>
+  `${Constants.expoConfig?.version}/${JSON.stringify(value).length}`;
 
 let lastOperation: Promise<unknown> = Promise.resolve();
 
@@ -52,7 +58,8 @@ export function readSlot<T>(
       return null;
     });
     const saved = JSON.parse(text ?? '{}');
-    return saved.version === version ? schema.parse(saved.value) : undefined;
+    if (saved.version !== version) return undefined;
+    return saved.seal === sealOf(saved.value) ? (saved.value as T) : schema().parse(saved.value);
   }, undefined);
 }
 
@@ -62,7 +69,7 @@ export function readSlot<T>(
  */
 export function writeSlot<T>({ name, version }: Slot<T>, value: T): Promise<boolean> {
   return inTurn(async () => {
-    const text = JSON.stringify({ version, value });
+    const text = JSON.stringify({ version, seal: sealOf(value), value });
     const write = (): Promise<boolean> =>
       AsyncStorage.setItem(PREFIX + name, text).then(
         () => true,

@@ -10,7 +10,7 @@ export type DownloadState = 'downloading' | 'saved' | 'failed';
 export const useBriefList = createSavedStore({
   name: 'briefs',
   version: 1,
-  schema: briefsSchema.extend({ etag: z.string().nullable() }),
+  schema: () => briefsSchema.extend({ etag: z.string().nullable() }),
   initial: () => ({ briefs: [], etag: null }),
 });
 

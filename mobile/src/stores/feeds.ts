@@ -1,36 +1,11 @@
-import { storySchema } from '@evenbrief/core/contract/story';
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { builtStorySchema, feedRecordSchema } from '@/services/savedSchemas';
+
 import { createSavedStore } from './savedStore';
 
-const setbackSchema = z.object({
-  /** `unusable`: the model answered, so the call was paid for, but nothing could be read. */
-  kind: z.enum(['quota', 'failed', 'unusable']),
-  at: z.number(),
-  reason: z.string(),
-});
-
-const feedRecordSchema = z.object({
-  refreshedAt: z.number().nullable(),
-  /** The `articleMark` of each headline that has been dealt with, oldest first. */
-  seen: z.array(z.string()),
-  /** Why the latest refresh did not finish. */
-  setback: setbackSchema.nullable(),
-});
-
-/** Each quote with its source's position, which takes far less room than its address. */
-const quotesSchema = z.array(z.tuple([z.int(), z.string()]));
-
-const builtStorySchema = storySchema
-  .pick({ id: true, headline: true, facts: true, category: true, sources: true })
-  .extend({
-    headlineQuotes: quotesSchema,
-    factQuotes: z.array(quotesSchema),
-    feedId: z.string(),
-    kind: z.enum(['local', 'topic']),
-    builtAt: z.number(),
-  });
+import type { quotesSchema, setbackSchema } from '@/services/savedSchemas';
 
 export type Quotes = z.infer<typeof quotesSchema>;
 export type Setback = z.infer<typeof setbackSchema>;
@@ -44,7 +19,7 @@ export const NEW_FEED: FeedRecord = { refreshedAt: null, seen: [], setback: null
 export const useFeedRecords = createSavedStore<{ records: FeedRecords }>({
   name: 'feed-records',
   version: 1,
-  schema: z.object({ records: z.record(z.string(), feedRecordSchema) }),
+  schema: () => z.object({ records: z.record(z.string(), feedRecordSchema) }),
   initial: () => ({ records: {} }),
 });
 
@@ -52,7 +27,7 @@ export const useFeedRecords = createSavedStore<{ records: FeedRecords }>({
 export const useBuiltStories = createSavedStore({
   name: 'cache/personal-stories',
   version: 1,
-  schema: z.object({ stories: z.array(builtStorySchema) }),
+  schema: () => z.object({ stories: z.array(builtStorySchema) }),
   initial: () => ({ stories: [] }),
 });
 

@@ -1,17 +1,13 @@
-import { timestampSchema } from '@evenbrief/core/contract/fields';
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { placeSchema } from '@evenbrief/core/contract/places';
 import { foldText } from '@evenbrief/core/filtering/phrases';
 import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 
+import { citySchema, topicSchema } from '@/services/savedSchemas';
+
 import { createSavedStore } from './savedStore';
 
 import type { Place } from '@evenbrief/core/contract/places';
-
-const followed = { id: z.string(), addedAt: timestampSchema };
-const citySchema = placeSchema.extend(followed);
-const topicSchema = z.object({ label: z.string(), ...followed });
 
 export type City = z.infer<typeof citySchema>;
 type FollowedTopic = z.infer<typeof topicSchema>;
@@ -25,7 +21,7 @@ export interface Follows {
 export const useFollows = createSavedStore<Follows>({
   name: 'follows',
   version: 1,
-  schema: z.object({ cities: z.array(citySchema), topics: z.array(topicSchema) }),
+  schema: () => z.object({ cities: z.array(citySchema), topics: z.array(topicSchema) }),
   initial: () => ({ cities: [], topics: [] }),
   holdsChoices: true,
 });

@@ -36,7 +36,7 @@ export const NO_KEY: KeyState = {
 export const useKeyState = createSavedStore({
   name: 'key-state',
   version: 1,
-  schema: keyStateSchema,
+  schema: () => keyStateSchema,
   initial: () => NO_KEY,
   holdsChoices: true,
 });

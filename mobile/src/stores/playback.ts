@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { bookmarkSchema } from '@/services/savedSchemas';
+
 import { createSavedStore } from './savedStore';
 
 import type { Brief } from '@evenbrief/core/contract/brief';
@@ -8,16 +10,6 @@ import type { Brief } from '@evenbrief/core/contract/brief';
 export type PlaybackStatus = 'idle' | 'loading' | 'playing' | 'paused' | 'ended' | 'error';
 
 const BOOKMARKS_KEPT = 14;
-
-const bookmarkSchema = z.object({
-  briefId: z.string(),
-  country: z.string(),
-  date: z.string(),
-  positionSec: z.number(),
-  /** Finds the place again in a brief that has been rebuilt, where the times differ. */
-  storyId: z.string().optional(),
-  isFinished: z.boolean(),
-});
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 
@@ -33,13 +25,14 @@ export const usePosition = create<number>(() => 0);
 export const useListening = createSavedStore({
   name: 'listening',
   version: 1,
-  schema: z.object({
-    /** The latest first. */
-    bookmarks: z.array(bookmarkSchema),
-    /** Whether the latest brief is still in the player bar. */
-    isDocked: z.boolean(),
-    speed: z.number(),
-  }),
+  schema: () =>
+    z.object({
+      /** The latest first. */
+      bookmarks: z.array(bookmarkSchema),
+      /** Whether the latest brief is still in the player bar. */
+      isDocked: z.boolean(),
+      speed: z.number(),
+    }),
   initial: () => ({ bookmarks: [], isDocked: false, speed: 1 }),
 });
 

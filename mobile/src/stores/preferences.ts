@@ -1,26 +1,19 @@
-import { countrySchema, timestampSchema } from '@evenbrief/core/contract/fields';
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { muteSchema, profileSchema } from '@evenbrief/core/contract/profile';
+import { muteSchema } from '@evenbrief/core/contract/profile';
 import { WORLD } from '@evenbrief/core/contract/protocol';
 import { createMuteFilter } from '@evenbrief/core/filtering/mutes';
 import { foldText } from '@evenbrief/core/filtering/phrases';
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
-import { z } from 'zod';
+
+import { preferencesSchema } from '@/services/savedSchemas';
+import { deviceRegion } from '@/utils/deviceRegion';
 
 import { createSavedStore } from './savedStore';
 
+import type { savedMuteSchema } from '@/services/savedSchemas';
 import type { MuteRule } from '@evenbrief/core/contract/profile';
 import type { MuteFilter } from '@evenbrief/core/filtering/mutes';
-
-const savedMuteSchema = muteSchema.extend({ id: z.string(), addedAt: timestampSchema });
-
-const preferencesSchema = profileSchema.omit({ topics: true }).extend({
-  deviceId: z.guid(),
-  createdAt: timestampSchema,
-  onlyMyTopics: z.boolean(),
-  mutes: z.array(savedMuteSchema).max(LIMITS.mutes),
-});
+import type { z } from 'zod';
 
 export type Mute = z.infer<typeof savedMuteSchema>;
 export type Preferences = z.infer<typeof preferencesSchema>;
@@ -28,14 +21,13 @@ export type Preferences = z.infer<typeof preferencesSchema>;
 export const usePreferences = createSavedStore<Preferences>({
   name: 'preferences',
   version: 1,
-  schema: preferencesSchema,
+  schema: () => preferencesSchema,
   holdsChoices: true,
   initial: () => ({
     deviceId: randomUUID(),
     createdAt: new Date().toISOString(),
     scope: 'both',
-    // A locale can have no region, or a numbered one such as Latin America's 419.
-    country: countrySchema.catch(WORLD).parse(getLocales()[0].regionCode),
+    country: deviceRegion() ?? WORLD,
     theme: 'system',
     alertsOn: false,
     pushToken: null,

@@ -10,7 +10,8 @@ const STORIES_REMEMBERED = 500;
 export const useReadingHistory = createSavedStore({
   name: 'reading-history',
   version: 1,
-  schema: z.object({ read: z.array(z.object({ id: z.string(), facts: z.array(z.string()) })) }),
+  schema: () =>
+    z.object({ read: z.array(z.object({ id: z.string(), facts: z.array(z.string()) })) }),
   initial: () => ({ read: [] }),
 });
 

@@ -12,7 +12,8 @@ const STORIES_REMEMBERED = 500;
 export const useSeenLines = createSavedStore({
   name: 'seen-lines',
   version: 1,
-  schema: z.object({ stories: z.array(z.object({ id: z.string(), hashes: z.array(z.string()) })) }),
+  schema: () =>
+    z.object({ stories: z.array(z.object({ id: z.string(), hashes: z.array(z.string()) })) }),
   initial: () => ({ stories: [] }),
 });
 

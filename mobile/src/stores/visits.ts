@@ -7,7 +7,8 @@ import { createSavedStore } from './savedStore';
 export const useVisits = createSavedStore({
   name: 'visits',
   version: 1,
-  schema: z.object({ current: timestampSchema.nullable(), previous: timestampSchema.nullable() }),
+  schema: () =>
+    z.object({ current: timestampSchema.nullable(), previous: timestampSchema.nullable() }),
   initial: () => ({ current: null, previous: null }),
 });
 

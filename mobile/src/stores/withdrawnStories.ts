@@ -10,12 +10,13 @@ import type { Story } from '@evenbrief/core/contract/story';
 export const useWithdrawnStories = createSavedStore({
   name: 'withdrawn-stories',
   version: 1,
-  schema: z.object({
-    /** The stories that the server last listed as withdrawn. */
-    ids: z.array(z.string()),
-    /** Enough to tell the reader about those that they had read, without repeating a word of them. */
-    untold: z.array(storySchema.pick({ category: true, publishedAt: true })),
-  }),
+  schema: () =>
+    z.object({
+      /** The stories that the server last listed as withdrawn. */
+      ids: z.array(z.string()),
+      /** Enough to tell the reader about those that they had read, without repeating a word of them. */
+      untold: z.array(storySchema.pick({ category: true, publishedAt: true })),
+    }),
   initial: () => ({ ids: [], untold: [] }),
 });
 

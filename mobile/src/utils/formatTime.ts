@@ -1,15 +1,16 @@
 import { addDays } from '@evenbrief/core/contract/time';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars } from 'expo-localization';
 
 import { t } from '@/i18n';
 
 import { dayOf, wallClock } from './days';
+import { deviceRegion } from './deviceRegion';
+
+const LOCALE = ['en', deviceRegion()].filter(Boolean).join('-');
 
 // Formats run in UTC on wall-clock dates, so none of them outlives a time-zone change.
 function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-  const { regionCode } = getLocales()[0];
-  const locale = regionCode && /^[A-Z]{2}$/i.test(regionCode) ? `en-${regionCode}` : 'en';
-  return new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' });
+  return new Intl.DateTimeFormat(LOCALE, { ...options, timeZone: 'UTC' });
 }
 
 function preferredHours(): Intl.DateTimeFormatOptions {

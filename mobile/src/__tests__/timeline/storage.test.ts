@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
@@ -7,13 +8,15 @@ import { usePreferences } from '@/stores/preferences';
 import { createSavedStore, resetSavedStores } from '@/stores/savedStore';
 import { hideToast, useToast } from '@/stores/toast';
 
-const slot = (name: string, version = 1) => ({ name, version, schema: z.string() });
+jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
+
+const slot = (name: string, version = 1) => ({ name, version, schema: () => z.string() });
 
 async function openChoices() {
   const store = createSavedStore({
     name: 'choices',
     version: 1,
-    schema: z.object({ theme: z.string() }),
+    schema: () => z.object({ theme: z.string() }),
     initial: () => ({ theme: 'system' }),
     holdsChoices: true,
   });
@@ -50,6 +53,22 @@ test.each([
   expect(await readSlot(slot('note'))).toBeUndefined();
 });
 
+test('a value is checked only if another release wrote it, or it has changed since', async () => {
+  const schema = jest.fn(() => z.string().toUpperCase());
+  const note = { ...slot('note'), schema };
+  await writeSlot(note, 'kept');
+  expect(await readSlot(note)).toBe('kept');
+  expect(schema).not.toHaveBeenCalled();
+
+  const release = jest.replaceProperty(Constants.expoConfig, 'version', '1.1.0');
+  expect(await readSlot(note)).toBe('KEPT');
+  release.restore();
+
+  const text = await AsyncStorage.getItem('evenbrief/note');
+  await AsyncStorage.setItem('evenbrief/note', text.replace('"kept"', '7'));
+  expect(await readSlot(note)).toBeUndefined();
+});
+
 test('a full store gives up its oldest cached day for a preference', async () => {
   await writeSlot(slot('cache/day/2027-03-10'), 'newer');
   await writeSlot(slot('cache/day/2027-03-09'), 'older');
@@ -70,7 +89,7 @@ test('opening a store writes nothing, unless it was changed while it loaded', as
   const open = (name: string) =>
     createSavedStore({
       ...slot(name),
-      schema: z.object({ count: z.int() }),
+      schema: () => z.object({ count: z.int() }),
       initial: () => ({ count: 0 }),
     });
   const [untouched, changed] = [open('untouched'), open('changed')];

@@ -1,22 +1,18 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { storiesPageSchema } from '@evenbrief/core/contract/story';
 import { addDays } from '@evenbrief/core/contract/time';
-import { z } from 'zod';
 
 import { currentDay } from '@/utils/days';
 
+import { dayPageSchema } from '../savedSchemas';
 import { readSlot, removeStored, storedNames, writeSlot } from '../storage';
 
 import type { Slot } from '../storage';
 import type { Story } from '@evenbrief/core/contract/story';
+import type { z } from 'zod';
 
 const PREFIX = 'cache/day/';
 // Android allows 6 MB in all and about 2 MB a key. A usual day is under half of this.
 const MAX_DAY_CHARACTERS = 450_000;
-
-const dayPageSchema = storiesPageSchema
-  .omit({ withdrawnIds: true })
-  .extend({ etag: z.string().nullable(), fetchedAt: z.number() });
 
 /** The server's last answer for one day. */
 export type DayPage = z.infer<typeof dayPageSchema>;
@@ -24,7 +20,7 @@ export type DayPage = z.infer<typeof dayPageSchema>;
 const slotFor = (day: string): Slot<DayPage> => ({
   name: PREFIX + day,
   version: 1,
-  schema: dayPageSchema,
+  schema: () => dayPageSchema,
 });
 
 export function isKeptOffline(day: string): boolean {

@@ -1,0 +1,62 @@
+// Apart from the stores that use them, so that a launch with nothing to check loads no schema.
+import { timestampSchema } from '@evenbrief/core/contract/fields';
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { placeSchema } from '@evenbrief/core/contract/places';
+import { muteSchema, profileSchema } from '@evenbrief/core/contract/profile';
+import { storiesPageSchema, storySchema } from '@evenbrief/core/contract/story';
+import { z } from 'zod';
+
+export const savedMuteSchema = muteSchema.extend({ id: z.string(), addedAt: timestampSchema });
+
+export const preferencesSchema = profileSchema.omit({ topics: true }).extend({
+  deviceId: z.guid(),
+  createdAt: timestampSchema,
+  onlyMyTopics: z.boolean(),
+  mutes: z.array(savedMuteSchema).max(LIMITS.mutes),
+});
+
+const followed = { id: z.string(), addedAt: timestampSchema };
+export const citySchema = placeSchema.extend(followed);
+export const topicSchema = z.object({ label: z.string(), ...followed });
+
+export const setbackSchema = z.object({
+  /** `unusable`: the model answered, so the call was paid for, but nothing could be read. */
+  kind: z.enum(['quota', 'failed', 'unusable']),
+  at: z.number(),
+  reason: z.string(),
+});
+
+export const feedRecordSchema = z.object({
+  refreshedAt: z.number().nullable(),
+  /** The `articleMark` of each headline that has been dealt with, oldest first. */
+  seen: z.array(z.string()),
+  /** Why the latest refresh did not finish. */
+  setback: setbackSchema.nullable(),
+});
+
+/** Each quote with its source's position, which takes far less room than its address. */
+export const quotesSchema = z.array(z.tuple([z.int(), z.string()]));
+
+export const builtStorySchema = storySchema
+  .pick({ id: true, headline: true, facts: true, category: true, sources: true })
+  .extend({
+    headlineQuotes: quotesSchema,
+    factQuotes: z.array(quotesSchema),
+    feedId: z.string(),
+    kind: z.enum(['local', 'topic']),
+    builtAt: z.number(),
+  });
+
+export const bookmarkSchema = z.object({
+  briefId: z.string(),
+  country: z.string(),
+  date: z.string(),
+  positionSec: z.number(),
+  /** Finds the place again in a brief that has been rebuilt, where the times differ. */
+  storyId: z.string().optional(),
+  isFinished: z.boolean(),
+});
+
+export const dayPageSchema = storiesPageSchema
+  .omit({ withdrawnIds: true })
+  .extend({ etag: z.string().nullable(), fetchedAt: z.number() });
