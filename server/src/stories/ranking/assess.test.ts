@@ -271,3 +271,18 @@ test('a sports story is sports whatever the model says', () => {
   assert.equal(categoryOf('Court rules 6-3 on tariffs'), 'business');
   assert.equal(categoryOf('Arab League agrees on tariffs'), 'business');
 });
+
+test('a widely reported turn of world news stays world news', () => {
+  const press = {
+    publishers: 38,
+    countries: 6,
+    covered: ['US', 'GB'],
+    names: learnNames([]),
+    publishersIn: new Map([['US', 19]]),
+  };
+  const turn = toReports(carriedIn(`${'US '.repeat(11)}GB`, 'Man arrested over Texas dam blast'));
+  const scopeAfter = (countries: string) =>
+    assess(turn, press, toReports(carriedIn(countries, 'Blast destroys Texas dam'))).scope;
+  assert.equal(scopeAfter('US US GB GB FR DE IN IN'), 'global');
+  assert.equal(scopeAfter('US US US US US US US GB'), 'national');
+});

@@ -5,7 +5,7 @@ import { filedCategory } from './category.ts';
 import { consequenceOf } from './consequence.ts';
 import { isLarge, isMuchWatched } from './press.ts';
 import { independentReports } from './reprints.ts';
-import { isNationwide, placeEvent } from './scope.ts';
+import { isNationwide, placeDevelopment } from './scope.ts';
 import { shareOf } from './shareOf.ts';
 import { isLurid, isPlain } from './tone.ts';
 
@@ -104,7 +104,8 @@ export function isWide({ isLargePress, arrivals }: Assessment): boolean {
 }
 
 /** Weighs one or more reports of an event, oldest first, before any model is paid. */
-export function assess(all: EventReport[], press: Press, isFollowUp = false): Assessment {
+export function assess(all: EventReport[], press: Press, earlier: EventReport[] = []): Assessment {
+  const isFollowUp = independentReports(earlier).length >= MAJOR_MIN_NEWSROOMS;
   const isLargePress = isLarge(press);
   const reports = isLargePress
     ? mainThread(all, SAME_SUBJECT).toSorted((a, b) => a.at - b.at)
@@ -132,7 +133,7 @@ export function assess(all: EventReport[], press: Press, isFollowUp = false): As
   const ceiling = dated.length >= MAJOR_MIN_NEWSROOMS ? 100 : LIMITS.alertSignificance - 1;
   const total = Object.values<number>(points).reduce((sum, each) => sum + each);
   const longestText = Math.max(...independent.map(({ text }) => text.length));
-  const place = placeEvent(reports, press);
+  const place = placeDevelopment(reports, isFollowUp ? earlier : [], press);
   return {
     ...place,
     score: Math.max(0, Math.min(total, ceiling)) + longestText / (longestText + 200),

@@ -35,7 +35,8 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
     sure: `arrest murder murderer homicide manslaughter jail sentenced convict conviction prosecutor
       prosecution fraud suspect stab stabbing theft thief thieves robbery burglary guilty acquit smuggler
       smuggling trafficking gunman shooter shooting killer jury juror rape raping rapist arson cartel gang
-      cocaine heroin kidnap kidnapping abduct indict indictment manhunt bribery laundering felony
+      cocaine heroin fentanyl methamphetamine narcotics drug-bust drug-seizure
+      kidnap kidnapping abduct indict indictment manhunt bribery laundering felony
       sexual-assault sex-offender paedophile stalking stalker scam scammer extortion embezzlement
       detective crime criminal charged-with shot-dead death-sentence bail extradition mugshot
       fires-shot fired-shot shots-fired open-fire opened-fire bomb-threat espionage`,
@@ -69,6 +70,7 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
   technology: {
     sure: `ai artificial-intelligence chatbot chatgpt openai software app smartphone iphone android
       cyberattack cyber cybersecurity hacker ransomware malware spyware data-breach broadband internet
+      machine-learning deepmind
       robot robotaxi self-driving algorithm quantum-computing computing computer laptop browser
       encryption gadget tech data-centre data-center`,
     hints: `chip semiconductor online digital google microsoft apple meta amazon tiktok facebook
@@ -95,9 +97,10 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
     sure: `climate emissions carbon pollution pollutant wildlife conservation biodiversity deforestation
       endangered extinction renewable coral wetland mangrove glacier habitat sewage rainforest recycling
       global-warming fossil-fuel net-zero greenhouse environmental environmentalist ecosystem
-      threatened-species wind-farm geothermal desertification pesticide microplastic rewilding epa`,
+      threatened-species wind-farm geothermal desertification pesticide microplastic rewilding epa
+      invasive`,
     hints: `forest plastic solar turbine reef drought species nature ocean river arctic warming environment
-      drilling coal energy whale bird bee beekeeper animal tree chemical toxic hottest`,
+      drilling coal energy whale bird insect bee beekeeper animal tree chemical toxic hottest`,
   },
   society: {
     sure: `school teacher pupil university education tuition admissions childcare homeless homelessness
@@ -135,6 +138,7 @@ const CLUES: Partial<Record<Category, { sure: string; hints: string }>> = {
 };
 /** Figures of speech, and names that hold a clue word. */
 const NO_CLUES = `under-fire culture-war price-war bidding-war star-wars
+  murder-hornet killer-whale
   crown-prince royal-commission royal-mail royal-navy first-class landslide-victory landslide-win storm-out flood-of`;
 
 const WEIGHTS = new Map<string, [Category, number][]>(
@@ -159,7 +163,11 @@ function asClue(words: string): string | undefined {
 }
 
 function cluesIn(text: string): Set<string> {
-  const words = text.toLowerCase().match(/[a-z\d]+/g) ?? [];
+  const words =
+    text
+      .replaceAll('A.I.', 'AI')
+      .toLowerCase()
+      .match(/[a-z\d]+/g) ?? [];
   const clues = new Set<string>();
   for (let at = 0; at < words.length; at++) {
     const pair = asClue(`${words[at]}-${words[at + 1]}`);

@@ -29,7 +29,7 @@ const CARRIED_ABROAD = [
 /** News that concerns a second country needs only so many foreign countries to carry it. */
 const CARRIED_ABROAD_IF_SHARED = 3;
 /** How many publishers of a large press make one country's news the world's, whatever their desks. */
-const WORLD_COVERAGE = { ifMuchWatched: 8, ifOnlyAbroad: 4 };
+const WORLD_COVERAGE = { ifMuchWatched: 8, ifOnlyAbroad: 4, ifFollowingWorldNews: 12 };
 const MIN_CITIES = 3;
 
 /** Stands among country codes for a part of the world, or a body of many countries. */
@@ -144,13 +144,13 @@ function isInternational(country: string, others: string[], reports: Report[]): 
   const foreignCountries = new Set(homesOf(reports).filter((home) => home !== country)).size;
   const worldShare = shareOf(reports, isWorldNews);
   return (
-    worldShare >= 0.5 ||
+    (foreignCountries > 0 ? worldShare >= 0.5 : worldShare > 0.5) ||
     shareOf(reports, isOthersDeed) > 0.5 ||
     foreignCountries + Math.ceil(worldShare) + others.length - 1 >= CARRIED_ABROAD_IF_SHARED
   );
 }
 
-export function placeEvent(reports: Report[], press: Press): Place {
+function placeEvent(reports: Report[], press: Press): Place {
   const homes = homesOf(reports);
   const homeShare = (code: string): number => shareOf(homes, (home) => home === code);
   const weighed = weighCountries(reports, press);
@@ -174,6 +174,16 @@ export function placeEvent(reports: Report[], press: Press): Place {
     isCarriedAbroad(country, reports, press) ||
     isInternational(country, others, reports);
   return { scope: isGlobal ? 'global' : 'national', country };
+}
+
+/** Readers abroad who were told of an event also get its next big turn. */
+export function placeDevelopment(reports: Report[], earlier: Report[], press: Press): Place {
+  const place = placeEvent(reports, press);
+  const staysGlobal =
+    earlier.length > 0 &&
+    homesOf(reports).length >= WORLD_COVERAGE.ifFollowingWorldNews &&
+    placeEvent(earlier, press).scope === 'global';
+  return staysGlobal ? { ...place, scope: 'global' } : place;
 }
 
 /** Whether a national desk filed it, or its title is on the country, its institutions or its leaders. */

@@ -59,14 +59,14 @@ test('one of the most covered events gets into a full day whatever its score', (
   assert.deepEqual([withNewsrooms(3), withNewsrooms(6)], [false, true]);
 });
 
-test('a slight item is filler as soon as its pool has news that newsrooms share', () => {
+test('a slight item only fills out a very short day', () => {
   const slight: Contender = { at: 1, score: 15, newsrooms: 1, isAdmitted: false };
-  const among = (newsrooms: number): boolean =>
+  const among = (count: number): boolean =>
     judge(
       slight,
-      Array<Contender>(2).fill({ at: 0, score: 20, newsrooms, isAdmitted: true }),
+      Array<Contender>(count).fill({ at: 0, score: 20, newsrooms: 2, isAdmitted: true }),
       1,
       true
     ).isAdmitted;
-  assert.deepEqual([among(1), among(2)], [true, false]);
+  assert.deepEqual([among(11), among(12)], [true, false]);
 });

@@ -5,8 +5,8 @@ import { isMajor } from '../ranking/assess.ts';
 const STORIES_PER_DAY = 30;
 /** Where half a day's places go to events with so many newsrooms, a lone item would be filler. */
 const WELL_COVERED_NEWSROOMS = 3;
-/** A slight item, which is mostly a town's news or a feature, is filler beside so many shared ones. */
-const ENOUGH_CONFIRMED = 2;
+/** A slight item is mostly a town's news or a feature, so it only fills a day up to this length. */
+const SHORTEST_DAY = 12;
 
 /** Places beyond a full day for what many newsrooms report, however light its subject. */
 const MOST_COVERED_PLACES = 6;
@@ -52,7 +52,7 @@ export function judge(
       pool.filter((other) => other.isAdmitted && isRival(other)).length - STORIES_PER_DAY
     );
   const isFiller = isSlight
-    ? best.filter(({ newsrooms }) => newsrooms > 1).length >= ENOUGH_CONFIRMED
+    ? best.filter(({ newsrooms, isAdmitted }) => newsrooms > 1 || isAdmitted).length >= SHORTEST_DAY
     : candidate.newsrooms === 1 &&
       (best[STORIES_PER_DAY / 2 - 1]?.newsrooms ?? 0) >= WELL_COVERED_NEWSROOMS;
   const isMostCovered =

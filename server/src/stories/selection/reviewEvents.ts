@@ -61,7 +61,7 @@ function revise(
   if (!first)
     return stored ? [{ ...stored, reports, needsCheck: stored.status === 'published' }] : [];
 
-  const assessment = assess(part.reports, press, part.isFollowUp);
+  const assessment = assess(part.reports, press, part.earlier);
   const { unfit, scope, country, score } = assessment;
   const weighed = {
     reports,

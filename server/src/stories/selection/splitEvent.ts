@@ -4,7 +4,6 @@ import { HOUR_MS } from '@evenbrief/core/contract/time';
 
 import { reportsLike, SAME_SUBJECT } from '../mainThread.ts';
 import { bringsNews, knowledgeOf } from '../novelty.ts';
-import { independentReports } from '../ranking/reprints.ts';
 
 import type { Development } from '../../storage/schema/events.ts';
 import type { EventReport } from '../eventReports.ts';
@@ -16,8 +15,8 @@ export interface Part {
   id: string;
   reports: EventReport[];
   stored: Development | undefined;
-  /** Several newsrooms had reported the event before this part began. */
-  isFollowUp: boolean;
+  /** The event's reports from before this part began. */
+  earlier: EventReport[];
 }
 
 export function isAdmitted({ status }: Pick<Development, 'status'>): boolean {
@@ -84,8 +83,7 @@ export function splitEvent(reports: EventReport[], stored: Development[]): Part[
   return [...parts].map(([id, members]) => ({
     id,
     reports: members,
-    isFollowUp:
-      independentReports(reports.filter(({ at }) => at < (members[0]?.at ?? 0))).length > 2,
+    earlier: reports.filter(({ at }) => at < (members[0]?.at ?? 0)),
     stored: stored.find((each) => each.id === id),
   }));
 }
