@@ -85,6 +85,18 @@ test('five unrelated events in one country on one day stay five', async () => {
   );
 });
 
+test('other news of the same town stays out of a widely reported event', async () => {
+  const found = await receive(
+    ...ferry(0.1),
+    sampleArticle(
+      9,
+      'Skarvik teachers begin strike',
+      'Teachers in Skarvik walked out over pay. Their union wants 6 percent more.'
+    )
+  );
+  assert.deepEqual(found.map(({ headline }) => /teachers/i.test(headline)).sort(), [false, true]);
+});
+
 test('two earthquakes in two countries stay two', async () => {
   const quake = (country: string, toll: number): Article =>
     sampleArticle(

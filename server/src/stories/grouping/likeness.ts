@@ -1,6 +1,6 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
 
-import { circumstantialLikeness, shareName } from './circumstances.ts';
+import { circumstantialLikeness, shareMark, shareName } from './circumstances.ts';
 import {
   COUNTRY_MARK,
   isSubject,
@@ -88,9 +88,6 @@ export function termLikeness(
   b.forEach((weight, term) => (squaresB += (weight * rarity(term)) ** 2));
   return product && (product - discount * largest) / Math.sqrt(squaresA * squaresB);
 }
-
-const shareMark = (a: Cluster, b: Cluster, mark: string): boolean =>
-  a.terms.keys().some((term) => term[0] === mark && b.terms.has(term));
 
 function areInOtherCountries(a: Cluster, b: Cluster): boolean {
   const [placed, other] = a.terms.has(PLACED_BY_TITLE) ? [a, b] : [b, a];

@@ -6,7 +6,7 @@ const STORIES_PER_DAY = 30;
 /** Where half a day's places go to events with so many newsrooms, a lone item would be filler. */
 const WELL_COVERED_NEWSROOMS = 3;
 /** A slight item is mostly a town's news or a feature, so it only fills a day up to this length. */
-const SHORTEST_DAY = 12;
+const SHORTEST_DAY = 15;
 
 /** Places beyond a full day for what many newsrooms report, however light its subject. */
 const MOST_COVERED_PLACES = 6;
