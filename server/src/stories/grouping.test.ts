@@ -90,11 +90,11 @@ test('other news of the same town stays out of a widely reported event', async (
     ...ferry(0.1),
     sampleArticle(
       9,
-      'Skarvik teachers begin strike',
-      'Teachers in Skarvik walked out over pay. Their union wants 6 percent more.'
+      'Skarvik council approves new library',
+      'The council in Skarvik approved a new library. Building work starts in May.'
     )
   );
-  assert.deepEqual(found.map(({ headline }) => /teachers/i.test(headline)).sort(), [false, true]);
+  assert.deepEqual(found.map(({ headline }) => /library/.test(headline)).sort(), [false, true]);
 });
 
 test('two earthquakes in two countries stay two', async () => {
