@@ -1,5 +1,6 @@
 import { createServer } from './createServer.ts';
 import { loadCatalog } from './feeds/catalog.ts';
+import { keepTicksFast } from './keepTicksFast.ts';
 import { createLog } from './log.ts';
 import { createDraftingModel } from './models/draftingModel.ts';
 import { createLocalModels } from './models/localModels.ts';
@@ -10,6 +11,7 @@ import { exitWithError } from './setupError.ts';
 import { stopOnSignal } from './stopOnSignal.ts';
 
 async function main(): Promise<void> {
+  keepTicksFast();
   const settings = readSettings(process.env);
   const thread = createModelThread(settings.MODELS_DIR);
   const server = await createServer({
