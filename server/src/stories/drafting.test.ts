@@ -40,6 +40,9 @@ function minorItem(number: number, hours = 8): Article {
 }
 const minorItems = (count: number): Article[] =>
   Array.from({ length: count }, (_, number) => minorItem(number));
+/** Bare titles from twenty publishers, which make the press large and become no stories. */
+const largePress = (): Article[] =>
+  Array.from({ length: 20 }, (_, number) => ({ ...minorItem(100 + number), text: '' }));
 
 const earthquake = (hours: number): Article[] =>
   [
@@ -133,15 +136,17 @@ test('a backlog waits for a silent feed in proportion to its share of the catalo
 
 test('the places of refused drafts go to the runners-up', async () => {
   const { model } = context;
+  let unwritable: string[] | undefined;
   context.model = {
     async complete(request) {
       const answer = await model.complete(request);
-      const { stories } = JSON.parse(answer.text) as { stories: unknown[] };
-      const kept = prompts.length <= 2 ? stories.slice(2) : stories;
+      const { stories } = JSON.parse(answer.text) as { stories: { headline: string }[] };
+      unwritable ??= stories.slice(0, 4).map(({ headline }) => headline);
+      const kept = stories.filter(({ headline }) => !unwritable?.includes(headline));
       return { ...answer, text: JSON.stringify({ stories: kept }) };
     },
   };
-  assert.equal((await receive(...minorItems(45))).length, 30);
+  assert.equal((await receive(...fromPost(minorItems(45)))).length, 30);
   assert.equal(await context.db.$count(developments, eq(developments.status, 'refused')), 4);
 });
 
@@ -172,7 +177,7 @@ test('in a large press, later reports under the old news make no second story, a
       'The earthquake in Peru struck Tacora at dawn.'
     ),
   ];
-  const before = await receive(...minorItems(20), ...quake);
+  const before = await receive(...largePress(), ...quake);
   const calls = prompts.length;
   await receive(
     sampleArticle(
@@ -190,12 +195,12 @@ test('in a large press, later reports under the old news make no second story, a
   );
 
   assert.deepEqual(after.map(({ facts }) => facts).sort(), before.map(({ facts }) => facts).sort());
-  assert.deepEqual([before.length, prompts.length], [21, calls]);
+  assert.deepEqual([before.length, prompts.length], [1, calls]);
 });
 
 test('in a large press, a later title that lifts its figure from the first reports makes no story', async () => {
   const before = await receive(
-    ...minorItems(20),
+    ...largePress(),
     sampleArticle(
       8,
       'Dam bursts in Bolivia',
@@ -210,7 +215,7 @@ test('in a large press, a later title that lifts its figure from the first repor
       'The Orsa dam burst in Bolivia flooded 900 farms. Engineers finished the Orsa dam in 1961.'
     )
   );
-  assert.deepEqual([before.length, after.length], [21, 21]);
+  assert.deepEqual([before.length, after.length], [1, 1]);
 });
 
 test('in a large press, a lone item that the model leaves out costs no second call', async () => {
@@ -219,7 +224,7 @@ test('in a large press, a lone item that the model leaves out costs no second ca
     'Bakery saga takes a twist',
     'Crumb is setting its sights on the big time.'
   );
-  assert.equal((await receive(...minorItems(20), colour)).length, 20);
+  assert.equal((await receive(...largePress(), ...minorItems(3), colour)).length, 3);
   assert.equal(prompts.filter((prompt) => prompt.includes(colour.title)).length, 1);
 });
 
