@@ -38,6 +38,10 @@ test('with no check of meaning, anything else gives way to the source’s senten
     ['Marot won the Tarn vote, ahead of Ilves.', 'In Tarn, the vote was won by Ilves.'],
     ['The dockers’ strike was called off on Monday.', 'The dockers’ strike was called.'],
     ['Reyl was fined £90 per day.', 'Reyl was fined £90.'],
+    ['Reyl was mayor of Tarn from 2010.', 'Reyl is mayor of Tarn.'],
+    ['All schools, except those in Tarn, closed early.', 'All schools closed early.'],
+    ['Velia held a simulated missile attack.', 'Velia held a missile attack.'],
+    ['Velia banned alcohol sales to children.', 'Velia banned alcohol sales.'],
     ['Reyl carried a toy gun into the bank.', 'Reyl carried a gun into the bank.'],
     ['A power cut in Tarn followed the fire.', 'The fire in Tarn came with a power cut.'],
   ] as const) {
@@ -50,6 +54,11 @@ test('a reworded headline gives way to the title, unless its meaning was checked
   const agrees: MeaningCheck = { supports: async (pairs) => pairs.map(() => true) };
   assert.equal(await published(source, claim, 'headline'), TITLE);
   assert.equal(await published(source, claim, 'headline', agrees), claim);
+});
+
+test('a title on another matter does not stand in', async () => {
+  const source = 'A bus hit a wall near the dam.';
+  assert.equal(await published(source, 'Wall near dam is hit by bus', 'headline'), undefined);
 });
 
 test('a source sentence that passes judgement does not stand in', async () => {

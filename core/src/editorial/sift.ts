@@ -1,4 +1,5 @@
 import { weighClaims } from './evidence.ts';
+import { coverage, readSentence } from './text/terms.ts';
 import { judgeWording } from './wording/wording.ts';
 
 import type { Evidence } from '../contract/story.ts';
@@ -17,19 +18,25 @@ export interface Sifted {
 
 type Kind = 'fact' | 'headline';
 
+/** An article can report more than its title does. */
+const SAME_TOPIC_SHARE = 0.3;
 const REWORDED = 'This rewords its source. Keep the words of one sentence, in their order.';
 
 /** The publisher's own sentence or title, to stand in for a rewording that cannot be checked. */
 async function inSourceWords(
+  drafted: string,
   originals: string[],
   kind: Kind,
   reports: Report[]
 ): Promise<Line | undefined> {
   const titles = reports.map(({ title }) => title.trim());
   const retoldTitles = originals.filter((text) => titles.includes(text));
+  const { terms } = readSentence(drafted);
+  const isOnTopic = (title: string): boolean =>
+    coverage(terms, readSentence(title).terms) >= SAME_TOPIC_SHARE;
   const candidates =
     kind === 'headline'
-      ? [...retoldTitles, ...titles]
+      ? [...retoldTitles, ...titles.filter(isOnTopic)]
       : [...originals.filter((text) => !titles.includes(text)), ...retoldTitles];
   for (const candidate of candidates) {
     if (await judgeWording(candidate, kind)) continue;
@@ -55,7 +62,9 @@ export async function sift(
   }
   const lines: Line[] = [];
   for (const { text, evidence, fault, originals } of await weighClaims(neutral, reports, meaning)) {
-    const line = originals ? await inSourceWords(originals, kind, reports) : { text, evidence };
+    const line = originals
+      ? await inSourceWords(text, originals, kind, reports)
+      : { text, evidence };
     if (fault || !line) refusals.push({ text, reason: fault ?? REWORDED });
     else lines.push(line);
   }

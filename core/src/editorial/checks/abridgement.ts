@@ -5,7 +5,7 @@ import { inNamesOf, inWordsOf } from '../text/nearMeanings.ts';
 import { termsIn } from '../text/terms.ts';
 import { endsClause, restOfClause, takeUntil } from '../text/tokens.ts';
 import { ARTICLES, AUXILIARIES, PREPOSITIONS } from '../text/vocabulary.ts';
-import { wordSet } from '../text/wordList.ts';
+import { wordGroups, wordSet } from '../text/wordList.ts';
 import { isSaying, statementIn } from './attribution.ts';
 import { PASSIVE_MARKS } from './names.ts';
 
@@ -16,12 +16,15 @@ const CLOSING_MARKS = new Map(Object.entries({ ',': ',', '(': ')', '—': '—' 
 const SILENT = wordSet(', ( ) — that this these also now');
 const CLAUSE_STARTS = wordSet(', ; — but while after as because although');
 const POINTERS = wordSet('this these his her its their');
-/** Cutting before one of these changes the verb: "the strike was called off". */
-const PARTICLES = wordSet('off out up against than above below per');
+/** Cutting before one of these changes what is left: "called off", "sales to children". */
+const PARTICLES = wordSet('off out up against than above below per to for of under');
+const EXCEPTIONS = wordSet('except excluding apart unless barring');
 /** Leaving one of these out names something else: "a toy gun", "South Sudan". */
 const DEFINING = wordSet(`former ex late vice deputy acting interim assistant shadow incoming future
   non anti pro self half near fake false mock toy replica bogus alleged suspected attempted failed
-  proposed planned draft possible potential apparent north south east west northern southern new`);
+  proposed planned draft possible potential apparent north south east west northern southern new
+  imitation equatorial`);
+const TENSES = wordGroups('is are, was were');
 const LONGEST_MODIFIER = 3;
 
 const keyOf = ({ term, word }: Token): string => term || word;
@@ -41,6 +44,7 @@ function canStartAt(tokens: Token[], at: number): boolean {
 
 function canEndAt(tokens: Token[], at: number): boolean {
   const next = tokens[at];
+  if (EXCEPTIONS.has(tokens[at + 1]?.word ?? '')) return false;
   if (!next || endsClause(next) || next.word === 'that') return true;
   return PREPOSITIONS.has(next.word) && !PARTICLES.has(next.word);
 }
@@ -52,7 +56,8 @@ function pastAside(tokens: Token[], at: number): number[] {
   const next = end > 0 ? tokens[end] : undefined;
   const resumes =
     next && (closing === ')' || !(canEndAt(tokens, end) || next.word.endsWith('ing')));
-  return resumes ? [end] : [];
+  const qualifies = (token: Token): boolean => isSaying(token) || EXCEPTIONS.has(token.word);
+  return resumes && !tokens.slice(at, end).some(qualifies) ? [end] : [];
 }
 
 /** "A new tram line" as "a line", and "Anton Reyl" as "Reyl". */
@@ -64,7 +69,7 @@ function pastModifiers(tokens: Token[], at: number): number[] {
   const phrase = takeUntil(tokens.slice(at, at + LONGEST_MODIFIER + 1), (token) => !isPart(token));
   return takeUntil(
     phrase.slice(0, -1),
-    ({ word, written }) => DEFINING.has(word) && written !== 'new'
+    ({ word, written }) => (DEFINING.has(word) && written !== 'new') || word.endsWith('ed')
   ).map((_, skipped) => at + skipped + 1);
 }
 
@@ -86,6 +91,9 @@ function isPassiveAt(tokens: Token[], at: number): boolean {
   return word === 'died' || (PASSIVE_MARKS.has(lead?.word ?? '') && !word.endsWith('ing'));
 }
 
+const tenseBefore = (tokens: Token[], at: number): string | undefined =>
+  TENSES.get(tokens.slice(0, at).findLast(({ word }) => !ARTICLES.has(word))?.word ?? '');
+
 function shortens(claimed: Token[], given: Token[], showsVoice: boolean): boolean {
   let places = new Set([...given.keys()].filter((at) => canStartAt(given, at)));
   const reachable = (): number[] => {
@@ -94,9 +102,11 @@ function shortens(claimed: Token[], given: Token[], showsVoice: boolean): boolea
   };
   for (const [index, token] of claimed.entries()) {
     if (isSilentAt(claimed, index)) continue;
+    const tense = tenseBefore(claimed, index);
     const isSame = (at: number): boolean =>
       given[at] !== undefined &&
       keyOf(given[at]) === keyOf(token) &&
+      (!tense || (tenseBefore(given, at) ?? tense) === tense) &&
       !(showsVoice && isPassiveAt(given, at) !== isPassiveAt(claimed, index));
     places = new Set(
       reachable()

@@ -8,7 +8,7 @@ import type { Token } from '../text/tokens.ts';
 import type { Passage } from './check.ts';
 
 const SAYING = wordSet(`say says said saying according claims claimed argues argued insists insisted
-  warns warned believes asserted alleges maintains`);
+  warns warned believes asserted allege alleges maintains`);
 const OTHER_REPORTING = termSet(`tell report announce confirm accuse allege describe deny admit
   estimate claim warn argue suggest testify write predict forecast expect acknowledge criticise
   condemn praise urge vow promise pledge believe conclude express emphasise`);
@@ -24,7 +24,7 @@ const OWN_PLAN = /\b(?:said|says) (?:on \w+ )?(?:that )?(?:it|he|she|they) (?:wi
 /** The writer's own account resumes after 'said "…"', and to give a statement's background. */
 const WRITER_RESUMES = [
   /\b(?:said|says) ["“][^"“”]+["”],? (?:after|as|when|following) ([^"“”]+)$/,
-  /((?: despite| amid|, (?:reversing|prompting|sparking|marking|risking)) (?:(?!said|says)[^,"“”])+)$/,
+  /(, (?:reversing|prompting|sparking|marking|risking) (?:(?!said|says)[^,"“”])+)$/,
 ];
 const SPEAKER_FORMS = [
   /(?:^A|\ba)ccording to ([^,.;"“”]{3,80})(?:,|\.?$)/,
@@ -92,9 +92,12 @@ export function statementIn({ text, tokens }: Sentence): Statement | null {
   const speaker = takeUntil([...before].reverse(), ({ word }) => word === ',' || word === '—');
   const trails =
     speaker.length < Math.min(before.length, LONGEST_SPEAKER) && meaningful(next).length <= 1;
+  const opening = before.slice(0, at - speaker.length);
+  // In "the minister, police said, took bribes", the statement goes on.
+  const rest = termsIn(opening).length <= termsIn(after).length ? after : [];
   return {
     speaker: meaningful(speaker).slice(0, 2),
-    content: trails ? before.slice(0, at - speaker.length) : after,
+    content: trails ? [...opening, ...rest] : after,
   };
 }
 
@@ -107,6 +110,14 @@ export function hasSameSpeaker(claim: Sentence, { tokens }: Sentence, verb: Toke
   return statementIn(claim)?.speaker.some(({ term }) => term === subject?.term) ?? false;
 }
 
+/** The terms that occur only where the writer has resumed. */
+function narratedTerms(text: string): string[] {
+  const narration = WRITER_RESUMES.map((form) => form.exec(text)?.[1]).find(Boolean);
+  if (!narration) return [];
+  const earlier = contentTerms(text.slice(0, -narration.length));
+  return contentTerms(narration).filter((term) => !earlier.includes(term));
+}
+
 export function attributionFault(claim: Sentence, passage: Passage): string | null {
   const [closest] = passage.sentences;
   const given = closest && statementIn(closest);
@@ -116,9 +127,7 @@ export function attributionFault(claim: Sentence, passage: Passage): string | nu
   if (speaker?.[0] && !speaker.some(({ term }) => passage.reportTerms.has(term))) {
     return `The source does not attribute this to "${speaker[0].written}".`;
   }
-  const narrated = WRITER_RESUMES.flatMap((form) =>
-    contentTerms(form.exec(closest.text)?.[1] ?? '')
-  );
+  const narrated = narratedTerms(closest.text);
   const stated = new Set(termsIn(given.content).filter((term) => !narrated.includes(term)));
   // A verb of the statement itself, as in "a body was found, police said", attributes nothing.
   const ownWords = claim.tokens.filter(({ term }) => !stated.has(term));

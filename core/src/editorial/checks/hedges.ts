@@ -1,5 +1,5 @@
 import { restOfClause, takeUntil } from '../text/tokens.ts';
-import { AUXILIARIES, termOf } from '../text/vocabulary.ts';
+import { ARTICLES, AUXILIARIES, termOf } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
 import { hasSameSpeaker, isSaying } from './attribution.ts';
 import { mainSentences } from './check.ts';
@@ -93,10 +93,10 @@ function hedgesIn(sentence: Sentence): { hedge: Hedge; cue: Token; scope: Token[
     const hedge = hedgeAt(sentence, at);
     if (!hedge) return [];
     const rest = restOfClause(sentence.tokens, at);
-    const clause = [
-      ...rest.slice(0, 1),
-      ...takeUntil(rest.slice(1), ({ word }) => word === 'as'),
-    ].filter(({ term }) => term);
+    // "As a strike began" is another clause, and "as high as 400" is not.
+    const opensClause = (token: Token): boolean =>
+      token.word === 'as' && ARTICLES.has(rest[rest.indexOf(token) + 1]?.word ?? '');
+    const clause = takeUntil(rest, opensClause).filter(({ term }) => term);
     const deeds = clause.filter(({ kind }) => kind === 'word' || kind === 'figure');
     return { hedge, cue, scope: deeds.length > 0 ? deeds : clause };
   });
