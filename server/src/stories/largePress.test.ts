@@ -119,3 +119,31 @@ test('a story whose headline had to be a fact is filled out when more newsrooms 
     'Batteries will store its output overnight.',
   ]);
 });
+
+test('world news of an uncovered country stays so when another paper files it elsewhere', async () => {
+  const inFolder = (folder: string, title: string, text: string): Article =>
+    sampleArticle(8, title, text, {
+      publisherCountry: 'US',
+      url: `https://paper.example/${folder}/${title.length}`,
+    });
+  const [before] = await receive(
+    ...columnists(),
+    inFolder(
+      'world',
+      'Peru bus crash kills 30',
+      'A bus crashed in Peru, killing 30 people. The road was closed.'
+    ),
+    inFolder('news', 'Bus crash in Peru kills 30', 'Rescuers reached the bus in Peru at dawn.')
+  );
+  const [after] = await receive(
+    inFolder(
+      'news',
+      'Thirty killed as bus crashes in Peru',
+      'A bus crashed in southern Peru, killing 30 people.'
+    )
+  );
+  assert.deepEqual(
+    [before?.scope, after?.scope, after?.independentSources],
+    ['global', 'global', 3]
+  );
+});

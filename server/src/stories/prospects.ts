@@ -9,9 +9,10 @@ const PREVIEW = anyPhrase(
   'ahead of|verge|looms?|looming|awaits?|(?:bid|attempt|plans?|prepares?|seeks?|aims?|vows?|due|about) to|on (?:course|track)'
 );
 /** "Senate to vote on treaty": a title's future tense. */
-const TITLE_FUTURE = /^(?:\p{Lu}\S* ){1,4}(?:\p{Ll}+ )?(?<!(?:s|ed) )to \p{L}/u;
+const TITLE_FUTURE =
+  /^(?:\p{Lu}\S* ){1,4}(?:\p{Ll}+ )?(?<!(?:s|ed) )to (?:\p{Ll}|\p{Lu}(?!.* \p{Ll}{5}))/u;
 /** What comes after these is a consequence or a comment, and says nothing of the news itself. */
-const AFTERTHOUGHT = /(?<=^.{25,})(?:, | and | as | but | that | which ).*/s;
+const AFTERTHOUGHT = /(?<=^.{25,})(?:, | and | as | but | that | which ).*| after .*/s;
 
 /** Whether a title or sentence looks ahead to something, and does not report it. */
 export function isProspect(text: string): boolean {

@@ -84,6 +84,9 @@ export async function attemptDrafts(
       !wereLeftOut &&
       assignments.filter(({ reports }) => reports.length > 0).length > 1;
 
+    const unwritten = dossiers
+      .filter(({ story }, index) => !story && !results[index]?.stories[0])
+      .map(({ development }) => development.id);
     const changes: Change[] = [];
     for (const [index, { dossier, kinship, reports }] of assignments.entries()) {
       const { stories: [checked] = [], refusals = [] } = results[index] ?? {};
@@ -92,7 +95,8 @@ export async function attemptDrafts(
         refusals.length === 0 &&
         reports.length > 0 &&
         !isMinor(dossier.development);
-      if (!checked && (attempt.error || wasSkipped)) continue;
+      const lostItsRival = !wereLeftOut && unwritten.includes(kinship.retells ?? '');
+      if (!checked && (attempt.error || wasSkipped || lostItsRival)) continue;
       changes.push(
         await changeFromDraft(context, dossier, { given: reports, checked, refusals, ...kinship })
       );

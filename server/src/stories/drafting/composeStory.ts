@@ -55,14 +55,13 @@ function timesOf({ development, story, reports, others }: Dossier, text: Merged,
 
 /** A story that got in as national news needs more than one report from abroad to become world news. */
 function placeOf({ development, story }: Dossier): Pick<StoryRow, 'scope' | 'country'> {
-  const { scope, country, isLargePress } = development.assessment;
+  const { scope, country, isLargePress, unfit } = development.assessment;
   const isUnearned =
     scope === 'global' &&
     story?.scope === 'national' &&
     isLargePress &&
     !isWide(development.assessment);
-  if (story && (isUnearned || scope === 'local'))
-    return { scope: story.scope, country: story.country };
+  if (story && (isUnearned || unfit)) return { scope: story.scope, country: story.country };
   return { scope: scope === 'global' ? scope : 'national', country };
 }
 

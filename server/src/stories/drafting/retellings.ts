@@ -32,6 +32,8 @@ export interface Kinship {
   declined?: string;
   /** The story of another event that takes its reports, and is updated with their news. */
   adoptedBy?: string;
+  /** The story, written or not, because of which it is declined. */
+  retells?: string;
   /** The earlier story that it continues. */
   follows?: string;
 }
@@ -138,7 +140,11 @@ export function findKinship(
   if (twin) return { declined: 'it took in reports that were grouped apart.', adoptedBy: twin.id };
 
   const retold = retoldStory(dossier, reports, gist, relatives);
-  if (retold) return { declined: `its newsrooms agree on nothing new since story ${retold.id}.` };
+  if (retold)
+    return {
+      declined: `its newsrooms agree on nothing new since story ${retold.id}.`,
+      retells: retold.id,
+    };
   const earlier = relatives.find(
     ({ story, likeness }) =>
       likeness >= ALIKE.sameAffair && story.isShown && story.at < dossier.development.happenedAt

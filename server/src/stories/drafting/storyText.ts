@@ -31,7 +31,7 @@ export function bears(fact: Line, headline: Line): boolean {
   return urlsOf(fact).some((url) => urlsOf(headline).includes(url));
 }
 
-/** One of its two facts is its headline, so its card has a single bullet. */
+/** One of its two facts is its headline, so its card says that twice. */
 export function isThin({ headline, facts }: Pick<StoryRow, 'headline' | 'facts'>): boolean {
   return facts.length === LIMITS.minFacts && facts.some((fact) => fact.startsWith(headline));
 }

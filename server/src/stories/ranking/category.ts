@@ -40,13 +40,14 @@ const SPORT_WORDS =
 
 /** An article's section: its feed's if that is a desk, or else the one desk that its tags name. */
 export function sectionOf(feedSection: string | undefined, tags: string[]): string | null {
+  if (feedSection && DESKS.has(feedSection)) return feedSection;
   const named = tags
     .flatMap((tag) => tag.toLowerCase().split(/ ?[/|>:] ?/))
     .filter((name) => DESKS.has(name));
   const isOneDesk = new Set(named.map((name) => DESKS.get(name))).size === 1;
   return (
     named.find((name) => DESKS.get(name) === 'sports') ??
-    (isOneDesk && !DESKS.has(feedSection ?? '') ? named[0] : feedSection) ??
+    (isOneDesk ? named[0] : feedSection) ??
     null
   );
 }
@@ -61,7 +62,8 @@ export function deskOf({ url, section }: Filed): Category | undefined {
 
 /** Deaths at a stadium are news to those who mute sport too. */
 export const isDeadly = (title: string): boolean =>
-  tollOf(title.toLowerCase()) > 1 || /\b(?:stampede|crowd crush|deadly crush)\b/i.test(title);
+  tollOf(title.toLowerCase().replace(/\S+ (?:penalties|power.plays)/, '')) > 1 ||
+  /\b(?:stampede|crowd crush|deadly crush)\b/i.test(title);
 
 function readsAsSport({ title, text }: Filed): boolean {
   const lead = `${title}. ${text.slice(0, 300)}`;
