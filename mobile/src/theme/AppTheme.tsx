@@ -1,5 +1,5 @@
-import { useEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { Appearance } from 'react-native';
 
 import { NavigationBar } from 'expo-navigation-bar';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
@@ -18,9 +18,17 @@ interface AppThemeProps {
   children: ReactNode;
 }
 
+function watchSystemScheme(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
 /** Hands the reader's theme to our components, the navigator, native controls and system bars. */
 export function AppTheme({ choice, children }: AppThemeProps): ReactNode {
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  // In a browser, useColorScheme misses a change between the first render and its effects.
+  const systemScheme = useSyncExternalStore(watchSystemScheme, () =>
+    Appearance.getColorScheme() === 'dark' ? 'dark' : 'light'
+  );
   const theme = THEMES[choice === 'system' ? systemScheme : choice];
   const { page } = theme.colors;
   const dark = theme.scheme === 'dark';
