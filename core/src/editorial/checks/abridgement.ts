@@ -143,10 +143,11 @@ function statementsOfOneSpeaker(claim: Sentence, sentence: Sentence): [Token[], 
   if (!claimed?.speaker[0] || !given) return [];
   const around = ({ tokens }: Sentence, content: Token[]): string[] =>
     termsIn(tokens.filter((token) => !content.includes(token) && !isSaying(token)));
-  const credit = around(sentence, given.content);
+  const claimedCredit = around(claim, claimed.content);
+  const givenCredit = around(sentence, given.content);
   const isSameSpeaker =
-    termsIn(given.speaker).every((term) => around(claim, claimed.content).includes(term)) &&
-    around(claim, claimed.content).every((term) => credit.includes(term));
+    termsIn(given.speaker).every((term) => claimedCredit.includes(term)) &&
+    claimedCredit.every((term) => givenCredit.includes(term));
   return isSameSpeaker ? [[claimed.content, given.content]] : [];
 }
 

@@ -125,10 +125,9 @@ function keepsInOtherWords(
   { text, tokens }: Sentence,
   hedge: Hedge,
   cue: Token,
-  first?: Token
+  retoldAt: number
 ): boolean {
-  const at = tokens.findIndex(({ term }) => term === first?.term);
-  const before = tokens.slice(0, Math.max(at, 0));
+  const before = tokens.slice(0, Math.max(retoldAt, 0));
   const lead = before.filter(({ word }) => !AUXILIARIES.has(word)).at(-1)?.word ?? '';
   if (CONDITIONS.has(cue.word))
     return cue.word === 'if' && RESTRICTIONS.has(lead) && !before.some(isSaying);
@@ -166,8 +165,7 @@ export function hedgeFault(claim: Sentence, passage: Passage): string | null {
     const isAnother = (own: Token): boolean =>
       claim.tokens.indexOf(own) > retoldAt && scope.some(({ word }) => word === own.word);
     const isKept = kept.some((own) => KEPT_BY[hedge].includes(own.hedge) && !isAnother(own.cue));
-    if (keepsCue || isKept) continue;
-    if (keepsInOtherWords(claim, hedge, cue, retold[0])) continue;
+    if (keepsCue || isKept || keepsInOtherWords(claim, hedge, cue, retoldAt)) continue;
     // "Will miss the final" casts no doubt on the final, so a future binds only its verb.
     const retellsMost = hedge !== 'still to come' && retold.length > scope.length / 2;
     if (retellsMost || scope.slice(0, 1).some(isRetold)) {
