@@ -13,6 +13,9 @@ const shown = (page: Page, testId: string) =>
   page.getByTestId(testId).filter({ visible: true }).first();
 const said = (page: Page, text: string | RegExp) =>
   expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+// In a browser, a modal takes its role only when it has faded in.
+const asked = (page: Page, name: string) =>
+  expect(page.getByRole('dialog', { name })).toBeVisible();
 
 async function tourNews(page: Page, look: Look): Promise<void> {
   const play = shown(page, 'brief-play');
@@ -80,7 +83,7 @@ async function tourSettings(page: Page, look: Look): Promise<void> {
   await goBack(page);
 
   await tap(page, 'Reset identifier');
-  await shown(page, 'reset-dialog').waitFor();
+  await asked(page, 'Reset');
   await look('reset');
   await tap(page, 'Cancel');
 }
@@ -93,7 +96,7 @@ async function tourOwnKey(page: Page, look: Look): Promise<void> {
   await saveKey(page);
   await look('key-saved');
   await tap(page, 'Remove key');
-  await said(page, 'Remove your key?');
+  await asked(page, 'Remove your key?');
   await look('key-removal');
   await tap(page, 'Cancel');
   await goBack(page);
@@ -112,7 +115,7 @@ async function tourOwnKey(page: Page, look: Look): Promise<void> {
   await goBack(page);
 
   await page.getByRole('switch', { name: 'Breaking alerts' }).click();
-  await said(page, 'Which alerts do you want?');
+  await asked(page, 'Which alerts do you want?');
   await look('alert-choice');
   await tap(page, 'All major news', 'Close settings');
 }

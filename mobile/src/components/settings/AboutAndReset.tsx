@@ -61,7 +61,6 @@ export function AboutAndReset(): ReactNode {
         message={t('settings.reset.message')}
         confirm={{ label: t('settings.reset.confirm'), onPress: confirm }}
         onDismiss={() => setAsking(false)}
-        testID="reset-dialog"
       />
     </View>
   );
