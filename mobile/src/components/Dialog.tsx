@@ -26,7 +26,6 @@ interface DialogProps {
   cancel?: Action;
   /** Called for a tap outside and for the system's back gesture. */
   onDismiss: () => void;
-  testID?: string;
 }
 
 export function Dialog({
@@ -38,7 +37,6 @@ export function Dialog({
   confirm,
   onDismiss,
   cancel = { label: t('common.cancel'), onPress: onDismiss },
-  testID,
 }: DialogProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
@@ -55,7 +53,7 @@ export function Dialog({
     >
       <Backdrop onPress={onDismiss} />
       <View style={[styles.stage, { marginTop: top, marginBottom: bottom }]}>
-        <View testID={testID} onAccessibilityEscape={onDismiss} style={styles.card}>
+        <View onAccessibilityEscape={onDismiss} style={styles.card}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
             <View style={styles.head}>
               <IconDisc icon={icon} size={64} tone={tone} />
