@@ -58,6 +58,21 @@ describe('a true fact finds its passage despite', () => {
       'The blast killed 3 miners and injured 14.',
       '14 miners were injured in the blast.',
     ],
+    [
+      'a figure moved next to another’s noun',
+      'So far 457 deaths have been recorded in 21 countries.',
+      'There are 457 deaths in 21 countries.',
+    ],
+    [
+      'an "over" that is no bound',
+      'Reyl sued Marot, starting a dispute about two paintings.',
+      'Reyl sued Marot, starting a dispute over two paintings.',
+    ],
+    [
+      'an article after a bound',
+      'The dam cost more than the £40 million set aside.',
+      'The dam cost more than £40 million.',
+    ],
     ['"died" for "killed"', CRASH, 'Twelve people died in a coach crash on Monday.'],
     [
       'the passive voice',

@@ -18,6 +18,9 @@ const REPORTING_FORMS =
 /** These give somebody's word only at the end of a sentence: "…, the minister has pledged". */
 const CLOSING_VERBS = wordSet('pledged promised vowed predicted predicts alleged');
 const LONGEST_SPEAKER = 8;
+/** Headlines give their source after a colon: "Fire was set on purpose: police". */
+const HEADLINE_SOURCE =
+  /: (?:[\p{L}.]+ ){0,2}(?:police|reports?|study|survey|poll|analysts?|officials?|sources?|experts?|minist(?:er|ry)|media|prosecutors?|watchdog|army|military)$/iu;
 
 // "Acme said it will close the plant" is Acme's own act, so "Acme will close the plant" stands.
 const OWN_PLAN = /\b(?:said|says) (?:on \w+ )?(?:that )?(?:it|he|she|they) (?:will|would|plans?)\b/;
@@ -68,6 +71,10 @@ export function statementIn({ text, tokens }: Sentence): Statement | null {
     CLOSING_VERBS.has(token.word) &&
     tokens.slice(-LONGEST_SPEAKER).some(({ word }) => word === ',');
   const at = tokens.findIndex((token) => isSaying(token) || closesWithSpeaker(token));
+  if (at < 0 && HEADLINE_SOURCE.test(text)) {
+    const colon = tokens.findLastIndex(({ word }) => word === ':');
+    return { speaker: meaningful(tokens.slice(colon)), content: tokens.slice(0, colon) };
+  }
   if (at < 0) return isSpeech(text) ? { speaker: [], content: tokens } : null;
   const before = tokens.slice(0, at);
   const after = tokens.slice(at + 1);

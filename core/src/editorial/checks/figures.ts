@@ -93,14 +93,18 @@ function boundsAgree(claimed: Figure['bound'], given: Figure['bound']): boolean 
 
 /** "40 were killed" from "killing 12 and injuring 40": it has a rival's word in place of its own. */
 function borrowsSubject(claimed: Count, given: Count, rival: Count): boolean {
+  // In "457 deaths in 21 countries", the deaths are still the rival's own.
+  const twin = countsIn(claimed.sentence).find(({ value }) => value === rival.value);
+  const isSpokenFor = (term: string): boolean => term === twin?.noun && term !== claimed.noun;
   const ownTerms = given.after.length > 1 ? given.after : given.subject;
   const isOwn = (term: string): boolean =>
     rival.sentence === given.sentence
       ? given.subject.includes(term)
       : given.sentence.terms.has(term);
   return (
-    claimed.subject.some((term) => rival.subject.includes(term) && !isOwn(term)) &&
-    ownTerms.some((term) => !claimed.subject.includes(term))
+    claimed.subject.some(
+      (term) => rival.subject.includes(term) && !isOwn(term) && !isSpokenFor(term)
+    ) && ownTerms.some((term) => !claimed.subject.includes(term))
   );
 }
 

@@ -1,3 +1,4 @@
+import { coverage, termsIn } from '../text/terms.ts';
 import { restOfClause, takeUntil } from '../text/tokens.ts';
 import { ARTICLES, AUXILIARIES, termOf } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
@@ -27,9 +28,9 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
     'a proposal',
     wordSet(`propose proposes proposed proposing proposal proposals consider considers considering
       mulls weighs seek seeks seeking sought want wants wanted hopes_to aims_to aim_to threaten
-      threatens threatened threatening urge urges urged urging calls_for called_for calling_for
-      calls_on called_on demands demanded recommends recommended should bid_to tried_to tries_to
-      trying_to working_to work_to efforts_to attempt_to attempted attempting offered_to talks_to talks_for in_talks looking_to`),
+      threatens threatened threatening urge urges urged urging call_for calls_for called_for calling_for
+      call_on calls_on called_on demands demanded recommends recommended should bid_to tried_to tries_to
+      trying_to working_to work_to effort_to efforts_to attempt_to attempted attempting offered_to talks_to talks_for in_talks looking_to`),
   ],
   [
     'a plan',
@@ -62,6 +63,7 @@ const DOUBTED_REPORTS =
 const CLAIMING = wordSet('claim claims claimed');
 const CONDITIONS = wordSet('if unless');
 const FUTURES = wordSet('will would');
+const PURPOSES = wordSet('bid attempt effort');
 const RESTRICTIONS = wordSet('that who with where');
 const HEADLINE_SUBJECT_WORDS = 4;
 
@@ -109,14 +111,15 @@ function dropsCondition(
   { sentences }: Passage
 ): boolean {
   const tokens = sentences[0]?.tokens ?? [];
+  const setsCondition = (token: Token): boolean =>
+    (CONDITIONS.has(token.word) || token.word === 'should') &&
+    tokens[tokens.indexOf(token) - 1]?.word !== 'even';
   return given.some(({ cue, scope: [verb] }) => {
-    if (!FUTURES.has(cue.word) || !tokens.includes(cue) || !claim.terms.has(verb?.term ?? ''))
-      return false;
-    const governed = [...tokens.slice(0, 1), ...restOfClause(tokens, tokens.indexOf(cue))];
-    return governed.some(
-      ({ word }, at) =>
-        (CONDITIONS.has(word) || word === 'should') && governed[at - 1]?.word !== 'even'
-    );
+    if (!FUTURES.has(cue.word) || !tokens.includes(cue)) return false;
+    const clause = restOfClause(tokens, tokens.indexOf(cue));
+    const foretold = new Set(termsIn(takeUntil(clause, setsCondition)));
+    const isRetold = claim.terms.has(verb?.term ?? '') || coverage(foretold, claim.terms) > 1 / 2;
+    return isRetold && [...tokens.slice(0, 1), ...clause].some(setsCondition);
   });
 }
 
@@ -160,10 +163,11 @@ export function hedgeFault(claim: Sentence, passage: Passage): string | null {
   for (const { hedge, cue, scope } of given) {
     const keepsCue = cue.term && claim.tokens.some(({ word }) => termOf(word) === cue.term);
     const retold = scope.filter(isRetold);
-    // "Is selling in a bid to save jobs" has a hedge of the source, but not its "considers".
+    // "Is selling in a bid to save jobs" hedges the saving, and not the selling.
     const retoldAt = claim.tokens.findIndex(({ term }) => term === retold[0]?.term);
     const isAnother = (own: Token): boolean =>
-      claim.tokens.indexOf(own) > retoldAt && scope.some(({ word }) => word === own.word);
+      claim.tokens.indexOf(own) > retoldAt &&
+      (PURPOSES.has(own.word) || scope.some(({ word }) => word === own.word));
     const isKept = kept.some((own) => KEPT_BY[hedge].includes(own.hedge) && !isAnother(own.cue));
     if (keepsCue || isKept || keepsInOtherWords(claim, hedge, cue, retoldAt)) continue;
     // "Will miss the final" casts no doubt on the final, so a future binds only its verb.

@@ -311,6 +311,30 @@ describe('a fact is refused for', () => {
       /No passage/,
     ],
     [
+      'a headline’s dropped source',
+      'Tarn warehouse fire was set on purpose: police',
+      'The Tarn warehouse fire was set on purpose.',
+      /Say who said it/,
+    ],
+    [
+      'a demand told as a deed',
+      'Doctors call for major incident at Tarn hospital',
+      'Doctors declared a major incident at Tarn hospital.',
+      /a proposal/,
+    ],
+    [
+      'an option told as a deed with a purpose',
+      'Ministers consider buying Velia Steel to save jobs.',
+      'Ministers are buying Velia Steel in an attempt to save jobs.',
+      /a proposal/,
+    ],
+    [
+      'a condition dropped with the verb',
+      'Velia would retaliate with its own steel tariffs should Norland raise duties.',
+      'Velia will impose its own steel tariffs.',
+      /has a condition/,
+    ],
+    [
       'resting on a question',
       'Did Anton Reyl take bribes?',
       'Anton Reyl did take bribes.',
