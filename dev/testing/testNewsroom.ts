@@ -46,6 +46,7 @@ export async function useTestNewsroom(): Promise<TestNewsroom> {
     context.settings = settings;
     context.embedder = standInEmbedder;
     context.meaning = standInMeaning;
+    context.compareReports = undefined;
     context.model = {
       complete(request) {
         prompts.push(request.user);

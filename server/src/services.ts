@@ -1,5 +1,6 @@
 import type { Voice } from './briefs/voice.ts';
 import type { Catalog } from './feeds/catalog.ts';
+import type { ReportComparer } from './meaning/reportComparer.ts';
 import type { Settings } from './settings.ts';
 import type { Database } from './storage/database.ts';
 import type { Embedder } from './stories/embedder.ts';
@@ -14,6 +15,8 @@ export interface Services {
   model: ModelClient;
   embedder: Embedder;
   meaning: MeaningCheck;
+  /** Runs on the same model as `meaning`. Without it, grouping has no second opinion. */
+  compareReports?: ReportComparer;
   voice: Voice;
   log: Logger;
   now(): Date;

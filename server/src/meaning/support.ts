@@ -13,20 +13,28 @@ function wordPairsIn(text: string): Set<string> {
   return new Set(words.slice(1).map((word, at) => `${words[at]} ${word}`));
 }
 
+/** The log odds of entailment against the model's two other answers. */
+export const entailmentOdds = ([
+  entailment = 0,
+  neutral = 1,
+  contradiction = 1,
+]: number[]): number => Math.log(entailment / Math.sqrt(neutral * contradiction));
+
 /**
  * Weighs the entailment model's three chances. A claim that brings words of its own, or is pieced
  * together from several sentences, needs the model to be surer than a near copy does.
  */
 export function isSupported(
   { passage, claim }: { passage: string; claim: string },
-  [entailment = 0, neutral = 1, contradiction = 1]: number[]
+  chances: number[]
 ): boolean {
+  const [entailment = 0] = chances;
   const pairs = wordPairsIn(claim);
   const phrasing = Math.max(
     ...splitSentences(passage).map((sentence) => coverage(pairs, wordPairsIn(sentence)))
   );
   const support =
-    Math.log(entailment / Math.sqrt(neutral * contradiction)) +
+    entailmentOdds(chances) +
     PHRASING_WEIGHT * phrasing +
     COVERAGE_WEIGHT * coverage(readSentence(claim).terms, readSentence(passage).terms);
   return entailment >= LEAST_ENTAILMENT && support >= LEAST_SUPPORT;

@@ -1,17 +1,19 @@
 import { createKokoroVoice } from '../briefs/kokoroVoice.ts';
 import { createMeaningCheck } from '../meaning/meaningCheck.ts';
+import { createReportComparer } from '../meaning/reportComparer.ts';
 import { createSentenceEmbedder } from '../stories/sentenceEmbedder.ts';
 
 import type { Services } from '../services.ts';
 import type { ModelThread } from './modelThread.ts';
 
-export type LocalModels = Pick<Services, 'embedder' | 'meaning' | 'voice'>;
+export type LocalModels = Pick<Services, 'embedder' | 'meaning' | 'compareReports' | 'voice'>;
 
 /** The real in-process models. Each downloads on first use. */
 export function createLocalModels(thread: ModelThread): LocalModels {
   return {
     embedder: createSentenceEmbedder(thread),
     meaning: createMeaningCheck(thread),
+    compareReports: createReportComparer(thread),
     voice: createKokoroVoice(thread),
   };
 }

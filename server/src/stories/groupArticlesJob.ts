@@ -9,8 +9,10 @@ import { events } from '../storage/schema/events.ts';
 import { feeds } from '../storage/schema/feeds.ts';
 import { clustersOf } from './grouping/cluster.ts';
 import { openIndex, reviewEventsOf, saveGrouping } from './grouping/eventStore.ts';
+import { rehearse } from './grouping/rehearse.ts';
 import { withEventsLocked } from './lockEvents.ts';
-import { endOutage, isPaused, noteOutage, outageProblems } from './outages.ts';
+import { canCheckMeaning } from './meaningProbe.ts';
+import { endOutage, isPaused, noteOutage, outageProblems, reasonOf } from './outages.ts';
 import { pendingWork, UNGROUPED } from './pendingWork.ts';
 import { addUsage } from './usage.ts';
 
@@ -19,6 +21,7 @@ import type { Context } from '../services.ts';
 import type { Database } from '../storage/database.ts';
 import type { Cluster } from './grouping/cluster.ts';
 import type { LoadedIndex } from './grouping/eventStore.ts';
+import type { SecondOpinion } from './grouping/secondOpinion.ts';
 
 const ARTICLES_PER_PASS = 200;
 /** Bounds the events in memory when one pass would otherwise span weeks. */
@@ -57,7 +60,7 @@ async function isUnfinished({ db }: Context): Promise<boolean> {
 }
 
 async function isWaiting(context: Context): Promise<boolean> {
-  return (await isUnfinished(context)) && !(await isPaused(context, ['embedder']));
+  return (await isUnfinished(context)) && !(await isPaused(context, ['embedder', 'meaning']));
 }
 
 async function isDue(context: Context): Promise<boolean> {
@@ -76,6 +79,15 @@ function noteEdits(db: Database, ids: number[]): Promise<void> {
 
 async function place(context: Context, clusters: Cluster[]): Promise<void> {
   if (clusters.length === 0) return;
+  let ask: SecondOpinion | undefined;
+  try {
+    ask = await rehearse(context, clusters);
+  } catch (error) {
+    context.signal.throwIfAborted();
+    if (!(await canCheckMeaning(context))) return;
+    context.log.warn({ reason: reasonOf(error) }, 'articles were grouped with no second opinion');
+  }
+
   // An index that a failed transaction has changed must not be used again.
   const last = indexes.get(context.db);
   indexes.delete(context.db);
@@ -89,7 +101,7 @@ async function place(context: Context, clusters: Cluster[]): Promise<void> {
     if (ours.length === 0) return undefined;
 
     const opened = await openIndex(db, ours, context.embedder, last);
-    await saveGrouping(db, opened.index.group(ours));
+    await saveGrouping(db, await opened.index.group(ours, ask));
     await addUsage({ ...context, db }, { articles: ours.length });
     return opened;
   });

@@ -216,7 +216,7 @@ for (const [name, expected, reports] of [
 ] as const) {
   test(`${expected === 1 ? 'one event' : 'two events'}: ${name}`, async () => {
     const given = reports.map(([title, text]) => sampleArticle(8, title, text));
-    const { changed } = new EventIndex(standInEmbedder).group(
+    const { changed } = await new EventIndex(standInEmbedder).group(
       await clustersOf(given, standInEmbedder)
     );
     assert.equal(changed.length, expected);
@@ -306,7 +306,7 @@ test('every article is in exactly one event, and no chain of them lasts over fou
       text,
       publishedAt: atHour(hours),
     }));
-    const { changed, eventOf, absorbed } = new EventIndex(standInEmbedder).group(
+    const { changed, eventOf, absorbed } = await new EventIndex(standInEmbedder).group(
       await clustersOf(given, standInEmbedder)
     );
 

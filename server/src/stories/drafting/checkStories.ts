@@ -1,11 +1,11 @@
 import { desc, eq } from 'drizzle-orm';
 
 import { developments } from '../../storage/schema/events.ts';
+import { canCheckMeaning } from '../meaningProbe.ts';
 import { canBeFilledOut } from './chooseReports.ts';
 import { commit } from './commit.ts';
 import { composeStory } from './composeStory.ts';
 import { loadDossiers } from './dossier.ts';
-import { canCheckMeaning } from './meaningProbe.ts';
 import { queued } from './queue.ts';
 import { recheckText } from './recheckText.ts';
 

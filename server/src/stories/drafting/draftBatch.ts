@@ -1,12 +1,12 @@
 import { HOUR_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { ModelError } from '@evenbrief/core/model/modelClient';
 
+import { canCheckMeaning } from '../meaningProbe.ts';
 import { noteOutage, readOutages, reasonOf } from '../outages.ts';
 import { isBudgetSpent, usageToday } from '../usage.ts';
 import { attemptDrafts } from './attemptDrafts.ts';
 import { commit } from './commit.ts';
 import { loadDossiers } from './dossier.ts';
-import { canCheckMeaning } from './meaningProbe.ts';
 import { FULL_BATCH } from './queue.ts';
 
 import type { Context } from '../../services.ts';

@@ -70,7 +70,7 @@ interface GroupableArticle {
   publishedAt: Date;
 }
 
-type Wording = Pick<GroupableArticle, 'title' | 'text'>;
+export type Wording = Pick<GroupableArticle, 'title' | 'text'>;
 
 const leadOf = (text: string): string => text.slice(0, LEAD_LENGTH);
 

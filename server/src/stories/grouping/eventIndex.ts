@@ -2,9 +2,11 @@ import { HOUR_MS } from '@evenbrief/core/contract/time';
 
 import { combine } from './cluster.ts';
 import { likeness } from './likeness.ts';
+import { reconsider } from './secondOpinion.ts';
 
 import type { Embedder } from '../embedder.ts';
 import type { Cluster } from './cluster.ts';
+import type { SecondOpinion } from './secondOpinion.ts';
 
 /** An event takes no article after this long without one. */
 export const MAX_SILENCE_MS = 50 * HOUR_MS;
@@ -17,6 +19,7 @@ const MAX_CANDIDATES = 5;
 const FEW_EVENTS = 40;
 /** An event that shares less than this of what the best one does is not worth comparing. */
 const LEAST_SHARE_OF_BEST = 0.4;
+const MAX_RECONSIDERED = 2;
 const LIKENESS_TO_JOIN = 0.52;
 const LIKENESS_TO_MERGE = 0.56;
 /** Keeps a shared term from looking common while only a few events are open. */
@@ -74,15 +77,15 @@ export class EventIndex {
   }
 
   /** Adds each article, in the order given, to the event that it reports, or starts one. */
-  group(articles: Cluster[]): Grouping {
+  async group(articles: Cluster[], ask?: SecondOpinion): Promise<Grouping> {
     const eventOf = new Map<number, number>();
     const absorbed = new Map<number, number>();
     for (const article of articles) {
-      const match = this.#bestMatch(article, LIKENESS_TO_JOIN);
+      const match = await this.#bestMatch(article, LIKENESS_TO_JOIN, ask);
       let event = match ? combine(match, article) : article;
       eventOf.set(article.id, event.id);
       // Early reports of one event can be too unlike to meet until later ones bridge them.
-      let twin = match && this.#bestMatch(event, LIKENESS_TO_MERGE);
+      let twin = match && (await this.#bestMatch(event, LIKENESS_TO_MERGE, ask));
       while (twin) {
         const [larger, smaller] = twin.size >= event.size ? [twin, event] : [event, twin];
         this.#remove(smaller.id);
@@ -92,7 +95,9 @@ export class EventIndex {
         }
         event = combine(larger, smaller);
         twin =
-          this.#events.size <= FEW_EVENTS ? this.#bestMatch(event, LIKENESS_TO_MERGE) : undefined;
+          this.#events.size <= FEW_EVENTS
+            ? await this.#bestMatch(event, LIKENESS_TO_MERGE, ask)
+            : undefined;
       }
       this.put(event);
     }
@@ -151,17 +156,20 @@ export class EventIndex {
       .flatMap(({ event, share }) => (share >= least ? event : []));
   }
 
-  #bestMatch(wanted: Cluster, threshold: number): Cluster | undefined {
-    let best: Cluster | undefined;
-    let bestLikeness = threshold;
-    for (const event of this.#candidates(wanted)) {
-      const value = likeness(wanted, event, {
-        meaningWeight: this.#meaningWeight,
-        openEvents: this.#events.size,
-        rarity: this.#rarity,
-      });
-      if (value > bestLikeness) [best, bestLikeness] = [event, value];
+  async #bestMatch(
+    wanted: Cluster,
+    threshold: number,
+    ask: SecondOpinion | undefined
+  ): Promise<Cluster | undefined> {
+    const openEvents = this.#events.size;
+    const yardstick = { meaningWeight: this.#meaningWeight, openEvents, rarity: this.#rarity };
+    const matches = this.#candidates(wanted)
+      .map((event) => ({ event, margin: likeness(wanted, event, yardstick) - threshold }))
+      .sort((a, b) => b.margin - a.margin);
+    for (const { event, margin } of matches.slice(0, MAX_RECONSIDERED)) {
+      if (ask ? await reconsider(wanted, event, { margin, openEvents }, ask) : margin > 0)
+        return event;
     }
-    return best;
+    return undefined;
   }
 }

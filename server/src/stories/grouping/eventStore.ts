@@ -4,11 +4,13 @@ import { bulkInsert } from '../../storage/bulkInsert.ts';
 import { bulkUpsert } from '../../storage/bulkUpsert.ts';
 import { developments, eventArticles, eventChanges, events } from '../../storage/schema/events.ts';
 import { EventIndex, MAX_SILENCE_MS } from './eventIndex.ts';
+import { BUSY_EVENTS } from './likeness.ts';
 
 import type { Database } from '../../storage/database.ts';
 import type { Embedder } from '../embedder.ts';
 import type { Cluster } from './cluster.ts';
 import type { Grouping } from './eventIndex.ts';
+import type { SQL } from 'drizzle-orm';
 
 /** An index of every stored event that was open between two times, as of one count of changes. */
 export interface LoadedIndex {
@@ -44,6 +46,28 @@ function rowFromCluster({ vector, terms, firstAt, meanAt, lastAt, ...counts }: C
   };
 }
 
+/** Which events these articles could join. */
+function reachOf(articles: Cluster[]): { from: number; until: number; isOpen?: SQL } {
+  const times = articles.map(({ firstAt }) => firstAt);
+  const from = Math.min(...times) - MAX_SILENCE_MS;
+  const until = Math.max(...times) + MAX_SILENCE_MS;
+  const isOpen = and(gte(events.lastAt, new Date(from)), lte(events.firstAt, new Date(until)));
+  return { from, until, isOpen };
+}
+
+/** An index to throw away, or none if so many events are open that no second opinion counts. */
+export async function readQuietIndex(
+  db: Database,
+  articles: Cluster[],
+  embedder: Embedder
+): Promise<EventIndex | undefined> {
+  const { isOpen } = reachOf(articles);
+  if ((await db.$count(events, isOpen)) >= BUSY_EVENTS) return undefined;
+  const index = new EventIndex(embedder);
+  for (const row of await db.select().from(events).where(isOpen)) index.put(clusterFromRow(row));
+  return index;
+}
+
 /**
  * Counts a change, and gives an index of the events that these articles could join. It builds on
  * `last` unless another worker has written since.
@@ -63,9 +87,7 @@ export async function openIndex(
     })
     .returning();
   const changes = counted?.count ?? 0;
-  const times = articles.map(({ firstAt }) => firstAt);
-  const from = Math.min(...times) - MAX_SILENCE_MS;
-  const until = Math.max(...times) + MAX_SILENCE_MS;
+  const { from, until, isOpen } = reachOf(articles);
 
   const kept = last?.changes === changes - 1 && last.from <= until ? last : undefined;
   const index = kept?.index ?? new EventIndex(embedder);
@@ -74,8 +96,7 @@ export async function openIndex(
     .from(events)
     .where(
       and(
-        gte(events.lastAt, new Date(from)),
-        lte(events.firstAt, new Date(until)),
+        isOpen,
         kept && or(lt(events.lastAt, new Date(kept.from)), gt(events.lastAt, new Date(kept.until)))
       )
     );

@@ -39,7 +39,7 @@ const ONE_TERM_DISCOUNT = 0.6;
 const BARE_TITLES_ALLOWANCE = 0.22;
 const LARGE_EVENT = 3;
 const QUIET_ALLOWANCE = 0.16;
-const BUSY_EVENTS = 400;
+export const BUSY_EVENTS = 400;
 const TERMS_FOR_FULL_ALLOWANCE = 0.1;
 /** How many terms a title with one line has, and one with a paragraph. */
 const TERMS_OF = { brief: 20, long: 32 };
@@ -50,7 +50,7 @@ interface Yardstick {
   rarity(term: string): number;
 }
 
-function meaningLikeness(a: Cluster, b: Cluster, loosenessCost: number): number {
+export function meaningLikeness(a: Cluster, b: Cluster, loosenessCost = 0): number {
   let product = 0;
   let squaresA = 0;
   let squaresB = 0;
@@ -142,12 +142,21 @@ function bareTitlesAllowance(a: Cluster, b: Cluster, terms: number): number {
 }
 
 /** From 0 for reports of a paragraph to 1 for those of a line. */
-function brevityOf({ terms, size }: Cluster): number {
+export function brevityOf({ terms, size }: Cluster): number {
   if (terms.size >= TERMS_KEPT) return 0;
   // Each further report repeats some terms.
   const each = terms.size / size ** 0.75;
   return Math.max(0, Math.min(1, (TERMS_OF.long - each) / (TERMS_OF.long - TERMS_OF.brief)));
 }
+
+const gapOf = (a: Cluster, b: Cluster): number =>
+  Math.min(1, Math.abs(a.meanAt - b.meanAt) / DAY_MS);
+
+const fewnessOf = (openEvents: number): number => Math.max(0, 1 - openEvents / BUSY_EVENTS);
+
+/** From 0 to 1. Among few events, a likeness of meaning on the same day is seldom chance. */
+export const calmOf = (a: Cluster, b: Cluster, openEvents: number): number =>
+  fewnessOf(openEvents) * (1 - gapOf(a, b));
 
 /** How surely two clusters are one event: meaning, names and terms, less the time between them. */
 export function likeness(
@@ -157,19 +166,16 @@ export function likeness(
 ): number {
   const termWeight = 1 - meaningWeight;
   const terms = termLikeness(a.terms, b.terms, rarity, ONE_TERM_DISCOUNT);
-  const gap = Math.min(1, Math.abs(a.meanAt - b.meanAt) / DAY_MS);
-  // Among few events, a likeness of meaning on the same day is seldom chance.
-  const fewness = Math.max(0, 1 - openEvents / BUSY_EVENTS);
-  const calm = fewness * (1 - gap);
+  const calm = calmOf(a, b, openEvents);
   const brevity = Math.max(brevityOf(a), brevityOf(b));
   const loosenessCost =
-    LOOSENESS_COST.usual + LOOSENESS_COST.ifQuietAndLong * fewness * (1 - brevity);
+    LOOSENESS_COST.usual + LOOSENESS_COST.ifQuietAndLong * fewnessOf(openEvents) * (1 - brevity);
   const subjectCost = otherSubjectCost(a, b);
   const sense =
     meaningWeight * meaningLikeness(a, b, loosenessCost) -
     subjectCost -
     (areAboutOtherNames(a, b) ? OTHER_NAMES_COST : 0) -
-    TIME_COST * gap;
+    TIME_COST * gapOf(a, b);
   const bareAllowance = bareTitlesAllowance(a, b, terms);
   if (areInOtherCountries(a, b)) return sense + bareAllowance - OTHER_COUNTRY_COST;
 

@@ -1,6 +1,6 @@
-import { endOutage, noteOutage } from '../outages.ts';
+import { endOutage, noteOutage } from './outages.ts';
 
-import type { Context } from '../../services.ts';
+import type { Context } from '../services.ts';
 
 const PLAIN_PAIR = { passage: 'The office opened at noon.', claim: 'The office opened.' };
 
