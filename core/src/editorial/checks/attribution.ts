@@ -34,6 +34,7 @@ const SPEAKER_FORMS = [
   /, (?:said|says?) ([^,.;"“”]{3,60})\.?$/,
   /, ([^,;"“”]{3,80}?) (?:ha(?:s|ve) )?(?:said|says?)(?: \w+day| (?:on|in|at|after) [^,]+)? ?\.?$/,
   /^([^,;:"“”]{3,50}?) (?:ha(?:s|ve) |also )?(?:said|says?) /,
+  /: (police|officials|analysts|experts|sources|reports)$/i,
 ];
 const NOT_A_SPEAKER = anyPhrase('he|she|they|it|and|but|after|who|which|as|is|was|to');
 const INTERESTED_PARTY = anyPhrase(
@@ -134,6 +135,11 @@ export function attributionFault(claim: Sentence, passage: Passage): string | nu
   if (speaker?.[0] && !speaker.some(({ term }) => passage.reportTerms.has(term))) {
     return `The source does not attribute this to "${speaker[0].written}".`;
   }
+  const namesSource =
+    given.speaker.every(({ term }) => claim.terms.has(term)) || /\breportedly\b/.test(claim.text);
+  if (namesSource && HEADLINE_SOURCE.test(closest.text) && !closest.tokens.some(isSaying))
+    return null;
+
   const narrated = narratedTerms(closest.text);
   const stated = new Set(termsIn(given.content).filter((term) => !narrated.includes(term)));
   // A verb of the statement itself, as in "a body was found, police said", attributes nothing.

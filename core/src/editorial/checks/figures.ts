@@ -92,10 +92,12 @@ function boundsAgree(claimed: Figure['bound'], given: Figure['bound']): boolean 
 }
 
 /** "40 were killed" from "killing 12 and injuring 40": it has a rival's word in place of its own. */
-function borrowsSubject(claimed: Count, given: Count, rival: Count): boolean {
+function borrowsSubject(claimed: Count, given: Count, rival: Count, claims: Count[]): boolean {
   // In "457 deaths in 21 countries", the deaths are still the rival's own.
-  const twin = countsIn(claimed.sentence).find(({ value }) => value === rival.value);
-  const isSpokenFor = (term: string): boolean => term === twin?.noun && term !== claimed.noun;
+  const isSpokenFor = (term: string): boolean =>
+    claimed.noun !== '' &&
+    !claimed.after.includes(term) &&
+    claims.some(({ value, noun }) => value === rival.value && noun === term);
   const ownTerms = given.after.length > 1 ? given.after : given.subject;
   const isOwn = (term: string): boolean =>
     rival.sentence === given.sentence
@@ -125,27 +127,27 @@ function borrowsClause(
 }
 
 /** "40 schools" from "40 homes and a school", and "five fines by judges" from "five judges". */
-function borrowsNoun(claim: Sentence, claimed: Count, given: Count): boolean {
+function borrowsNoun(claimed: Count, given: Count): boolean {
   if (claimed.unit || !given.noun || !given.sentence.terms.has(claimed.noun)) return false;
-  return claim.terms.has(given.noun)
+  return claimed.sentence.terms.has(given.noun)
     ? !claimed.after.some((term) => given.subject.includes(term))
     : !termsIn(given.clause).includes(claimed.noun);
 }
 
-function hasOtherSubject(claim: Sentence, claimed: Count, given: Count, all: Count[]): boolean {
+function hasOtherSubject(claimed: Count, claims: Count[], given: Count, all: Count[]): boolean {
   if (claimed.role && given.role && claimed.role !== given.role) return true;
   if (!claimed.isAmount || !given.isAmount) return false;
-  if (given.isGap && !COMPARISON.test(claim.text)) return true;
+  if (given.isGap && !COMPARISON.test(claimed.sentence.text)) return true;
   // A clause that is wholly in the figure's own sentence has borrowed from no other.
   const isAtHome = termsIn(claimed.clause).every((term) => given.sentence.terms.has(term));
   const rivals = all
     .filter((other) => other.isAmount && other.value !== given.value && other.unit === given.unit)
     .filter((other) => !isAtHome || other.sentence === given.sentence);
   return (
-    borrowsNoun(claim, claimed, given) ||
+    borrowsNoun(claimed, given) ||
     rivals.some(
       (rival) =>
-        borrowsSubject(claimed, given, rival) ||
+        borrowsSubject(claimed, given, rival, claims) ||
         borrowsClause([claimed, given, rival]) ||
         // "Three in Ontario fell ill" from "twelve in Ontario and three in Quebec fell ill".
         (rival.sentence === given.sentence && borrowsClause([claimed, given, rival], 'capitalised'))
@@ -172,7 +174,7 @@ export function figureFault(claim: Sentence, passage: Passage): string | null {
     if (bounded.length === 0) {
       return `The source qualifies "${claimed.written}" differently. Keep its "up to" or "more than".`;
     }
-    if (bounded.every((given) => hasOtherSubject(claim, claimed, given, all))) {
+    if (bounded.every((given) => hasOtherSubject(claimed, claims, given, all))) {
       return `In the source, "${claimed.written}" is the figure for something else.`;
     }
   }

@@ -29,8 +29,8 @@ const CUES: [Hedge, ReadonlySet<string>][] = [
     wordSet(`propose proposes proposed proposing proposal proposals consider considers considering
       mulls weighs seek seeks seeking sought want wants wanted hopes_to aims_to aim_to threaten
       threatens threatened threatening urge urges urged urging call_for calls_for called_for calling_for
-      call_on calls_on called_on demands demanded recommends recommended should bid_to tried_to tries_to
-      trying_to working_to work_to effort_to efforts_to attempt_to attempted attempting offered_to talks_to talks_for in_talks looking_to`),
+      calls_on called_on demands demanded recommends recommended should bid_to tried_to tries_to
+      trying_to working_to work_to efforts_to attempt_to attempted attempting offered_to talks_to talks_for in_talks looking_to`),
   ],
   [
     'a plan',
@@ -58,12 +58,13 @@ const KEPT_BY: Record<Hedge, Hedge[]> = {
 const HEDGE_BY_CUE = new Map(CUES.flatMap(([hedge, cues]) => [...cues].map((cue) => [cue, hedge])));
 const NO_HEDGE =
   /^(?:could not|(?:concerned|worried) (?:about|at|by|over|with)|will (?:remain|continue|keep)|would (?:prefer|rather)|(?:seek\w*|sought) (?:shelter|refuge|cover))$/;
+const NO_HEDGE_AFTER = /^(?:as possible|a call)$/;
 const DOUBTED_REPORTS =
   /^(?:(?:den(?:y|ie[sd])|dismiss\w*|reject\w*|false) reports \w+| reports that)$/;
 const CLAIMING = wordSet('claim claims claimed');
 const CONDITIONS = wordSet('if unless');
 const FUTURES = wordSet('will would');
-const PURPOSES = wordSet('bid attempt effort');
+const PURPOSES = wordSet('bid attempt efforts');
 const RESTRICTIONS = wordSet('that who with where');
 const HEADLINE_SUBJECT_WORDS = 4;
 
@@ -82,7 +83,7 @@ function hedgeAt(sentence: Sentence, at: number): Hedge | undefined {
   if (!token || token.kind === 'date') return undefined;
   if (token.word === 'to') return isHeadlineFuture(sentence, at) ? 'still to come' : undefined;
   if (NO_HEDGE.test(`${token.word} ${next?.word}`)) return undefined;
-  if (previous?.word === 'as' && token.word === 'possible') return undefined;
+  if (NO_HEDGE_AFTER.test(`${previous?.word} ${token.word}`)) return undefined;
   if (DOUBTED_REPORTS.test(`${previous?.word ?? ''} ${token.word} ${next?.word}`))
     return 'an allegation';
   // "Closed due to snow" gives a cause, and "is due to close" a plan.
@@ -152,7 +153,10 @@ export function hedgeFault(claim: Sentence, passage: Passage): string | null {
   );
   if (given.length === 0) return null;
   const kept = hedgesIn(claim);
-  if (kept.every(({ hedge }) => hedge === 'still to come') && dropsCondition(claim, given, passage))
+  const isCertain = kept.every(
+    ({ hedge, cue }) => hedge === 'still to come' || PURPOSES.has(cue.word)
+  );
+  if (isCertain && dropsCondition(claim, given, passage))
     return 'In the source this has a condition. Keep its "if" or "unless".';
   const hedged = new Set(given.flatMap(({ scope }) => scope));
   const plainTerms = new Set(
@@ -165,10 +169,12 @@ export function hedgeFault(claim: Sentence, passage: Passage): string | null {
     const retold = scope.filter(isRetold);
     // "Is selling in a bid to save jobs" hedges the saving, and not the selling.
     const retoldAt = claim.tokens.findIndex(({ term }) => term === retold[0]?.term);
-    const isAnother = (own: Token): boolean =>
-      claim.tokens.indexOf(own) > retoldAt &&
-      (PURPOSES.has(own.word) || scope.some(({ word }) => word === own.word));
-    const isKept = kept.some((own) => KEPT_BY[hedge].includes(own.hedge) && !isAnother(own.cue));
+    const isAnother = (own: (typeof kept)[number]): boolean =>
+      PURPOSES.has(own.cue.word)
+        ? !own.scope.some(({ term }) => term === retold[0]?.term)
+        : claim.tokens.indexOf(own.cue) > retoldAt &&
+          scope.some(({ word }) => word === own.cue.word);
+    const isKept = kept.some((own) => KEPT_BY[hedge].includes(own.hedge) && !isAnother(own));
     if (keepsCue || isKept || keepsInOtherWords(claim, hedge, cue, retoldAt)) continue;
     // "Will miss the final" casts no doubt on the final, so a future binds only its verb.
     const retellsMost = hedge !== 'still to come' && retold.length > scope.length / 2;

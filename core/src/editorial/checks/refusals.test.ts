@@ -312,7 +312,7 @@ describe('a fact is refused for', () => {
     ],
     [
       'a headline’s dropped source',
-      'Tarn warehouse fire was set on purpose: police',
+      'Tarn warehouse fire was set on purpose: minister',
       'The Tarn warehouse fire was set on purpose.',
       /Say who said it/,
     ],
@@ -327,6 +327,18 @@ describe('a fact is refused for', () => {
       'Ministers consider buying Velia Steel to save jobs.',
       'Ministers are buying Velia Steel in an attempt to save jobs.',
       /a proposal/,
+    ],
+    [
+      'a plan told as a deed after its purpose',
+      'In a bid to cut costs, Acme plans to close the Tarn plant.',
+      'In a bid to cut costs, Acme closed the Tarn plant.',
+      /a plan/,
+    ],
+    [
+      'a second figure with the first one’s noun',
+      'The flood left 12 dead and 40 missing.',
+      'The flood left 12 dead and 40 more dead.',
+      /something else/,
     ],
     [
       'a condition dropped with the verb',

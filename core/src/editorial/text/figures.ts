@@ -53,10 +53,7 @@ const UNITS = wordGroups(`% percent pct, $ dollar dollars, £ pound pounds, € 
 
 const BOUNDS: [Figure['bound'], RegExp][] = [
   ['below', /\b(?:up to|(?:less|fewer|no more) than|under|below|nearly|almost|at most|as \w+ as)$/],
-  [
-    'above',
-    /\b(?:at least|more than|(?<!(?:battle|dispute|row|fight) )over|above|upwards of|exceed\w*)$/,
-  ],
+  ['above', /\b(?:at least|more than|over|above|upwards of|exceed\w*)$/],
   ['about', /\b(?:about|around|roughly|approximately|some|estimated|close to)$/],
 ];
 
@@ -110,7 +107,7 @@ export function readFigure(words: string[], start: number): { figure: Figure; en
     const lead = words
       .slice(Math.max(0, start - 3), start)
       .join(' ')
-      .replace(/ (?:a|us)$|(?<=than) the$/, '');
+      .replace(/ (?:a|us)$/, '');
     const bound = BOUNDS.find(([, pattern]) => pattern.test(lead))?.[0] ?? 'exact';
     return { figure: { value: String(value), unit, bound }, end };
   };

@@ -43,6 +43,7 @@ const REFUSED: [RegExp, string[]][] = [
     /whole sentence/,
     [
       'The council voted on Monday to…',
+      'Days after a jury ordered Reyl to pay €250,000.',
       'The council voted to close the',
       'Closed.',
       'A Tarn baker told the Herald.',

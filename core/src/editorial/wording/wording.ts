@@ -20,6 +20,7 @@ const FRAGMENT =
 /** "A baker told the Herald", cut from what the baker told it. */
 const ONLY_A_SPEAKER =
   /^[^,:;"“”‘—–]+ (?:said|says|added|told(?: the)?(?: \p{Lu}\S*| reporters)+)(?: on \p{L}+day)?\.?$/u;
+const ONLY_A_TIME = /^(?:Hours|Days|Weeks|Months|Years) (?:after|before) (?!.*, )/;
 const ABOUT_THE_TEXT = anyPhrase(
   '(?:the|this) (?:provided |given )?(?:article|passage|text|summary|sources?) (?:does|do|discusses|describes|mentions?|provides?)',
   'as an ai|here (?:is|are) (?:the|a)|no (?:further|other|additional) (?:facts|information) (?:is|are)',
@@ -60,8 +61,7 @@ export function wordingFault(text: string): string | null {
   }
   if (
     sentence.terms.size < LEAST_TERMS ||
-    FRAGMENT.test(text) ||
-    ONLY_A_SPEAKER.test(text) ||
+    [FRAGMENT, ONLY_A_SPEAKER, ONLY_A_TIME].some((form) => form.test(text)) ||
     /["“”]/.test(unquoted)
   ) {
     return 'This is not a whole sentence.';
