@@ -11,8 +11,7 @@ import { clustersOf } from './grouping/cluster.ts';
 import { openIndex, reviewEventsOf, saveGrouping } from './grouping/eventStore.ts';
 import { rehearse } from './grouping/rehearse.ts';
 import { withEventsLocked } from './lockEvents.ts';
-import { canCheckMeaning } from './meaningProbe.ts';
-import { endOutage, isPaused, noteOutage, outageProblems, reasonOf } from './outages.ts';
+import { endOutage, isPaused, noteOutage, outageProblems } from './outages.ts';
 import { pendingWork, UNGROUPED } from './pendingWork.ts';
 import { addUsage } from './usage.ts';
 
@@ -21,7 +20,6 @@ import type { Context } from '../services.ts';
 import type { Database } from '../storage/database.ts';
 import type { Cluster } from './grouping/cluster.ts';
 import type { LoadedIndex } from './grouping/eventStore.ts';
-import type { SecondOpinion } from './grouping/secondOpinion.ts';
 
 const ARTICLES_PER_PASS = 200;
 /** Bounds the events in memory when one pass would otherwise span weeks. */
@@ -60,7 +58,11 @@ async function isUnfinished({ db }: Context): Promise<boolean> {
 }
 
 async function isWaiting(context: Context): Promise<boolean> {
-  return (await isUnfinished(context)) && !(await isPaused(context, ['embedder', 'meaning']));
+  if (!(await isUnfinished(context))) return false;
+  return !(await isPaused(
+    context,
+    context.compareReports ? ['embedder', 'meaning'] : ['embedder']
+  ));
 }
 
 async function isDue(context: Context): Promise<boolean> {
@@ -79,14 +81,8 @@ function noteEdits(db: Database, ids: number[]): Promise<void> {
 
 async function place(context: Context, clusters: Cluster[]): Promise<void> {
   if (clusters.length === 0) return;
-  let ask: SecondOpinion | undefined;
-  try {
-    ask = await rehearse(context, clusters);
-  } catch (error) {
-    context.signal.throwIfAborted();
-    if (!(await canCheckMeaning(context))) return;
-    context.log.warn({ reason: reasonOf(error) }, 'articles were grouped with no second opinion');
-  }
+  const rehearsal = await rehearse(context, clusters);
+  if (!rehearsal) return;
 
   // An index that a failed transaction has changed must not be used again.
   const last = indexes.get(context.db);
@@ -101,7 +97,7 @@ async function place(context: Context, clusters: Cluster[]): Promise<void> {
     if (ours.length === 0) return undefined;
 
     const opened = await openIndex(db, ours, context.embedder, last);
-    await saveGrouping(db, await opened.index.group(ours, ask));
+    await saveGrouping(db, await opened.index.group(ours, rehearsal.recall));
     await addUsage({ ...context, db }, { articles: ours.length });
     return opened;
   });

@@ -1,38 +1,46 @@
 import { inArray } from 'drizzle-orm';
 
 import { articles } from '../../storage/schema/articles.ts';
+import { canCheckMeaning } from '../meaningProbe.ts';
+import { reasonOf } from '../outages.ts';
 import { readQuietIndex } from './eventStore.ts';
 
 import type { Context } from '../../services.ts';
 import type { Cluster } from './cluster.ts';
 import type { SecondOpinion } from './secondOpinion.ts';
 
+const pairOf = (ids: number[]): string => ids.toSorted().join();
+
 /**
- * Groups the articles once without saving, and gives a second opinion that has its answers ready.
- * So the model takes its time before the events are locked.
+ * Groups the articles once without saving, so that the model takes its time before the events are
+ * locked. Gives its answers, or null if it cannot run and the articles must wait.
  */
 export async function rehearse(
-  { db, embedder, compareReports, signal }: Context,
+  context: Context,
   clusters: Cluster[]
-): Promise<SecondOpinion | undefined> {
+): Promise<{ recall?: SecondOpinion } | null> {
+  const { db, embedder, compareReports, signal, log } = context;
   const index = compareReports && (await readQuietIndex(db, clusters, embedder));
-  if (!index) return undefined;
+  if (!index) return {};
 
-  const answers = new Map<string, number>();
-  const ask: SecondOpinion = async (...ids) => {
-    const pair = ids.toSorted().join();
-    const known = answers.get(pair);
-    if (known !== undefined) return known;
-
+  const answers = new Map<string, number | undefined>();
+  let canRun = true;
+  await index.group(clusters, async (...ids) => {
     signal.throwIfAborted();
+    if (!canRun || answers.has(pairOf(ids))) return answers.get(pairOf(ids));
+
     const [one, other] = await db
       .select({ title: articles.title, text: articles.text })
       .from(articles)
       .where(inArray(articles.id, ids));
-    const odds = one && other ? await compareReports(one, other) : -Infinity;
-    answers.set(pair, odds);
+    if (!one || !other) return undefined;
+    const odds = await compareReports(one, other).catch(async (error: unknown) => {
+      canRun = await canCheckMeaning(context);
+      if (canRun) log.warn({ ids, reason: reasonOf(error) }, 'two articles could not be compared');
+      return undefined;
+    });
+    answers.set(pairOf(ids), odds);
     return odds;
-  };
-  await index.group(clusters, ask);
-  return ask;
+  });
+  return canRun ? { recall: async (...ids) => answers.get(pairOf(ids)) } : null;
 }

@@ -2,8 +2,8 @@ import { brevityOf, calmOf, meaningLikeness } from './likeness.ts';
 
 import type { Cluster } from './cluster.ts';
 
-/** What a `ReportComparer` makes of the articles with these ids. */
-export type SecondOpinion = (id: number, otherId: number) => Promise<number>;
+/** What a `ReportComparer` makes of the articles with these ids, if it has read them. */
+export type SecondOpinion = (id: number, otherId: number) => Promise<number | undefined>;
 
 /** Lower odds speak against one event, and higher ones for it. */
 const EVEN_ODDS = -3.5;
@@ -40,5 +40,6 @@ export async function reconsider(
     const lost = LIKENESS_PER_ODDS * Math.max(0, EVEN_ODDS - odds);
     return margin + calm ** 2 * Math.min(mostGained, gained) - calm * Math.min(MOST_LOST, lost) > 0;
   }
-  return joinsAt(-Infinity) || (joinsAt(Infinity) && joinsAt(await ask(a.id, b.id)));
+  const isInDoubt = joinsAt(Infinity) && !joinsAt(-Infinity);
+  return isInDoubt ? joinsAt((await ask(a.id, b.id)) ?? EVEN_ODDS) : margin > 0;
 }
