@@ -98,6 +98,37 @@ test('reports that were grouped apart from a story of the same hours update it',
   );
 });
 
+test('an event that stood back for its twin is drafted when the twin fails', async (t) => {
+  const { embed } = context.embedder;
+  t.mock.method(context.embedder, 'embed', async (texts: string[]) =>
+    (await embed(texts)).map((vector, at) =>
+      texts[at]?.includes('Faro') ? vector.map((value) => -value) : vector
+    )
+  );
+  const { complete } = context.model;
+  const invented = { headline: 'Banker Rui Telles shot', facts: ['Rui Telles was shot 90 times.'] };
+  context.model = {
+    complete: async (request) => ({
+      ...(await complete(request)),
+      ...(request.user.includes('Douro') && { text: JSON.stringify({ stories: [invented] }) }),
+    }),
+  };
+  const found = await receive(
+    ...columnists(),
+    ...manhunt(),
+    ...reports(
+      8,
+      'Lisbon police hunt gunman who shot banker Rui Telles | A gunman shot Rui Telles at a Lisbon hotel. Officers searched trains to Faro.',
+      'Gunman at large after shooting Lisbon banker Rui Telles | A gunman shot the banker Rui Telles, who was born in Faro.'
+    )
+  );
+  assert.doesNotMatch(prompts[0] ?? '', /Faro/);
+  assert.deepEqual(
+    found.map(({ independentSources }) => independentSources),
+    [2]
+  );
+});
+
 test('a story whose headline had to be a fact is filled out when more newsrooms report', async () => {
   const [thin] = await receive(
     ...columnists(),

@@ -8,6 +8,7 @@ test('a title looks ahead by its main clause, whatever follows it', () => {
   const past = [
     'Okoro flees to Lisbon',
     'Prices rose in May',
+    'Theresa May joins the Lords',
     'Flight to Paris crashes',
     'Police arrest suspect after attempt to kill mayor',
     'Parliament ousts the prime minister, and elections will follow',

@@ -2,7 +2,7 @@ import { anyPhrase } from '@evenbrief/core/editorial/text/wordList';
 
 /** What follows one of these has not happened yet. */
 export const PROSPECT = anyPhrase(
-  'could|may(?! \\d)(?<!(?:\\d|in|last|since) may)|might|would|will|if|set to|poised|expected|likely|risks?|faces?|facing|brink|fears?',
+  'could|may(?! \\d)(?<!(?:\\d|in|last|since|theresa|brian|james|mrs?) may)|might|would|will|if|set to|poised|expected|likely|risks?|faces?|facing|brink|fears?',
   'calls? for|urges?|demands?|warns?|threatens?|denies'
 );
 const PREVIEW = anyPhrase(
