@@ -63,8 +63,6 @@ test('check 12: a reset empties everything and makes a new identifier', async ({
   page,
   backend,
 }) => {
-  // The server reads its list of places at the first search, which on a busy machine can time out.
-  await fetch(`${backend.apiUrl}/cities?q=a`);
   const [oldId] = await Promise.all([nextRegisteredId(page), page.goto('/')]);
   await tap(page, 'Settings', /^AI Key/);
   await saveKey(page);

@@ -141,7 +141,9 @@ test.describe('a story that is gone', () => {
     await backend.db.execute('update stories set withdrawn_at = now()');
     await refresh(page);
     await expect(card(page, 'Whale')).toHaveCount(0);
-    expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Whale|Calder/);
+    await expect
+      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+      .not.toMatch(/Whale|Calder/);
     await expect(page.getByTestId('withdrawal-note')).toContainText(
       'that you read has been withdrawn'
     );

@@ -73,14 +73,14 @@ test('every screen is accessible, and talks only to our server and the model ser
   webApp,
 }) => {
   test.slow();
-  // The server reads its list of places at the first search, which on a busy machine can time out.
-  await fetch(`${backend.apiUrl}/cities?q=a`);
   await publishBriefs(backend, 1);
   await backend.publish({ developing: true });
   const requests: Request[] = [];
   context.on('request', (request) => requests.push(request));
 
   await tourApp(page, async (stop) => {
+    // A toast that is still fading in has less contrast than it will have.
+    await expect(page.locator('[data-testid=toast][style*="opacity: 0"]')).toHaveCount(0);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await expect(page.locator('body')).toHaveCSS(

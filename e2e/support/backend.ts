@@ -40,6 +40,8 @@ export async function startBackend({ env, ...services }: BackendOptions): Promis
     },
   });
   started.defer(devServer.stop);
+  // The server reads its list of places at the first search, which on a busy machine can time out.
+  await fetch(`${devServer.apiUrl}/cities?q=a`);
 
   const { db } = devServer.server.context;
   const running = started.move();
