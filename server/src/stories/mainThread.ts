@@ -5,6 +5,7 @@ import { termLikeness } from './grouping/likeness.ts';
 import { isPlain } from './ranking/tone.ts';
 
 import type { EventReport } from './eventReports.ts';
+import type { Wording } from './grouping/cluster.ts';
 
 /** Reports this alike are on one subject. */
 export const SAME_SUBJECT = 0.3;
@@ -15,8 +16,6 @@ const FULL_AGREEMENT = 0.55;
 /** Comparing each report with each other is quadratic, so only the newest so many may lead. */
 const MAX_COMPARED = 50;
 const CORE_REPORTS = 3;
-
-export type Wording = Pick<EventReport, 'title' | 'text'>;
 
 /** A big event is read again for each article that joins it. */
 const termsByText = new LRUCache<string, Map<string, number>, Wording>({

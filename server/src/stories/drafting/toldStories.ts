@@ -11,7 +11,7 @@ import { shareOf } from '../ranking/shareOf.ts';
 
 import type { Database } from '../../storage/database.ts';
 import type { Development } from '../../storage/schema/events.ts';
-import type { Wording } from '../mainThread.ts';
+import type { Wording } from '../grouping/cluster.ts';
 
 /** A backlog is drafted in order of significance, so later stories count as told too. */
 const REMEMBERED_MS = 2 * DAY_MS;
