@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
-import { PIPELINE } from '@evenbrief/server/jobs/pipeline';
+import { PIPELINE } from '@evenbrief/server/pipeline';
 import { alerts } from '@evenbrief/server/storage/schema/alerts';
 import { developments } from '@evenbrief/server/storage/schema/events';
 import { and, eq } from 'drizzle-orm';

@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { SECOND_MS } from '@evenbrief/core/contract/time';
-import { answerWithError, ApiError } from '@evenbrief/server/api/errors';
-import { idParamsSchema, timeZoneSchema } from '@evenbrief/server/api/route';
 import { dateIn } from '@evenbrief/server/briefs/schedule';
+import { answerWithError, ApiError } from '@evenbrief/server/http/errors';
+import { idParamsSchema, timeZoneSchema } from '@evenbrief/server/http/route';
 import cors from '@fastify/cors';
 import fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
@@ -12,7 +12,7 @@ import { z } from 'zod';
 
 import { fixedAnswers } from './fixedAnswers.ts';
 
-import type { Api } from '@evenbrief/server/api/route';
+import type { Api } from '@evenbrief/server/http/route';
 import type { FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 

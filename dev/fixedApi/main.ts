@@ -1,4 +1,4 @@
-import { listen } from '@evenbrief/server/listen';
+import { listen } from '@evenbrief/server/http/listen';
 import { exitWithError } from '@evenbrief/server/setupError';
 import { Option, program } from 'commander';
 

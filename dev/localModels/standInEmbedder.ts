@@ -3,7 +3,7 @@ import { crc32 } from 'node:zlib';
 import { termOf } from '@evenbrief/core/editorial/text/vocabulary';
 import { isSubject } from '@evenbrief/server/stories/grouping/cluster';
 
-import type { Embedder } from '@evenbrief/server/stories/embedder';
+import type { Embedder } from '@evenbrief/server/models/embedder';
 
 const DIMENSIONS = 384;
 /** Five letters, so that "Chile" meets "Chilean". Shorter words are mostly "the" and "with". */

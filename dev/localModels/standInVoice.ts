@@ -1,5 +1,5 @@
-import type { Voice } from '@evenbrief/server/briefs/voice';
 import type { ModelThread } from '@evenbrief/server/models/modelThread';
+import type { Voice } from '@evenbrief/server/models/voice/voice';
 
 const TASK = new URL('./standInVoiceTask.ts', import.meta.url);
 

@@ -1,7 +1,7 @@
 import loadEspeak from '@echogarden/espeak-ng-emscripten';
-import { joinSamples, mapSamples } from '@evenbrief/server/briefs/audio/samples';
+import { joinSamples, mapSamples } from '@evenbrief/server/models/voice/samples';
 
-import type { Speech } from '@evenbrief/server/briefs/voice';
+import type { Speech } from '@evenbrief/server/models/voice/voice';
 
 const FULL_SCALE = 2 ** 15;
 // The release voice's pace, so that both fit about the same stories into a brief.

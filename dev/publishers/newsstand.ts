@@ -1,5 +1,5 @@
 import type { Posting, StandInFeed } from './standInFeed.ts';
-import type { Catalog } from '@evenbrief/server/feeds/catalog';
+import type { Catalog } from '@evenbrief/server/catalog/catalog';
 
 /** What the stand-in publishers have out at the moment. */
 export interface Newsstand {

@@ -1,4 +1,4 @@
-import type { CatalogFeed } from '@evenbrief/server/feeds/catalog';
+import type { CatalogFeed } from '@evenbrief/server/catalog/catalog';
 
 export const FEED_FORMATS = ['rss', 'atom', 'rdf', 'json'] as const;
 

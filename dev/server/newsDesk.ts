@@ -2,7 +2,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { makeBriefsJob } from '@evenbrief/server/briefs/makeBriefsJob';
 import { hasWork } from '@evenbrief/server/jobs/job';
-import { PIPELINE } from '@evenbrief/server/jobs/pipeline';
+import { PIPELINE } from '@evenbrief/server/pipeline';
 import { SetupError } from '@evenbrief/server/setupError';
 import { isDatabaseUnavailable } from '@evenbrief/server/storage/database';
 import { articles } from '@evenbrief/server/storage/schema/articles';

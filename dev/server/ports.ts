@@ -1,4 +1,4 @@
-import { listen } from '@evenbrief/server/listen';
+import { listen } from '@evenbrief/server/http/listen';
 import fastify from 'fastify';
 
 /** For a program that listens by itself. Port 0 means any, and a busy one names `setting`. */

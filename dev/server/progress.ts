@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { makeBriefsJob } from '@evenbrief/server/briefs/makeBriefsJob';
 import { pollFeedsJob } from '@evenbrief/server/feeds/pollFeedsJob';
 import { hasWork } from '@evenbrief/server/jobs/job';
-import { PIPELINE } from '@evenbrief/server/jobs/pipeline';
+import { PIPELINE } from '@evenbrief/server/pipeline';
 import { articles } from '@evenbrief/server/storage/schema/articles';
 import { briefs } from '@evenbrief/server/storage/schema/briefs';
 import { events } from '@evenbrief/server/storage/schema/events';

@@ -1,4 +1,4 @@
-import { listen } from '@evenbrief/server/listen';
+import { listen } from '@evenbrief/server/http/listen';
 import cors from '@fastify/cors';
 import fastify from 'fastify';
 

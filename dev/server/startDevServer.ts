@@ -1,5 +1,5 @@
+import { loadCatalog } from '@evenbrief/server/catalog/catalog';
 import { createServer } from '@evenbrief/server/createServer';
-import { loadCatalog } from '@evenbrief/server/feeds/catalog';
 import { createLog } from '@evenbrief/server/log';
 import { createDraftingModel } from '@evenbrief/server/models/draftingModel';
 import { createLocalModels } from '@evenbrief/server/models/localModels';

@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { rssDocument, startFeedServer } from './feedServer.ts';
 
 import type { FeedServer } from './feedServer.ts';
-import type { CatalogPublisher } from '@evenbrief/server/feeds/catalog';
+import type { CatalogPublisher } from '@evenbrief/server/catalog/catalog';
 import type { ServerResponse } from 'node:http';
 
 const OPENING = '<?xml version="1.0"?><rss version="2.0"><channel><title>News</title>';

@@ -1,5 +1,5 @@
-import { createApi } from '@evenbrief/server/api/createApi';
 import { makeBriefsJob } from '@evenbrief/server/briefs/makeBriefsJob';
+import { createApi } from '@evenbrief/server/createApi';
 import { createLog } from '@evenbrief/server/log';
 import { briefOrders, briefs } from '@evenbrief/server/storage/schema/briefs';
 import { feeds } from '@evenbrief/server/storage/schema/feeds';
@@ -13,7 +13,7 @@ import { toneVoice } from './toneVoice.ts';
 
 import type { TestContext } from './testContext.ts';
 import type { Brief } from '@evenbrief/core/contract/brief';
-import type { Api } from '@evenbrief/server/api/route';
+import type { Api } from '@evenbrief/server/http/route';
 
 export interface BriefDesk {
   context: TestContext;

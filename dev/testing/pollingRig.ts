@@ -8,7 +8,7 @@ import { createTestContext } from './testContext.ts';
 
 import type { FeedServer } from './feedServer.ts';
 import type { TestContext } from './testContext.ts';
-import type { CatalogFeed } from '@evenbrief/server/feeds/catalog';
+import type { CatalogFeed } from '@evenbrief/server/catalog/catalog';
 import type { Article } from '@evenbrief/server/storage/schema/articles';
 
 const START = '2025-03-04T12:00:00Z';

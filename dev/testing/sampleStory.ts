@@ -37,6 +37,7 @@ export function sampleStory({
       publishedAt,
     })),
     independentSources: publishers.length,
+    thread: null,
     follows: null,
     corrections: [],
     ...fields,

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { DEVICE_ID_HEADER } from '@evenbrief/core/contract/protocol';
 
 import type { Profile } from '@evenbrief/core/contract/profile';
-import type { Api } from '@evenbrief/server/api/route';
-import type { Catalog } from '@evenbrief/server/feeds/catalog';
+import type { Catalog } from '@evenbrief/server/catalog/catalog';
+import type { Api } from '@evenbrief/server/http/route';
 import type { InjectOptions, LightMyRequestResponse } from 'fastify';
 
 export interface TestDevice {

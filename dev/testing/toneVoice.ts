@@ -1,4 +1,4 @@
-import type { Voice } from '@evenbrief/server/briefs/voice';
+import type { Voice } from '@evenbrief/server/models/voice/voice';
 
 const SAMPLE_RATE = 8000;
 const CHARACTERS_PER_SECOND = 15;

@@ -1,7 +1,9 @@
-import { createApi } from './api/createApi.ts';
-import { createMetricsServer } from './api/metrics.ts';
+import { createApi } from './createApi.ts';
+import { listen } from './http/listen.ts';
+import { createMetricsServer } from './http/metrics.ts';
 import { startWorker } from './jobs/worker.ts';
-import { listen } from './listen.ts';
+import { PIPELINE } from './pipeline.ts';
+import { RETENTION } from './retention.ts';
 import { openDatabase } from './storage/database.ts';
 
 import type { Context, Services } from './services.ts';
@@ -44,7 +46,7 @@ export async function createServer(services: Services): Promise<RunningServer> {
     );
   }
 
-  if (settings.ROLE !== 'api') started.defer(await startWorker(context));
+  if (settings.ROLE !== 'api') started.defer(await startWorker(context, PIPELINE, RETENTION));
   started.defer(() => shutdown.abort());
 
   log.info({ role: settings.ROLE, port, metricsPort }, 'started');

@@ -1,5 +1,5 @@
+import { loadCatalog } from './catalog/catalog.ts';
 import { createServer } from './createServer.ts';
-import { loadCatalog } from './feeds/catalog.ts';
 import { keepTicksFast } from './keepTicksFast.ts';
 import { createLog } from './log.ts';
 import { createDraftingModel } from './models/draftingModel.ts';

@@ -1,9 +1,9 @@
-import type { Voice } from './briefs/voice.ts';
-import type { Catalog } from './feeds/catalog.ts';
-import type { ReportComparer } from './meaning/reportComparer.ts';
+import type { Catalog } from './catalog/catalog.ts';
+import type { Embedder } from './models/embedder.ts';
+import type { ReportComparer } from './models/meaning/reportComparer.ts';
+import type { Voice } from './models/voice/voice.ts';
 import type { Settings } from './settings.ts';
 import type { Database } from './storage/database.ts';
-import type { Embedder } from './stories/embedder.ts';
 import type { MeaningCheck } from '@evenbrief/core/editorial/types';
 import type { ModelClient } from '@evenbrief/core/model/modelClient';
 import type { Logger } from 'pino';

@@ -21,6 +21,8 @@ const correctionSchema = z.object({
   current: z.string().nullable(),
 });
 
+const threadNameSchema = z.object({ id: z.string(), title: z.string() });
+
 export const storySchema = z.object({
   id: z.string(),
   headline: z.string(),
@@ -40,6 +42,9 @@ export const storySchema = z.object({
   significance: z.number().min(0).max(100),
   sources: z.array(sourceSchema),
   independentSources: z.int(),
+  /** The running subject that the story belongs to. */
+  thread: threadNameSchema.nullable().default(null),
+  /** The story before it in its thread. */
   follows: z.string().nullable(),
   corrections: z.array(correctionSchema),
 });
@@ -51,8 +56,13 @@ export const storiesPageSchema = z.object({
   withdrawnIds: z.array(z.string()).default([]),
 });
 
+/** Its stories come oldest first. */
+export const threadSchema = threadNameSchema.extend({ stories: z.array(storySchema) });
+
 export type Source = z.infer<typeof sourceSchema>;
 export type Evidence = z.infer<typeof evidenceSchema>;
 export type Correction = z.infer<typeof correctionSchema>;
 export type Story = z.infer<typeof storySchema>;
 export type StoriesPage = z.infer<typeof storiesPageSchema>;
+export type ThreadName = z.infer<typeof threadNameSchema>;
+export type Thread = z.infer<typeof threadSchema>;

@@ -15,7 +15,7 @@ import type { Posting } from '../../publishers/standInFeed.ts';
 import type { ThrowawayDatabase } from '../../server/databases.ts';
 import type { Environment } from '../../server/devSettings.ts';
 import type { ServerProcess } from './serverProcess.ts';
-import type { Catalog } from '@evenbrief/server/feeds/catalog';
+import type { Catalog } from '@evenbrief/server/catalog/catalog';
 import type { Settings } from '@evenbrief/server/settings';
 import type { Database } from '@evenbrief/server/storage/database';
 

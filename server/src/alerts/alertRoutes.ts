@@ -2,7 +2,7 @@ import { alertCheckSchema } from '@evenbrief/core/contract/alert';
 
 import { checkAlert } from './checkAlert.ts';
 
-import type { Api } from '../api/route.ts';
+import type { Api } from '../http/route.ts';
 import type { Context } from '../services.ts';
 
 export function registerAlertRoutes(api: Api, context: Context): void {

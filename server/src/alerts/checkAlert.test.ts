@@ -8,7 +8,7 @@ import { createTestContext } from '@evenbrief/dev/testing/testContext';
 import { catalogCovering, createTestDevice } from '@evenbrief/dev/testing/testDevice';
 import { eq } from 'drizzle-orm';
 
-import { createApi } from '../api/createApi.ts';
+import { createApi } from '../createApi.ts';
 import { alerts } from '../storage/schema/alerts.ts';
 import { stories } from '../storage/schema/stories.ts';
 

@@ -5,7 +5,7 @@ import { alertableStories } from '@evenbrief/core/filtering/alerts';
 import { availableCoverage } from '@evenbrief/core/filtering/scope';
 import { and, desc, eq, gt, gte, isNull, lt, lte } from 'drizzle-orm';
 
-import { coveredCountries } from '../feeds/catalog.ts';
+import { coveredCountries } from '../catalog/catalog.ts';
 import { alerts } from '../storage/schema/alerts.ts';
 import { profiles } from '../storage/schema/profiles.ts';
 import { stories } from '../storage/schema/stories.ts';

@@ -8,14 +8,14 @@ import send from '@fastify/send';
 import { and, between, desc, eq, gte, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 
-import { ApiError } from '../api/errors.ts';
-import { idParamsSchema, timeZoneSchema } from '../api/route.ts';
+import { ApiError } from '../http/errors.ts';
+import { idParamsSchema, timeZoneSchema } from '../http/route.ts';
 import { briefs } from '../storage/schema/briefs.ts';
 import { audioName, mediaPath } from './audio/mediaFolder.ts';
 import { IS_ACCURATE } from './briefRows.ts';
 import { dateIn, editionsOf, oldestKeptDate, oldestListedDate } from './schedule.ts';
 
-import type { Api } from '../api/route.ts';
+import type { Api } from '../http/route.ts';
 import type { Context } from '../services.ts';
 
 // The bytes at an address never change, but a cache must soon learn that a brief was pulled.

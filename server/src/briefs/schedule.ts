@@ -4,10 +4,10 @@ import { addDays, MINUTE_MS } from '@evenbrief/core/contract/time';
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 
-import { coveredCountries } from '../feeds/catalog.ts';
+import { coveredCountries } from '../catalog/catalog.ts';
 import { editionZone } from './editionZone.ts';
 
-import type { Catalog } from '../feeds/catalog.ts';
+import type { Catalog } from '../catalog/catalog.ts';
 
 const DEADLINE = '06:00';
 /** About twice what two cores need for 22 editions with one deadline. See `bench/voice.ts`. */

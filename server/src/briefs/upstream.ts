@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
 import { and, gt, inArray } from 'drizzle-orm';
 
-import { catalogFeeds } from '../feeds/catalog.ts';
+import { catalogFeeds } from '../catalog/catalog.ts';
 import { hasWork } from '../jobs/job.ts';
 import { feeds } from '../storage/schema/feeds.ts';
 import { draftStoriesJob } from '../stories/draftStoriesJob.ts';

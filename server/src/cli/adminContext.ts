@@ -1,4 +1,4 @@
-import { loadCatalog } from '../feeds/catalog.ts';
+import { loadCatalog } from '../catalog/catalog.ts';
 import { createLog } from '../log.ts';
 import { readSettings } from '../settings.ts';
 import { openDatabase } from '../storage/database.ts';

@@ -1,14 +1,14 @@
 import { resolve } from 'node:path';
 
+import { catalogFeeds, loadCatalog } from '../catalog/catalog.ts';
 import { articleKind } from '../feeds/articles/kind.ts';
-import { catalogFeeds, loadCatalog } from '../feeds/catalog.ts';
 import { isSilent, readFeedHealth, summariseProblems } from '../feeds/feedHealth.ts';
 import { createTurns } from '../feeds/fetching/turns.ts';
 import { inspectFeed } from '../feeds/inspectFeed.ts';
 import { readSettings } from '../settings.ts';
 import { withAdminContext } from './adminContext.ts';
 
-import type { PublisherFeed } from '../feeds/catalog.ts';
+import type { PublisherFeed } from '../catalog/catalog.ts';
 import type { FeedHealth } from '../feeds/feedHealth.ts';
 import type { Inspection } from '../feeds/inspectFeed.ts';
 import type { Settings } from '../settings.ts';

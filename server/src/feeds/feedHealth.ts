@@ -1,8 +1,8 @@
 import { DAY_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
 import { max } from 'drizzle-orm';
 
+import { catalogFeeds } from '../catalog/catalog.ts';
 import { feeds } from '../storage/schema/feeds.ts';
-import { catalogFeeds } from './catalog.ts';
 
 import type { Problem } from '../jobs/job.ts';
 import type { Context } from '../services.ts';

@@ -13,10 +13,10 @@ import { summariseProblems } from './feedHealth.ts';
 import { fetchFeed } from './fetching/fetchFeed.ts';
 import { waitAfterFailure, waitAfterSuccess } from './schedule.ts';
 
+import type { PublisherFeed } from '../catalog/catalog.ts';
 import type { Context } from '../services.ts';
 import type { Database } from '../storage/database.ts';
 import type { FeedState } from '../storage/schema/feeds.ts';
-import type { PublisherFeed } from './catalog.ts';
 import type { FetchedFeed } from './fetching/fetchFeed.ts';
 import type { Feed } from './reading/readFeed.ts';
 

@@ -3,19 +3,19 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '@evenbrief/core/contract/time';
 import { and, gt, inArray, lt, lte, notInArray } from 'drizzle-orm';
 
+import { catalogFeeds } from '../catalog/catalog.ts';
 import { feeds } from '../storage/schema/feeds.ts';
 import { removeExpiredArticles } from './articles/removeExpiredArticles.ts';
-import { catalogFeeds } from './catalog.ts';
 import { feedProblems } from './feedHealth.ts';
 import { FEED_LIMITS } from './feedLimits.ts';
 import { createTurns } from './fetching/turns.ts';
 import { pollFeed } from './pollFeed.ts';
 import { LONGEST_WAIT_MS } from './schedule.ts';
 
+import type { PublisherFeed } from '../catalog/catalog.ts';
 import type { Job } from '../jobs/job.ts';
 import type { Context } from '../services.ts';
 import type { FeedState } from '../storage/schema/feeds.ts';
-import type { PublisherFeed } from './catalog.ts';
 
 const PAUSE_BETWEEN_ROUNDS_MS = SECOND_MS;
 const RETRY_LEASE_MS = (FEED_LIMITS.fetchSeconds + 5) * SECOND_MS;

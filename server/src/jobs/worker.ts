@@ -3,17 +3,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { PgBoss } from 'pg-boss';
 import { Histogram } from 'prom-client';
 
-import { PIPELINE } from './pipeline.ts';
-import { removeExpired } from './retention.ts';
-
 import type { Context } from '../services.ts';
 import type { Job } from './job.ts';
 
 const CHECK_EVERY_MS = 1000;
 const PAUSE_AFTER_FAILURE_MS = 5000;
 const SHUTDOWN_GRACE_MS = 15_000;
-
-const RETENTION = { name: 'remove-expired', run: removeExpired };
 
 const QUEUE_OPTIONS = {
   // One run active and one waiting, however many workers ask.
@@ -34,7 +29,11 @@ const jobSeconds = new Histogram({
 });
 
 /** Runs the pipeline until `context.signal` aborts. Returns a function that waits for the end. */
-export async function startWorker(context: Context): Promise<() => Promise<void>> {
+export async function startWorker(
+  context: Context,
+  pipeline: Job[],
+  hourly: Pick<Job, 'name' | 'run'>
+): Promise<() => Promise<void>> {
   const { log, signal } = context;
   const pause = (ms: number): Promise<void> =>
     sleep(ms, undefined, { signal }).catch(() => undefined);
@@ -79,20 +78,20 @@ export async function startWorker(context: Context): Promise<() => Promise<void>
     }
   }
 
-  for (const [step, job] of [...PIPELINE, RETENTION].entries()) {
+  for (const [step, job] of [...pipeline, hourly].entries()) {
     await boss.createQueue(job.name, QUEUE_OPTIONS);
     const workerId = await boss.work(job.name, { pollingIntervalSeconds: 1 }, async ([turn]) => {
       if (turn && !signal.aborted) await run(job, turn.signal);
-      await requestDueJobs(PIPELINE.slice(step + 1));
+      await requestDueJobs(pipeline.slice(step + 1));
     });
     workerIds.set(job.name, workerId);
   }
-  await boss.schedule(RETENTION.name, '17 * * * *');
-  await boss.send(RETENTION.name);
+  await boss.schedule(hourly.name, '17 * * * *');
+  await boss.send(hourly.name);
 
   const checking = (async (): Promise<void> => {
     while (!signal.aborted) {
-      await requestDueJobs(PIPELINE);
+      await requestDueJobs(pipeline);
       await pause(CHECK_EVERY_MS);
     }
   })();

@@ -1,7 +1,7 @@
-import { createKokoroVoice } from '../briefs/kokoroVoice.ts';
-import { createMeaningCheck } from '../meaning/meaningCheck.ts';
-import { createReportComparer } from '../meaning/reportComparer.ts';
-import { createSentenceEmbedder } from '../stories/sentenceEmbedder.ts';
+import { createMeaningCheck } from './meaning/meaningCheck.ts';
+import { createReportComparer } from './meaning/reportComparer.ts';
+import { createSentenceEmbedder } from './sentenceEmbedder.ts';
+import { createKokoroVoice } from './voice/kokoroVoice.ts';
 
 import type { Services } from '../services.ts';
 import type { ModelThread } from './modelThread.ts';

@@ -7,7 +7,7 @@ import { createTestContext } from '@evenbrief/dev/testing/testContext';
 import { createTestDevice } from '@evenbrief/dev/testing/testDevice';
 import * as fc from 'fast-check';
 
-import { createApi } from '../api/createApi.ts';
+import { createApi } from '../createApi.ts';
 import { createLog } from '../log.ts';
 import { articles } from '../storage/schema/articles.ts';
 import { groupArticlesJob } from '../stories/groupArticlesJob.ts';

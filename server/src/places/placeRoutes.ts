@@ -3,8 +3,8 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { citiesSchema, headlinesSchema } from '@evenbrief/core/contract/places';
 import { z } from 'zod';
 
-import { createMutesLookup } from '../api/readers.ts';
-import { catalogFeeds } from '../feeds/catalog.ts';
+import { catalogFeeds } from '../catalog/catalog.ts';
+import { createMutesLookup } from '../http/readers.ts';
 import { loadGazetteer, regionLabel } from './cities/gazetteer.ts';
 import { locateFeeds } from './cities/localFeeds.ts';
 import { nameKey } from './cities/placeNames.ts';
@@ -13,7 +13,7 @@ import { chooseHeadlines } from './headlines/chooseHeadlines.ts';
 import { cityMeantBy, createCityNews } from './headlines/cityNews.ts';
 import { topicNews } from './headlines/topicNews.ts';
 
-import type { Api } from '../api/route.ts';
+import type { Api } from '../http/route.ts';
 import type { Context } from '../services.ts';
 import type { Gazetteer } from './cities/gazetteer.ts';
 import type { FeedPlace } from './cities/localFeeds.ts';

@@ -27,6 +27,7 @@ export function storyFromRow(row: StoryRow, now: Date): Story {
     significance: row.significance,
     sources: row.sources,
     independentSources: row.independentSources,
+    thread: null,
     follows: row.follows,
     corrections: row.corrections,
   };

@@ -1,15 +1,15 @@
 import { and, eq, gt } from 'drizzle-orm';
 
+import { isPaused, outageProblems } from '../models/outages.ts';
+import { isBudgetSpent, usageToday } from '../models/usage.ts';
 import { developments } from '../storage/schema/events.ts';
 import { checkStories } from './drafting/checkStories.ts';
 import { draftBatch } from './drafting/draftBatch.ts';
 import { readQueue } from './drafting/queue.ts';
 import { canCheckMeaning } from './meaningProbe.ts';
-import { isPaused, outageProblems } from './outages.ts';
 import { pendingWork } from './pendingWork.ts';
 import { admitDevelopments } from './selection/admitDevelopments.ts';
 import { reviewEvents } from './selection/reviewEvents.ts';
-import { isBudgetSpent, usageToday } from './usage.ts';
 import { removeExpiredStories } from './withdrawStory.ts';
 
 import type { Job, Problem } from '../jobs/job.ts';

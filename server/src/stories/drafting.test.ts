@@ -9,11 +9,11 @@ import { useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
 import { eq } from 'drizzle-orm';
 
 import { hasWork, isIdle } from '../jobs/job.ts';
+import { addUsage, usageToday } from '../models/usage.ts';
 import { developments } from '../storage/schema/events.ts';
 import { feeds } from '../storage/schema/feeds.ts';
 import { draftStoriesJob } from './draftStoriesJob.ts';
 import { groupArticlesJob } from './groupArticlesJob.ts';
-import { addUsage, usageToday } from './usage.ts';
 
 import type { Article } from '../storage/schema/articles.ts';
 import type { PromptData } from '@evenbrief/core/editorial/prompt';

@@ -1,6 +1,6 @@
 import { and, desc, eq, inArray, or, sql } from 'drizzle-orm';
 
-import { readerAddress } from '../feeds/reading/links.ts';
+import { readerAddress } from '../http/links.ts';
 import { articles } from '../storage/schema/articles.ts';
 import { developments, eventArticles, storyDecisions } from '../storage/schema/events.ts';
 import { stories } from '../storage/schema/stories.ts';

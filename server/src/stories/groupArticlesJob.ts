@@ -3,6 +3,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/
 import { and, eq, gt, lt, max, min, not, sql } from 'drizzle-orm';
 
 import { shareOfFeedsDue } from '../feeds/pollFeedsJob.ts';
+import { endOutage, isPaused, noteOutage, outageProblems } from '../models/outages.ts';
+import { addUsage } from '../models/usage.ts';
 import { isAnyOf } from '../storage/isAnyOf.ts';
 import { articles } from '../storage/schema/articles.ts';
 import { events } from '../storage/schema/events.ts';
@@ -11,9 +13,7 @@ import { clustersOf } from './grouping/cluster.ts';
 import { openIndex, reviewEventsOf, saveGrouping } from './grouping/eventStore.ts';
 import { rehearse } from './grouping/rehearse.ts';
 import { withEventsLocked } from './lockEvents.ts';
-import { endOutage, isPaused, noteOutage, outageProblems } from './outages.ts';
 import { pendingWork, UNGROUPED } from './pendingWork.ts';
-import { addUsage } from './usage.ts';
 
 import type { Job } from '../jobs/job.ts';
 import type { Context } from '../services.ts';

@@ -1,4 +1,4 @@
-import { endOutage, noteOutage } from './outages.ts';
+import { endOutage, noteOutage } from '../models/outages.ts';
 
 import type { Context } from '../services.ts';
 

@@ -78,6 +78,7 @@ const asStory = once((built: BuiltStory): Story => {
     developing: false,
     significance: 0,
     independentSources: independentNewsrooms(story.sources).length,
+    thread: null,
     follows: null,
     corrections: [],
   };

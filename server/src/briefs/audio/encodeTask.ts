@@ -1,10 +1,10 @@
 import { createMp3Encoder } from 'wasm-media-encoders';
 
+import { joinSamples, silence, trimSilence } from '../../models/voice/samples.ts';
 import { evenLoudness } from './loudness.ts';
 import { BITRATE_KBPS } from './mp3.ts';
-import { joinSamples, silence, trimSilence } from './samples.ts';
 
-import type { Speech } from '../voice.ts';
+import type { Speech } from '../../models/voice/voice.ts';
 
 export interface EncodeInput extends Speech {
   pauseSec: number;

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { it } from 'node:test';
 
+import { joinSamples, silence } from '../../models/voice/samples.ts';
 import { evenLoudness } from './loudness.ts';
-import { joinSamples, silence } from './samples.ts';
 
 const RATE = 24000;
 const tone = (amplitude: number) =>

@@ -1,6 +1,6 @@
 // Loudness as ITU-R BS.1770 defines it: K-weighted power, averaged over the blocks that hold sound.
 
-import { mapSamples } from './samples.ts';
+import { mapSamples } from '../../models/voice/samples.ts';
 
 /** The usual level for mono speech. It plays as loud as stereo at -16. */
 const TARGET_LUFS = -19;

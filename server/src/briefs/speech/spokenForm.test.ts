@@ -3,7 +3,7 @@ import { it } from 'node:test';
 
 import * as fc from 'fast-check';
 
-import { splitIntoBreaths } from './breaths.ts';
+import { splitIntoBreaths } from '../../models/voice/breaths.ts';
 import { spokenForm } from './spokenForm.ts';
 
 const says = (cases: Record<string, string>) => () =>

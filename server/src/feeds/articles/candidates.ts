@@ -2,13 +2,13 @@ import { hash } from 'node:crypto';
 
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
 
+import { pageIdentity } from '../../http/links.ts';
 import { sectionOf } from '../../stories/ranking/category.ts';
-import { pageIdentity } from '../reading/links.ts';
 import { articleKind, isAllCommentary } from './kind.ts';
 
+import type { PublisherFeed } from '../../catalog/catalog.ts';
 import type { Article } from '../../storage/schema/articles.ts';
 import type { Listing } from '../../storage/schema/feeds.ts';
-import type { PublisherFeed } from '../catalog.ts';
 import type { FeedItem } from '../reading/readFeed.ts';
 
 const CLOCK_SKEW_MS = 5 * MINUTE_MS;

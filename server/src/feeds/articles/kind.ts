@@ -3,8 +3,8 @@ import { foldText } from '@evenbrief/core/filtering/phrases';
 
 import { KIND_MARKS } from './kindMarks.ts';
 
+import type { PublisherFeed } from '../../catalog/catalog.ts';
 import type { ArticleKind } from '../../storage/schema/articles.ts';
-import type { PublisherFeed } from '../catalog.ts';
 import type { FeedItem } from '../reading/readFeed.ts';
 
 type Item = Pick<FeedItem, 'text' | 'byline' | 'categories'> & { title: string; url: string };

@@ -1,10 +1,10 @@
 import { foldedWords } from '@evenbrief/core/filtering/phrases';
 import { or } from 'drizzle-orm';
 
+import { pageIdentity } from '../../http/links.ts';
 import { isAnyOf } from '../../storage/isAnyOf.ts';
 import { ARTICLE_COLUMNS, articles } from '../../storage/schema/articles.ts';
 import { listings } from '../../storage/schema/feeds.ts';
-import { pageIdentity } from '../reading/links.ts';
 
 import type { Database } from '../../storage/database.ts';
 import type { Article } from '../../storage/schema/articles.ts';

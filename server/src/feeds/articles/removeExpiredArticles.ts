@@ -2,9 +2,9 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { DAY_MS } from '@evenbrief/core/contract/time';
 import { and, inArray, isNull, lt, notInArray, sql } from 'drizzle-orm';
 
+import { catalogFeeds } from '../../catalog/catalog.ts';
 import { articles } from '../../storage/schema/articles.ts';
 import { feeds, listings } from '../../storage/schema/feeds.ts';
-import { catalogFeeds } from '../catalog.ts';
 import { lockArticles } from './storeItems.ts';
 
 import type { Context } from '../../services.ts';

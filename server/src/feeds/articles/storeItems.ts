@@ -10,10 +10,10 @@ import { toCandidates } from './candidates.ts';
 import { loadKnownArticles } from './knownArticles.ts';
 import { mergeListing } from './mergeListing.ts';
 
+import type { PublisherFeed } from '../../catalog/catalog.ts';
 import type { Database } from '../../storage/database.ts';
 import type { Article } from '../../storage/schema/articles.ts';
 import type { Listing } from '../../storage/schema/feeds.ts';
-import type { PublisherFeed } from '../catalog.ts';
 import type { FeedItem } from '../reading/readFeed.ts';
 import type { Candidate } from './candidates.ts';
 import type { Novelty } from './mergeListing.ts';

@@ -9,7 +9,8 @@ import { holdBytes } from './heldBytes.ts';
 import { requestFeed } from './requestFeed.ts';
 
 import type { Feed } from '../reading/readFeed.ts';
-import type { FeedVersion, FetchSettings } from './requestFeed.ts';
+import type { FeedVersion } from '../../storage/schema/feeds.ts';
+import type { FetchSettings } from './requestFeed.ts';
 import type { Headers } from 'undici';
 
 export interface FetchedFeed {

@@ -4,28 +4,19 @@ import { retryAfterMs } from '@evenbrief/core/model/retryAfter';
 import { fetch } from 'undici';
 
 import manifest from '../../../package.json' with { type: 'json' };
+import { webAddress } from '../../http/links.ts';
 import { FeedError } from '../feedError.ts';
 import { FEED_LIMITS } from '../feedLimits.ts';
-import { webAddress } from '../reading/links.ts';
 import { dispatcherFor } from './privateAddresses.ts';
 
 import type { Settings } from '../../settings.ts';
+import type { FeedVersion } from '../../storage/schema/feeds.ts';
 import type { Response } from 'undici';
 
 const PERMANENT_REDIRECTS = [301, 308];
 const REDIRECTS = [...PERMANENT_REDIRECTS, 302, 303, 307];
 
 export type FetchSettings = Pick<Settings, 'FEED_PRIVATE_HOSTS' | 'FEED_CONTACT_URL'>;
-
-/** What tells one version of a feed from the next. */
-export interface FeedVersion {
-  etag?: string;
-  lastModified?: string;
-  /** Of the body, for servers that support neither. */
-  digest?: string;
-  /** Kept because a 304 does not repeat it. */
-  ttlMinutes?: number;
-}
 
 function requestHeaders(settings: FetchSettings, known: FeedVersion): Record<string, string> {
   const contact = settings.FEED_CONTACT_URL ? `; +${new URL(settings.FEED_CONTACT_URL)}` : '';

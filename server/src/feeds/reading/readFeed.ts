@@ -1,8 +1,8 @@
+import { decodeText } from '../../http/decodeText.ts';
+import { readerAddress, webAddress } from '../../http/links.ts';
 import { FEED_LIMITS } from '../feedLimits.ts';
 import { articleText, shorten } from './articleText.ts';
 import { readDate } from './dates.ts';
-import { decodeText } from './decodeText.ts';
-import { readerAddress, webAddress } from './links.ts';
 import { isGarbled, plainLine } from './plainText.ts';
 import { readDocument } from './readDocument.ts';
 

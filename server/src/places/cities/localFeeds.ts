@@ -1,7 +1,7 @@
 import { findTown } from './gazetteer.ts';
 import { nameKey } from './placeNames.ts';
 
-import type { Catalog } from '../../feeds/catalog.ts';
+import type { Catalog } from '../../catalog/catalog.ts';
 import type { Address, Gazetteer } from './gazetteer.ts';
 import type { Town } from './geonames.ts';
 

@@ -3,7 +3,15 @@ import { bigint, index, integer, jsonb, pgTable, primaryKey, text } from 'drizzl
 import { instant } from '../columns.ts';
 import { articles } from './articles.ts';
 
-import type { FeedVersion } from '../../feeds/fetching/requestFeed.ts';
+/** What tells one version of a feed from the next. */
+export interface FeedVersion {
+  etag?: string;
+  lastModified?: string;
+  /** Of the body, for servers that support neither. */
+  digest?: string;
+  /** Kept because a 304 does not repeat it. */
+  ttlMinutes?: number;
+}
 
 /** A catalogue feed gets its row when it is first tried. */
 export const feeds = pgTable('feeds', {

@@ -2,10 +2,10 @@ import { writeStories } from '@evenbrief/core/editorial/writeStories';
 import { ModelError } from '@evenbrief/core/model/modelClient';
 import { Counter } from 'prom-client';
 
+import { endOutage } from '../../models/outages.ts';
+import { addUsage } from '../../models/usage.ts';
 import { isDatabaseUnavailable } from '../../storage/database.ts';
-import { endOutage } from '../outages.ts';
 import { isMinor } from '../ranking/assess.ts';
-import { addUsage } from '../usage.ts';
 import { changeFromDraft } from './changeFromDraft.ts';
 import { commit } from './commit.ts';
 import { planDrafts } from './planDrafts.ts';

@@ -1,9 +1,9 @@
 import { HOUR_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { ModelError } from '@evenbrief/core/model/modelClient';
 
+import { noteOutage, readOutages, reasonOf } from '../../models/outages.ts';
+import { isBudgetSpent, usageToday } from '../../models/usage.ts';
 import { canCheckMeaning } from '../meaningProbe.ts';
-import { noteOutage, readOutages, reasonOf } from '../outages.ts';
-import { isBudgetSpent, usageToday } from '../usage.ts';
 import { attemptDrafts } from './attemptDrafts.ts';
 import { commit } from './commit.ts';
 import { loadDossiers } from './dossier.ts';

@@ -2,10 +2,10 @@ import { MINUTE_MS } from '@evenbrief/core/contract/time';
 import { and, desc, eq, isNull, lt, lte, or } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 
+import { isPaused } from '../../models/outages.ts';
+import { isBudgetSpent, usageToday } from '../../models/usage.ts';
 import { developments } from '../../storage/schema/events.ts';
-import { isPaused } from '../outages.ts';
 import { isMajor } from '../ranking/assess.ts';
-import { isBudgetSpent, usageToday } from '../usage.ts';
 
 import type { Context } from '../../services.ts';
 import type { Development } from '../../storage/schema/events.ts';

@@ -6,7 +6,7 @@ import { tokenise } from '@evenbrief/core/editorial/text/tokens';
 import { countriesNamed, COUNTRY_NAMES } from '../ranking/countriesNamed.ts';
 import { rareEventsIn, STOCK_TERMS } from './vocabulary.ts';
 
-import type { Embedder } from '../embedder.ts';
+import type { Embedder } from '../../models/embedder.ts';
 import type { Token } from '@evenbrief/core/editorial/text/tokens';
 
 const LEAD_LENGTH = 400;

@@ -4,7 +4,7 @@ import { combine } from './cluster.ts';
 import { likeness } from './likeness.ts';
 import { reconsider } from './secondOpinion.ts';
 
-import type { Embedder } from '../embedder.ts';
+import type { Embedder } from '../../models/embedder.ts';
 import type { Cluster } from './cluster.ts';
 import type { SecondOpinion } from './secondOpinion.ts';
 

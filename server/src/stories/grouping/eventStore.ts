@@ -6,8 +6,8 @@ import { developments, eventArticles, eventChanges, events } from '../../storage
 import { EventIndex, MAX_SILENCE_MS } from './eventIndex.ts';
 import { BUSY_EVENTS } from './likeness.ts';
 
+import type { Embedder } from '../../models/embedder.ts';
 import type { Database } from '../../storage/database.ts';
-import type { Embedder } from '../embedder.ts';
 import type { Cluster } from './cluster.ts';
 import type { Grouping } from './eventIndex.ts';
 import type { SQL } from 'drizzle-orm';

@@ -1,8 +1,8 @@
 import { inArray } from 'drizzle-orm';
 
+import { reasonOf } from '../../models/outages.ts';
 import { articles } from '../../storage/schema/articles.ts';
 import { canCheckMeaning } from '../meaningProbe.ts';
-import { reasonOf } from '../outages.ts';
 import { readQuietIndex } from './eventStore.ts';
 
 import type { Context } from '../../services.ts';

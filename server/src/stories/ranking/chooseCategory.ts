@@ -4,7 +4,7 @@ import { deskOf, isDeadly } from './category.ts';
 import { bestCategory, scoreClues } from './categoryClues.ts';
 import { CATEGORY_EXAMPLES } from './categoryExamples.ts';
 
-import type { Embedder } from '../embedder.ts';
+import type { Embedder } from '../../models/embedder.ts';
 import type { Filed } from './category.ts';
 import type { CategoryScores } from './categoryClues.ts';
 import type { Category } from '@evenbrief/core/contract/categories';

@@ -2,7 +2,7 @@ import { DAY_MS } from '@evenbrief/core/contract/time';
 import { and, between, countDistinct, desc, ne } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 
-import { coveredCountries } from '../../feeds/catalog.ts';
+import { coveredCountries } from '../../catalog/catalog.ts';
 import { articles } from '../../storage/schema/articles.ts';
 import { cluesOf } from './placeReport.ts';
 

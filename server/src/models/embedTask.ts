@@ -1,6 +1,6 @@
 import { pipeline } from '@huggingface/transformers';
 
-import { loadOnce, SESSION_OPTIONS } from '../models/loadOnce.ts';
+import { loadOnce, SESSION_OPTIONS } from './loadOnce.ts';
 
 const loadModel = loadOnce(() =>
   pipeline<'feature-extraction'>('feature-extraction', 'Xenova/all-MiniLM-L6-v2', {

@@ -7,9 +7,9 @@ import { catalogCovering, createTestDevice } from '@evenbrief/dev/testing/testDe
 import { sql } from 'drizzle-orm';
 import * as fc from 'fast-check';
 
-import { createServer } from '../createServer.ts';
-import { createLog } from '../log.ts';
 import { createApi } from './createApi.ts';
+import { createServer } from './createServer.ts';
+import { createLog } from './log.ts';
 
 const context = await createTestContext({
   catalog: catalogCovering('US'),

@@ -1,8 +1,8 @@
 import { readWithModel } from './meaningCheck.ts';
 import { entailmentOdds } from './support.ts';
 
-import type { ModelThread } from '../models/modelThread.ts';
-import type { Wording } from '../stories/grouping/cluster.ts';
+import type { Wording } from '../../stories/grouping/cluster.ts';
+import type { ModelThread } from '../modelThread.ts';
 
 /** The log odds that each of two reports is about the other's title. They are low even for one event. */
 export type ReportComparer = (a: Wording, b: Wording) => Promise<number>;

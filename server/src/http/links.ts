@@ -1,4 +1,4 @@
-import { FEED_LIMITS } from '../feedLimits.ts';
+import { FEED_LIMITS } from '../feeds/feedLimits.ts';
 
 const TRACKING_NAME =
   /^(amp;)?((utm|at|ns|mc|mtm|pk|itm|hsa|oly|vero|wt|sc|guce|_hs|dicbo)[_.].*|(fb|g|d|ms|tw|y|tt)cl(k)?id|[gw]braid|_ga|_gl|_hsenc|_hsmi|igshid|mkt_tok|(int)?cmp(id)?|campaign(_?id)?|[ino]cid|s_cid|ito|xtor|smid|smtyp|emc|partner|ftag|mbid|sr_share|srnd|taid|traffic_source|guccounter|feed(type|name)|rss)$/i;

@@ -1,7 +1,7 @@
-import { joinSamples, silence, trimSilence } from './audio/samples.ts';
-import { splitIntoBreaths } from './speech/breaths.ts';
+import { splitIntoBreaths } from './breaths.ts';
+import { joinSamples, silence, trimSilence } from './samples.ts';
 
-import type { ModelThread } from '../models/modelThread.ts';
+import type { ModelThread } from '../modelThread.ts';
 import type { KokoroInput } from './kokoroTask.ts';
 import type { Voice } from './voice.ts';
 

@@ -9,10 +9,10 @@ import { createTestContext } from '@evenbrief/dev/testing/testContext';
 import { catalogCovering, createTestDevice } from '@evenbrief/dev/testing/testDevice';
 import { eq } from 'drizzle-orm';
 
-import { removeExpired } from '../jobs/retention.ts';
+import { createApi } from '../createApi.ts';
+import { removeExpired } from '../retention.ts';
 import { profiles } from '../storage/schema/profiles.ts';
 import { stories } from '../storage/schema/stories.ts';
-import { createApi } from './createApi.ts';
 
 const context = await createTestContext({ catalog: catalogCovering('US', 'GB') });
 const api = await createApi(context);

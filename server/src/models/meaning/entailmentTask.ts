@@ -2,7 +2,7 @@ import { join } from 'node:path';
 
 import { AutoTokenizer, env, softmax } from '@huggingface/transformers';
 
-import { loadOnce, SESSION_OPTIONS } from '../models/loadOnce.ts';
+import { loadOnce, SESSION_OPTIONS } from '../loadOnce.ts';
 import { ensureGraphs } from './deberta/modelFiles.ts';
 import { MAX_TOKENS } from './deberta/positions.ts';
 import { openDeberta } from './deberta/session.ts';

@@ -1,5 +1,5 @@
-import type { ModelThread } from '../models/modelThread.ts';
 import type { Embedder } from './embedder.ts';
+import type { ModelThread } from './modelThread.ts';
 
 const TASK = new URL('./embedTask.ts', import.meta.url);
 

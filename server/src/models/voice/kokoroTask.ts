@@ -1,7 +1,7 @@
 import { AutoTokenizer, StyleTextToSpeech2Model } from '@huggingface/transformers';
 import { KokoroTTS } from 'kokoro-js';
 
-import { loadOnce, SESSION_OPTIONS } from '../models/loadOnce.ts';
+import { loadOnce, SESSION_OPTIONS } from '../loadOnce.ts';
 
 const MODEL = 'onnx-community/Kokoro-82M-v1.0-ONNX';
 

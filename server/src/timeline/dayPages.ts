@@ -16,13 +16,13 @@ import type { Coverage } from '@evenbrief/core/filtering/scope';
 const STORIES_KEPT = 6000;
 const LOOK_BACK_ROWS = 500;
 
-export interface EditionChoice extends Coverage {
+export interface DayChoice extends Coverage {
   day: string;
   zone: string;
 }
 
 /** One day's stories as every reader with the same coverage and time zone gets them, before mutes. */
-export interface Edition {
+export interface CachedDay {
   page: StoriesPage;
   /** Changes exactly when the page does. */
   tag: string;
@@ -51,7 +51,7 @@ async function newestBefore(db: Database, before: Date, coverage: Coverage): Pro
   }
 }
 
-async function loadEdition(db: Database, choice: EditionChoice, now: Date): Promise<Edition> {
+async function loadDay(db: Database, choice: DayChoice, now: Date): Promise<CachedDay> {
   const { day, zone } = choice;
   const start = DateTime.fromISO(day, { zone });
   const end = start.plus({ days: 1 }).startOf('day');
@@ -92,22 +92,21 @@ async function loadEdition(db: Database, choice: EditionChoice, now: Date): Prom
   };
 }
 
-/** Editions are kept until any story is written, by this process or another. */
-export function createEditionCache(
+/** Days are kept until any story is written, by this process or another. */
+export function createDayCache(
   context: Context
-): (choice: EditionChoice, storyChanges: number) => Promise<Edition> {
-  const editions = new LRUCache<string, Edition, EditionChoice>({
+): (choice: DayChoice, storyChanges: number) => Promise<CachedDay> {
+  const cachedDays = new LRUCache<string, CachedDay, DayChoice>({
     maxSize: STORIES_KEPT,
-    sizeCalculation: (edition) => edition.page.stories.length + 1,
+    sizeCalculation: (cachedDay) => cachedDay.page.stories.length + 1,
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: choice }) =>
-      loadEdition(context.db, choice, context.now()),
+    fetchMethod: (_key, _stale, { context: choice }) => loadDay(context.db, choice, context.now()),
   });
 
   return async (choice, storyChanges) => {
     const key = `${storyChanges} ${choice.day} ${choice.zone} ${choice.scope} ${choice.country}`;
-    const edition = editions.get(key);
-    if (edition && context.now().getTime() < edition.expiresAt) return edition;
-    return editions.forceFetch(key, { context: choice, forceRefresh: true });
+    const cachedDay = cachedDays.get(key);
+    if (cachedDay && context.now().getTime() < cachedDay.expiresAt) return cachedDay;
+    return cachedDays.forceFetch(key, { context: choice, forceRefresh: true });
   };
 }

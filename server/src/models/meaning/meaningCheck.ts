@@ -4,7 +4,7 @@ import slantProbe from './slantProbe.json' with { type: 'json' };
 import { isSupported } from './support.ts';
 import teaserProbe from './teaserProbe.json' with { type: 'json' };
 
-import type { ModelThread } from '../models/modelThread.ts';
+import type { ModelThread } from '../modelThread.ts';
 import type { EntailmentInput } from './entailmentTask.ts';
 import type { MeaningCheck } from '@evenbrief/core/editorial/types';
 

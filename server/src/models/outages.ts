@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { eq, inArray } from 'drizzle-orm';
 
 import { modelOutages } from '../storage/schema/modelState.ts';
-import { storable } from './storable.ts';
+import { storable } from '../stories/storable.ts';
 
 import type { Problem } from '../jobs/job.ts';
 import type { Context } from '../services.ts';

@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { deleteProfile, saveProfile } from '../storage/profiles.ts';
 
+import type { Api } from '../http/route.ts';
 import type { Context } from '../services.ts';
-import type { Api } from './route.ts';
 
 export function registerProfileRoutes(api: Api, context: Context): void {
   const response = { 204: z.undefined() };

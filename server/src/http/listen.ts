@@ -1,4 +1,4 @@
-import { SetupError } from './setupError.ts';
+import { SetupError } from '../setupError.ts';
 
 import type { FastifyInstance } from 'fastify';
 import type { AddressInfo } from 'node:net';

@@ -1,8 +1,8 @@
-import { deleteOldAlerts } from '../alerts/checkAlert.ts';
-import { deleteIdleProfiles } from '../storage/profiles.ts';
+import { deleteOldAlerts } from './alerts/checkAlert.ts';
 import { PIPELINE } from './pipeline.ts';
+import { deleteIdleProfiles } from './storage/profiles.ts';
 
-import type { Context } from '../services.ts';
+import type { Context } from './services.ts';
 
 export async function removeExpired(context: Context): Promise<void> {
   await deleteIdleProfiles(context.db, context.now());
@@ -10,3 +10,5 @@ export async function removeExpired(context: Context): Promise<void> {
   // Later steps refer to what earlier steps stored.
   for (const job of PIPELINE.toReversed()) await job.removeExpired?.(context);
 }
+
+export const RETENTION = { name: 'remove-expired', run: removeExpired };

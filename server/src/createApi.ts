@@ -11,19 +11,20 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 
-import manifest from '../../package.json' with { type: 'json' };
-import { registerAlertRoutes } from '../alerts/alertRoutes.ts';
-import { registerBriefRoutes } from '../briefs/briefRoutes.ts';
-import { registerPlaceRoutes } from '../places/placeRoutes.ts';
-import { answerWithError, ApiError } from './errors.ts';
-import { registerGate } from './gate.ts';
-import { countRequest } from './metrics.ts';
-import { registerProfileRoutes } from './profileRoutes.ts';
-import { registerStatusRoutes } from './statusRoutes.ts';
-import { registerStoryRoutes } from './storyRoutes.ts';
+import manifest from '../package.json' with { type: 'json' };
+import { registerAlertRoutes } from './alerts/alertRoutes.ts';
+import { registerBriefRoutes } from './briefs/briefRoutes.ts';
+import { answerWithError, ApiError } from './http/errors.ts';
+import { registerGate } from './http/gate.ts';
+import { countRequest } from './http/metrics.ts';
+import { PIPELINE } from './pipeline.ts';
+import { registerPlaceRoutes } from './places/placeRoutes.ts';
+import { registerProfileRoutes } from './profiles/profileRoutes.ts';
+import { registerStatusRoutes } from './status/statusRoutes.ts';
+import { registerStoryRoutes } from './timeline/storyRoutes.ts';
 
-import type { Context } from '../services.ts';
-import type { Api } from './route.ts';
+import type { Api } from './http/route.ts';
+import type { Context } from './services.ts';
 import type { FastifyBaseLogger, onRequestHookHandler } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 
@@ -103,7 +104,7 @@ export async function createApi(context: Context): Promise<Api> {
 
   registerProfileRoutes(api, context);
   registerStoryRoutes(api, context);
-  registerStatusRoutes(api, context);
+  registerStatusRoutes(api, context, PIPELINE);
   registerAlertRoutes(api, context);
   registerBriefRoutes(api, context);
   await registerPlaceRoutes(api, context);

@@ -5,11 +5,11 @@ import { gzip } from 'node:zlib';
 import { applyMutes } from '@evenbrief/core/filtering/mutes';
 import { LRUCache } from 'lru-cache';
 
-import { createMutesLookup } from './readers.ts';
+import { createMutesLookup } from '../http/readers.ts';
 
+import type { Reader } from '../http/readers.ts';
 import type { Database } from '../storage/database.ts';
-import type { Edition } from './editions.ts';
-import type { Reader } from './readers.ts';
+import type { CachedDay } from './dayPages.ts';
 import type { StoriesPage, Story } from '@evenbrief/core/contract/story';
 
 const BYTES_KEPT = 16 * 1024 * 1024;
@@ -42,12 +42,12 @@ function serialise({ stories, ...rest }: StoriesPage): Buffer {
 }
 
 /**
- * Turns an edition into the bytes for one reader. Compressing costs far more than filtering, so
+ * Turns an cachedDay into the bytes for one reader. Compressing costs far more than filtering, so
  * readers whose mutes leave the same stories and sources share one body.
  */
 export function createBodyCache(
   db: Database
-): (edition: Edition, reader: Reader, encoding: Encoding) => Promise<Body> {
+): (cachedDay: CachedDay, reader: Reader, encoding: Encoding) => Promise<Body> {
   const mutesOf = createMutesLookup(db);
   const etags = new LRUCache<string, string>({ max: MUTE_LISTS_KEPT });
   const askedFor = new LRUCache<string, true>({ max: OUTCOMES_KEPT });
@@ -58,22 +58,22 @@ export function createBodyCache(
     fetchMethod: (_key, _stale, { context: encode }) => encode(),
   });
 
-  return async (edition, reader, encoding) => {
-    const knownEtag = etags.get(`${edition.tag} ${reader.mutesKey}`);
+  return async (cachedDay, reader, encoding) => {
+    const knownEtag = etags.get(`${cachedDay.tag} ${reader.mutesKey}`);
     const knownBytes = knownEtag && bodies.get(knownEtag + encoding);
     if (knownBytes) return { etag: knownEtag, bytes: knownBytes };
 
     const mutes = await mutesOf(reader);
-    const stories = applyMutes(edition.page.stories, mutes.filter);
-    const whole = new Set(edition.page.stories);
+    const stories = applyMutes(cachedDay.page.stories, mutes.filter);
+    const whole = new Set(cachedDay.page.stories);
     const outcome = stories.map((story) =>
       whole.has(story) ? story.id : [story.id, story.sources.map(({ publisher }) => publisher)]
     );
-    const etag = `W/"${hash('sha1', edition.tag + JSON.stringify(outcome), 'base64url')}"`;
-    etags.set(`${edition.tag} ${mutes.key}`, etag);
+    const etag = `W/"${hash('sha1', cachedDay.tag + JSON.stringify(outcome), 'base64url')}"`;
+    etags.set(`${cachedDay.tag} ${mutes.key}`, etag);
 
     const encode = async (): Promise<Buffer> => {
-      const json = serialise({ ...edition.page, stories });
+      const json = serialise({ ...cachedDay.page, stories });
       return encoding === 'gzip' ? compress(json, mutes.key ? QUICK_GZIP : {}) : json;
     };
     // Bodies that only one reader wants would push out those that many share.

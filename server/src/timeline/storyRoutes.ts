@@ -8,17 +8,17 @@ import { eq } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
 
-import { coveredCountries } from '../feeds/catalog.ts';
+import { coveredCountries } from '../catalog/catalog.ts';
+import { ApiError } from '../http/errors.ts';
+import { createMutesLookup } from '../http/readers.ts';
+import { idParamsSchema, timeZoneSchema } from '../http/route.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyFromRow } from '../storage/storyRows.ts';
-import { createBodyCache } from './editionBodies.ts';
-import { createEditionCache } from './editions.ts';
-import { ApiError } from './errors.ts';
-import { createMutesLookup } from './readers.ts';
-import { idParamsSchema, timeZoneSchema } from './route.ts';
+import { createBodyCache } from './dayBodies.ts';
+import { createDayCache } from './dayPages.ts';
 
+import type { Api } from '../http/route.ts';
 import type { Context } from '../services.ts';
-import type { Api } from './route.ts';
 
 const storiesQuerySchema = z.object({
   day: daySchema.pipe(z.string().regex(/^[12]/, 'must be in the years 1000 to 2999')).optional(),
@@ -30,7 +30,7 @@ const storiesQuerySchema = z.object({
 export function registerStoryRoutes(api: Api, context: Context): void {
   const { db } = context;
   const countries = coveredCountries(context.catalog);
-  const editionFor = createEditionCache(context);
+  const dayFor = createDayCache(context);
   const mutesOf = createMutesLookup(db);
   const bodyFor = createBodyCache(db);
 
@@ -48,10 +48,10 @@ export function registerStoryRoutes(api: Api, context: Context): void {
       const day =
         query.day ?? DateTime.fromJSDate(context.now(), { zone: query.tz }).toFormat('yyyy-MM-dd');
       const choice = { ...availableCoverage(query, countries), day, zone: query.tz };
-      const edition = await editionFor(choice, reader.storyChanges);
+      const cachedDay = await dayFor(choice, reader.storyChanges);
 
       const wantsGzip = negotiate(headers['accept-encoding'] ?? '', ['gzip']) !== null;
-      const { etag, bytes } = await bodyFor(edition, reader, wantsGzip ? 'gzip' : 'identity');
+      const { etag, bytes } = await bodyFor(cachedDay, reader, wantsGzip ? 'gzip' : 'identity');
       if (wantsGzip) reply.header('content-encoding', 'gzip');
       reply.headers({
         'content-type': 'application/json; charset=utf-8',

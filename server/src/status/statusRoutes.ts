@@ -1,20 +1,20 @@
 import { healthSchema, publishersSchema } from '@evenbrief/core/contract/status';
 import DataLoader from 'dataloader';
 
-import { coveredCountries } from '../feeds/catalog.ts';
+import { coveredCountries } from '../catalog/catalog.ts';
 import { lastIngestAt } from '../feeds/feedHealth.ts';
 import { isIdle } from '../jobs/job.ts';
-import { PIPELINE } from '../jobs/pipeline.ts';
 
+import type { Api } from '../http/route.ts';
+import type { Job } from '../jobs/job.ts';
 import type { Context } from '../services.ts';
-import type { Api } from './route.ts';
 import type { Health, Publishers } from '@evenbrief/core/contract/status';
 
 const HEALTH_BATCH_MS = 50;
 
-async function readHealth(context: Context): Promise<Health> {
-  const idle = await isIdle(context, PIPELINE);
-  const problems = (await Promise.all(PIPELINE.map((job) => job.problems?.(context) ?? []))).flat();
+async function readHealth(context: Context, jobs: Job[]): Promise<Health> {
+  const idle = await isIdle(context, jobs);
+  const problems = (await Promise.all(jobs.map((job) => job.problems?.(context) ?? []))).flat();
   return {
     status: problems.some((problem) => problem.delaysStories) ? 'delayed' : 'ok',
     lastIngestAt: (await lastIngestAt(context.db))?.toISOString() ?? null,
@@ -23,7 +23,7 @@ async function readHealth(context: Context): Promise<Health> {
   };
 }
 
-export function registerStatusRoutes(api: Api, context: Context): void {
+export function registerStatusRoutes(api: Api, context: Context, jobs: Job[]): void {
   const covered: Publishers = {
     publishers: context.catalog
       .map(({ name, country }) => ({ name, country }))
@@ -43,7 +43,7 @@ export function registerStatusRoutes(api: Api, context: Context): void {
 
   // Every phone asks at every refresh, so callers that arrive together share one reading.
   const health = new DataLoader<string, Health>(
-    async (callers) => Array<Health>(callers.length).fill(await readHealth(context)),
+    async (callers) => Array<Health>(callers.length).fill(await readHealth(context, jobs)),
     { cache: false, batchScheduleFn: (read) => setTimeout(read, HEALTH_BATCH_MS) }
   );
   api.get(

@@ -6,9 +6,9 @@ import { foldText } from '@evenbrief/core/filtering/phrases';
 import JSON5 from 'json5';
 import { z } from 'zod';
 
+import { decodeText } from '../http/decodeText.ts';
+import { webAddress } from '../http/links.ts';
 import { SetupError } from '../setupError.ts';
-import { decodeText } from './reading/decodeText.ts';
-import { webAddress } from './reading/links.ts';
 
 const MAX_MISTAKES_SHOWN = 20;
 const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
