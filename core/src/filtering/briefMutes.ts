@@ -1,4 +1,4 @@
-import { namesPublisher } from './mutes.ts';
+import { namesPublisher } from './withoutPublishers.ts';
 
 import type { Brief, Chapter, ChapterLine, Span } from '../contract/brief.ts';
 import type { MuteFilter } from './mutes.ts';
