@@ -43,6 +43,7 @@ function embed(text: string): Float32Array {
 
 /** Hashes word roots into a vector. It knows no synonyms, so it counts for less. */
 export const standInEmbedder: Embedder = {
+  name: 'stand-in-word-roots',
   weight: 0.7,
   embed: (texts) => Promise.resolve(texts.map(embed)),
 };

@@ -4,5 +4,5 @@ import type { ModelThread } from './modelThread.ts';
 const TASK = new URL('./embedTask.ts', import.meta.url);
 
 export function createSentenceEmbedder(thread: ModelThread): Embedder {
-  return { weight: 0.8, embed: (texts) => thread.run(TASK, texts) };
+  return { name: 'all-MiniLM-L6-v2-q8', weight: 0.8, embed: (texts) => thread.run(TASK, texts) };
 }

@@ -38,6 +38,7 @@ const oneOwner = () => [
 /** Gives the two articles embeddings with this cosine. */
 function embedAt(cosine: number, [first, second]: { title: string }[]) {
   context.embedder = {
+    name: 'test',
     weight: 0.8,
     embed: async (texts) =>
       (await standInEmbedder.embed(texts)).map((vector, at) => {

@@ -14,7 +14,11 @@ function choose(category: string, title: string, url?: string, embedder = standI
 
 test('the reports outvote a model’s wrong category, also while the embedder cannot run', async () => {
   const title = 'Jury convicts man of murder';
-  const broken = { weight: 0.8, embed: () => Promise.reject(new Error('no download')) };
+  const broken = {
+    name: 'broken',
+    weight: 0.8,
+    embed: () => Promise.reject(new Error('no download')),
+  };
   assert.equal(await choose('science', title), 'crime');
   assert.equal(await choose('science', title, undefined, broken), 'crime');
   assert.equal(await choose('science', 'Okafor returns', undefined, broken), 'science');
