@@ -9,10 +9,17 @@ const sourceSchema = z.object({
   publishedAt: timestampSchema,
   /** Who did the reporting, when the publisher reprinted somebody else's. */
   newsroom: z.string().optional(),
+  /** Its title tells the story's present state plainly, so it can replace a muted headline. */
+  isPlain: z.boolean().optional(),
 });
 
 /** A passage, word for word, from the source at `url`. */
-const evidenceSchema = z.object({ url: webAddressSchema, quote: z.string() });
+const evidenceSchema = z.object({
+  url: webAddressSchema,
+  quote: z.string(),
+  /** A line's passages with the same number support it only together. Others each do so alone. */
+  joint: z.int().optional(),
+});
 
 const correctionSchema = z.object({
   correctedAt: timestampSchema,

@@ -109,6 +109,7 @@ export async function checkDraft(
       evidence: facts.map(({ evidence }) => evidence),
       category: draft.category,
       sources: sources.map(toSource),
+      replaced: [],
     },
     passed,
     refusals,

@@ -4,6 +4,18 @@ import type { Evidence, Source } from '../contract/story.ts';
 /** One publisher's report, as far as its feed gives it. `text` is plain and may be empty. */
 export interface Report extends Source {
   text: string;
+  /** The IANA zone of the report's country, in which its "tomorrow" is worked out. */
+  timeZone?: string;
+  /** It came since the story was last written. */
+  isNew?: boolean;
+}
+
+/** A story's lines with their passages. `evidence[i]` supports `facts[i]`. */
+export interface Card {
+  headline: string;
+  headlineEvidence: Evidence[];
+  facts: string[];
+  evidence: Evidence[][];
 }
 
 /** Reports to draft from: one event on the server, one city or topic on the phone. */
@@ -13,16 +25,25 @@ export interface Assignment {
   maxStories: number;
   /** The city or topic that stories must be about. */
   subject?: string;
+  /** The editor's one-line note of what happened. It guides the writer and is never evidence. */
+  event?: string;
+  /** The published card to bring up to date. The result is then the whole new card. */
+  soFar?: Card;
+  /** The thread's previous story, which is not to be repeated. */
+  background?: Pick<Card, 'headline' | 'facts'>;
+  /** The recent stories of a city or topic, one of which a draft may update. */
+  recent?: (Pick<Card, 'headline' | 'facts'> & { id: string })[];
 }
 
-/** A story in which everything passed the checks. Each source supports at least one fact. */
-export interface CheckedStory {
-  headline: string;
-  headlineEvidence: Evidence[];
-  facts: string[];
-  evidence: Evidence[][];
+/** A story in which everything passed the checks. */
+export interface CheckedStory extends Card {
   category: Category;
+  /** The reports that are quoted. */
   sources: Source[];
+  /** The id of the story in `recent` that this one takes the place of. */
+  updates?: string;
+  /** Earlier lines that are no longer true, such as an old toll. Not those merely crowded out. */
+  replaced: { previous: string; current: string | null }[];
 }
 
 export interface Refusal {
@@ -33,6 +54,8 @@ export interface Refusal {
 export interface AssignmentResult {
   stories: CheckedStory[];
   refusals: Refusal[];
+  /** The writer or the proofreader gave nothing usable, so the work should wait for another try. */
+  unanswered: boolean;
 }
 
 /** Judges meaning, which exact checks cannot. A rejection means that the story must wait. */

@@ -13,6 +13,8 @@ export interface WritingOptions {
   model: ModelClient;
   meaning?: MeaningCheck;
   repair: boolean;
+  /** Has a separate call read each finished card. A card that it does not answer for is held back. */
+  proofread?: boolean;
   signal?: AbortSignal;
 }
 
@@ -90,6 +92,7 @@ export async function writeStories(
     stories: [],
     refusals: [],
     spareFacts: [],
+    unanswered: false,
   }));
   const staffed = desks.filter(({ reports }) => reports.length > 0);
 
@@ -105,5 +108,5 @@ export async function writeStories(
     );
     if (options.repair && unfinished.length > 0) await repair(unfinished, options);
   }
-  return desks.map(({ stories, refusals }) => ({ stories, refusals }));
+  return desks.map(({ stories, refusals, unanswered }) => ({ stories, refusals, unanswered }));
 }

@@ -80,6 +80,11 @@ export function headlineFault(text: string): string | null {
   return wordingFault(text) ?? (isTeaser(text) ? TEASER : null);
 }
 
+/** Whether a publisher's title could stand as a headline of ours, word for word. */
+export function isPlainTitle(title: string): boolean {
+  return headlineFault(title) === null;
+}
+
 /** The rules for a fact or a headline, and then the model's judgement where there is one. */
 export async function judgeWording(
   text: string,
