@@ -1,4 +1,3 @@
-// Apart from the stores that use them, so that a launch with nothing to check loads no schema.
 import { timestampSchema } from '@evenbrief/core/contract/fields';
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { placeSchema } from '@evenbrief/core/contract/places';

@@ -33,7 +33,7 @@ function savedQuery<T>(
       return answer;
     },
     async restore() {
-      const saved = await readSlot(slot);
+      const { value: saved } = await readSlot(slot);
       if (!queryClient.getQueryData(queryKey)) {
         queryClient.setQueryData(queryKey, saved, { updatedAt: 0 });
       }

@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
 
 import type { z } from 'zod';
 
@@ -9,15 +8,21 @@ const DISPOSABLE = 'cache/';
 /** A place in the phone's storage. One named `cache/…` is given up when the store is full. */
 export interface Slot<T> {
   name: string;
-  /** A value saved under another version is ignored. */
+  /** Raise it, and add a migration, when a saved field changes its name, shape or meaning. */
   version: number;
-  /** Checks a value that has no seal of this release. */
+  /** `migrations[n]` turns what version `n - 1` saved into version `n`. */
+  migrations?: Record<number, (saved: never) => unknown>;
   schema(): z.ZodType<T>;
+  /** Supplies the fields that were added after a value was saved. */
+  initial?(): NoInfer<T>;
 }
 
-/** What this release wrote needs no second check, which would be a tenth of a relaunch. */
-const sealOf = (value: unknown): string =>
-  `${Constants.expoConfig?.version}/${JSON.stringify(value).length}`;
+type Reading<T> =
+  | { outcome: 'read'; value: T }
+  /** `refused`: the store gave no answer. `unreadable`: damaged, or saved by a later release. */
+  | { outcome: 'missing' | 'refused' | 'unreadable'; value?: undefined };
+
+export const isDisposable = (name: string): boolean => name.startsWith(DISPOSABLE);
 
 let lastOperation: Promise<unknown> = Promise.resolve();
 
@@ -44,23 +49,30 @@ export function storedNames(prefix: string): Promise<string[]> {
   return inTurn(() => namesUnder(prefix), []);
 }
 
-/**
- * Undefined if the value is missing, damaged or of another version. The same goes for one that the
- * store refuses to read, but that one may well be intact, so `onRefusal` hears of it.
- */
-export function readSlot<T>(
-  { name, version, schema }: Slot<T>,
-  onRefusal?: () => void
-): Promise<T | undefined> {
-  return inTurn(async () => {
-    const text = await AsyncStorage.getItem(PREFIX + name).catch(() => {
-      if (!name.startsWith(DISPOSABLE)) onRefusal?.();
-      return null;
-    });
-    const saved = JSON.parse(text ?? '{}');
-    if (saved.version !== version) return undefined;
-    return saved.seal === sealOf(saved.value) ? (saved.value as T) : schema().parse(saved.value);
-  }, undefined);
+/** Throws unless the text can be brought up to the slot's version and then fits its schema. */
+function upgrade<T>(text: string, slot: Slot<T>): T {
+  let { version, value } = JSON.parse(text);
+  while (version !== slot.version) {
+    const migrate = slot.migrations?.[++version];
+    if (!migrate || version > slot.version) throw new Error(`No migration to version ${version}.`);
+    value = migrate(value as never);
+  }
+  const isRecord = typeof value === 'object' && value !== null && !Array.isArray(value);
+  return slot.schema().parse(isRecord ? { ...slot.initial?.(), ...value } : value);
+}
+
+export async function readSlot<T>(slot: Slot<T>): Promise<Reading<T>> {
+  const text = await inTurn<string | null | undefined>(
+    () => AsyncStorage.getItem(PREFIX + slot.name),
+    undefined
+  );
+  if (text === undefined) return { outcome: 'refused' };
+  if (text === null) return { outcome: 'missing' };
+  try {
+    return { outcome: 'read', value: upgrade(text, slot) };
+  } catch {
+    return { outcome: 'unreadable' };
+  }
 }
 
 /**
@@ -69,7 +81,7 @@ export function readSlot<T>(
  */
 export function writeSlot<T>({ name, version }: Slot<T>, value: T): Promise<boolean> {
   return inTurn(async () => {
-    const text = JSON.stringify({ version, seal: sealOf(value), value });
+    const text = JSON.stringify({ version, value });
     const write = (): Promise<boolean> =>
       AsyncStorage.setItem(PREFIX + name, text).then(
         () => true,
@@ -78,7 +90,7 @@ export function writeSlot<T>({ name, version }: Slot<T>, value: T): Promise<bool
     if (await write()) return true;
 
     for (const cached of await namesUnder(DISPOSABLE)) {
-      if (name.startsWith(DISPOSABLE) && cached > name) break;
+      if (isDisposable(name) && cached > name) break;
       await remove([cached]);
       if (await write()) return true;
     }

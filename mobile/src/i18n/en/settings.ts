@@ -24,7 +24,8 @@ export const settings = {
   },
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
   storage: {
-    unread: 'Your saved settings couldn’t be read. Restart Evenbrief to get them back.',
+    unread:
+      'Your saved settings couldn’t be read, so changes won’t be kept. Restart or update Evenbrief, or reset it in Settings.',
     unsaved: 'Your settings couldn’t be saved. Free some space on this phone.',
   },
   reset: {

@@ -40,8 +40,8 @@ export function saveDay(day: string, page: DayPage): void {
   if (isKeptOffline(day)) void writeSlot(slotFor(day), withinBudget(page));
 }
 
-export function readSavedDay(day: string): Promise<DayPage | undefined> {
-  return readSlot(slotFor(day));
+export async function readSavedDay(day: string): Promise<DayPage | undefined> {
+  return (await readSlot(slotFor(day))).value;
 }
 
 /** The saved days, newest first, after removing those that have passed their week. */

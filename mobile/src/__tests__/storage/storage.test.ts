@@ -1,24 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { z } from 'zod';
 
-import { readSlot, storedNames, writeSlot } from '@/services/storage';
+import { storedNames, writeSlot } from '@/services/storage';
 import { usePreferences } from '@/stores/preferences';
 import { createSavedStore, resetSavedStores } from '@/stores/savedStore';
 import { hideToast, useToast } from '@/stores/toast';
 
-jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
-
 const slot = (name: string, version = 1) => ({ name, version, schema: () => z.string() });
 
-async function openChoices() {
+async function openChoices(changes = {}) {
   const store = createSavedStore({
     name: 'choices',
     version: 1,
     schema: () => z.object({ theme: z.string() }),
     initial: () => ({ theme: 'system' }),
     holdsChoices: true,
+    ...changes,
   });
   await store.load();
   return store;
@@ -43,30 +41,72 @@ beforeEach(async () => {
   hideToast();
 });
 
+const COPIES = ['evenbrief/choices', 'evenbrief/spare/choices'];
+const savedCopies = async () => {
+  await storedNames('');
+  return (await AsyncStorage.multiGet(COPIES)).map(([, text]) => text);
+};
+
 test.each([
   '{"version":1,"val',
   'null',
   '{"version":1,"value":7}',
-  '{"version":2,"value":"later"}',
-])('%s reads as nothing', async (text) => {
-  await AsyncStorage.setItem('evenbrief/note', text);
-  expect(await readSlot(slot('note'))).toBeUndefined();
+  '{"version":1,"value":{"theme":7}}',
+  '{"version":0,"value":{"theme":"dark"}}',
+  '{"version":2,"value":{"theme":"dark"}}',
+])('choices saved as %s are never written over, and the reader is told', async (text) => {
+  await AsyncStorage.multiSet(COPIES.map((key) => [key, text]));
+  const store = await openChoices();
+  expect(useToast.getState().toast?.message).toMatch(/couldn’t be read/);
+  store.setState({ theme: 'light' });
+  expect(await savedCopies()).toEqual([text, text]);
 });
 
-test('a value is checked only if another release wrote it, or it has changed since', async () => {
-  const schema = jest.fn(() => z.string().toUpperCase());
-  const note = { ...slot('note'), schema };
-  await writeSlot(note, 'kept');
-  expect(await readSlot(note)).toBe('kept');
-  expect(schema).not.toHaveBeenCalled();
+test('a reset starts again from choices that could not be read', async () => {
+  await AsyncStorage.setItem('evenbrief/lost', 'garbage');
+  const store = await openChoices({ name: 'lost' });
+  await resetSavedStores();
+  store.setState({ theme: 'light' });
+  expect((await openChoices({ name: 'lost' })).getState()).toEqual({ theme: 'light' });
+});
 
-  const release = jest.replaceProperty(Constants.expoConfig, 'version', '1.1.0');
-  expect(await readSlot(note)).toBe('KEPT');
-  release.restore();
+test('a field that a later release adds starts from its initial value', async () => {
+  (await openChoices()).setState({ theme: 'dark' });
+  const store = await openChoices({
+    schema: () => z.object({ theme: z.string(), isCompact: z.boolean() }),
+    initial: () => ({ theme: 'system', isCompact: true }),
+  });
+  expect(store.getState()).toEqual({ theme: 'dark', isCompact: true });
+});
 
-  const text = await AsyncStorage.getItem('evenbrief/note');
-  await AsyncStorage.setItem('evenbrief/note', text.replace('"kept"', '7'));
-  expect(await readSlot(note)).toBeUndefined();
+describe('migrations', () => {
+  const third = {
+    version: 3,
+    schema: () => z.object({ looks: z.array(z.string()) }),
+    initial: () => ({ looks: [] }),
+    migrations: { 2: ({ theme }) => ({ look: theme }), 3: ({ look }) => ({ looks: [look] }) },
+  };
+  beforeEach(async () => void (await openChoices()).setState({ theme: 'dark' }));
+
+  test('run in order, and only once', async () => {
+    expect((await openChoices(third)).getState()).toEqual({ looks: ['dark'] });
+    expect((await openChoices({ ...third, migrations: {} })).getState()).toEqual({
+      looks: ['dark'],
+    });
+  });
+
+  test('leave the saved choices alone when one of them fails', async () => {
+    const before = await savedCopies();
+    const broken = { ...third.migrations, 3: ({ absent }) => absent.field };
+    (await openChoices({ ...third, migrations: broken })).setState({ looks: ['light'] });
+    expect(await savedCopies()).toEqual(before);
+  });
+});
+
+test('a damaged value that holds no choices is started afresh', async () => {
+  await AsyncStorage.setItem('evenbrief/choices', 'garbage');
+  (await openChoices({ holdsChoices: false })).setState({ theme: 'dark' });
+  expect((await openChoices({ holdsChoices: false })).getState()).toEqual({ theme: 'dark' });
 });
 
 test('a full store gives up its oldest cached day for a preference', async () => {
