@@ -8,6 +8,7 @@ import { personal } from './en/personal';
 import { player } from './en/player';
 import { settings } from './en/settings';
 import { story } from './en/story';
+import { thread } from './en/thread';
 import { timeline } from './en/timeline';
 
 import type { KeysOf, MessageAt, ValuesFor } from './messageTypes';
@@ -17,6 +18,7 @@ const en = {
   categories,
   timeline,
   story,
+  thread,
   settings,
   mutes,
   about,

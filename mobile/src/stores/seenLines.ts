@@ -60,3 +60,12 @@ export function noteStorySeen(story: Story): void {
     seenWith(story).filter((hash) => !told.includes(hash))
   );
 }
+
+/** For lines that reach the reader by ear or in an alert, which are owed corrections too. */
+export async function noteLinesTold(
+  story: Pick<Story, 'id' | 'headline'>,
+  lines: string[]
+): Promise<void> {
+  await useSeenLines.load();
+  record(story.id, [...new Set([...recorded(story.id), ...lines.map(shortHash)])]);
+}

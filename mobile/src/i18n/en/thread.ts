@@ -1,0 +1,3 @@
+export const thread = {
+  link: 'Thread: %{title}',
+} as const;
