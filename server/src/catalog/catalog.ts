@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 
 import { tidyText } from '@evenbrief/core/contract/fields';
 import { LIMITS } from '@evenbrief/core/contract/limits';
+import { ownershipSchema } from '@evenbrief/core/contract/status';
 import { foldText } from '@evenbrief/core/filtering/phrases';
 import JSON5 from 'json5';
 import { z } from 'zod';
@@ -58,6 +59,9 @@ const publisherSchema = z.object(
       )
       // Turns UK into GB, which is what phones report.
       .transform((code) => new Intl.Locale(`und-${code}`).region ?? code),
+    ownership: optional(text.toLowerCase())
+      .pipe(z.enum(ownershipSchema.options, 'must be state or public').optional())
+      .optional(),
     commentary: feedSchema.shape.commentary,
     feeds: z.array(feedSchema, 'must be a list of feeds'),
   },
@@ -102,6 +106,7 @@ function mergeNamesakes(catalog: Catalog): Catalog {
     merged.feeds.push(
       ...publisher.feeds.map((feed) => (commentary ? { ...feed, commentary } : feed))
     );
+    if (publisher.ownership) merged.ownership ??= publisher.ownership;
     byName.set(key, merged);
   }
   return [...byName.values()];

@@ -26,7 +26,7 @@ async function readHealth(context: Context, jobs: Job[]): Promise<Health> {
 export function registerStatusRoutes(api: Api, context: Context, jobs: Job[]): void {
   const covered: Publishers = {
     publishers: context.catalog
-      .map(({ name, country }) => ({ name, country }))
+      .map(({ name, country, ownership }) => ({ name, country, ownership }))
       .sort((a, b) => a.name.localeCompare(b.name)),
     countries: coveredCountries(context.catalog),
   };
