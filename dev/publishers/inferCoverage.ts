@@ -2,7 +2,7 @@ import type { Coverage } from './standInFeed.ts';
 
 /** Words of a feed's address that show a specialist beat, which no one country owns. */
 const SPECIALIST_SECTIONS: Record<string, RegExp> = {
-  technology: /\btech(nology)?\b|technica\b|computer\b|\b(theverge|wired|rsswsjd)\b/,
+  technology: /\btech(nology)?\b|technica\b|computer\b|\b(geekwire|theverge|wired|rsswsjd)\b/,
   science: /\bscience/,
 };
 const WORLD_DESK = /world|\binternational\b|\b(aljazeera|newarab|themoscowtimes|politico\.eu)\b/;
