@@ -1,46 +1,24 @@
-import { readdir, readFile } from 'node:fs/promises';
-import { join } from 'node:path';
-
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
-import { SetupError } from '@evenbrief/server/setupError';
 import { escapeUTF8 as escape } from 'entities';
-import { parse } from 'yaml';
-import { z } from 'zod';
 
 import { slugOf } from '../publishers/standInFeed.ts';
+import { dayFiles, readEvents } from './events.ts';
 import { FICTIONAL_FEEDS } from './feeds.ts';
 
 import type { News, Posting } from '../publishers/standInFeed.ts';
+import type { FictionalReport } from './events.ts';
 
 /** latest.yaml fills this much time before now, so that Today has stories in every time zone. */
 export const LATEST_SPAN_MS = 90 * MINUTE_MS;
 const REPORT_GAP_MS = 7 * MINUTE_MS;
 
 const PUBLISHERS = new Map(FICTIONAL_FEEDS.map((feed) => [feed.id, feed.publisher]));
-const feedIdSchema = z.enum([...PUBLISHERS.keys()]);
 
-const reportSchema = z.strictObject({
-  feed: feedIdSchema,
-  title: z.string(),
-  text: z.string(),
-  reprints: z.array(feedIdSchema).default([]),
-  /** Appears only once the event's story is out. */
-  development: z.boolean().default(false),
-  /** An edit that the publisher makes once the event's story is out. */
-  correction: z.strictObject({ from: z.string(), to: z.string() }).optional(),
-});
+/** A report, with the key of its event. */
+type Report = FictionalReport & Pick<Posting, 'event'>;
 
-type Report = z.infer<typeof reportSchema> & Pick<Posting, 'event'>;
-
-/** A file lists events, newest first, and each event lists its reports, oldest first. */
-async function readEvents(file: string): Promise<Report[][]> {
-  const events: unknown = parse(await readFile(join(import.meta.dirname, file), 'utf8'));
-  const result = z.array(z.array(reportSchema).min(1)).safeParse(events);
-  if (!result.success) throw new SetupError(`dev/news/${file}: ${z.prettifyError(result.error)}`);
-  return result.data.map((reports) =>
-    reports.map((report) => ({ ...report, event: reports[0]?.title }))
-  );
-}
+const readReports = (file: string): Report[][] =>
+  readEvents(file).map(({ key, reports }) => reports.map((report) => ({ ...report, event: key })));
 
 function postingsOf({ feed, title, text, reprints, event }: Report, time: number): Posting[] {
   const paragraphs = text.split(/(?<=[a-z\d]\.) (?=[A-Z])/);
@@ -56,8 +34,8 @@ function postingsOf({ feed, title, text, reprints, event }: Report, time: number
 }
 
 /** Spreads a file's events evenly over the `spanMs` before `endsAt`. */
-async function addEvents(news: News, file: string, endsAt: number, spanMs: number): Promise<void> {
-  const events = await readEvents(file);
+function addEvents(news: News, file: string, endsAt: number, spanMs: number): void {
+  const events = readReports(file);
   for (const [position, reports] of events.entries()) {
     const lastReportAt = endsAt - Math.round((position / events.length) * spanMs);
     for (const [index, report] of reports.entries()) {
@@ -73,17 +51,17 @@ async function addEvents(news: News, file: string, endsAt: number, spanMs: numbe
 /** The invented news, with its newest report dated `now`. */
 export async function fictionalNews(now: Date, days = Infinity): Promise<News> {
   const news: News = { feeds: FICTIONAL_FEEDS, postings: [], updates: [] };
-  await addEvents(news, 'latest.yaml', now.getTime(), LATEST_SPAN_MS);
-  const files = (await readdir(join(import.meta.dirname, 'days'))).sort().slice(0, days);
+  addEvents(news, 'latest.yaml', now.getTime(), LATEST_SPAN_MS);
+  const files = dayFiles().slice(0, days);
   for (const [age, file] of files.entries()) {
-    await addEvents(news, `days/${file}`, now.getTime() - LATEST_SPAN_MS - age * DAY_MS, DAY_MS);
+    addEvents(news, file, now.getTime() - LATEST_SPAN_MS - age * DAY_MS, DAY_MS);
   }
   return news;
 }
 
 /** The major stories that can be broken on request, each as it would be reported at `now`. */
 export async function breakingStories(now: Date): Promise<Posting[][]> {
-  return (await readEvents('breaking.yaml')).map((reports) =>
+  return readReports('breaking.yaml').map((reports) =>
     reports.flatMap((report, index) =>
       postingsOf(report, now.getTime() - (reports.length - 1 - index) * SECOND_MS)
     )
