@@ -1,6 +1,5 @@
 import { loadCatalog } from './catalog/catalog.ts';
 import { createServer } from './createServer.ts';
-import { keepTicksFast } from './keepTicksFast.ts';
 import { createLog } from './log.ts';
 import { createDraftingModel } from './models/draftingModel.ts';
 import { createLocalModels } from './models/localModels.ts';
@@ -11,15 +10,15 @@ import { exitWithError } from './setupError.ts';
 import { stopOnSignal } from './stopOnSignal.ts';
 
 async function main(): Promise<void> {
-  keepTicksFast();
   const settings = readSettings(process.env);
-  const thread = createModelThread(settings.MODELS_DIR);
+  const log = createLog(settings.LOG_LEVEL);
+  const thread = createModelThread(settings.MODELS_DIR, (progress) => log.info(progress));
   const server = await createServer({
     settings,
     catalog: await loadCatalog(settings.CATALOG_FILE),
     model: createDraftingModel(settings),
     ...createLocalModels(thread),
-    log: createLog(settings.LOG_LEVEL),
+    log,
     now: () => new Date(),
   });
   stopOnSignal(async () => {

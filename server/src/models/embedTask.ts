@@ -1,18 +1,19 @@
 import { pipeline } from '@huggingface/transformers';
 
-import { loadOnce, SESSION_OPTIONS } from './loadOnce.ts';
+import { loadOnce } from './loadOnce.ts';
+import { MINILM } from './pinnedModels.ts';
 
 const loadModel = loadOnce(() =>
-  pipeline<'feature-extraction'>('feature-extraction', 'Xenova/all-MiniLM-L6-v2', {
+  pipeline<'feature-extraction'>('feature-extraction', MINILM.repository, {
     dtype: 'q8',
-    session_options: SESSION_OPTIONS,
+    session_options: { intraOpNumThreads: 1 },
   })
 );
 
 export default async function embed(texts: string[]): Promise<Float32Array[]> {
   const model = await loadModel();
   const vectors = [];
-  // A padded batch is slower, and quantisation would make a vector depend on its neighbours.
+  // One at a time. In a batch, quantisation would make a text's vector depend on the other texts.
   for (const text of texts) {
     const { data } = await model(text, { pooling: 'mean', normalize: true });
     vectors.push(data as Float32Array);

@@ -1,14 +1,13 @@
-import { availableParallelism } from 'node:os';
-
 import { env } from '@huggingface/transformers';
-import { workerData } from 'piscina';
 
-env.cacheDir = (workerData as { modelsDir: string }).modelsDir;
+/** Set for each model's process by the server, which has already put the model's files there. */
+export const MODELS_DIR = process.env.MODELS_DIR ?? '';
 
-/** Left to itself, ONNX Runtime starts a thread for every core of the host, allowed or not. */
-export const SESSION_OPTIONS = { intraOpNumThreads: Math.min(availableParallelism(), 2) };
+env.localModelPath = MODELS_DIR;
+env.allowRemoteModels = false;
+env.useFSCache = false;
 
-/** For tasks on the model thread: loads a model on first use, and tries again after a failure. */
+/** For a model's process: loads the model on first use, and tries again after a failure. */
 export function loadOnce<Model>(load: () => Promise<Model>): () => Promise<Model> {
   let model: Model | undefined;
   return async () => (model ??= await load());

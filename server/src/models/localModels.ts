@@ -8,7 +8,7 @@ import type { ModelThread } from './modelThread.ts';
 
 export type LocalModels = Pick<Services, 'embedder' | 'meaning' | 'compareReports' | 'voice'>;
 
-/** The real in-process models. Each downloads on first use. */
+/** The real local models. Each downloads on first use. */
 export function createLocalModels(thread: ModelThread): LocalModels {
   return {
     embedder: createSentenceEmbedder(thread),

@@ -1,9 +1,10 @@
 import { join } from 'node:path';
 
-import { AutoTokenizer, env, softmax } from '@huggingface/transformers';
+import { AutoTokenizer, softmax } from '@huggingface/transformers';
 
-import { loadOnce, SESSION_OPTIONS } from '../loadOnce.ts';
-import { ensureGraphs } from './deberta/modelFiles.ts';
+import { loadOnce, MODELS_DIR } from '../loadOnce.ts';
+import { MODEL_CORES } from '../modelThread.ts';
+import { DEBERTA_TOKENIZER } from '../pinnedModels.ts';
 import { MAX_TOKENS } from './deberta/positions.ts';
 import { openDeberta } from './deberta/session.ts';
 
@@ -12,20 +13,12 @@ export interface EntailmentInput {
   claim?: string;
 }
 
-const MODEL = 'MoritzLaurer/DeBERTa-v3-large-mnli-fever-anli-ling-wanli';
-const CHECKPOINT = {
-  url: `${env.remoteHost}${MODEL}/resolve/main/model.safetensors`,
-  sha256: 'c03cd208bf920b4fbbb182a0535859a566e8acc3477d2b536bf87b769978524b',
-  layers: 24,
-  heads: 16,
-  headSize: 64,
-};
+const { repository } = DEBERTA_TOKENIZER;
 
-const loadModel = loadOnce(async () => {
-  const graphPaths = await ensureGraphs(CHECKPOINT, join(env.cacheDir, MODEL));
-  const tokenizer = await AutoTokenizer.from_pretrained(MODEL);
-  return { tokenizer, deberta: await openDeberta(graphPaths, SESSION_OPTIONS) };
-});
+const loadModel = loadOnce(async () => ({
+  tokenizer: await AutoTokenizer.from_pretrained(repository),
+  deberta: await openDeberta(join(MODELS_DIR, repository), { intraOpNumThreads: MODEL_CORES }),
+}));
 
 /**
  * The chances that the passage entails the claim, is neutral to it and contradicts it. With no

@@ -1,5 +1,6 @@
 import { judgementScore } from '@evenbrief/core/editorial/wording/judgement';
 
+import { ENTAILMENT } from './entailmentModel.ts';
 import slantProbe from './slantProbe.json' with { type: 'json' };
 import { isSupported } from './support.ts';
 import teaserProbe from './teaserProbe.json' with { type: 'json' };
@@ -8,15 +9,13 @@ import type { ModelThread } from '../modelThread.ts';
 import type { EntailmentInput } from './entailmentTask.ts';
 import type { MeaningCheck } from '@evenbrief/core/editorial/types';
 
-const TASK = new URL('./entailmentTask.ts', import.meta.url);
-
 // docs/scorecard.md says how these were chosen.
 const MOST_SLANT = 0.6;
 const JUDGEMENT_WEIGHT = 2;
 const MOST_TEASING = 0.7;
 
 export function readWithModel(thread: ModelThread, input: EntailmentInput): Promise<number[]> {
-  return thread.run(TASK, input);
+  return thread.run(ENTAILMENT, input);
 }
 
 /**

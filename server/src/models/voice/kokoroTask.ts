@@ -1,9 +1,14 @@
+import { constants, setPriority } from 'node:os';
+
 import { AutoTokenizer, StyleTextToSpeech2Model } from '@huggingface/transformers';
 import { KokoroTTS } from 'kokoro-js';
 
-import { loadOnce, SESSION_OPTIONS } from '../loadOnce.ts';
+import { loadOnce } from '../loadOnce.ts';
+import { MODEL_CORES } from '../modelThread.ts';
+import { KOKORO } from '../pinnedModels.ts';
 
-const MODEL = 'onnx-community/Kokoro-82M-v1.0-ONNX';
+// The voice gets only the processor time that news leaves over. ONNX Runtime's threads inherit this.
+setPriority(constants.priority.PRIORITY_LOW);
 
 export interface KokoroInput {
   text: string;
@@ -14,13 +19,13 @@ export interface KokoroInput {
 const loadKokoro = loadOnce(
   async () =>
     new KokoroTTS(
-      await StyleTextToSpeech2Model.from_pretrained(MODEL, {
+      await StyleTextToSpeech2Model.from_pretrained(KOKORO.repository, {
         // On a CPU the 8-bit model is the slower one.
         dtype: 'fp32',
         // Sentences vary in length, so a memory plan for each length only takes up room.
-        session_options: { ...SESSION_OPTIONS, enableMemPattern: false },
+        session_options: { intraOpNumThreads: Math.min(MODEL_CORES, 2), enableMemPattern: false },
       }),
-      await AutoTokenizer.from_pretrained(MODEL)
+      await AutoTokenizer.from_pretrained(KOKORO.repository)
     )
 );
 

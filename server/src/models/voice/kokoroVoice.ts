@@ -1,11 +1,16 @@
+import { ensureModelFiles } from '../modelFiles.ts';
+import { KOKORO } from '../pinnedModels.ts';
 import { splitIntoBreaths } from './breaths.ts';
 import { joinSamples, silence, trimSilence } from './samples.ts';
 
-import type { ModelThread } from '../modelThread.ts';
+import type { ModelTask, ModelThread } from '../modelThread.ts';
 import type { KokoroInput } from './kokoroTask.ts';
 import type { Voice } from './voice.ts';
 
-const TASK = new URL('./kokoroTask.ts', import.meta.url);
+const SPEAKING: ModelTask = {
+  module: new URL('./kokoroTask.ts', import.meta.url),
+  prepare: (options) => ensureModelFiles(KOKORO, options),
+};
 const SPEAKER = 'af_heart';
 const SAMPLE_RATE = 24000;
 // The model's memory grows with the longest input, and it silently drops text past 510 phonemes.
@@ -19,7 +24,7 @@ export function createKokoroVoice(thread: ModelThread): Voice {
       const parts: Float32Array[] = [];
       for (const text of splitIntoBreaths(sentence, LONGEST_INPUT)) {
         const input: KokoroInput = { text, speaker: SPEAKER };
-        const samples = await thread.run<Float32Array>(TASK, input);
+        const samples = await thread.run<Float32Array>(SPEAKING, input);
         parts.push(trimSilence(samples, SAMPLE_RATE), silence(BREATH_SEC, SAMPLE_RATE));
       }
       return { samples: joinSamples(parts), sampleRate: SAMPLE_RATE };

@@ -1,3 +1,4 @@
+import type { Half } from './fileNames.ts';
 import type { GraphWriter } from './graphWriter.ts';
 import type { HalfTensor } from './safetensors.ts';
 
@@ -6,9 +7,6 @@ export interface Architecture {
   heads: number;
   headSize: number;
 }
-
-/** Wording shows best in the middle of the model, so judging it takes only the lower half. */
-export type Half = 'lower' | 'upper';
 
 const LAYER_NORM_EPSILON = 1e-7;
 /** Seven bits, because eight overflow the integer multiply of processors without VNNI. */

@@ -1,8 +1,9 @@
+import { join } from 'node:path';
+
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 
+import { graphFile } from './fileNames.ts';
 import { relativePositions } from './positions.ts';
-
-import type { Half } from './graph.ts';
 
 export interface Deberta {
   /** The mean hidden state of the tokens in the middle of the model. */
@@ -18,13 +19,13 @@ function positionsOf({ length }: number[]): InferenceSession.FeedsType {
 }
 
 export async function openDeberta(
-  graphPaths: Record<Half, string>,
+  folder: string,
   options: InferenceSession.SessionOptions
 ): Promise<Deberta> {
   // Every input has another length, so an arena would only hold on to memory.
   const lean = { ...options, enableCpuMemArena: false, enableMemPattern: false };
-  const lower = await InferenceSession.create(graphPaths.lower, lean);
-  const upper = await InferenceSession.create(graphPaths.upper, lean);
+  const lower = await InferenceSession.create(join(folder, graphFile('lower')), lean);
+  const upper = await InferenceSession.create(join(folder, graphFile('upper')), lean);
   const runLower = (tokens: number[]): Promise<InferenceSession.ReturnType> =>
     lower.run({ tokens: new Tensor(Int32Array.from(tokens)), ...positionsOf(tokens) });
 
