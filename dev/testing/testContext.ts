@@ -10,6 +10,7 @@ import { standInEmbedder } from '../localModels/standInEmbedder.ts';
 import { standInMeaning } from '../localModels/standInMeaning.ts';
 import { createThrowawayDatabase } from '../server/databases.ts';
 
+import type { ThrowawayDatabase } from '../server/databases.ts';
 import type { Context, Services } from '@evenbrief/server/services';
 
 export interface TestContext extends Context {
@@ -18,7 +19,11 @@ export interface TestContext extends Context {
   close(): Promise<void>;
 }
 
-type TestOptions = Partial<Omit<Services, 'settings' | 'now'>> & { env?: Record<string, string> };
+type TestOptions = Partial<Omit<Services, 'settings' | 'now'>> & {
+  env?: Record<string, string>;
+  /** One that already holds something. It is migrated, and dropped at the end. */
+  database?: ThrowawayDatabase;
+};
 
 const notGiven = (name: string) => (): Promise<never> =>
   Promise.reject(new Error(`This test was given no ${name}.`));
@@ -26,9 +31,10 @@ const notGiven = (name: string) => (): Promise<never> =>
 /** A server context on a throwaway database and media folder. No job runs by itself. */
 export async function createTestContext({
   env,
+  database: given,
   ...services
 }: TestOptions = {}): Promise<TestContext> {
-  const database = await createThrowawayDatabase();
+  const database = given ?? (await createThrowawayDatabase());
   const mediaDir = await mkdtemp(join(tmpdir(), 'evenbrief-media-'));
   const log = services.log ?? createLog('error');
   const storage = await openDatabase(database.url, log);
