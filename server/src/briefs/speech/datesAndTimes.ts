@@ -2,17 +2,20 @@ import { anyKey, lookUp, pattern, WORD_END, WORD_START } from './rewrite.ts';
 
 import type { Rule } from './rewrite.ts';
 
-const MONTHS =
+export const MONTHS =
   'January February March April May June July August September October November December'.split(
     ' '
   );
+export const WEEKDAYS = 'Monday Tuesday Wednesday Thursday Friday Saturday Sunday'.split(' ');
+
 const MONTH = MONTHS.join('|');
+const WEEKDAY = WEEKDAYS.join('|');
 const SHORT_MONTH = 'Jan|Feb|Mar|Apr|Jun|Jul|Aug|Sept?|Oct|Nov|Dec';
 const DAY = String.raw`0?(3[01]|[12]\d|[1-9])(?:st|nd|rd|th)?`;
 const NOT_MORE_DIGITS = String.raw`(?![\p{L}\d%]|[.,:]\d)`;
-const YEAR = String.raw`1[5-9]\d\d|20\d\d`;
-const BEFORE_A_YEAR = `[Ii]n|[Ss]ince|[Uu]ntil|[Dd]uring|[Tt]he|early|late|mid|fiscal|year|${MONTH}`;
-const COUNTED = String.raw`people|men|women|children|staff|police|personnel|feet|yen|yuan|(?!(?:was|is|has|as|its|his|this|across|says|shows)\b)\p{Ll}+s`;
+/** A number after such a word is a name's, as in "Apollo 11" or "Flight 2216". */
+export const LABEL = String.raw`(?:(?!(?:${WEEKDAY}|${MONTH}|On|In|By|From|Since|Until|Between|After|Before|The|An?|About|Around|Some|Nearly|Almost|Over|Only|Another)\b)\p{Lu}[\p{L}.]*|flight|number|article|section|room|route|gate|seat)`;
+export const NO_LABEL = String.raw`(?<!${WORD_START}${LABEL} )`;
 
 const ZONES: Record<string, string> = {
   ET: 'Eastern time',
@@ -26,10 +29,12 @@ const ZONES: Record<string, string> = {
   AEST: 'Australian Eastern time',
   AEDT: 'Australian Eastern daylight time',
 };
+const ZONE = `(?:${anyKey(ZONES)}|GMT|UTC|BST|local time)${WORD_END}`;
 
 const ordinals = new Intl.PluralRules('en', { type: 'ordinal' });
 const ORDINAL_ENDINGS: Record<string, string> = { one: 'st', two: 'nd', few: 'rd' };
-const ordinal = (day = ''): string => day + (ORDINAL_ENDINGS[ordinals.select(Number(day))] ?? 'th');
+const ordinal = (number = ''): string =>
+  number + (ORDINAL_ENDINGS[ordinals.select(Number(number))] ?? 'th');
 
 const fullMonth = (short = ''): string => MONTHS.find((month) => month.startsWith(short)) ?? short;
 
@@ -39,51 +44,54 @@ const sayDayFirst = (first = '', day = '', month = ''): string =>
 const sayMonthFirst = (month = '', day = '', last = ''): string =>
   `${month} ${ordinal(day)}${last && ` to ${ordinal(last)}`}`;
 
-/** The second half of a time or a year, where 05 is "oh 5". */
-const pair = (digits: string): string => digits.replace(/^0/, 'oh ');
+const sayMinutes = (digits: string): string => digits.replace(/^0/, 'oh ');
 
 function sayTime(hour = '', minutes = '', half = ''): string {
-  const past = Number(minutes) === 0 ? '' : ` ${pair(minutes)}`;
+  const past = Number(minutes) === 0 ? '' : ` ${sayMinutes(minutes)}`;
   return `${Number(hour)}${past} ${half.toUpperCase()}-M`;
 }
 
-function sayClock(hour = '', minutes = ''): string {
-  const hours = Number(hour);
-  // Only the 24-hour form tells the half of the day. A plain 9:30 could be either.
-  if (hours > 12 || /^0\d/.test(hour)) {
-    return sayTime(String(hours % 12 || 12), minutes, hours > 12 ? 'p' : 'a');
-  }
-  return `${hours} ${minutes === '00' ? "o'clock" : pair(minutes)}`;
-}
+const sayTimeOfDay = (hour = '', minutes = ''): string =>
+  sayTime(String(Number(hour) % 12 || 12), minutes, Number(hour) >= 12 ? 'p' : 'a');
 
-function sayYear(year = '', plural = ''): string {
-  if (/^200/.test(year)) return `2 thousand${year.endsWith('0') ? plural : ` ${year.slice(3)}`}`;
-  const rest = year.slice(2);
-  return `${year.slice(0, 2)} ${rest === '00' ? 'hundred' : pair(rest)}${plural}`;
-}
+/** Right for a time of day and for a runner's time alike. */
+const sayPair = (first = '', second = ''): string =>
+  `${Number(first)} ${second === '00' ? 'hundred' : sayMinutes(second)}`;
+
+// Only these hours show that a time is on the 24-hour clock. A plain 9:30 could be either half.
+const HOUR_OF_24 = String.raw`0\d|1[3-9]|2[0-3]`;
 
 export const DATE_AND_TIME_RULES: Rule[] = [
-  [pattern`(?<=(?:\d|[ap]\.?m\.?|[AP]M) )(${anyKey(ZONES)})${WORD_END}`, lookUp(ZONES)],
+  [pattern`${WORD_START}([01]\d|2[0-3])([0-5]\d)(?= (?:GMT|UTC))`, sayTimeOfDay],
+  [pattern`(?<![\d:.])(${HOUR_OF_24}):([0-5]\d)(?= ${ZONE})`, sayTimeOfDay],
   [
-    pattern`${WORD_START}(\d\d?)(?:[:.]([0-5]\d))? ?([apAP])(?:\.[mM](?:\.(?!$))?|[mM])${WORD_END}`,
+    pattern`(?<![\p{L}\d.,:])(0?[1-9]|1[0-2])(?:[:.]([0-5]\d))? ?([apAP])(?:\.[mM](?:\.(?!$))?|[mM])${WORD_END}`,
     sayTime,
   ],
-  [pattern`${WORD_START}([01]\d|2[0-3])([0-5]\d)(?= (?:GMT|UTC))`, '$1:$2'],
-  [pattern`(?<![\d:.])([01]?\d|2[0-3]):([0-5]\d)${NOT_MORE_DIGITS}`, sayClock],
+  [pattern`(?<=(?:\d|[AP]-M) )(${anyKey(ZONES)})${WORD_END}`, lookUp(ZONES)],
+  [pattern`(?<![\d:.])(1[3-9]|2[0-3]|0[1-9]):([0-5]\d)${NOT_MORE_DIGITS}`, sayPair],
 
   [pattern`${WORD_START}(${SHORT_MONTH})\.?(?= \d)`, fullMonth],
   [pattern`(?<=\d(?:st|nd|rd|th)? )(${SHORT_MONTH})(?:\.(?!$))?${WORD_END}`, fullMonth],
   [
-    pattern`${WORD_START}(?:[Tt]he )?(?<![.,:\p{L}]-?)(?:${DAY}[-–])?${DAY} (${MONTH})${WORD_END}`,
+    pattern`${WORD_START}(?:[Tt]he )?(?<![.,:/–\p{L}\d]-?)${NO_LABEL}(?:${DAY}[-–])?${DAY} (${MONTH})${WORD_END}`,
     sayDayFirst,
   ],
-  [pattern`${WORD_START}(${MONTH}) ${DAY}(?:[-–]${DAY})?${NOT_MORE_DIGITS}`, sayMonthFirst],
+  // In "Since March 12 people have died" the number is a count, so a date needs more to show it.
+  [
+    pattern`(?<=${WORD_START}(?:[Oo]n|${WEEKDAY}),? )(${MONTH}) ${DAY}(?:[-–]${DAY})?${NOT_MORE_DIGITS}`,
+    sayMonthFirst,
+  ],
+  [
+    pattern`(?<!${WORD_START}[Ii]n )${WORD_START}(${MONTH}) ${DAY}(?:[-–]${DAY})?${NOT_MORE_DIGITS}(?=[.,;)]|$| (?:19|20)\d\d\b| (?:at|after|when|and|but|with|for)\b)`,
+    sayMonthFirst,
+  ],
 ];
 
-/** These come last, when sums and measures already have a noun that marks them as counts. */
-export const YEAR_RULES: Rule[] = [
-  [pattern`(?<!(?:${BEFORE_A_YEAR}|[’']s) |[\p{L}\d.,])(\d)(\d{3})(?= (?:${COUNTED})\b)`, '$1,$2'],
-  [pattern`(?<![\d.,])(${YEAR})(s?)${NOT_MORE_DIGITS}`, sayYear],
-  // A voice takes any other four digits for a year too, unless they have a comma.
-  [pattern`(?<![\p{L}\d.,])([1-9])(\d{3})(?!\d)`, '$1,$2'],
+/**
+ * A voice reads any four digits as a year unless they have a comma. Those that could be a year stay
+ * as written: "won 2024 elections" does not say which it is.
+ */
+export const COUNT_RULES: Rule[] = [
+  [pattern`(?<![\p{L}\d.,])${NO_LABEL}(?!1\d|20)([2-9])(\d{3})(?![\p{L}\d])`, '$1,$2'],
 ];

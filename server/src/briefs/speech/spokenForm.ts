@@ -1,8 +1,8 @@
 import { tidyText } from '@evenbrief/core/contract/fields';
 
-import { DATE_AND_TIME_RULES, YEAR_RULES } from './datesAndTimes.ts';
-import { MONEY_RULES } from './money.ts';
-import { QUANTITY_RULES } from './quantities.ts';
+import { COUNT_RULES, DATE_AND_TIME_RULES } from './datesAndTimes.ts';
+import { moneyRules } from './money.ts';
+import { quantityRules } from './quantities.ts';
 import { rewrite } from './rewrite.ts';
 import { WORD_RULES } from './words.ts';
 
@@ -11,19 +11,22 @@ import type { Rule } from './rewrite.ts';
 const PUNCTUATION_RULES: Rule[] = [
   [/ [-–—]+ |—/g, ', '],
   [/(?<=\p{L})\/(?=\p{L})/gu, ' '],
-  // A voice would read out the names of these.
-  [/[*_|<>[\]{}^~\\#\p{Extended_Pictographic}]/gu, ' '],
+  // A voice would read out the names of these. Beside a number they mean something, and stay.
+  [/(?<!\d ?)[*_|<>^~\\#](?! ?\d)|[[\]{}\p{Extended_Pictographic}]/gu, ' '],
 ];
 
-const RULES = [
-  ...MONEY_RULES,
-  ...DATE_AND_TIME_RULES,
-  ...QUANTITY_RULES,
-  ...YEAR_RULES,
-  ...WORD_RULES,
-  ...PUNCTUATION_RULES,
-];
-
-/** A sentence as a newsreader would say it. Plain numbers stay, since every voice can read them. */
-export const spokenForm = (sentence: string): string =>
-  tidyText(rewrite(tidyText(sentence), RULES));
+/**
+ * A sentence as a newsreader would say it. Only what can be read in one way is rewritten, so that
+ * no value changes. The rest, plain numbers included, goes to the voice as written.
+ */
+export function spokenForm(sentence: string, country: string | null = null): string {
+  const rules = [
+    ...moneyRules(country),
+    ...DATE_AND_TIME_RULES,
+    ...quantityRules(sentence),
+    ...COUNT_RULES,
+    ...WORD_RULES,
+    ...PUNCTUATION_RULES,
+  ];
+  return tidyText(rewrite(tidyText(sentence), rules));
+}
