@@ -1,4 +1,4 @@
-import { STAND_IN_MODEL_NAME, TEST_KEYS } from './testKeys.ts';
+import { NEWER_MODEL_NAME, STAND_IN_MODEL_NAME, TEST_KEYS } from './testKeys.ts';
 
 import type { ModelAnswer } from '@evenbrief/core/model/modelClient';
 
@@ -10,10 +10,18 @@ interface Reply {
   body: unknown;
 }
 
+export interface ChatRequest {
+  model: string;
+  messages: { role: string; content: string }[];
+  max_tokens?: number;
+  stream?: boolean;
+  reasoning_effort?: string;
+}
+
 interface Behaviour {
   description: string;
   /** Given what a working service would have answered. Null means no reply at all. */
-  reply(answer: ModelAnswer): Reply | null;
+  reply(answer: ModelAnswer, request: ChatRequest): Reply | null;
 }
 
 /** It agrees with a report in the Leeds feed, so it passes the checks there and nowhere else. */
@@ -26,6 +34,10 @@ const CANNED_STORY = {
   category: 'society',
   sourceIdx: [0],
 };
+
+const REASONING_TOKENS = 3000;
+const CUT_CHARACTERS = 60;
+const MODERATED_WORD = /footbridge/i;
 
 function completion({ usage }: ModelAnswer, content: string, finishReason = 'stop'): Reply {
   return {
@@ -94,6 +106,60 @@ export const BEHAVIOURS: Record<TestKey, Behaviour> = {
       };
     },
   },
+  [TEST_KEYS.noCredit]: {
+    description: '402, for an account with no credit',
+    reply: () => failure(402, 402, 'Insufficient credits.'),
+  },
+  [TEST_KEYS.zeroQuota]: {
+    description: '429 for a model that the free tier leaves out',
+    reply: () => failure(429, 429, 'Quota exceeded for free_tier_requests, limit: 0. Retry in 9s.'),
+  },
+  [TEST_KEYS.wrongRegion]: {
+    description: '403 for the caller’s country',
+    reply: () => failure(403, 'forbidden', 'Country, region, or territory not supported.'),
+  },
+  [TEST_KEYS.retiredModel]: {
+    description: `404 for every model but ${NEWER_MODEL_NAME}`,
+    reply: (answer, { model }) =>
+      model === NEWER_MODEL_NAME
+        ? completion(answer, answer.text)
+        : failure(404, 'model_not_found', `The model ${model} does not exist.`),
+  },
+  [TEST_KEYS.moderated]: {
+    description: 'Works, but its moderation refuses any call that mentions a footbridge',
+    reply: (answer, { messages }) =>
+      messages.some(({ content }) => MODERATED_WORD.test(content))
+        ? failure(403, 403, 'Your input was flagged by moderation.')
+        : completion(answer, answer.text),
+  },
+  [TEST_KEYS.longReasoning]: {
+    description: 'Works, but first spends 3,000 tokens of its limit on hidden reasoning',
+    reply({ text, usage }, { max_tokens: limit = Infinity }) {
+      const needed = REASONING_TOKENS + usage.outputTokens;
+      const spent = { text, usage: { ...usage, outputTokens: Math.min(needed, limit) } };
+      if (needed <= limit) return completion(spent, text);
+      const share = Math.max(0, limit - REASONING_TOKENS) / usage.outputTokens;
+      return completion(spent, text.slice(0, text.length * share), 'length');
+    },
+  },
+  [TEST_KEYS.streamsByDefault]: {
+    description: 'Works, but streams unless it is told not to',
+    reply(answer, { stream }) {
+      if (stream === false) return completion(answer, answer.text);
+      const chunk = JSON.stringify({ choices: [{ delta: { content: answer.text } }] });
+      const headers = { 'content-type': 'text/event-stream' };
+      return { status: 200, headers, body: `data: ${chunk}\n\ndata: [DONE]\n\n` };
+    },
+  },
+  [TEST_KEYS.noSystemMessage]: {
+    description: 'Works, but refuses a system message and any reasoning effort',
+    reply(answer, { messages, reasoning_effort: effort }) {
+      if (effort) return failure(400, 400, 'Thinking is not enabled for this model.');
+      return messages.some(({ role }) => role === 'system')
+        ? failure(400, 400, 'Developer instruction is not enabled for this model.')
+        : completion(answer, answer.text);
+    },
+  },
   [TEST_KEYS.timeout]: { description: 'Never answers', reply: () => null },
   [TEST_KEYS.errorInside200]: {
     description: 'An error inside a 200',
@@ -108,8 +174,8 @@ export const BEHAVIOURS: Record<TestKey, Behaviour> = {
       ),
   },
   [TEST_KEYS.cutJson]: {
-    description: 'Runs out of tokens halfway through its JSON',
-    reply: (answer) => completion(answer, answer.text.slice(0, answer.text.length / 2), 'length'),
+    description: 'Runs out of tokens just before the end of its last story',
+    reply: (answer) => completion(answer, answer.text.slice(0, -CUT_CHARACTERS), 'length'),
   },
   [TEST_KEYS.invalidJson]: {
     description: 'Answers in prose',

@@ -1,46 +1,79 @@
 import type { ChatFailure } from './chatFailure.ts';
 import type { ModelRequest } from './modelClient.ts';
+import type { LanguageModelV4CallOptions, LanguageModelV4Message } from '@ai-sdk/provider';
 
 const TEMPERATURE = 0.2;
 
-const ABOUT_FORMAT =
-  /response[ _]?(format|schema|mime)|json[ _](schema|object|mode)|structured[ _-]output|grammar|requested parameters/i;
-const ABOUT_SET_UP = /\bmodel|location|region|country|FAILED_PRECONDITION/i;
+/** The library copies the options under this name into the request's body. */
+export const PROVIDER_NAME = 'service';
 
-/** The optional parts of the protocol that a service accepts. */
-export interface Dialect {
-  format: 'json_schema' | 'json_object' | 'none';
-  tokenLimit: 'max_tokens' | 'max_completion_tokens';
-  temperature: boolean;
-}
-
-export const FULLEST_DIALECT: Dialect = {
-  format: 'json_schema',
-  tokenLimit: 'max_tokens',
-  temperature: true,
+/**
+ * The optional parts of the protocol, each with the words by which a refusal names it. After a
+ * refusal that names none, they are given up in this order.
+ */
+const PARTS = {
+  lowEffort: /reasoning|thinking/i,
+  jsonSchema:
+    /response.?(format|schema|mime)|json.(schema|mode)|structured.output|grammar|requested parameters/i,
+  jsonMode: /response.?(format|mime)|json.(object|mode)|requested parameters/i,
+  systemRole: /\bsystem\b|developer instruction|roles must alternate/i,
+  temperature: /temperature/i,
+  maxTokensField: /max_completion_tokens/i,
 };
 
-function responseFormat({ jsonSchema }: ModelRequest, { format }: Dialect): object | undefined {
-  if (!jsonSchema || format === 'none') return undefined;
-  if (format === 'json_object') return { type: format };
-  return { type: format, json_schema: { ...jsonSchema, strict: true } };
-}
+type Part = keyof typeof PARTS;
 
-export function writePayload(model: string, request: ModelRequest, dialect: Dialect): object {
-  // json_object is refused unless the prompt says "JSON".
+/** The optional parts that a service is not known to refuse. */
+export type Dialect = readonly Part[];
+
+export const FULLEST_DIALECT = Object.keys(PARTS) as Dialect;
+
+/** Services that refuse these always say so, and guessing would only spend calls. */
+const ALWAYS_NAMED: Dialect = ['temperature', 'maxTokensField'];
+
+function messages(request: ModelRequest, dialect: Dialect): LanguageModelV4Message[] {
+  // JSON mode is refused unless the prompt says "JSON".
   const system =
-    request.jsonSchema && dialect.format !== 'json_schema' && !/json/i.test(request.system)
+    request.jsonSchema && !dialect.includes('jsonSchema') && !/json/i.test(request.system)
       ? `${request.system}\nAnswer in JSON that fits this schema: ${JSON.stringify(request.jsonSchema.schema)}`
       : request.system;
+  const fromUser = (text: string): LanguageModelV4Message => ({
+    role: 'user',
+    content: [{ type: 'text', text }],
+  });
+  return dialect.includes('systemRole')
+    ? [{ role: 'system', content: system }, fromUser(request.user)]
+    : [fromUser(`${system}\n\n${request.user}`)];
+}
+
+function responseFormat(
+  { jsonSchema }: ModelRequest,
+  dialect: Dialect
+): LanguageModelV4CallOptions['responseFormat'] {
+  if (!jsonSchema) return undefined;
+  if (dialect.includes('jsonSchema')) return { type: 'json', ...jsonSchema };
+  return dialect.includes('jsonMode') ? { type: 'json' } : undefined;
+}
+
+export function callOptions(
+  request: ModelRequest,
+  dialect: Dialect,
+  tokenLimit: number
+): LanguageModelV4CallOptions {
+  const hasMaxTokens = dialect.includes('maxTokensField');
   return {
-    model,
-    messages: [
-      { role: 'system', content: system },
-      { role: 'user', content: request.user },
-    ],
-    [dialect.tokenLimit]: request.maxTokens,
-    temperature: dialect.temperature ? TEMPERATURE : undefined,
-    response_format: responseFormat(request, dialect),
+    prompt: messages(request, dialect),
+    responseFormat: responseFormat(request, dialect),
+    maxOutputTokens: hasMaxTokens ? tokenLimit : undefined,
+    temperature: dialect.includes('temperature') ? TEMPERATURE : undefined,
+    reasoning: dialect.includes('lowEffort') ? 'low' : undefined,
+    providerOptions: {
+      // Some services stream unless they are told not to.
+      [PROVIDER_NAME]: {
+        stream: false,
+        max_completion_tokens: hasMaxTokens ? undefined : tokenLimit,
+      },
+    },
   };
 }
 
@@ -50,14 +83,14 @@ export function plainerDialect(
   request: ModelRequest,
   { status, text, error }: ChatFailure
 ): Dialect | undefined {
-  if (error.kind !== 'refused' && status !== 500 && status !== 501) return undefined;
-  if (dialect.tokenLimit === 'max_tokens' && /max_(completion_)?tokens/.test(text)) {
-    return { ...dialect, tokenLimit: 'max_completion_tokens' };
-  }
-  if (dialect.temperature && /temperature/i.test(text)) return { ...dialect, temperature: false };
+  // Self-hosted services answer 500 when a model's chat template refuses a role.
+  const isRefusal = error.kind === 'refused' || status === 500 || status === 501;
+  if (!isRefusal || error.obstacle) return undefined;
 
-  if (!responseFormat(request, dialect)) return undefined;
-  const unexplained = (status === 400 || status === 422) && !ABOUT_SET_UP.test(text);
-  if (!unexplained && !ABOUT_FORMAT.test(text)) return undefined;
-  return { ...dialect, format: dialect.format === 'json_schema' ? 'json_object' : 'none' };
+  const sent = dialect.filter((part) => request.jsonSchema || !part.startsWith('json'));
+  const mayGuess = status === 400 || status === 422;
+  const blamed =
+    sent.find((part) => PARTS[part].test(text)) ??
+    sent.find((part) => mayGuess && !ALWAYS_NAMED.includes(part));
+  return blamed && dialect.filter((part) => part !== blamed);
 }

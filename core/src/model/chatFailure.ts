@@ -1,26 +1,33 @@
 import { tidyText } from '../contract/fields.ts';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../contract/time.ts';
 import { ModelError } from './modelClient.ts';
-import { retryAfterMs } from './retryAfter.ts';
+import { waitAfterRefusal } from './retryAfter.ts';
 
-import type { ChatReply } from './chatTransport.ts';
-import type { ModelFailure } from './modelClient.ts';
+import type { ModelFailure, Obstacle } from './modelClient.ts';
 
 const MAX_REASON_LENGTH = 300;
 const MAX_EXAMINED_LENGTH = 8000;
 const MAX_NESTING = 6;
-/** A spent daily quota can come with the short delay of the per-minute one. */
-const LEAST_BELIEVABLE_DAILY_WAIT_MS = 5 * MINUTE_MS;
-const UNIT_MS: Record<string, number> = { ms: 1, s: SECOND_MS, m: MINUTE_MS, h: HOUR_MS };
 
+// The protocol has no error codes of its own. The status decides wherever it can, and these tell
+// apart the causes that services put under one status.
 const BAD_KEY =
   /api[ _-]?key[^.]{0,60}(not valid|invalid|expired|incorrect|not found|missing|revoked|leaked|disabled)|(valid|incorrect|wrong|bad|expired|missing|revoked|unknown)[ _-](x-)?(api[ _-]?key|auth\w* key|credentials)/i;
 const MODERATION = /moderation|flagged|content[ _](filter|policy|management)/i;
 const TOO_LARGE =
   /(request|prompt|input|payload)( is)? too (large|long)|context[ _](length|size|window)|_tokens\W? (is too large|must be (less|at most))|reduce the length|max completion tokens reached|too many (input )?tokens\b(?! per)/i;
-const NO_CREDIT = /insufficient[ _](quota|credit|balance|funds)|credit balance|RESOURCE_EXHAUSTED/i;
-const RATE_LIMIT = /rate[ _]limit|quota/i;
-const DAILY = /per[ _-]?day|\bdaily\b|\b[RT]PD\b/i;
+const NO_CREDIT =
+  /insufficient[ _](quota|credit|balance|funds)|credit balance|(\blimit|quota_?(limit_)?value)\W{1,3}0(?![\d.]\d)/i;
+const REGION = /\b(region|country|territory|location)\b|unsupported_country/i;
+const UNKNOWN_MODEL =
+  /model_(not_found|decommissioned)|(invalid|unknown|not a valid|no such)[ _]model|no endpoints found for|\bmodels?\b.{0,120}(not found|not exist|decommissioned|retired|no longer)/i;
+
+/** What a service sent in place of an answer. */
+export interface ErrorReply {
+  status: number;
+  headers?: Record<string, string>;
+  /** Parsed JSON, or the text as it came. */
+  body: unknown;
+}
 
 /** A service's account of what went wrong. */
 export interface ChatFailure {
@@ -43,73 +50,53 @@ function findMessage(value: unknown, depth = 0): string | undefined {
     .find(Boolean);
 }
 
-/** Gateways that have already sent 200 put the real status inside the error. */
-function statusInside(error: unknown, text: string): number {
-  const code = Number(field(error, 'code'));
-  if (code >= 400 && code < 600) return code;
-  if (BAD_KEY.test(text)) return 401;
-  if (TOO_LARGE.test(text)) return 413;
-  return RATE_LIMIT.test(text) ? 429 : 502;
-}
-
-function classify(status: number, text: string): ModelFailure {
-  if (status === 401 || status === 403) return 'invalid-key';
-  if (status === 400 && BAD_KEY.test(text)) return 'invalid-key';
-  if (status === 429) return /request too large/i.test(text) ? 'too-large' : 'quota';
-  if (status === 402 || NO_CREDIT.test(text)) return 'quota';
-  if (status === 413 || TOO_LARGE.test(text)) return 'too-large';
-  if (status === 408 || status === 504) return 'timeout';
-  if (status >= 498) return 'unavailable';
-  return /json_validate_failed/.test(text) || MODERATION.test(text) ? 'bad-answer' : 'refused';
-}
-
-/** Reads `"retryDelay":"36s"`, "try again in 7m12.5s" or a reset time in epoch milliseconds. */
-function waitInBody(text: string): number | undefined {
-  const reset = /X-RateLimit-Reset\W+(\d{13})/i.exec(text)?.[1];
-  if (reset) return Math.max(0, Number(reset) - Date.now());
-  const duration =
-    /(?:retryDelay\W+|(?:try again|retry) (?:in|after) )((?:\d+(?:\.\d+)? ?(?:ms|s|m|h))+)/i.exec(
-      text
-    )?.[1];
-  if (!duration) return undefined;
-  return [...duration.toLowerCase().matchAll(/([\d.]+) ?(ms|s|m|h)/g)].reduce(
-    (sum, [, amount, unit = '']) => sum + Number(amount) * (UNIT_MS[unit] ?? 0),
-    0
-  );
-}
-
-function waitFor(reply: ChatReply, kind: ModelFailure, text: string): number | undefined {
-  const stated = retryAfterMs(reply.retryAfter, Date.now()) ?? waitInBody(text);
-  if (kind === 'quota' && DAILY.test(text) && (stated ?? 0) < LEAST_BELIEVABLE_DAILY_WAIT_MS) {
-    return HOUR_MS;
+/** Gateways that have already sent 200 put the error in the body, with its real status. */
+export function errorInside(body: unknown): ErrorReply | undefined {
+  const choices = field(body, 'choices');
+  const ending = String(field(choices, 'finish_reason'));
+  if (ending.startsWith('content_filter') && !field(choices, 'message')) {
+    return { status: 400, body: 'A content filter withheld the answer.' };
   }
-  return stated === undefined ? undefined : Math.min(Math.ceil(stated), DAY_MS);
+  const error = field(body, 'error') || field(choices, 'error');
+  if (!error) return undefined;
+  const code = Number(field(error, 'code'));
+  return { status: code >= 400 && code < 600 ? code : 502, body: error };
 }
 
-function describe(body: unknown, status: number, key: string | undefined): string {
-  if (status < 400) return `The service redirects elsewhere (${status}). Check its address.`;
+function classify(status: number, text: string): [ModelFailure, Obstacle?] {
+  if (status === 401) return ['invalid-key'];
+  if (status === 403 && REGION.test(text)) return ['invalid-key', 'region'];
+  if ((status === 400 || status === 403) && BAD_KEY.test(text)) return ['invalid-key'];
+  if (status === 403) return ['invalid-key', 'no-permission'];
+  if (status === 402 || NO_CREDIT.test(text)) return ['quota', 'no-credit'];
+  if (status === 429) return [/request too large/i.test(text) ? 'too-large' : 'quota'];
+  if (status === 413 || TOO_LARGE.test(text)) return ['too-large'];
+  if (status === 408 || status === 504) return ['timeout'];
+  if (status >= 498) return ['unavailable'];
+  if (text.includes('json_validate_failed') || MODERATION.test(text)) return ['bad-answer'];
+  if (UNKNOWN_MODEL.test(text)) return ['refused', 'unknown-model'];
+  return ['refused', REGION.test(text) ? 'region' : undefined];
+}
+
+function describe({ status, body }: ErrorReply, key: string | undefined): string {
+  if (status < 400) return 'The service redirects elsewhere. Check its address.';
   const message = findMessage(body) ?? `The service answered with status ${status}.`;
   return tidyText(key ? message.split(key).join('[key]') : message).slice(0, MAX_REASON_LENGTH);
 }
 
-/** Undefined when the reply reports no error. */
-export function readFailure(reply: ChatReply, key: string | undefined): ChatFailure | undefined {
-  const succeeded = reply.status < 300;
-  const body = succeeded
-    ? field(reply.body, 'error') || field(field(reply.body, 'choices'), 'error')
-    : reply.body;
-  if (succeeded && !body) return undefined;
-
-  const text = JSON.stringify(body, (name, value: unknown) =>
+export function readFailure(reply: ErrorReply, key: string | undefined): ChatFailure {
+  const { status, headers, body } = reply;
+  const text = JSON.stringify(body ?? '', (name, value: unknown) =>
     // These fields quote the news, which can be about keys, quotas or anything else.
     name.endsWith('input') || (name === 'failed_generation' && String(value).includes('{'))
       ? ''
       : value
   ).slice(0, MAX_EXAMINED_LENGTH);
-  const status = succeeded ? statusInside(body, text) : reply.status;
-  const kind = classify(status, text);
-  const error = new ModelError(kind, describe(body, status, key), waitFor(reply, kind, text), {
-    flaggedInput: (status === 400 || status === 403) && MODERATION.test(text),
-  });
+
+  const hasNoAllowance = status === 429 && headers?.['x-ratelimit-limit-requests'] === '0';
+  const [kind, obstacle] = classify(hasNoAllowance ? 402 : status, text);
+  const wait = waitAfterRefusal(headers?.['retry-after'], text, kind === 'quota');
+  const flaggedInput = (status === 400 || status === 403) && MODERATION.test(text);
+  const error = new ModelError(kind, describe(reply, key), wait, { flaggedInput, obstacle });
   return { status, text, error };
 }

@@ -2,6 +2,9 @@ import { ModelError } from './modelClient.ts';
 
 import type { ModelClient } from './modelClient.ts';
 
+/** The answer is one word, but a service refuses a limit below its model's least reasoning. */
+const MAX_TOKENS = 2048;
+
 /**
  * Proves a key with one small completion, since some services list their models to anyone.
  * Rejects with a `ModelError`.
@@ -11,11 +14,12 @@ export async function checkKey(client: ModelClient, signal?: AbortSignal): Promi
     await client.complete({
       system: 'Answer in one word.',
       user: 'Say OK.',
-      maxTokens: 16,
+      maxTokens: MAX_TOKENS,
+      acceptsCutOff: true,
       signal,
     });
   } catch (error) {
-    // A reasoning model spends so small a budget before it writes anything, but it did run.
-    if (!(error instanceof ModelError && error.usage)) throw error;
+    // An empty answer still shows that the service ran its model for this key.
+    if (!(error instanceof ModelError && error.kind === 'bad-answer' && error.usage)) throw error;
   }
 }
