@@ -1,8 +1,11 @@
-import { foldText, spacedWords } from './phrases.ts';
+import { LIMITS } from '../contract/limits.ts';
+import { splitKeywords } from './keywords.ts';
+import { foldText, formsOf, hasPhrase, readTypedWords, readWording } from './phrases.ts';
 import { withoutPublishers } from './withoutPublishers.ts';
 
 import type { MuteRule } from '../contract/profile.ts';
 import type { Story } from '../contract/story.ts';
+import type { Word, Wording } from './phrases.ts';
 
 export interface MuteFilter {
   mutesCategory(category: string): boolean;
@@ -12,15 +15,8 @@ export interface MuteFilter {
   apply<T extends Story>(story: T): T | null;
 }
 
-interface Wording {
-  spaced: string;
-  words: string[];
-}
-
-function readWording(texts: string[]): Wording {
-  const spaced = texts.map(spacedWords).join('\n');
-  return { spaced, words: [...new Set(spaced.split(' '))] };
-}
+/** Bounds the work for a profile whose every mute is a list. */
+const KEYWORDS_READ = 5 * LIMITS.mutes;
 
 // The server tests one story against thousands of readers' keywords.
 const wordings = new WeakMap<Story, Wording>();
@@ -31,26 +27,36 @@ function storyWording(story: Story): Wording {
   return wording;
 }
 
+/** Looking up a keyword's first word is far quicker than searching each text for each keyword. */
+function indexKeywords(values: string[]): Map<string, Word[][]> {
+  const byFirstWord = new Map<string, Word[][]>();
+  // The first release saved a typed list as one mute.
+  const keywords = [...new Set(values.flatMap(splitKeywords))].slice(0, KEYWORDS_READ);
+  for (const phrase of keywords.map(readTypedWords)) {
+    for (const form of phrase.slice(0, 1).flatMap(formsOf)) {
+      if (!byFirstWord.get(form)?.push(phrase)) byFirstWord.set(form, [phrase]);
+    }
+  }
+  return byFirstWord;
+}
+
 export function createMuteFilter(mutes: readonly MuteRule[]): MuteFilter {
   const valuesOf = (kind: MuteRule['kind']): string[] =>
     mutes.filter((mute) => mute.kind === kind).map((mute) => mute.value);
   const categories = new Set(valuesOf('category').map(foldText));
   const publishers = new Set(valuesOf('publisher').map(foldText));
-  const keywordsByFirstWord = new Map<string, string[]>();
-  for (const keyword of valuesOf('keyword').map(spacedWords)) {
-    const firstWord = keyword.slice(1, keyword.indexOf(' ', 1));
-    keywordsByFirstWord.set(firstWord, [...(keywordsByFirstWord.get(firstWord) ?? []), keyword]);
-  }
+  const keywordsByFirstWord = indexKeywords(valuesOf('keyword'));
 
   const mutesCategory = (name: string): boolean =>
     categories.size > 0 && categories.has(foldText(name));
   const mutesPublisher = (name: string): boolean =>
     publishers.size > 0 && publishers.has(foldText(name));
-  // Looking up a keyword's first word is far quicker than searching the text for it.
-  const hasKeyword = ({ spaced, words }: Wording): boolean =>
-    words.some((word) =>
-      keywordsByFirstWord.get(word)?.some((keyword) => spaced.includes(keyword))
-    );
+  function hasKeyword(wording: Wording): boolean {
+    for (const form of wording.places.keys()) {
+      if (keywordsByFirstWord.get(form)?.some((phrase) => hasPhrase(wording, phrase))) return true;
+    }
+    return false;
+  }
 
   return {
     mutesCategory,
