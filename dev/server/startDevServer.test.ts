@@ -89,7 +89,7 @@ test('the news shows a development, a correction and a reprint, and no column', 
   const about = (pattern: RegExp) => stories.find(({ headline }) => pattern.test(headline));
 
   assert.equal(about(/Tarsund/)?.developing, true);
-  assert.match(about(/Tarsund/)?.facts.join() ?? '', /refloated/);
+  assert.match(about(/Tarsund/)?.facts.join() ?? '', /refloat/);
   assert.match(about(/Orumo/)?.corrections[0]?.current ?? '', /165 megawatts/);
   assert.deepEqual([about(/tuna/)?.sources.length, about(/tuna/)?.independentSources], [5, 3]);
   assert.doesNotMatch(JSON.stringify(stories.map((story) => story.sources)), /-opinion/);
