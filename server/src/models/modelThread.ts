@@ -77,7 +77,7 @@ function openPool(task: ModelTask, options: DownloadOptions, thread: ModelThread
  */
 export function createModelThread(
   modelsDir: string,
-  report: DownloadOptions['report'] = console.error
+  report: DownloadOptions['report'] = (progress) => process.stderr.write(`${progress}\n`)
 ): ModelThread {
   const closing = new AbortController();
   const options = { modelsDir, hubUrl: HUB_URL, report, signal: closing.signal };
