@@ -1,187 +1,108 @@
-import { isTitleCase } from '@evenbrief/core/editorial/text/names';
-import {
-  allTerms,
-  contentTerms,
-  countShared,
-  coverage,
-  readSentence,
-} from '@evenbrief/core/editorial/text/terms';
-import { refersBack } from '@evenbrief/core/editorial/wording/wording';
-import { isProspect } from '@evenbrief/server/stories/prospects';
+// A writer that only copies: a report's title, and the sentences that differ most from it.
+import { contentTerms, coverage } from '@evenbrief/core/editorial/text/terms';
 
-import { sentencesOf, titleOf } from './candidates.ts';
-import { chooseFacts, isTerse, plainWords, reportsBehind } from './chooseFacts.ts';
+import { labelsOf } from '../news/labels.ts';
 import { guessCategory } from './guessCategory.ts';
 
-import type { Candidate, PromptAssignment, PromptReport } from './candidates.ts';
-import type { Fact } from './chooseFacts.ts';
-import type { Draft } from '@evenbrief/core/editorial/answer';
-import type { Sentence } from '@evenbrief/core/editorial/text/terms';
+import type { PromptData, PromptReport } from '@evenbrief/core/editorial/prompt';
+
+type PromptAssignment = PromptData['assignments'][number];
+
+interface Copied {
+  text: string;
+  cites: number[];
+}
 
 /** Each is a share of content words. */
 const SAME_EVENT = 0.35;
-const SAME_ANGLE = 0.45;
+const SAME_FACT = 0.6;
+const FACTS = { least: 2, most: 4 };
+const UNFIT = /\?|…|\.\.\.|^["“‘']|^(?:He|She|It|They|His|Her|Its|Their|This|But|We|I)\b/;
 
-const WORDS_OF_ONE_ANGLE = 2;
-const WORDS_OF_ONE_EVENT = 4;
-const PLAIN_FLAWS = 1.4;
-/** The more publishers report an event, the worse it would be to write nothing. */
-const FLAWS_FORGIVEN_PER_REPORT = 0.5;
-const HEADLINE_LENGTH = 90;
-
-const wholeText = (report: PromptReport): string => `${report.title}. ${report.text}`;
-const termsOf = (report: PromptReport): Set<string> => new Set(contentTerms(wholeText(report)));
-const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
-
+const termsOf = (text: string): Set<string> => new Set(contentTerms(text));
+const titleOf = ({ sentences }: PromptReport): string => Object.values(sentences)[0] ?? '';
+const wholeText = ({ sentences }: PromptReport): string => Object.values(sentences).join(' ');
 const overlap = (a: Set<string>, b: Set<string>): number =>
   Math.max(coverage(a, b), coverage(b, a));
+const isTurn = (report: PromptReport): boolean => Boolean(labelsOf(titleOf(report))?.turn);
 
-/** What a report offers a draft. */
-interface Material {
-  whole: Sentence;
-  title: Sentence;
-  /** Its title and its opening sentence, if they are fit. */
-  headlines: Candidate[];
-  sentences: Candidate[];
+/** The title, then the text, with "tomorrow [Friday]" as "on Friday". */
+function sentencesOf({ sentences }: PromptReport): Copied[] {
+  return Object.entries(sentences).map(([number, text]) => ({
+    text: text.replace(
+      /(?:\b(?:last|this) )?\w+ \[(\w+day)\]/gi,
+      (_, day: string, at: number) => `${at > 0 ? 'on' : 'On'} ${day}`
+    ),
+    cites: [Number(number)],
+  }));
 }
 
-interface Attempt {
-  headline: Candidate;
-  facts: Fact[];
-}
-
-/** Whether a sentence can be the headline: an opening that tells the title, or says who or when. */
-function canReplace(title: Sentence, sentence: Candidate): boolean {
-  const { position, text, terms, tokens } = sentence;
-  if (position > 0 || refersBack(text)) return false;
-  const tellsTitle = coverage(title.terms, terms) >= SAME_EVENT;
-  const isSpecific = tokens.slice(1).some(({ kind }) => kind === 'capitalised' || kind === 'date');
-  return isTerse(sentence) ? tellsTitle || isSpecific : tellsTitle && !/^The [a-z]/.test(text);
-}
-
-function materialOf(report: PromptReport, refused: Set<string>): Material {
-  const sentences = sentencesOf(report).filter(({ text }) => !refused.has(text));
-  const headline = titleOf(report);
-  const title = readSentence(report.title);
-  return {
-    whole: readSentence(wholeText(report)),
-    title,
-    headlines: [
-      ...(headline && !refused.has(headline.text) ? [headline] : []),
-      ...sentences.filter((each) => canReplace(title, each)),
-    ],
-    sentences,
-  };
-}
-
-function sharesAngle(own: Material, other: Material): boolean {
-  const angle = Math.max(
-    coverage(own.title.terms, other.whole.terms),
-    coverage(other.title.terms, own.whole.terms)
+function draftEvent(
+  oldestFirst: PromptReport[],
+  { soFar, refused = [], recent = [] }: PromptAssignment
+): object[] {
+  // What came before the last turn of events is stale, and a story is updated from new reports.
+  const lastTurn = oldestFirst.findLastIndex(isTurn);
+  const current = oldestFirst.filter(
+    (report, at) => (isTurn(report) || at >= lastTurn) && (!soFar || report.new)
   );
-  const words = countShared(plainWords(own.whole), other.whole.terms);
-  return own === other || (angle >= SAME_ANGLE && words >= WORDS_OF_ONE_ANGLE);
-}
+  const reports = lastTurn >= 0 ? current.reverse() : current;
+  const hasTurned = reports.some(isTurn);
+  const isFit = ({ text }: Copied): boolean =>
+    !UNFIT.test(text) && !refused.some((each) => each.text === text);
 
-/** The only kind of sentence that is taken from a report on another side of the event. */
-const opensWithCount = (sentence: Candidate): boolean =>
-  sentence.position === 0 && isTerse(sentence) && sentence.tokens.some(({ figure }) => figure);
+  const kept = [soFar?.headline ?? [], soFar?.facts ?? []]
+    .flat()
+    .map((text): Copied => ({ text, cites: [] }));
+  const titles = reports.flatMap((report) => sentencesOf(report).slice(0, 1));
+  const headline = [...(hasTurned ? [] : kept.slice(0, 1)), ...titles].find(isFit);
+  if (!headline) return [];
 
-const flawsOf = ({ headline, facts }: Attempt): number =>
-  sum([headline, ...facts.slice(0, 2)].map(({ flaws }) => flaws)) +
-  Math.max(0, headline.text.length / HEADLINE_LENGTH - 1);
+  // After a turn, the old leading fact tells the old state.
+  const old = kept.slice(hasTurned ? 2 : 1).filter(isFit);
+  const fresh: Copied[] = [];
+  const isNews = ({ text }: Copied): boolean =>
+    [...(hasTurned ? [] : old), ...fresh].every(
+      (other) => overlap(termsOf(text), termsOf(other.text)) < SAME_FACT
+    );
+  // Each report gives its first sentence before any gives its second.
+  const bodies = reports.map((report) => sentencesOf(report).slice(1).filter(isFit));
+  for (let at = 0; bodies.some((body) => at < body.length); at += 1) {
+    for (const sentence of bodies.flatMap((body) => body[at] ?? []))
+      if (isNews(sentence)) fresh.push(sentence);
+  }
+  const facts = (
+    hasTurned
+      ? [...fresh, ...old]
+      : [...old.slice(0, FACTS.most - Math.min(fresh.length, FACTS.least)), ...fresh]
+  ).slice(0, FACTS.most);
 
-function isWorthWriting(attempt: Attempt, materials: Material[]): boolean {
-  const { headline, facts } = attempt;
-  // The checks keep a headline only if the source of some fact supports it.
-  const isSupported = facts.some(
-    ({ report, terms }) => report === headline.report || coverage(headline.terms, terms) === 1
+  const eventTerms = termsOf(reports.map(wholeText).join(' '));
+  const earlier = recent.find(
+    (story) => coverage(termsOf(story.headline), eventTerms) >= SAME_FACT
   );
-  const flaws = flawsOf(attempt) / (facts.some(({ isRepeat }) => isRepeat) ? 1 : 2);
-  // A pun or a verdict is in words that the other reports lack.
-  const isBorneOut =
-    materials.length < 2 ||
-    facts.every(isTerse) ||
-    materials.filter(({ whole }) => coverage(headline.terms, whole.terms) >= SAME_ANGLE).length >
-      1 ||
-    coverage(headline.terms, allTerms(facts.filter(({ isRepeat }) => !isRepeat))) >= SAME_ANGLE;
-  return (
-    isSupported &&
-    isBorneOut &&
-    flaws <= PLAIN_FLAWS + FLAWS_FORGIVEN_PER_REPORT * (materials.length - 1)
-  );
-}
-
-function costOf(attempt: Attempt, materials: Material[]): number {
-  const { headline, facts } = attempt;
-  const sentences = materials.flatMap((each) => each.sentences);
-  const unshared = materials.map(
-    ({ whole, title }) =>
-      2 - coverage(headline.terms, whole.terms) - coverage(title.terms, headline.terms)
-  );
-  // Reports come best first, and for an update the first is the one with the news.
-  const isFirst = materials[0]?.headlines.includes(headline);
-  const repeats = facts.some(({ isRepeat }) => isRepeat);
-  const isTitle = !sentences.includes(headline);
-  const faults: [weight: number, degree: number | boolean][] = [
-    [1, flawsOf(attempt) + headline.flaws],
-    [1, isTitleCase(headline.tokens)],
-    [1, isProspect(headline.text)],
-    [4, repeats],
-    [1.5, facts.some(({ text }) => text.startsWith(headline.text))],
-    [1.5, reportsBehind(facts, sentences) === 1],
-    [materials.length > 2 ? 0.5 : 2, !isFirst],
-    [2.5, 1 - coverage(headline.terms, allTerms(facts.slice(0, 1)))],
-    [3.5, !isTitle],
-    [1, facts.includes(headline)],
-    // Two reports cannot outvote each other.
-    [7, materials.length > 2 && sum(unshared) / materials.length],
+  if (earlier && facts.every(({ text }) => earlier.facts.includes(text))) return [];
+  return [
+    {
+      headline: headline.text,
+      facts: facts.map(({ text }) => text),
+      category: guessCategory(oldestFirst.map(titleOf)[0] ?? '', ...oldestFirst.map(wholeText)),
+      sourceIdx: reports.map(({ idx }) => idx),
+      headlineCites: headline.cites,
+      factCites: facts.map(({ cites }) => cites),
+      ...(earlier && { updates: earlier.id }),
+    },
   ];
-  return sum(faults.map(([weight, degree]) => weight * Number(degree)));
-}
-
-/** Tries a story under each headline, and keeps the plainest that the other reports bear out. */
-function draftEvent(reports: PromptReport[], refused: Set<string>): Draft[] {
-  const materials = reports.map((report) => materialOf(report, refused));
-  const [best] = materials
-    .flatMap((own) => {
-      const near = materials.filter((other) => sharesAngle(own, other));
-      const sentences = materials.flatMap((other) =>
-        other.sentences.filter((each) => near.includes(other) || opensWithCount(each))
-      );
-      const openings = materials
-        .filter((other) => !near.includes(other))
-        .flatMap((other) => other.sentences)
-        .filter(
-          (each) =>
-            each.position === 0 && countShared(each.terms, own.whole.terms) >= WORDS_OF_ONE_EVENT
-        );
-      const titles = near
-        .flatMap((other) => other.headlines.filter((each) => !other.sentences.includes(each)))
-        .filter(({ flaws, tokens }) => flaws === 0 && !isTitleCase(tokens));
-      return own.headlines.map((headline) => ({
-        headline,
-        facts: chooseFacts(headline, sentences, { sentences: openings, titles }),
-      }));
-    })
-    .filter((attempt) => isWorthWriting(attempt, materials))
-    .sort((a, b) => costOf(a, materials) - costOf(b, materials));
-  if (!best) return [];
-
-  const headline = best.headline.text;
-  const facts = best.facts.map(({ text }) => text);
-  const category = guessCategory(headline, facts.join(' '), reports.map(wholeText).join(' '));
-  return [{ headline, facts, category, sourceIdx: reports.map((report) => report.idx) }];
 }
 
 /** Sorts the mixed reports of a city or topic into events that are about it. */
 function eventsAbout(subject: string, reports: PromptReport[]): PromptReport[][] {
-  const subjectTerms = new Set(contentTerms(subject.replace(/[,(].*/, '')));
-  const naming = reports.filter((report) => subjectTerms.isSubsetOf(termsOf(report)));
+  const subjectTerms = termsOf(subject.replace(/[,(].*/, ''));
+  const naming = reports.filter((report) => subjectTerms.isSubsetOf(termsOf(wholeText(report))));
   const events: { terms: Set<string>; reports: PromptReport[] }[] = [];
   // A town's own paper often leaves the town unnamed.
   for (const report of naming.length > 0 ? naming : reports) {
-    const terms = termsOf(report).difference(subjectTerms);
+    const terms = termsOf(wholeText(report)).difference(subjectTerms);
     const event = events.find((known) => overlap(known.terms, terms) >= SAME_EVENT);
     if (event) event.reports.push(report);
     else events.push({ terms, reports: [report] });
@@ -189,9 +110,8 @@ function eventsAbout(subject: string, reports: PromptReport[]): PromptReport[][]
   return events.map((event) => event.reports);
 }
 
-export function draftStories(assignment: PromptAssignment): Draft[] {
+export function draftStories(assignment: PromptAssignment): object[] {
   const { reports, subject, maxStories } = assignment;
-  const refused = new Set(assignment.refused?.map((refusal) => refusal.text));
   const events = subject || maxStories > 1 ? eventsAbout(subject ?? '', reports) : [reports];
-  return events.flatMap((event) => draftEvent(event, refused)).slice(0, maxStories);
+  return events.flatMap((event) => draftEvent(event, assignment)).slice(0, maxStories);
 }

@@ -1,6 +1,8 @@
 import { draftStories } from './draftStories.ts';
+import { proofreadCard } from './proofreadCard.ts';
 
 import type { PromptData } from '@evenbrief/core/editorial/prompt';
+import type { ProofData } from '@evenbrief/core/editorial/proofread';
 import type { ModelAnswer, ModelClient, ModelRequest } from '@evenbrief/core/model/modelClient';
 
 const CHARACTERS_PER_TOKEN = 4;
@@ -13,6 +15,9 @@ export function answerPrompt({ system, user }: Pick<ModelRequest, 'system' | 'us
   if (user.startsWith('{"assignments"')) {
     const { assignments } = JSON.parse(user) as PromptData;
     text = JSON.stringify({ stories: assignments.flatMap(draftStories) });
+  }
+  if (user.startsWith('{"cards"')) {
+    text = JSON.stringify({ cards: (JSON.parse(user) as ProofData).cards.map(proofreadCard) });
   }
   return { text, usage: { inputTokens: tokensIn(system + user), outputTokens: tokensIn(text) } };
 }

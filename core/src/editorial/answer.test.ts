@@ -4,7 +4,19 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 
 import { CATEGORIES } from '../contract/categories.ts';
-import { readAnswer } from './answer.ts';
+import { readAnswer as readWholeAnswer } from './answer.ts';
+
+/** The drafts in the shape in which they were written. */
+function readAnswer(text: string) {
+  const { drafts, isComplete } = readWholeAnswer(text);
+  const plain = drafts.map(({ headline, facts, category, sourceIdx }) => ({
+    headline: headline.text,
+    facts: facts.map((fact) => fact.text),
+    category,
+    sourceIdx,
+  }));
+  return { drafts: plain, isComplete };
+}
 
 const SEEDED = { seed: 11, numRuns: 200 };
 const STORY = {
@@ -37,7 +49,8 @@ test('stories are read through fences, musing and thinking aloud', async () => {
     ['', ''],
     ['```json\n', '\n```'],
     ['Sure! I kept the 5" pipe {see below}:\n', '\nLet me know {if} that helps.'],
-    [`<think>Perhaps ${JSON.stringify(STORY)}</think>`, '']
+    [`<think>Perhaps ${JSON.stringify(STORY)}</think>`, ''],
+    [`Perhaps ${JSON.stringify(STORY)}</think>`, '']
   );
   await fc.assert(
     fc.property(stories, wrapping, fc.constantFrom(0, 2), (drafts, [before, after], indent) => {
@@ -80,7 +93,7 @@ test('a lone story and a bare list are accepted', () => {
 
 test('a broken story costs only itself', () => {
   const good = JSON.stringify(STORY);
-  const broken = '{"headline": "An "open" dam, "facts": [oops]}';
+  const broken = '{"headline": : "An "open" dam, "facts" ::: 3}';
   const text = `{"stories": [${good}, ${broken}, null, {"facts": 3}, ${good},]}`;
   assert.deepEqual(readAnswer(text).drafts, [STORY, STORY]);
 });
@@ -101,4 +114,24 @@ test('loose fields are tidied', () => {
     },
   ]);
   assert.equal(readAnswer('{"facts": [], "category": "???"}').drafts[0]?.category, 'society');
+});
+
+test('single quotation marks, bare keys and trailing commas are repaired', () => {
+  const text =
+    "{stories: [{headline: 'Dam opens', facts: ['The dam opened.',], category: 'science', sourceIdx: [0]},]}";
+  assert.deepEqual(readAnswer(text), { drafts: [STORY], isComplete: true });
+});
+
+test('each fact keeps its own citations, however loosely they are written', () => {
+  const cited = {
+    ...STORY,
+    facts: ['A dam opened. A road closed.', 'A ship left.', 'A bell rang.'],
+    headlineCites: 1,
+    factCites: [['2', 3], 4],
+  };
+  const [draft] = readWholeAnswer(JSON.stringify(cited)).drafts;
+  assert.deepEqual(
+    [draft?.headline, ...(draft?.facts ?? [])].map((line) => line?.cites),
+    [[1], [2, 3], [2, 3], [4], []]
+  );
 });

@@ -2,16 +2,27 @@ import { z } from 'zod';
 
 import { tidyText } from '../contract/fields.ts';
 import { normaliseCategory } from './categories.ts';
+import { readJsonParts } from './readJson.ts';
 import { splitSentences } from './text/sentences.ts';
 
 import type { Category } from '../contract/categories.ts';
 
+export interface DraftLine {
+  text: string;
+  /** The numbers of the prompt's sentences that it claims to rest on. */
+  cites: number[];
+}
+
 /** A story as the model wrote it. Nothing in it has been checked. */
 export interface Draft {
-  headline: string;
-  facts: string[];
+  headline: DraftLine;
+  facts: DraftLine[];
   category: Category;
   sourceIdx: number[];
+  /** The earlier lines that the model holds to be no longer true. */
+  outdated: string[];
+  /** The prompt's label for the recent story that this one updates. */
+  updates: string;
 }
 
 export interface Answer {
@@ -20,12 +31,8 @@ export interface Answer {
   isComplete: boolean;
 }
 
-const MAX_ANSWER_LENGTH = 200_000;
 const MAX_DRAFTED_FACTS = 10;
-const MAX_DEPTH = 6;
-const MUSING = /<(think|thinking|reasoning)>[\s\S]*?(?:<\/\1>|$)/gi;
-// A string never spans lines here, so a stray quotation mark cannot hide the rest of the answer.
-const STRING_OR_BRACE = /\\["\\]|"(?:[^"\\\n]|\\.)*"(?=\s*[:,\]}])|[{}]/g;
+const MAX_DEPTH = 5;
 
 /** Takes off the bullets, wrapping quotation marks, credits and citations that models add. */
 function plainText(text: string): string {
@@ -45,47 +52,47 @@ function withoutConnective(fact: string): string {
 }
 
 const textSchema = z.string().transform(plainText).catch('');
-const indexSchema = z.union([z.int(), z.string().regex(/^\d+$/).transform(Number)]).catch(-1);
-const draftSchema = z.object({
-  headline: textSchema,
-  facts: z
-    .array(textSchema)
-    .transform((facts) =>
-      facts.flatMap(splitSentences).slice(0, MAX_DRAFTED_FACTS).map(withoutConnective)
-    ),
-  category: textSchema.transform((name) => normaliseCategory(name) ?? 'society'),
-  sourceIdx: z.array(indexSchema).catch([]),
-});
-const listSchema = z.object({ stories: z.array(z.unknown()) });
+/** Models give a number as a number or as text. Anything else becomes one that matches nothing. */
+export const indexSchema = z
+  .union([z.int(), z.string().regex(/^\d+$/).transform(Number)])
+  .catch(-1);
+const indexesSchema = z.union([z.array(indexSchema), z.int().transform((one) => [one])]).catch([]);
+const draftSchema = z
+  .object({
+    headline: textSchema,
+    facts: z.array(textSchema),
+    category: textSchema.transform((name) => normaliseCategory(name) ?? 'society'),
+    sourceIdx: indexesSchema,
+    headlineCites: indexesSchema,
+    factCites: z.array(indexesSchema).catch([]),
+    outdated: z.array(textSchema).catch([]),
+    updates: textSchema,
+  })
+  .transform(({ headline, facts, headlineCites, factCites, ...rest }): Draft => ({
+    ...rest,
+    headline: { text: headline, cites: headlineCites },
+    facts: facts
+      .flatMap((fact, at) =>
+        splitSentences(fact).map((text) => ({
+          text: withoutConnective(text),
+          cites: factCites[at] ?? [],
+        }))
+      )
+      .slice(0, MAX_DRAFTED_FACTS),
+  }));
+const listSchema = z.union([z.array(z.unknown()), z.object({ stories: z.array(z.unknown()) })]);
 
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text.replace(/(["\d\]}]),(?=\s*[\]}])/g, '$1'));
-  } catch {
-    return undefined;
-  }
-}
-
-/** Every balanced `{…}` that is valid JSON, so that a broken story costs only itself. */
-function objectsIn(text: string): unknown[] {
-  const objects: unknown[] = [];
-  let starts: number[] = [];
-  for (const { 0: mark, index } of text.matchAll(STRING_OR_BRACE)) {
-    if (mark === '{') starts = [...starts.slice(-MAX_DEPTH), index];
-    const start = mark === '}' ? starts.pop() : undefined;
-    if (start !== undefined) objects.push(parseJson(text.slice(start, index + 1)));
-  }
-  return objects;
+function draftsIn(value: unknown, depth = 0): Draft[] {
+  if (typeof value !== 'object' || value === null || depth > MAX_DEPTH) return [];
+  const draft = draftSchema.safeParse(value).data;
+  return draft ? [draft] : Object.values(value).flatMap((inner) => draftsIn(inner, depth + 1));
 }
 
 /** Reads `{stories: […]}`, a bare list or a lone story out of whatever else the model wrote. */
 export function readAnswer(text: string): Answer {
-  const answer = text.slice(0, MAX_ANSWER_LENGTH).replace(MUSING, '');
-  const objects = objectsIn(answer);
+  const parts = readJsonParts(text);
   return {
-    drafts: objects.flatMap((object) => draftSchema.safeParse(object).data ?? []),
-    isComplete:
-      objects.some((object) => listSchema.safeParse(object).success) ||
-      Array.isArray(parseJson(answer)),
+    drafts: parts.flatMap(({ value }) => draftsIn(value)),
+    isComplete: parts.some(({ value, isWhole }) => isWhole && listSchema.safeParse(value).success),
   };
 }

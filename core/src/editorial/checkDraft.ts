@@ -1,117 +1,145 @@
 import { LIMITS } from '../contract/limits.ts';
-import { isAttributed } from './checks/attribution.ts';
-import { compareFacts, figuresDisagree } from './compareFacts.ts';
-import { withCredit } from './credits.ts';
-import { readReport } from './readReport.ts';
-import { findSequel } from './sequel.ts';
-import { sift } from './sift.ts';
-import { readSentence } from './text/terms.ts';
-import { leadingFact } from './wording/wording.ts';
+import { isSameLine, linesOf, plainTitles } from './cards.ts';
+import { addsNothing } from './compareFacts.ts';
+import { withSecondPassage } from './secondPassage.ts';
+import { isRefusal, sift } from './sift.ts';
+import { REPEATED, repeats, tollFault } from './wholeCard.ts';
+import { lineFault } from './wording/wording.ts';
 
-import type { Source } from '../contract/story.ts';
-import type { Draft } from './answer.ts';
-import type { Line, Sifted } from './sift.ts';
-import type { CheckedStory, MeaningCheck, Refusal, Report } from './types.ts';
+import type { Draft, DraftLine } from './answer.ts';
+import type { Shown } from './prompt.ts';
+import type { Assignment, Checking, Line, Refusal, Report } from './types.ts';
 
-export interface DraftResult {
-  story: CheckedStory | null;
-  /** The facts that passed, even if they were too few for a story. */
-  passed: string[];
+/** A draft after the checks. It is a story only if it has a headline and enough facts. */
+export interface Checked {
+  draft: Draft;
+  /** The reports of its event. */
+  reports: Report[];
+  headline: Line | undefined;
+  facts: Line[];
   refusals: Refusal[];
+  /** Earlier lines that the checks or the writer found to be no longer true. */
+  outdated: string[];
 }
 
-const REPEATED = 'This says the same as another fact. Give different information.';
-const TOO_FEW = `A story needs ${LIMITS.minFacts} different facts that its sources support.`;
+export interface DraftSetting extends Checking {
+  assignment: Assignment;
+  reports: Report[];
+  shown: Shown;
+  /** The lines that passed at the first try, and those that the proofreader refused. */
+  passed: Line[];
+  struck: Refusal[];
+}
 
-async function siftFacts(
-  facts: string[],
-  reports: Report[],
-  meaning?: MeaningCheck
-): Promise<Sifted> {
-  const { lines, refusals } = await sift([...new Set(facts)], 'fact', reports, meaning);
-  const distinct: Line[] = [];
-  const isRepeat = (line: Line): boolean =>
-    distinct.some(({ text }) => compareFacts(text, line.text) === 'same');
-  for (const line of lines) {
-    if (isRepeat(line)) refusals.push({ text: line.text, reason: REPEATED });
-    else distinct.push(line);
+export const isWhole = ({ headline, facts }: Checked): boolean =>
+  headline !== undefined && facts.length >= LIMITS.minFacts;
+
+/** Titles for a failed headline. An update takes one from its new reports, since an old one may be stale. */
+export function spareHeadlines(
+  { draft, facts, reports }: Checked,
+  { soFar }: Assignment,
+  struck: Refusal[]
+): Line[] {
+  const fresh = reports.filter(({ isNew }) => isNew);
+  return plainTitles(
+    draft.headline.text,
+    facts,
+    soFar && fresh.length > 0 ? fresh : reports
+  ).filter(({ text }) => !struck.some((refusal) => isSameLine(refusal.text, text)));
+}
+
+/** Drops each fact that fails, and lets a failed headline give way to a source's plain title. */
+export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<Checked> {
+  const { assignment, reports, shown, struck, meaning } = setting;
+  const published = assignment.soFar ? linesOf(assignment.soFar) : [];
+  const known = [...published, ...setting.passed].filter(
+    ({ text, evidence }) => evidence.length > 0 && !lineFault(text)
+  );
+  const refusals: Refusal[] = [];
+  const outdated = draft.outdated.filter(
+    (old) => ![draft.headline, ...draft.facts].some(({ text }) => isSameLine(text, old))
+  );
+
+  async function check(
+    { text, cites }: DraftLine,
+    kind: 'fact' | 'headline'
+  ): Promise<Line | Refusal> {
+    const isThis = (other: { text: string }): boolean => isSameLine(other.text, text);
+    const cited = cites.flatMap((number) => shown.sentences.get(number) ?? []);
+    return (
+      struck.find(isThis) ?? known.find(isThis) ?? sift({ text, kind, cited }, reports, setting)
+    );
+  }
+  /** Keeps the lines that `faultOf` passes, which is shown those kept so far. */
+  function keep(
+    lines: (Line | Refusal)[],
+    faultOf: (line: Line, kept: Line[]) => string | null = () => null
+  ): Line[] {
+    const kept: Line[] = [];
+    for (const line of lines) {
+      const reason = isRefusal(line) ? line.reason : faultOf(line, kept);
+      if (reason) refusals.push({ text: line.text, reason });
+      else kept.push(line as Line);
+    }
+    return kept;
   }
 
-  const [lead, second] = distinct;
-  const sequel = lead && !second && (await findSequel(lead.text, facts, reports, meaning));
-  if (!sequel || isRepeat(sequel)) return { lines: distinct, refusals };
-  return { lines: [lead, sequel], refusals: refusals.filter(({ text }) => text !== sequel.text) };
+  const [headlines, drafted] = await Promise.all([
+    check(draft.headline, 'headline').then((line) => [line]),
+    Promise.all(draft.facts.map((fact) => check(fact, 'fact'))),
+  ]);
+  const sound = keep(drafted);
+  // A new fact that failed should not cost the story the old one that it crowded out.
+  const reserves = [...setting.passed, ...published.slice(1)]
+    .filter((line) => known.includes(line) && !sound.includes(line) && !headlines.includes(line))
+    .filter(
+      ({ text }) =>
+        ![...outdated, ...struck.map((each) => each.text)].some((old) => isSameLine(old, text))
+    )
+    .slice(0, Math.max(drafted.length, LIMITS.minFacts) - sound.length);
+
+  // A repair that gives only the mended fact has not put it first.
+  const isWholeList = drafted.length >= LIMITS.minFacts;
+  const lines = [
+    ...keep(headlines),
+    ...(isWholeList ? [...sound, ...reserves] : [...reserves, ...sound]),
+  ];
+  const current = keep(lines, (line) => tollFault(line, lines, reports, setting));
+  outdated.push(
+    ...published
+      .filter((line) => lines.includes(line) && !current.includes(line))
+      .map(({ text }) => text)
+  );
+
+  const own = current.find((line) => headlines.includes(line));
+  const distinct = keep(
+    current.filter((line) => line !== own),
+    ({ text }, kept) =>
+      (own && isSameLine(own.text, text)) ||
+      kept.some((other) => repeats(text, other.text, setting))
+        ? REPEATED
+        : null
+  );
+  const checked: Checked = { draft, reports, headline: own, facts: distinct, refusals, outdated };
+  const headline =
+    own ??
+    spareHeadlines(checked, assignment, struck).find(
+      (title) => !tollFault(title, [...distinct, title], reports, setting)
+    );
+
+  // A short report may have nothing else to say, so these go only while enough facts are left.
+  const told = [headline?.text ?? '', ...(assignment.background?.facts ?? [])];
+  let spare = distinct.length - LIMITS.minFacts;
+  const facts = keep(distinct, ({ text }) =>
+    told.some((other) => addsNothing(text, other)) && spare-- > 0 ? REPEATED : null
+  ).slice(0, LIMITS.maxFacts);
+
+  const result = { ...checked, headline, facts };
+  if (!headline || !isWhole(result)) return result;
+  const seconded = (line: Line): Promise<Line> | Line =>
+    known.includes(line) ? line : withSecondPassage(line, reports, reports, meaning);
+  const [first, ...rest] = await Promise.all([headline, ...facts].map(seconded));
+  return { ...result, headline: first, facts: rest };
 }
 
-const isQuoted = (report: Report, lines: Line[]): boolean =>
-  lines.some(({ evidence }) => evidence.some(({ url }) => url === report.url));
-
-/** Whether the line states as settled a figure that another publisher gives differently. */
-function isDisputed(line: Line, reports: Report[]): boolean {
-  const claim = readSentence(line.text);
-  const figures = claim.tokens.filter(({ figure }) => figure && figure.unit !== 'th');
-  if (figures.length === 0 || isAttributed(claim)) return false;
-  const agreeing = reports.filter((report) => isQuoted(report, [line]));
-  return reports
-    .filter((report) => !agreeing.some(({ publisher }) => publisher === report.publisher))
-    .map(readReport)
-    .filter(({ terms }) => !figures.every(({ term }) => terms.has(term)))
-    .some(({ sentences }) => sentences.some((sentence) => figuresDisagree(claim, sentence)));
-}
-
-function creditIfDisputed(line: Line, reports: Report[]): Line {
-  const source = reports.find(({ url }) => url === line.evidence[0]?.url);
-  if (!source || !isDisputed(line, reports)) return line;
-  return {
-    text: withCredit(line.text, source.publisher),
-    evidence: line.evidence.filter(({ url }) => url === source.url),
-  };
-}
-
-export function toSource({ publisher, title, url, publishedAt, newsroom }: Report): Source {
-  return {
-    publisher,
-    title,
-    url,
-    publishedAt,
-    ...(newsroom && newsroom !== publisher && { newsroom }),
-  };
-}
-
-/** Drops each fact that fails, and lets a failed headline give way to the first fact that can lead. */
-export async function checkDraft(
-  draft: Draft,
-  reports: Report[],
-  meaning?: MeaningCheck
-): Promise<DraftResult> {
-  const { lines: distinct, refusals } = await siftFacts(draft.facts, reports, meaning);
-  const passed = distinct.map(({ text }) => text);
-  const facts = distinct.slice(0, LIMITS.maxFacts).map((line) => creditIfDisputed(line, reports));
-  if (facts.length < LIMITS.minFacts) {
-    return {
-      story: null,
-      passed,
-      refusals: [...refusals, { text: draft.headline, reason: TOO_FEW }],
-    };
-  }
-
-  const sources = reports.filter((report) => isQuoted(report, facts));
-  const headlines = await sift([draft.headline], 'headline', sources, meaning);
-  const headline = headlines.lines[0] ?? leadingFact(facts);
-  refusals.push(...headlines.refusals);
-  if (!headline) return { story: null, passed, refusals };
-  if (facts.includes(headline)) facts.unshift(...facts.splice(facts.indexOf(headline), 1));
-  return {
-    story: {
-      headline: headline.text,
-      headlineEvidence: headline.evidence,
-      facts: facts.map(({ text }) => text),
-      evidence: facts.map(({ evidence }) => evidence),
-      category: draft.category,
-      sources: sources.map(toSource),
-      replaced: [],
-    },
-    passed,
-    refusals,
-  };
-}
+export { toSource } from './cards.ts';

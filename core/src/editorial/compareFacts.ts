@@ -1,6 +1,6 @@
 import { countsIn } from './checks/figures.ts';
 import { hedgeFault } from './checks/hedges.ts';
-import { negationFault } from './checks/negation.ts';
+import { hasNegation, negationFault } from './checks/negation.ts';
 import { outcomeFault } from './checks/outcomes.ts';
 import { isTitleCase, namesIn } from './text/names.ts';
 import { countShared, readSentence, termsIn } from './text/terms.ts';
@@ -68,6 +68,30 @@ export function figuresDisagree(a: Sentence, b: Sentence): boolean {
   return (
     ours.length > 0 &&
     countsNotIn(a, b).some((other) => ours.some((one) => countSameThing(one, other)))
+  );
+}
+
+/** The tolls that two sentences give differently for the same kind of people, each pair as [a's, b's]. */
+export function rivalTolls(a: Sentence, b: Sentence): [Count, Count][] {
+  const counted = ({ noun }: Count): string => (TOLLS.has(noun) ? '' : noun);
+  const tollsOnlyIn = (sentence: Sentence, other: Sentence): Count[] =>
+    countsNotIn(other, sentence).filter(
+      (count) => count.isAmount && /^\d+$/.test(count.value) && tollOf(count)
+    );
+  if (!figuresDisagree(a, b)) return [];
+  return tollsOnlyIn(a, b).flatMap((one) =>
+    tollsOnlyIn(b, a)
+      .filter((other) => tollOf(one) === tollOf(other) && counted(one) === counted(other))
+      .map((other): [Count, Count] => [one, other])
+  );
+}
+
+/** Whether every word of weight in a line is in the other too. */
+export function addsNothing(line: string, other: string): boolean {
+  const [own, { terms, tokens }] = [readSentence(line), readSentence(other)];
+  return (
+    [...own.terms].every((term) => terms.has(term) || FILLER.has(term)) &&
+    hasNegation(own.tokens) === hasNegation(tokens)
   );
 }
 

@@ -46,10 +46,3 @@ export function readAssertions(fact: string, reports: Report[]): Assertion[] {
   }
   return [readCredit(fact, reports) ?? { claim: readSentence(fact) }];
 }
-
-export function withCredit(text: string, speaker: string): string {
-  return text.replace(
-    /(\.?)(["”’]?)$/,
-    (_, stop: string, mark: string) => `${mark}, according to ${speaker}${stop}`
-  );
-}

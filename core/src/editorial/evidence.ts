@@ -1,24 +1,30 @@
-import { isAbridgementOf } from './checks/abridgement.ts';
+// Decides whether a line is supported, and by which passages.
+import { newsroomOf } from '../filtering/newsrooms.ts';
 import { mainSentences } from './checks/check.ts';
 import { NO_PASSAGE } from './checks/closeness.ts';
-import { readAssertions, withCredit } from './credits.ts';
-import { inContext, isCopyOf, matchReport, quoteFrom } from './passages.ts';
-import { readSentence } from './text/terms.ts';
+import { negationFault } from './checks/negation.ts';
+import { readAssertions } from './credits.ts';
+import { asText, closestFirst, inContext, matchReport, quoteFrom } from './passages.ts';
+import { readReport } from './readReport.ts';
+import { allTerms, countShared, coverage, readSentence } from './text/terms.ts';
 
 import type { Evidence } from '../contract/story.ts';
-import type { Match } from './passages.ts';
+import type { Assertion } from './credits.ts';
+import type { Match, MatchOptions } from './passages.ts';
+import type { SourceSentence } from './readReport.ts';
 import type { Sentence } from './text/terms.ts';
-import type { MeaningCheck, Report } from './types.ts';
+import type { Checking, MeaningCheck, Report } from './types.ts';
 
-/** These caps keep a day's download small and the check of meaning cheap. */
-export const MAX_SOURCES = 8;
-const SOURCES_PER_CLAIM = 3;
+/** The check of meaning is the slowest step, so a line is put to it at most this often. */
+const READINGS_PER_LINE = 2;
+const CITATIONS_TRIED = 2;
+/** A sentence of another report must share this many terms with a claim to lend it a word. */
+const LENDER_TERMS = 2;
 
-const OTHER_MEANING = 'The closest passage of the sources does not mean this.';
+const OTHER_MEANING =
+  'The closest passage of the sources does not mean this. Stay closer to its words.';
 
 export interface Verdict {
-  /** The claim as it may be published: with its speaker put back, if it left one out. */
-  text: string;
   evidence: Evidence[];
   /** Why there is no evidence. */
   fault: string | null;
@@ -26,127 +32,157 @@ export interface Verdict {
   originals?: string[];
 }
 
-interface Support extends Match {
-  claim: Sentence;
-}
+const newsroomsIn = ({ sentences }: Match): number =>
+  new Set(sentences.map(({ report }) => newsroomOf(report))).size;
+const isReprint = ({ sentences }: Match): boolean =>
+  sentences.some(({ report }) => newsroomOf(report) !== report.publisher);
 
-/** For one assertion, the passages that passed the exact checks, or why none did. */
-interface Search {
-  supports: Support[];
-  fault: string;
-}
-
-/** Closest first, except that each newsroom is heard once before any is heard again. */
-function rank(supports: Support[]): Support[] {
-  const newsroomOf = ({ report }: Support): string => report.newsroom ?? report.publisher;
-  const sorted = [...supports].sort(
-    (a, b) => b.coverage - a.coverage || a.sentences.length - b.sentences.length
+/** The surest and fullest first, and the newsroom that did the reporting before any reprint. */
+export function bestFirst(matches: Match[]): Match[] {
+  return [...matches].sort(
+    (a, b) =>
+      Number(b.isCertain) - Number(a.isCertain) ||
+      b.coverage - a.coverage ||
+      newsroomsIn(a) - newsroomsIn(b) ||
+      a.sentences.length - b.sentences.length ||
+      Number(isReprint(a)) - Number(isReprint(b))
   );
-  const firsts = sorted.filter(
-    (support) => sorted.find((other) => newsroomOf(other) === newsroomOf(support)) === support
-  );
-  return [...new Set([...firsts, ...sorted])];
 }
 
-function search(fact: string, reports: Report[], hasMeaningCheck: boolean): Search[] {
-  const whole = readSentence(fact);
-  return readAssertions(fact, reports).map((assertion) => {
-    const matches = reports.map((report): Support => {
-      const isCredited = report.publisher === assertion.publisher;
-      const claim = isCredited ? assertion.claim : whole;
-      return { ...matchReport(claim, report, { hasMeaningCheck, isCredited }), claim };
+/** Starts from each of the closest `openings`, and lets the other reports' `sentences` lend to it. */
+function matchTogether(
+  claim: Sentence,
+  sentences: SourceSentence[],
+  options: MatchOptions
+): Match[] {
+  return closestFirst(sentences, ({ terms }) => countShared(claim.terms, terms))
+    .slice(0, CITATIONS_TRIED)
+    .map((opening) => {
+      const lenders = sentences.filter(({ report }) => report !== opening.report);
+      return matchReport(claim, opening.report, { ...options, opening, lenders });
     });
-    const supports = rank(matches.filter(({ fault }) => !fault));
-    const [closest] = matches.sort((a, b) => b.coverage - a.coverage);
-    return {
-      supports,
-      fault: supports.length > 0 ? OTHER_MEANING : (closest?.fault ?? NO_PASSAGE),
-    };
-  });
 }
 
-/** Each assertion gets its best few passages, and each further report one, up to the cap. */
-function shortlist(searches: Search[]): Support[] {
-  const listed = new Set<Report>();
-  return searches
-    .flatMap(({ supports }) => supports.map((support, place) => ({ support, place })))
-    .sort((a, b) => a.place - b.place)
-    .filter(({ support: { report }, place }) => {
-      if (listed.has(report)) return place < SOURCES_PER_CLAIM;
-      if (place > 0 && listed.size >= MAX_SOURCES) return false;
-      listed.add(report);
-      return true;
-    })
-    .map(({ support }) => support);
-}
-
-async function confirm(supports: Support[], meaning?: MeaningCheck): Promise<Set<Support>> {
-  const confirmed = new Set(supports);
-  const reworded = supports.filter(
-    ({ claim, sentences }) => !sentences.some((sentence) => isCopyOf(claim, sentence))
+/** Whether the sentence that is most like the claim says the opposite. */
+function isDeniedByClosest(claim: Sentence, sentences: SourceSentence[]): boolean {
+  const closest = closestFirst(sentences, ({ terms }) => countShared(claim.terms, terms));
+  const most = coverage(claim.terms, closest[0]?.terms ?? new Set());
+  return (
+    most === 1 &&
+    closest
+      .filter(({ terms }) => coverage(claim.terms, terms) === most)
+      .every((each) =>
+        negationFault(claim, {
+          sentences: [each],
+          terms: each.terms,
+          reportTerms: allTerms([each]),
+        })
+      )
   );
-  if (!meaning || reworded.length === 0) return confirmed;
+}
 
-  const answers = await meaning.supports(
-    reworded.map((support) => ({
-      passage: inContext(support, support.claim),
-      claim: support.claim.text,
-    }))
+/** The cited sentences first. The reports are searched only if those do not do. */
+function* attempts(
+  { claim, publisher }: Assertion,
+  all: Report[],
+  cited: SourceSentence[],
+  checking: Checking
+): Generator<Match[]> {
+  const reports = all.filter((report) => !publisher || report.publisher === publisher);
+  const options = { ...checking, isCredited: publisher !== undefined };
+  yield matchTogether(
+    claim,
+    cited.filter(({ report }) => reports.includes(report)),
+    options
   );
-  reworded.forEach((support, at) => {
-    if (!answers[at]) confirmed.delete(support);
-  });
-  return confirmed;
+
+  const lenders = reports
+    .flatMap((report) => readReport(report).sentences)
+    .filter(({ terms }) => countShared(claim.terms, terms) >= LENDER_TERMS);
+  const matches = reports.map((report) => matchReport(claim, report, options));
+  // Among twenty reports, one is always loose enough not to contradict a turned claim.
+  if (isDeniedByClosest(claim, lenders)) return yield matches.filter(({ fault }) => fault);
+  yield [...matches, ...(reports.length > 1 ? matchTogether(claim, lenders, options) : [])];
 }
 
-function toEvidence({ report, sentences, claim }: Support): Evidence[] {
-  return sentences.map((sentence) => ({ url: report.url, quote: quoteFrom(sentence, claim) }));
+export async function isEntailed(
+  claim: Sentence,
+  passage: string,
+  meaning: MeaningCheck
+): Promise<boolean> {
+  const [answer] = await meaning.supports([{ passage, claim: claim.text }]);
+  return answer === true;
 }
 
-const onlyShortens = ({ claim, sentences }: Support): boolean =>
-  sentences.some((sentence) => isAbridgementOf(claim, sentence));
+/** The passage that supports an assertion, or the reason why none does. */
+async function findSupport(
+  assertion: Assertion,
+  reports: Report[],
+  cited: SourceSentence[],
+  checking: Checking
+): Promise<Match | string> {
+  const read = new Set<string>();
+  let reason: string | undefined;
+  for (const matches of attempts(assertion, reports, cited, checking)) {
+    for (const match of bestFirst(matches.filter(({ fault }) => !fault))) {
+      if (match.isCertain || !checking.meaning) return match;
+      const passage = asText(inContext(match));
+      if (read.has(passage) || read.size === READINGS_PER_LINE) continue;
+      read.add(passage);
+      if (await isEntailed(match.claim, passage, checking.meaning)) return match;
+      reason ??= OTHER_MEANING;
+    }
+    const [closest] = bestFirst(matches);
+    if (closest?.fault !== NO_PASSAGE) reason ??= closest?.fault ?? undefined;
+  }
+  return reason ?? NO_PASSAGE;
+}
 
-const retoldSentences = (support: Support): string[] =>
-  mainSentences(support.claim, support).map(({ text }) => text);
+/** Quotes sentences that support a line together. `joint` tells them from its other passages. */
+export function toEvidence(matches: Match[], joint: number): Evidence[] {
+  const quotes = matches.flatMap(({ sentences, claim }) =>
+    sentences.map((sentence) => ({ url: sentence.report.url, quote: quoteFrom(sentence, claim) }))
+  );
+  return quotes.length > 1 ? quotes.map((quote) => ({ ...quote, joint })) : quotes;
+}
 
 /** Rejects if the check of meaning cannot run, so that the story waits. */
-export async function weighClaims(
-  claims: string[],
+export async function weighClaim(
+  text: string,
   reports: Report[],
-  meaning?: MeaningCheck
-): Promise<Verdict[]> {
-  const searchesByClaim = claims.map((claim) => search(claim, reports, meaning !== undefined));
-  const confirmed = await confirm(shortlist(searchesByClaim.flat()), meaning);
-  const standing = ({ supports }: Search): Support[] =>
-    supports.filter((each) => confirmed.has(each));
+  checking: Checking = {},
+  cited: SourceSentence[] = []
+): Promise<Verdict> {
+  async function weigh(assertions: Assertion[]): Promise<Verdict> {
+    const supports: Match[] = [];
+    for (const assertion of assertions) {
+      const support = await findSupport(assertion, reports, cited, checking);
+      if (typeof support === 'string') return { evidence: [], fault: support };
+      supports.push(support);
+    }
+    const isUnchecked = !checking.meaning && !supports.every(({ isCertain }) => isCertain);
+    const originals = supports.flatMap((match) =>
+      mainSentences(match.claim, match).map((each) => each.original)
+    );
+    return { evidence: toEvidence(supports, 1), fault: null, ...(isUnchecked && { originals }) };
+  }
 
-  return searchesByClaim.map((searches, at) => {
-    const text = claims[at] ?? '';
-    const failed = searches.find((each) => standing(each).length === 0);
-    if (failed) return { text, evidence: [], fault: failed.fault };
-
-    const supports = searches.flatMap(standing);
-    const speaker = supports.every((each) => each.speaker) ? supports[0]?.speaker : undefined;
-    const evidence = supports.filter((each) => each.speaker === speaker).flatMap(toEvidence);
-    const isUnchecked = !meaning && !searches.every((each) => standing(each).some(onlyShortens));
-    return {
-      text: speaker ? withCredit(text, speaker) : text,
-      evidence,
-      fault: null,
-      ...(isUnchecked && { originals: supports.flatMap(retoldSentences) }),
-    };
-  });
+  const assertions = readAssertions(text, reports);
+  const verdict = await weigh(assertions);
+  if (!verdict.fault || !assertions[0]?.publisher) return verdict;
+  // One publisher may quote another by name, and then the line is that report's own sentence.
+  const quoted = await weigh([{ claim: readSentence(text) }]);
+  return quoted.fault ? verdict : quoted;
 }
 
-/**
- * The passages that support each claim, with no call to the drafting model. An empty list means
- * unsupported. A claim that joins a report's title and text gets a quote from each.
- */
-export async function findEvidence(
+export const MAX_SOURCES = 8;
+
+export function findEvidence(
   claims: string[],
   reports: Report[],
   meaning?: MeaningCheck
 ): Promise<Evidence[][]> {
-  const verdicts = await weighClaims(claims, reports, meaning);
-  return verdicts.map(({ text, evidence }, at) => (text === claims[at] ? evidence : []));
+  return Promise.all(
+    claims.map(async (claim) => (await weighClaim(claim, reports, { meaning })).evidence)
+  );
 }

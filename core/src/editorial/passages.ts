@@ -1,10 +1,7 @@
+// Finds the sentences that a claim retells, and runs the exact checks on them.
 import { LIMITS } from '../contract/limits.ts';
-import {
-  attributionFault,
-  isAttributed,
-  isSpeech,
-  routineSpeakerOf,
-} from './checks/attribution.ts';
+import { isAbridgementOf } from './checks/abridgement.ts';
+import { attributionFault, dropsRoutineSpeaker, isSpeech } from './checks/attribution.ts';
 import { closenessFault, NO_PASSAGE } from './checks/closeness.ts';
 import { figureFault } from './checks/figures.ts';
 import { hedgeFault } from './checks/hedges.ts';
@@ -12,15 +9,19 @@ import { identityFault } from './checks/identity.ts';
 import { dateFault, quotationFault } from './checks/literals.ts';
 import { actorFault, nameFault } from './checks/names.ts';
 import { negationFault } from './checks/negation.ts';
+import { concessionFault, oldDateFault, testimonyFault } from './checks/omissions.ts';
 import { GRAVE_TERMS, outcomeFault } from './checks/outcomes.ts';
 import { readReport } from './readReport.ts';
+import { replaceRelativeDays } from './text/days.ts';
 import { inNamesOf, inWordsOf } from './text/nearMeanings.ts';
-import { allTerms, contentTerms, countShared, coverage } from './text/terms.ts';
+import { shorten } from './text/shorten.ts';
+import { allTerms, contentTerms, countShared, coverage, readSentence } from './text/terms.ts';
 
 import type { Check, Passage } from './checks/check.ts';
+import type { SourceSentence } from './readReport.ts';
 import type { Sentence } from './text/terms.ts';
 import type { Token } from './text/tokens.ts';
-import type { Report } from './types.ts';
+import type { Checking, Report } from './types.ts';
 
 /** A report with less of a claim's terms than this is not looked at. */
 const LEAST_COVERAGE = 0.4;
@@ -33,7 +34,15 @@ const CHECKS_AS_WRITTEN: Check[] = [
   outcomeFault,
 ];
 /** These read near synonyms as the source's words, so that a rewording cannot shed a hedge. */
-const CHECKS_AS_MEANT: Check[] = [negationFault, actorFault, identityFault, hedgeFault];
+const CHECKS_AS_MEANT: Check[] = [
+  negationFault,
+  actorFault,
+  identityFault,
+  hedgeFault,
+  testimonyFault,
+  concessionFault,
+  oldDateFault,
+];
 
 const KEY_WORD_WEIGHT = 3;
 const MAX_SENTENCES = 4;
@@ -42,23 +51,30 @@ const ENOUGH_ALONE = 0.75;
 const OPENINGS_TRIED = 2;
 const CONTEXT_LENGTH = 900;
 
-/** The closest that one report comes to supporting a claim. */
+/** Sentences offered in support of a claim, the closest first, and what the exact checks found. */
 export interface Match {
-  report: Report;
-  sentences: Sentence[];
+  claim: Sentence;
+  sentences: SourceSentence[];
+  /** The share of the claim's terms that they have. */
   coverage: number;
   fault: string | null;
-  /** Who the source says this on the word of, if the claim must be given that back. */
-  speaker?: string;
+  /** The claim is one of them, whole or safely shortened, so its meaning needs no check. */
+  isCertain: boolean;
 }
 
-interface MatchOptions {
-  hasMeaningCheck: boolean;
+export interface MatchOptions extends Checking {
   /** The claim was given as this publisher's word, which is attribution enough. */
-  isCredited: boolean;
+  isCredited?: boolean;
+  /** The sentence to start from, in place of the report's closest. */
+  opening?: SourceSentence;
+  /** Sentences of other reports that may lend what this one lacks, such as a name or an age. */
+  lenders?: SourceSentence[];
 }
 
-function closestFirst(sentences: Sentence[], weigh: (sentence: Sentence) => number): Sentence[] {
+export function closestFirst<Each extends Sentence>(
+  sentences: Each[],
+  weigh: (sentence: Each) => number
+): Each[] {
   return sentences
     .map((sentence) => ({ sentence, weight: weigh(sentence) }))
     .filter(({ weight }) => weight > 0)
@@ -68,25 +84,47 @@ function closestFirst(sentences: Sentence[], weigh: (sentence: Sentence) => numb
 
 const isKey = ({ kind, term }: Token): boolean => kind !== 'word' || GRAVE_TERMS.has(term);
 
-/** Adds the sentences that supply what `first` lacks. */
-function complete(first: Sentence, claim: Sentence, candidates: Sentence[]): Sentence[] {
+/** Adds the sentences that supply what `first` lacks. Of equals, the earlier candidate is taken. */
+function complete(
+  first: SourceSentence,
+  claim: Sentence,
+  candidates: SourceSentence[]
+): SourceSentence[] {
   const leastWords = coverage(claim.terms, first.terms) < ENOUGH_ALONE ? 1 : 2;
   const chosen = [first];
   while (chosen.length < MAX_SENTENCES) {
     const missing = claim.tokens.filter(
       ({ term }) => term && !chosen.some(({ terms }) => terms.has(term))
     );
-    const [next] = closestFirst(candidates, ({ terms }) =>
-      missing
+    const [next] = closestFirst(candidates, ({ terms, report }) => {
+      const supplied = missing
         .filter(({ term }) => terms.has(term))
-        .reduce((sum, token) => sum + (isKey(token) ? KEY_WORD_WEIGHT : 1), 1 - leastWords)
-    );
+        .reduce((sum, token) => sum + (isKey(token) ? KEY_WORD_WEIGHT : 1), 1 - leastWords);
+      // A line that rests on one publisher outlives the muting of every other.
+      return supplied > 0 && report === first.report ? supplied + 1 / 2 : supplied;
+    });
     if (!next) break;
     chosen.push(next);
   }
   return chosen.sort(
     (a, b) => countShared(claim.terms, b.terms) - countShared(claim.terms, a.terms)
   );
+}
+
+/** The sentence with "tomorrow" read as the weekday or date that the claim gives, if they agree. */
+function withDaysOf(claim: Sentence, sentence: SourceSentence): SourceSentence {
+  if (!claim.tokens.some(({ kind }) => kind === 'date')) return sentence;
+  const gives = (name: string): boolean => claim.terms.has(`@${name.toLowerCase()}`);
+  const text = replaceRelativeDays(
+    sentence.text,
+    sentence.report,
+    ({ weekday, day, month }, words) => {
+      const date = [gives(weekday) ? weekday : [], gives(month) ? `${day} ${month}` : []].flat();
+      const hours = /night|morning|afternoon|evening/.exec(words) ?? [];
+      return date.length > 0 ? ['on', ...date, ...hours].join(' ') : words;
+    }
+  );
+  return text === sentence.text ? sentence : { ...sentence, ...readSentence(text) };
 }
 
 function firstFault(checks: Check[], claim: Sentence, passage: Passage): string | null {
@@ -96,23 +134,28 @@ function firstFault(checks: Check[], claim: Sentence, passage: Passage): string 
 function judge(
   written: Sentence,
   passage: Passage,
-  options: MatchOptions
-): Pick<Match, 'fault' | 'speaker'> {
+  { meaning, isProofread, isCredited }: MatchOptions
+): Pick<Match, 'fault' | 'isCertain'> {
   const claim = inWordsOf(passage.terms, written);
-  const exactFault =
+  const fault =
     firstFault(CHECKS_AS_WRITTEN, written, passage) ??
     firstFault(CHECKS_AS_MEANT, claim, passage) ??
-    (options.hasMeaningCheck ? null : closenessFault(claim, passage));
-  if (exactFault) return { fault: exactFault };
+    (meaning ? null : closenessFault(claim, passage));
+  if (fault) return { fault, isCertain: false };
 
-  const fault = options.isCredited ? null : attributionFault(claim, passage);
-  const [closest] = passage.sentences;
-  const speaker = fault && closest && !isAttributed(claim) && routineSpeakerOf(closest, claim);
-  return speaker ? { fault: null, speaker } : { fault };
+  const unattributed = isCredited ? null : attributionFault(claim, passage);
+  if (!unattributed) {
+    const isCertain = passage.sentences.some((each) =>
+      isAbridgementOf(written, each, passage.dateline)
+    );
+    return { fault: null, isCertain };
+  }
+  // The proofreader decides whether it was needed. The phone publishes the source's own sentence.
+  const isLeftOpen = (isProofread || !meaning) && dropsRoutineSpeaker(claim, passage);
+  return { fault: isLeftOpen ? null : unattributed, isCertain: false };
 }
 
-/** Whether the claim is a whole sentence of the source, which needs no further check. */
-export function isCopyOf(claim: Sentence, { text, tokens }: Sentence): boolean {
+function isCopyOf(claim: Sentence, { text, tokens }: Sentence): boolean {
   return (
     !isSpeech(text) &&
     tokens.length === claim.tokens.length &&
@@ -120,27 +163,47 @@ export function isCopyOf(claim: Sentence, { text, tokens }: Sentence): boolean {
   );
 }
 
-/** Finds the passage of a report that is closest to the claim, and runs the exact checks on it. */
+/** The closest that one report comes to supporting a claim. */
 export function matchReport(written: Sentence, report: Report, options: MatchOptions): Match {
-  const reading = readReport(report);
-  const claim = inNamesOf(reading.terms, written);
-  const sought = inWordsOf(reading.terms, claim).terms;
-  const unrelated: Match = { report, sentences: [], coverage: 0, fault: NO_PASSAGE };
-  if (coverage(sought, reading.terms) < LEAST_COVERAGE) return unrelated;
-
   // A question asserts nothing.
-  const statements = reading.sentences.filter(({ text }) => !text.endsWith('?'));
-  const openings = closestFirst(statements, ({ terms }) => countShared(sought, terms));
+  const statementsIn = (sentences: SourceSentence[]): SourceSentence[] =>
+    sentences.filter(({ text }) => !text.endsWith('?')).map((each) => withDaysOf(written, each));
+  const own = statementsIn(readReport(report).sentences);
+  const candidates = [...own, ...statementsIn(options.lenders ?? [])];
+  const offered = allTerms(candidates);
+  const claim = inNamesOf(offered, written);
+  const sought = inWordsOf(offered, claim).terms;
+  const unrelated: Match = {
+    claim: written,
+    sentences: [],
+    coverage: 0,
+    fault: NO_PASSAGE,
+    isCertain: false,
+  };
+  if (coverage(sought, offered) < LEAST_COVERAGE) return unrelated;
+
+  const openings = options.opening
+    ? own.filter(({ position }) => position === options.opening?.position)
+    : closestFirst(own, ({ terms }) => countShared(sought, terms));
   let closest: Match | undefined;
   for (const opening of openings.slice(0, OPENINGS_TRIED)) {
     if (isCopyOf(claim, opening)) {
-      return { report, sentences: [opening], coverage: 1, fault: null };
+      return { claim: written, sentences: [opening], coverage: 1, fault: null, isCertain: true };
     }
-    const sentences = complete(opening, inWordsOf(opening.terms, claim), statements);
-    const passage = { sentences, terms: allTerms(sentences), reportTerms: reading.terms };
-
+    const sentences = complete(opening, inWordsOf(opening.terms, claim), candidates);
+    const reportTerms = allTerms(
+      [...new Set(sentences.map((each) => each.report))].flatMap(
+        (each) => readReport(each).sentences
+      )
+    );
+    const passage = {
+      sentences,
+      terms: allTerms(sentences),
+      reportTerms,
+      dateline: sentences[0]?.report,
+    };
     const match = {
-      report,
+      claim: written,
       sentences,
       coverage: coverage(sought, passage.terms),
       ...judge(claim, passage, options),
@@ -152,34 +215,47 @@ export function matchReport(written: Sentence, report: Report, options: MatchOpt
 }
 
 /** The sentence itself or, if it is too long to quote, the stretch of it closest to the claim. */
-export function quoteFrom({ text }: Sentence, claim: Sentence): string {
+export function quoteFrom({ original: text }: SourceSentence, claim: Sentence): string {
   if (text.length <= LIMITS.quoteMaxLength) return text;
   let best = { quote: '', shared: -1 };
   for (const { index } of text.matchAll(/(?:\S+\s*){1,3}/g)) {
-    const reachesEnd = index + LIMITS.quoteMaxLength >= text.length;
-    const stretch = text.slice(index, index + LIMITS.quoteMaxLength);
-    const quote = reachesEnd ? stretch : stretch.replace(/\s\S*$/, '');
+    const quote = shorten(text.slice(index), LIMITS.quoteMaxLength, '');
     const shared = countShared(claim.terms, new Set(contentTerms(quote)));
     if (shared > best.shared) best = { quote, shared };
-    if (reachesEnd) break;
+    if (index + LIMITS.quoteMaxLength >= text.length) break;
   }
   return best.quote;
 }
 
-/** The passage among the report's most related sentences, which say who "he" or "the firm" is. */
-export function inContext({ report, sentences }: Match, claim: Sentence): string {
-  const all = readReport(report).sentences;
-  const preceding = sentences.flatMap((sentence) => all[all.indexOf(sentence) - 1] ?? []);
-  const related = closestFirst(all, ({ terms }) => countShared(claim.terms, terms) - 1);
-  const chosen = new Set(sentences);
-  let length = sentences.reduce((sum, { text }) => sum + text.length, 0);
-  for (const sentence of [...preceding.slice(0, 1), ...all.slice(0, 1), ...related]) {
-    if (chosen.has(sentence) || length + sentence.text.length > CONTEXT_LENGTH) continue;
-    chosen.add(sentence);
-    length += sentence.text.length;
-  }
-  return all
-    .filter((sentence) => chosen.has(sentence))
+/** Sentences as one text for the check of meaning, in the order in which they were published. */
+export function asText(sentences: SourceSentence[]): string {
+  const reports = sentences.map(({ report }) => report);
+  return [...sentences]
+    .sort(
+      (a, b) => reports.indexOf(a.report) - reports.indexOf(b.report) || a.position - b.position
+    )
     .map(({ text }) => (/[\p{L}\p{N}]$/u.test(text) ? `${text}.` : text))
     .join(' ');
+}
+
+/** The passage with the sentences of its report that say who "he" or "the firm" is. */
+export function inContext({ claim, sentences }: Match): SourceSentence[] {
+  const [closest] = sentences;
+  if (!closest) return [];
+  const all = readReport(closest.report).sentences;
+  const related = closestFirst(all, ({ terms }) => countShared(claim.terms, terms) - 1);
+  const chosen = [...sentences];
+  let length = sentences.reduce((sum, { text }) => sum + text.length, 0);
+  for (const sentence of [all[closest.position - 1], all[0], ...related]) {
+    if (!sentence || length + sentence.text.length > CONTEXT_LENGTH) continue;
+    if (
+      chosen.some(
+        ({ report, position }) => report === sentence.report && position === sentence.position
+      )
+    )
+      continue;
+    chosen.push(sentence);
+    length += sentence.text.length;
+  }
+  return chosen;
 }

@@ -1,11 +1,16 @@
+import { isSameLine } from './cards.ts';
+import { isOneEvent } from './chooseSentences.ts';
 import { readReport } from './readReport.ts';
-import { contentTerms, countShared, coverage, readSentence } from './text/terms.ts';
+import { allTerms, contentTerms, countShared, coverage, readSentence } from './text/terms.ts';
 
 import type { Draft } from './answer.ts';
+import type { Shown } from './prompt.ts';
 import type { Assignment, Report } from './types.ts';
 
-/** A cited report wins a tie, and no more: small models often miscount their sources. */
-const CITATION_WEIGHT = 0.1;
+/** A listed report wins a tie, and no more: small models often miscount their sources. */
+const LISTING_WEIGHT = 0.1;
+/** A line copied from an assignment's published story outweighs any likeness of words. */
+const KEPT_LINE_WEIGHT = 2;
 const SAME_EVENT = { sharedTerms: 3, share: 0.35 };
 const SAME_EVENT_IF_CITED = { sharedTerms: 2, share: 0.2 };
 
@@ -16,7 +21,7 @@ export interface Placement {
 }
 
 function reportsOfEvent(anchor: Report, assignment: Assignment, cited: Report[]): Report[] {
-  if (assignment.maxStories === 1 && !assignment.subject) return assignment.reports;
+  if (isOneEvent(assignment)) return assignment.reports;
   // Every report about a city names the city, so that says nothing about the event.
   const subject = contentTerms(assignment.subject ?? '');
   const anchorTerms = [...readReport(anchor).terms].filter((term) => !subject.includes(term));
@@ -32,26 +37,44 @@ function reportsOfEvent(anchor: Report, assignment: Assignment, cited: Report[])
   });
 }
 
-/** Finds the event that a draft is about from its words. Null if there are no reports. */
+/** Finds the event that a draft is about from its words and citations. Null if there are no reports. */
 export function placeDraft(
   draft: Draft,
   assignments: Assignment[],
-  shown: Report[]
+  shown: Shown
 ): Placement | null {
-  const claims = [draft.headline, ...draft.facts].map(readSentence);
-  const cited = draft.sourceIdx.flatMap((index) => shown[index] ?? []);
+  const lines = [draft.headline, ...draft.facts].map(({ text, cites }) => ({
+    ...readSentence(text),
+    cited: cites.flatMap((number) => shown.sentences.get(number) ?? []),
+  }));
+  const listed = draft.sourceIdx.flatMap((index) => shown.reports[index] ?? []);
+
+  function fitOf(report: Report): number {
+    // Squared, so that holding one line whole counts for more than a few words of each.
+    return lines.reduce(
+      (sum, { terms, cited }) => {
+        const citedTerms = allTerms(cited.filter((sentence) => sentence.report === report));
+        return (
+          sum + coverage(terms, readReport(report).terms) ** 2 + coverage(terms, citedTerms) ** 2
+        );
+      },
+      listed.includes(report) ? LISTING_WEIGHT : 0
+    );
+  }
 
   let best: { assignment: Assignment; report: Report; score: number } | undefined;
   for (const assignment of assignments) {
+    const published = assignment.soFar
+      ? [assignment.soFar.headline, ...assignment.soFar.facts]
+      : [];
+    const kept = lines.filter(({ text }) => published.some((line) => isSameLine(line, text)));
     for (const report of assignment.reports) {
-      const { terms } = readReport(report);
-      // Squared, so that holding one claim whole counts for more than a few words of each.
-      const fit = claims.reduce((sum, claim) => sum + coverage(claim.terms, terms) ** 2, 0);
-      const score = fit + (cited.includes(report) ? CITATION_WEIGHT : 0);
+      const score = fitOf(report) + KEPT_LINE_WEIGHT * kept.length;
       if (!best || score > best.score) best = { assignment, report, score };
     }
   }
   if (!best) return null;
+  const cited = [...listed, ...lines.flatMap((line) => line.cited.map(({ report }) => report))];
   return {
     assignment: best.assignment,
     reports: reportsOfEvent(best.report, best.assignment, cited),

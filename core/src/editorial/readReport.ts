@@ -1,3 +1,4 @@
+import { isBoilerplate } from './checks/boilerplate.ts';
 import { isInstruction } from './checks/instructions.ts';
 import { splitSentences } from './text/sentences.ts';
 import { allTerms, readSentence } from './text/terms.ts';
@@ -5,12 +6,20 @@ import { allTerms, readSentence } from './text/terms.ts';
 import type { Sentence } from './text/terms.ts';
 import type { Report } from './types.ts';
 
-/** What may be drafted from and quoted. Instructions to a model are no part of it. */
+export interface SourceSentence extends Sentence {
+  report: Report;
+  /** Its place among the report's sentences, of which the title is the first. */
+  position: number;
+  /** The publisher's own words, which stay when `text` is given a weekday for "tomorrow". */
+  original: string;
+}
+
+/** What may be drafted from and quoted. Boilerplate and instructions to a model are left out. */
 export interface ReportReading {
-  title: Sentence | undefined;
-  body: Sentence[];
+  title: SourceSentence | undefined;
+  body: SourceSentence[];
   /** The title, then the body. */
-  sentences: Sentence[];
+  sentences: SourceSentence[];
   terms: ReadonlySet<string>;
 }
 
@@ -19,21 +28,31 @@ const MAX_SENTENCE_LENGTH = 1200;
 
 const readings = new WeakMap<Report, ReportReading>();
 
-function readAll(sentences: string[]): Sentence[] {
-  return sentences
+const usable = (sentences: string[]): string[] =>
+  sentences
     .map((sentence) => sentence.slice(0, MAX_SENTENCE_LENGTH))
-    .filter((sentence) => sentence && !isInstruction(sentence))
-    .map(readSentence);
-}
+    .filter((sentence) => sentence && !isInstruction(sentence) && !isBoilerplate(sentence));
 
 export function readReport(report: Report): ReportReading {
   let reading = readings.get(report);
   if (!reading) {
-    const titles = readAll([report.title.trim()]);
-    const body = readAll(splitSentences(report.text.slice(0, MAX_TEXT_LENGTH)));
-    const sentences = [...titles, ...body];
-    reading = { title: titles[0], body, sentences, terms: allTerms(sentences) };
+    const titles = usable([report.title.trim()]);
+    const sentences = [
+      ...titles,
+      ...usable(splitSentences(report.text.slice(0, MAX_TEXT_LENGTH))),
+    ].map((text, position) => ({ ...readSentence(text), report, position, original: text }));
+    reading = {
+      title: titles.length > 0 ? sentences[0] : undefined,
+      body: sentences.slice(titles.length),
+      sentences,
+      terms: allTerms(sentences),
+    };
     readings.set(report, reading);
   }
   return reading;
 }
+
+export const newestFirst = (
+  a: Pick<Report, 'publishedAt'>,
+  b: Pick<Report, 'publishedAt'>
+): number => Date.parse(b.publishedAt) - Date.parse(a.publishedAt) || 0;

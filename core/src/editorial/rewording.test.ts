@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { weighClaims } from './evidence.ts';
+import { weighClaim } from './evidence.ts';
 
 import type { MeaningCheck } from './types.ts';
 
 async function faultOf(text: string, claim: string, meaning?: MeaningCheck): Promise<string> {
   const report = { publisher: 'The Tarn Post', title: '', text, url: 'u', publishedAt: '' };
-  const [verdict] = await weighClaims([claim], [report], meaning);
-  assert.ok(verdict);
+  const verdict = await weighClaim(claim, [report], { meaning });
   return verdict.fault ?? 'kept';
 }
 

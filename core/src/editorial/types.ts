@@ -1,5 +1,6 @@
 import type { Category } from '../contract/categories.ts';
 import type { Evidence, Source } from '../contract/story.ts';
+import type { ModelError } from '../model/modelClient.ts';
 
 /** One publisher's report, as far as its feed gives it. `text` is plain and may be empty. */
 export interface Report extends Source {
@@ -8,6 +9,12 @@ export interface Report extends Source {
   timeZone?: string;
   /** It came since the story was last written. */
   isNew?: boolean;
+}
+
+/** A headline or a fact, with the passages that support it. */
+export interface Line {
+  text: string;
+  evidence: Evidence[];
 }
 
 /** A story's lines with their passages. `evidence[i]` supports `facts[i]`. */
@@ -56,13 +63,18 @@ export interface AssignmentResult {
   refusals: Refusal[];
   /** The writer or the proofreader gave nothing usable, so the work should wait for another try. */
   unanswered: boolean;
+  /** Why a call after the first failed, so that the caller can wait as the service asks. */
+  failure?: ModelError;
 }
 
 /** Judges meaning, which exact checks cannot. A rejection means that the story must wait. */
 export interface MeaningCheck {
   /** For each pair, whether the passage supports the claim. */
   supports(pairs: { passage: string; claim: string }[]): Promise<boolean[]>;
-  /** These two catch wording that no list of words can. */
-  isSlanted?(sentence: string): Promise<boolean>;
-  isTeaser?(headline: string): Promise<boolean>;
+}
+
+/** What reads a line after the exact checks. The phone has neither. */
+export interface Checking {
+  meaning?: MeaningCheck;
+  isProofread?: boolean;
 }

@@ -1,17 +1,32 @@
+import { LIMITS } from '../contract/limits.ts';
 import { ModelError } from '../model/modelClient.ts';
 import { readAnswer } from './answer.ts';
-import { checkDraft } from './checkDraft.ts';
+import { isSameLine, toCard } from './cards.ts';
+import { checkDraft, isWhole, spareHeadlines } from './checkDraft.ts';
+import { isOneEvent } from './chooseSentences.ts';
 import { compareFacts } from './compareFacts.ts';
 import { placeDraft } from './placeDraft.ts';
 import { buildPrompt, storiesWanted } from './prompt.ts';
+import { proofreadCards } from './proofread.ts';
+import { toStory } from './toStory.ts';
+import { REPEATED } from './wholeCard.ts';
 
 import type { ModelClient } from '../model/modelClient.ts';
-import type { Answer } from './answer.ts';
-import type { Assignment, AssignmentResult, CheckedStory, MeaningCheck, Refusal } from './types.ts';
+import type { Checked } from './checkDraft.ts';
+import type { Objection } from './proofread.ts';
+import type {
+  Assignment,
+  AssignmentResult,
+  CheckedStory,
+  Line,
+  MeaningCheck,
+  Refusal,
+} from './types.ts';
 
 export interface WritingOptions {
   model: ModelClient;
   meaning?: MeaningCheck;
+  /** Sends a failed story back to the writer, once. */
   repair: boolean;
   /** Has a separate call read each finished card. A card that it does not answer for is held back. */
   proofread?: boolean;
@@ -19,14 +34,19 @@ export interface WritingOptions {
 }
 
 /** An assignment and what has come of it so far. */
-interface Desk extends Assignment, AssignmentResult {
-  /** Why its drafts could not be published. The repair call shows these to the model. */
-  refused?: Refusal[];
-  /** Sound facts of refused drafts, which the repair need not find again. */
-  spareFacts: string[];
+interface Job extends Assignment, AssignmentResult {
+  /** The drafts of the latest call. */
+  drafts: Checked[];
+  /** The lines of a single event that passed, which a repair need not prove again. */
+  sound: Line[];
+  /** The lines that the proofreader refused. */
+  struck: Refusal[];
 }
 
+const TOO_FEW = `A story needs a headline and ${LIMITS.minFacts} different facts that its sources support.`;
+
 function retells(story: CheckedStory, other: CheckedStory): boolean {
+  if (story.updates && story.updates === other.updates) return true;
   const sharesSource = story.sources.some(({ url }) =>
     other.sources.some((each) => each.url === url)
   );
@@ -36,77 +56,199 @@ function retells(story: CheckedStory, other: CheckedStory): boolean {
   );
 }
 
-const hasRoom = (desk: Desk): boolean => desk.stories.length < desk.maxStories;
+/** One call. Fills each job's `drafts`, and marks those that the model did not get to. */
+async function write(
+  jobs: Job[],
+  { model, meaning, proofread, signal }: WritingOptions
+): Promise<void> {
+  const commissions = jobs.map((job) =>
+    job.refusals.length > 0
+      ? {
+          ...job,
+          passed: job.drafts
+            .flatMap(({ headline, facts }) => [headline ?? [], ...facts].flat())
+            .map(({ text }) => text),
+          refused: job.refusals,
+        }
+      : job
+  );
+  const { request, shown } = buildPrompt(commissions, meaning !== undefined);
+  const { drafts, isComplete } = readAnswer((await model.complete({ ...request, signal })).text);
+  const placed = drafts.map((draft) => ({ draft, ...placeDraft(draft, jobs, shown) }));
+  // A small model can use up its list on retellings of the first events.
+  const ranOut = !isComplete || drafts.length >= storiesWanted(jobs);
 
-async function draftAndCheck(
-  desks: Desk[],
-  { model, meaning, signal }: WritingOptions
-): Promise<Answer> {
-  const { request, shown } = buildPrompt(desks);
-  const answer = readAnswer((await model.complete({ ...request, signal })).text);
-
-  for (const draft of answer.drafts) {
-    const placement = placeDraft(draft, desks, shown);
-    const desk = desks.find((each) => each === placement?.assignment);
-    if (!placement || !desk || !hasRoom(desk)) continue;
-
-    const facts = [...desk.spareFacts, ...draft.facts];
-    const { story, passed, refusals } = await checkDraft(
-      { ...draft, facts },
-      placement.reports,
-      meaning
-    );
-    desk.refusals.push(...refusals);
-    if (!story) {
-      desk.refused = [...(desk.refused ?? []), ...refusals];
-      if (desk.maxStories === 1) desk.spareFacts = passed;
-    } else if (!desk.stories.some((other) => retells(story, other))) {
-      desk.stories.push(story);
-    }
-  }
-  return answer;
+  await Promise.all(
+    jobs.map(async (job) => {
+      const own = placed.filter(({ assignment }) => assignment === job);
+      const setting = {
+        assignment: job,
+        shown,
+        meaning,
+        isProofread: proofread,
+        passed: job.sound,
+        struck: job.struck,
+      };
+      job.drafts = [];
+      for (const { draft, reports = [] } of own) {
+        if (isOneEvent(job) && job.drafts.some(isWhole)) break;
+        job.drafts.push(await checkDraft(draft, { ...setting, reports }));
+      }
+      // A city may have no news, but an event was chosen to be written.
+      job.unanswered = own.length === 0 && (ranOut || isOneEvent(job));
+    })
+  );
 }
 
-async function repair(desks: Desk[], options: WritingOptions): Promise<void> {
-  try {
-    await draftAndCheck(desks, options);
-  } catch (error) {
-    // The first call's stories are paid for and sound, so a failed repair must not lose them.
-    if (!(error instanceof ModelError) || options.signal?.aborted) throw error;
-    const reason = `The repair attempt failed: ${error.message}`;
-    for (const desk of desks) desk.refusals.push({ text: '', reason });
+function strike(checked: Checked, objections: Objection[], job: Job): void {
+  const stands = ({ text }: Line): boolean => !objections.some((each) => each.text === text);
+  const refusals = objections.map(({ text, fault, reason }) => ({
+    text,
+    reason: `${fault}: ${reason}`,
+  }));
+  job.struck.push(...refusals);
+  checked.refusals.push(...refusals);
+  checked.outdated.push(
+    ...objections.filter(({ fault }) => fault === 'outdated').map(({ text }) => text)
+  );
+  checked.facts = checked.facts.filter(stands);
+  if (checked.headline && !stands(checked.headline)) checked.headline = undefined;
+}
+
+/** One call. Strikes the lines that it objects to, and takes away the drafts that it skips. */
+async function proofread(
+  jobs: Job[],
+  options: WritingOptions,
+  isLastReading: boolean
+): Promise<void> {
+  for (const job of isLastReading ? jobs.filter(isOneEvent) : []) {
+    // No call follows in which to mend a headline, so a version under a source's title is read too.
+    const draft = job.drafts.find(isWhole);
+    const isInDoubt =
+      draft &&
+      !job.sound.some(({ text }) => text === draft.headline?.text) &&
+      job.struck.length > 0;
+    const [title] = isInDoubt
+      ? spareHeadlines(draft, job, [
+          ...job.struck,
+          { text: draft.headline?.text ?? '', reason: '' },
+        ])
+      : [];
+    if (draft && title)
+      job.drafts.push({ ...draft, headline: title, refusals: [], outdated: [...draft.outdated] });
   }
+  const read = jobs.flatMap((job) =>
+    job.drafts.flatMap((checked) =>
+      checked.headline && isWhole(checked)
+        ? {
+            job,
+            checked,
+            card: { ...toCard(checked.headline, checked.facts), sources: checked.reports },
+          }
+        : []
+    )
+  );
+  const verdicts = await tolerating(jobs, options, () =>
+    proofreadCards(
+      read.map(({ card }) => card),
+      options
+    )
+  );
+  read.forEach(({ job, checked }, at) => {
+    const objections = verdicts?.[at];
+    if (objections) return strike(checked, objections, job);
+    job.drafts = job.drafts.filter((each) => each !== checked);
+    job.unanswered = true;
+  });
+  // What it refused in one version of a story is refused in the other.
+  for (const { job, checked } of read) {
+    checked.facts = checked.facts.filter(
+      ({ text }) => !job.struck.some((each) => each.text === text)
+    );
+  }
+}
+
+/** The calls before this one are paid for, so its failure must not lose their stories. */
+async function tolerating<Result>(
+  jobs: Job[],
+  { signal }: WritingOptions,
+  call: () => Promise<Result>
+): Promise<Result | undefined> {
+  try {
+    return await call();
+  } catch (error) {
+    if (!(error instanceof ModelError) || signal?.aborted) throw error;
+    for (const job of jobs) job.failure = error;
+    return undefined;
+  }
+}
+
+/** Turns the job's whole drafts into stories. A single event's second try replaces its first. */
+function collect(job: Job): void {
+  if (isOneEvent(job) && job.drafts.some(isWhole)) job.stories = [];
+  for (const checked of job.drafts) {
+    job.refusals.push(...checked.refusals);
+    if (isOneEvent(job)) job.sound.push(...checked.facts);
+    if (!checked.headline || !isWhole(checked)) {
+      job.refusals.push({ text: '', reason: TOO_FEW });
+      continue;
+    }
+    const story = toStory(checked, checked.headline, job);
+    if (job.stories.length < job.maxStories && !job.stories.some((other) => retells(story, other)))
+      job.stories.push(story);
+  }
+}
+
+/** Whether a second try could give a story that is missing, or give one back its leading fact. */
+function isWorthRepair(job: Job): boolean {
+  if (job.failure) return false;
+  if (job.unanswered) return job.stories.length === 0;
+  return job.drafts.some((checked) => {
+    if (!isWhole(checked))
+      return checked.refusals.length > 0 && job.stories.length < job.maxStories;
+    const lead = checked.draft.facts[0]?.text ?? '';
+    const isLost = checked.refusals.some(
+      ({ text, reason }) =>
+        isSameLine(text, lead) && reason !== REPEATED && !reason.startsWith('repeat')
+    );
+    return isOneEvent(job) && isLost;
+  });
 }
 
 /**
- * One model call for all assignments, and one more if `repair` is set and a draft was refused or
- * the answer ran out of room. One result per assignment. Rejects with a `ModelError` if the first
- * call fails or is unreadable, and with the check's own error if meaning cannot be checked.
+ * One result per assignment, from one call to the writer and one to the proofreader, and one more
+ * of each if a story is sent back. Rejects with a `ModelError` if the first call fails, and with
+ * the check's own error if meaning cannot be checked.
  */
 export async function writeStories(
   assignments: Assignment[],
   options: WritingOptions
 ): Promise<AssignmentResult[]> {
-  const desks = assignments.map((each): Desk => ({
+  const all = assignments.map((each): Job => ({
     ...each,
     stories: [],
     refusals: [],
-    spareFacts: [],
     unanswered: false,
+    drafts: [],
+    sound: [],
+    struck: [],
   }));
-  const staffed = desks.filter(({ reports }) => reports.length > 0);
+  const jobs = all.filter(({ reports }) => reports.length > 0);
+  if (jobs.length > 0) await write(jobs, options);
+  if (options.proofread) await proofread(jobs, options, false);
+  jobs.forEach(collect);
 
-  if (staffed.length > 0) {
-    const { drafts, isComplete } = await draftAndCheck(staffed, options);
-    if (drafts.length === 0 && !isComplete) {
-      throw new ModelError('bad-answer', 'The model’s answer held no story in JSON.');
-    }
-    // A small model can use up its list on retellings of the first events.
-    const ranOut = !isComplete || drafts.length >= storiesWanted(staffed);
-    const unfinished = staffed.filter((desk) =>
-      desk.refused ? hasRoom(desk) : ranOut && desk.stories.length === 0
-    );
-    if (options.repair && unfinished.length > 0) await repair(unfinished, options);
+  const sentBack = options.repair ? jobs.filter(isWorthRepair) : [];
+  if (sentBack.length > 0) {
+    await tolerating(sentBack, options, () => write(sentBack, options));
+    const rewritten = sentBack.filter(({ failure }) => !failure);
+    if (options.proofread) await proofread(rewritten, options, true);
+    rewritten.forEach(collect);
   }
-  return desks.map(({ stories, refusals, unanswered }) => ({ stories, refusals, unanswered }));
+  return all.map(({ stories, refusals, unanswered, failure }) => ({
+    stories,
+    refusals,
+    unanswered: stories.length === 0 && (unanswered || failure !== undefined),
+    ...(failure && { failure }),
+  }));
 }

@@ -1,43 +1,81 @@
-import { independentNewsrooms } from './newsrooms.ts';
+import { isPlainTitle, standsAlone } from '../editorial/wording/wording.ts';
+import { independentNewsrooms, newsroomOf } from './newsrooms.ts';
 
-import type { Evidence, Story } from '../contract/story.ts';
+import type { Evidence, Source, Story } from '../contract/story.ts';
+import type { Line } from '../editorial/types.ts';
 
 export const namesPublisher = (text: string, publisher: string): boolean =>
   text.includes(publisher.replace(/^The /, ''));
 
+/** A line's passages in groups, each of which supports the whole line and falls as a whole. */
+export function supportsOf(evidence: Evidence[]): Evidence[][] {
+  const groups = new Map<number | string, Evidence[]>();
+  for (const passage of evidence) {
+    const key = passage.joint ?? passage.url;
+    groups.set(key, [...(groups.get(key) ?? []), passage]);
+  }
+  return [...groups.values()];
+}
+
+/** What takes the place of a muted headline. An unmarked title comes last, since it may be stale. */
+function spareHeadline(story: Story, sources: Source[], facts: Line[]): Line | undefined {
+  const newest = [...sources].sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
+  const titleOf = (source?: Source): Line | undefined =>
+    source && { text: source.title, evidence: [{ url: source.url, quote: source.title }] };
+  const unmarked = (): Line | undefined => titleOf(newest.find(({ title }) => isPlainTitle(title)));
+  // Stories that an earlier release saved have no marks.
+  const hasMarks = story.sources.some(({ isPlain }) => isPlain);
+  return (
+    (hasMarks ? titleOf(newest.find(({ isPlain }) => isPlain)) : unmarked()) ??
+    facts.find(({ text }) => standsAlone(text)) ??
+    unmarked()
+  );
+}
+
+/**
+ * The story without the muted publishers, their reprints and the lines that rest on them. It may
+ * be left with no facts. Null when no source is left, or nothing that could be its headline.
+ */
 export function withoutPublishers<T extends Story>(
   story: T,
   isMuted: (publisher: string) => boolean
 ): T | null {
-  const sources = story.sources.filter((source) => !isMuted(source.publisher));
+  const sources = story.sources.filter(
+    (source) => !isMuted(source.publisher) && !isMuted(newsroomOf(source))
+  );
   if (sources.length === story.sources.length) return story;
 
   const urls = new Set(sources.map((source) => source.url));
   const muted = story.sources.filter((source) => !urls.has(source.url));
 
-  function remaining(claim: string, passages: Evidence[] = []): Evidence[] {
-    // "The Post counted 12 and the Herald 14" cannot stand on either publisher's passage alone.
+  function remaining(text: string, passages: Evidence[] = []): Line[] {
+    // "The Post counted 12" is the Post's report, whoever repeats it.
     const citesMuted = muted.some(
       ({ url, publisher }) =>
-        passages.some((passage) => passage.url === url) && namesPublisher(claim, publisher)
+        passages.some((passage) => passage.url === url) && namesPublisher(text, publisher)
     );
-    return citesMuted ? [] : passages.filter((passage) => urls.has(passage.url));
+    const evidence = supportsOf(passages)
+      .filter((support) => support.every(({ url }) => urls.has(url)))
+      .flat();
+    return citesMuted || evidence.length === 0 ? [] : [{ text, evidence }];
   }
 
-  const supported = story.facts
-    .map((fact, index) => ({ fact, passages: remaining(fact, story.evidence[index]) }))
-    .filter(({ passages }) => passages.length > 0);
-  if (!supported[0]) return null;
+  const supported = story.facts.flatMap((fact, at) => remaining(fact, story.evidence[at]));
+  const headline =
+    remaining(story.headline, story.headlineEvidence)[0] ??
+    spareHeadline(story, sources, supported);
+  if (!headline) return null;
 
-  const headlineEvidence = remaining(story.headline, story.headlineEvidence);
-  const headlineStands = headlineEvidence.length > 0;
+  const facts = supported.filter(({ text }) => text !== headline.text);
+  // The count may include newsrooms beyond the sources that are listed.
+  const lost = independentNewsrooms(story.sources).length - independentNewsrooms(sources).length;
   return {
     ...story,
-    headline: headlineStands ? story.headline : supported[0].fact,
-    headlineEvidence: headlineStands ? headlineEvidence : supported[0].passages,
-    facts: supported.map(({ fact }) => fact),
-    evidence: supported.map(({ passages }) => passages),
+    headline: headline.text,
+    headlineEvidence: headline.evidence,
+    facts: facts.map(({ text }) => text),
+    evidence: facts.map(({ evidence }) => evidence),
     sources,
-    independentSources: Math.min(story.independentSources, independentNewsrooms(sources).length),
+    independentSources: Math.max(1, story.independentSources - lost),
   };
 }

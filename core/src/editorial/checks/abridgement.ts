@@ -8,7 +8,9 @@ import { ARTICLES, AUXILIARIES, PREPOSITIONS } from '../text/vocabulary.ts';
 import { wordGroups, wordSet } from '../text/wordList.ts';
 import { isSaying, statementIn } from './attribution.ts';
 import { PASSIVE_MARKS } from './names.ts';
+import { CONCESSIONS, isOldDateAt } from './omissions.ts';
 
+import type { Dateline } from '../text/days.ts';
 import type { Sentence } from '../text/terms.ts';
 import type { Token } from '../text/tokens.ts';
 
@@ -18,6 +20,7 @@ const CLAUSE_STARTS = wordSet(', ; — but while after as because although');
 const POINTERS = wordSet('this these his her its their');
 /** Cutting before one of these changes what is left: "called off", "sales to children". */
 const PARTICLES = wordSet('off out up against than above below per to for of under');
+const CONTRASTS = wordSet('but however whereas without contrary');
 const EXCEPTIONS = wordSet('except excluding apart unless barring');
 /** Leaving one of these out names something else: "a toy gun", "South Sudan". */
 const DEFINING = wordSet(`former ex late vice deputy acting interim assistant shadow incoming future
@@ -56,7 +59,8 @@ function pastAside(tokens: Token[], at: number): number[] {
   const next = end > 0 ? tokens[end] : undefined;
   const resumes =
     next && (closing === ')' || !(canEndAt(tokens, end) || next.word.endsWith('ing')));
-  const qualifies = (token: Token): boolean => isSaying(token) || EXCEPTIONS.has(token.word);
+  const qualifies = (token: Token): boolean =>
+    isSaying(token) || [EXCEPTIONS, CONCESSIONS, CONTRASTS].some((words) => words.has(token.word));
   return resumes && !tokens.slice(at, end).some(qualifies) ? [end] : [];
 }
 
@@ -94,8 +98,32 @@ function isPassiveAt(tokens: Token[], at: number): boolean {
 const tenseBefore = (tokens: Token[], at: number): string | undefined =>
   TENSES.get(tokens.slice(0, at).findLast(({ word }) => !ARTICLES.has(word))?.word ?? '');
 
-function shortens(claimed: Token[], given: Token[], showsVoice: boolean): boolean {
-  let places = new Set([...given.keys()].filter((at) => canStartAt(given, at)));
+/** The stretch that a cut must keep: every contrast in the sentence, and an old date of its clause. */
+function mustKeep(
+  tokens: Token[],
+  dateline?: Dateline
+): { isLostBefore(at: number): boolean; isLostAfter(at: number): boolean } {
+  const isOldDate = (at: number): boolean =>
+    dateline !== undefined && isOldDateAt(tokens, at, dateline);
+  return {
+    isLostBefore: (at) =>
+      tokens.slice(0, at).some(({ word }) => CONCESSIONS.has(word)) || (at > 0 && isOldDate(0)),
+    isLostAfter: (at) =>
+      tokens.slice(at).some(({ word }) => CONCESSIONS.has(word) || CONTRASTS.has(word)) ||
+      takeUntil(tokens.slice(at), endsClause).some((_, place) => isOldDate(at + place)),
+  };
+}
+
+function shortens(
+  claimed: Token[],
+  given: Token[],
+  showsVoice: boolean,
+  dateline?: Dateline
+): boolean {
+  const { isLostBefore, isLostAfter } = mustKeep(given, dateline);
+  let places = new Set(
+    [...given.keys()].filter((at) => canStartAt(given, at) && !isLostBefore(at))
+  );
   const reachable = (): number[] => {
     for (const at of places) for (const next of shortcutsFrom(given, at)) places.add(next);
     return [...places];
@@ -114,7 +142,7 @@ function shortens(claimed: Token[], given: Token[], showsVoice: boolean): boolea
         .map((at) => at + 1)
     );
   }
-  return reachable().some((at) => canEndAt(given, at));
+  return reachable().some((at) => canEndAt(given, at) && !isLostAfter(at));
 }
 
 /** "In May, prices rose" as "prices rose in May". */
@@ -155,7 +183,11 @@ function statementsOfOneSpeaker(claim: Sentence, sentence: Sentence): [Token[], 
  * Whether the claim is the sentence less whole clauses, asides and modifiers. Only the speaker and
  * an opening phrase may have moved.
  */
-export function isAbridgementOf(written: Sentence, sentence: Sentence): boolean {
+export function isAbridgementOf(
+  written: Sentence,
+  sentence: Sentence,
+  dateline?: Dateline
+): boolean {
   const claim = inWordsOf(sentence.terms, inNamesOf(sentence.terms, written));
   // Headlines leave out the "was" of a passive, so theirs cannot be compared.
   const showsVoice = [written, sentence].every(({ text }) => /\.["”’']?$/.test(text));
@@ -165,7 +197,7 @@ export function isAbridgementOf(written: Sentence, sentence: Sentence): boolean 
   ];
   return pairs.some(([claimed, given]) =>
     [given, ...withOpeningLast(given), ...relativeClauses(given)].some((order) =>
-      shortens(claimed, order, showsVoice)
+      shortens(claimed, order, showsVoice, dateline)
     )
   );
 }

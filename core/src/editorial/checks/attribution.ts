@@ -1,7 +1,7 @@
 import { contentTerms, countShared, termsIn } from '../text/terms.ts';
 import { endsClause, restOfClause, takeUntil } from '../text/tokens.ts';
-import { AUXILIARIES, termOf, termSet } from '../text/vocabulary.ts';
-import { anyPhrase, wordSet } from '../text/wordList.ts';
+import { AUXILIARIES, PREPOSITIONS, termOf, termSet } from '../text/vocabulary.ts';
+import { wordSet } from '../text/wordList.ts';
 
 import type { Sentence } from '../text/terms.ts';
 import type { Token } from '../text/tokens.ts';
@@ -16,7 +16,9 @@ const REPORTING_FORMS =
   wordSet(`stated stating statement added noted notes cited citing calls called
   calling shows showed finds found ruled indicated signaled signalled cautioned`);
 /** These give somebody's word only at the end of a sentence: "…, the minister has pledged". */
-const CLOSING_VERBS = wordSet('pledged promised vowed predicted predicts alleged');
+const CLOSING_VERBS = wordSet(
+  'pledged promised vowed predicted predicts alleged reported suggests suggest'
+);
 const LONGEST_SPEAKER = 8;
 /** Headlines give their source after a colon: "Fire was set on purpose: police". */
 const HEADLINE_SOURCE =
@@ -29,20 +31,14 @@ const WRITER_RESUMES = [
   /\b(?:said|says) ["“][^"“”]+["”],? (?:after|as|when|following) ([^"“”]+)$/,
   /(, (?:reversing|prompting|sparking|marking|risking) (?:(?!said|says)[^,"“”])+)$/,
 ];
-const SPEAKER_FORMS = [
-  /(?:^A|\ba)ccording to ([^,.;"“”]{3,80})(?:,|\.?$)/,
-  /, (?:said|says?) ([^,.;"“”]{3,60})\.?$/,
-  /, ([^,;"“”]{3,80}?) (?:ha(?:s|ve) )?(?:said|says?)(?: \w+day| (?:on|in|at|after) [^,]+)? ?\.?$/,
-  /^([^,;:"“”]{3,50}?) (?:ha(?:s|ve) |also )?(?:said|says?) /,
-  /: (police|officials|analysts|experts|sources|reports)$/i,
-];
-const NOT_A_SPEAKER = anyPhrase('he|she|they|it|and|but|after|who|which|as|is|was|to');
-const INTERESTED_PARTY = anyPhrase(
-  'army|military|forces|rebels|government|ministry|minister|president|mayor|governor|senator',
-  'party|opposition|campaign\\w*|activists|critics|union|company|lawyers?|prosecutors?'
+/** Those whose word on who was hurt, held or saved is seldom disputed. */
+const PUBLIC_SERVICE = termSet(`police official authorities rescuer firefighter coastguard emergency
+  hospital`);
+/** Those who measure things, and have no side in them. */
+const OBSERVER = termSet(
+  'forecaster meteorologist seismologist researcher scientist survey family'
 );
-const ORDINARY_OPENER =
-  /^(?:The|An?|Police|Local|Health|Fire|Emergency|\w+(?:ials|ities|ers|ists|erts|orts|ors))\b/;
+const MISFORTUNES = termSet('kill injure missing arrest charge evacuate rescue close');
 
 /** Whether the sentence gives somebody's word for something. */
 export function isAttributed({ text, tokens }: Sentence): boolean {
@@ -153,16 +149,21 @@ export function attributionFault(claim: Sentence, passage: Passage): string | nu
     : null;
 }
 
-/**
- * The speaker of a routine statement, in the source's words, which can be put back on a fact that
- * left it out. An interested party's statement is never mended this way: the fact is refused.
- */
-export function routineSpeakerOf({ text }: Sentence, claim: Sentence): string | undefined {
-  const speaker = SPEAKER_FORMS.map((form) => form.exec(text)?.[1])
-    .find(Boolean)
-    ?.trim();
-  if (!speaker || NOT_A_SPEAKER.test(speaker) || INTERESTED_PARTY.test(speaker)) return undefined;
-  const speaksOfItself = contentTerms(speaker).every((term) => claim.terms.has(term));
-  if (speaksOfItself) return undefined;
-  return speaker.replace(ORDINARY_OPENER, (opener) => opener.toLowerCase());
+/** "Five were hurt" and "Man arrested after fire" blame nobody, as "he hurt five" would. */
+function blamesNobody({ tokens }: Sentence): boolean {
+  const befalls = ({ term }: Token, at: number): boolean => {
+    const next = tokens[at + 1];
+    return MISFORTUNES.has(term) && (!next || endsClause(next) || PREPOSITIONS.has(next.word));
+  };
+  return tokens.some(befalls) && !tokens.some(({ word }) => word === 'by');
+}
+
+/** Whether the speaker that a claim left out is one whom reporters often leave out too. */
+export function dropsRoutineSpeaker(claim: Sentence, { sentences: [closest] }: Passage): boolean {
+  if (!closest || isAttributed(claim)) return false;
+  const speaker = termsIn(statementIn(closest)?.speaker ?? []);
+  return (
+    countShared(speaker, OBSERVER) > 0 ||
+    (countShared(speaker, PUBLIC_SERVICE) > 0 && blamesNobody(claim))
+  );
 }

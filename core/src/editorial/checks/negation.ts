@@ -12,6 +12,9 @@ const NEGATORS = wordSet('not no never without nobody none nothing neither nor')
 const NEGATING_VERBS = termSet('deny refuse reject unable');
 const NEGATING_PAIR = /^(?:(?:fail|declin)\w* to|yet to|rul\w+ out)$/;
 const NOT_A_DENIAL = /^(?:not (?:only|just)|no (?:more|fewer|less))$/;
+/** Words that deny without "not", and may be retold with one: "unhurt", "lacks", "cleared". */
+const IMPLIED_DENIAL =
+  /\b(?:un(?!der|ion|it|til|iver)\w{3,}|non-?\w+|\w{3,}less|in(?:sufficient|eligible|valid|nocent)|il(?:legal)\w*|impossible|lack\w*|fail\w*|miss\w*|absen\w+|ban(?:s|ned)?|bar(?:s|red)|block\w*|stop\w*|end(?:s|ed)?|cancel\w*|clear(?:s|ed)|acquit\w*|avoid\w*|free|out|instead|rather|zero|only)\b/i;
 
 function negates(tokens: Token[], at: number): boolean {
   const { word = '', term = '' } = tokens[at] ?? {};
@@ -19,6 +22,9 @@ function negates(tokens: Token[], at: number): boolean {
   if (NEGATORS.has(word)) return !NOT_A_DENIAL.test(pair);
   return NEGATING_VERBS.has(term) || NEGATING_PAIR.test(pair);
 }
+
+export const hasNegation = (tokens: Token[]): boolean =>
+  tokens.some((_, at) => negates(tokens, at));
 
 /** For each negation, the content words that it governs, the nearest first. */
 function denialsIn({ tokens }: Sentence): Token[][] {
@@ -46,8 +52,18 @@ function contested(deniers: Sentence[], own: Sentence[], others: Sentence[]): To
 }
 
 export function negationFault(claim: Sentence, passage: Passage): string | null {
-  const dropped = contested(mainSentences(claim, passage), passage.sentences, [claim]);
+  const retold = mainSentences(claim, passage);
+  const dropped = contested(retold, passage.sentences, [claim]);
   if (dropped) return `The source negates "${dropped.written}".`;
-  const added = contested([claim], [claim], passage.sentences);
-  return added ? `The source does not negate "${added.written}".` : null;
+  const added =
+    contested([claim], [claim], retold) ?? contested([claim], [claim], passage.sentences);
+  if (added) return `The source does not negate "${added.written}".`;
+  // A passage that leaves out the denied word cannot support the denial either.
+  const denies = claim.tokens.some(
+    ({ word }, at) => NEGATORS.has(word) && negates(claim.tokens, at)
+  );
+  const isDenied = passage.sentences.some(
+    ({ text, tokens }) => hasNegation(tokens) || IMPLIED_DENIAL.test(text)
+  );
+  return denies && !isDenied ? 'The source does not negate this.' : null;
 }

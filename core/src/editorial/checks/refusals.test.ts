@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { weighClaims } from '../evidence.ts';
+import { weighClaim } from '../evidence.ts';
 
 const CRASH = 'A coach crashed near Tarn on Monday, killing twelve people and injuring 40.';
 const RATES =
@@ -362,9 +362,9 @@ describe('a fact is refused for', () => {
   for (const [name, text, claim, reason] of cases) {
     test(name, async () => {
       const report = { publisher: 'The Tarn Post', title: '', text, url: 'u', publishedAt: '' };
-      const [verdict] = await weighClaims([claim], [report]);
-      assert.match(verdict?.fault ?? 'kept', reason);
-      assert.deepEqual(verdict?.evidence, []);
+      const verdict = await weighClaim(claim, [report]);
+      assert.match(verdict.fault ?? 'kept', reason);
+      assert.deepEqual(verdict.evidence, []);
     });
   }
 });

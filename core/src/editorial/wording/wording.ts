@@ -1,17 +1,17 @@
 import { isAttributed } from '../checks/attribution.ts';
+import { isBoilerplate } from '../checks/boilerplate.ts';
 import { isInstruction } from '../checks/instructions.ts';
+import { findRelativeDay } from '../text/days.ts';
 import { withoutQuotations } from '../text/quotations.ts';
 import { readSentence } from '../text/terms.ts';
-import { anyPhrase } from '../text/wordList.ts';
 import { judgementScore } from './judgement.ts';
 import { isTeaser } from './teasers.ts';
-
-import type { MeaningCheck } from '../types.ts';
 
 const JUDGEMENT = 'This passes judgement. Say only what happened, in plain words.';
 const TEASER = 'This headline is a teaser. Say what happened.';
 
 const MAX_LENGTH = 300;
+const MAX_TITLE_LENGTH = 130;
 const LEAST_TERMS = 2;
 
 const MARKUP = /https?:|www\.|<\/?[a-z][^>]*>|&(?:[a-z]+|#\d+);|[{}|`]|\]\(/i;
@@ -21,42 +21,38 @@ const FRAGMENT =
 const ONLY_A_SPEAKER =
   /^[^,:;"“”‘—–]+ (?:said|says|added|told(?: the)?(?: \p{Lu}\S*| reporters)+)(?: on \p{L}+day)?\.?$/u;
 const ONLY_A_TIME = /^(?:Hours|Days|Weeks|Months|Years) (?:after|before) (?!.*, )/;
-const ABOUT_THE_TEXT = anyPhrase(
-  '(?:the|this) (?:provided |given )?(?:article|passage|text|summary|sources?) (?:does|do|discusses|describes|mentions?|provides?)',
-  'as an ai|here (?:is|are) (?:the|a)|no (?:further|other|additional) (?:facts|information) (?:is|are)',
-  '(?<=\\()(?:pictured|inset)|(?:anyone|those) affected by .{0,60}issues|(?:offers? support|can be (?:contacted|reached)) (?:on|at) (?:\\w+ )?\\d+|\\w+@\\w+\\.\\w+',
-  'read more|continue reading|click here|appeared first on|this story (?:is|will)|^(?:watch|listen|read|sign up|subscribe)'
-);
+/** A picture's caption, or a model's own preamble. */
+const ASIDE = /\((?:pictured|inset)\b|\bhere (?:is|are) (?:the|a)\b/i;
 const DANGLING_OPENER =
   /^(?:He|She|They|His|Her|Their|Its|It(?! (?:is|was) (?:not |un)?(?:clear|known))|Th(?:is|at)(?! (?:year|month|week))|These|Those(?! (?:who|under|over|aged|with)\b)|Such|But|And|However|Yet|Instead|Also)\b(?! \p{Lu}\p{Ll}+ (?:said|has|was))/u;
-const REFERS_BACK =
-  /^The (?:incident|move|announcement|comments?|remarks?|decision|ruling|statement|case|event|change|deal|plan|report|company|group|pair)\b(?! (?:of|by|to|on|for|that|who|which|against|between|accused)\b)(?!,? \p{Lu})/u;
 const PERSONAL =
   /\b(?:(?:we|our|ours|us|you|your|me|my)\b(?![.-]\w)|^(?:We|Our|You|Your|My|Let)\b)|(?:^|\b(?:\p{Ll}+|Later|Then|When),? )I(?:['’]| \p{Ll})/u;
 const SPECULATION =
   /\b(?:(?<!(?:ways|how|so|if|whether|before) \w+ )could(?! not|n['’]t)|might|may(?! not)|(?<!more |less |as )(?:un)?likely|almost certainly|perhaps|probably|possibly|seem(?:s|ed|ingly)?|(?<!(?:how|whether|if|who|what) (?:\S+ ){0,4})should|ought|remains to be seen|time will tell|rais(?:es|ing) (?:\w+ )?(?:questions|fears|concerns|doubts))\b/;
+/** A stated limit, such as the longest sentence that a law allows, is a fact and no guess. */
+const STATED_LIMIT = /\b(?:could|may) (?:\S+ ){1,3}(?:up to|as (?:much|many|long) as|a maximum)\b/;
 
 export function readsAsOpinion(text: string): boolean {
   return judgementScore(text) >= 1;
 }
 
-/** Whether a sentence opens with something that an earlier line has to name, as "The move" does. */
-export function refersBack(text: string): boolean {
-  return REFERS_BACK.test(text) || DANGLING_OPENER.test(text);
+/** Whether a fact can be read with no line above it. "The probe was built…" leaves open which. */
+export function standsAlone(text: string): boolean {
+  return !DANGLING_OPENER.test(text) && !/^The \p{Ll}/u.test(text);
 }
 
 /** The fact that takes the place of a failed headline: the first that can be read with nothing above it. */
 export function leadingFact<Fact extends { text: string }>(facts: Fact[]): Fact | undefined {
-  return facts.find(({ text }) => !refersBack(text));
+  return facts.find(({ text }) => standsAlone(text));
 }
 
-/** Why a sentence cannot stand as a neutral fact, whatever its sources say. */
-export function wordingFault(text: string): string | null {
+/** Why a text cannot be a line of a story in this form, whatever its sources say. */
+export function lineFault(text: string): string | null {
   if (text.length > MAX_LENGTH) return 'This is too long. Give one fact in one short sentence.';
   const sentence = readSentence(text);
   const unquoted = withoutQuotations(text);
 
-  if (isInstruction(text) || MARKUP.test(text) || ABOUT_THE_TEXT.test(unquoted)) {
+  if (isInstruction(text) || MARKUP.test(text) || isBoilerplate(text) || ASIDE.test(unquoted)) {
     return 'This is not a fact about the event.';
   }
   if (
@@ -71,8 +67,15 @@ export function wordingFault(text: string): string | null {
   if (DANGLING_OPENER.test(text))
     return 'Start with the subject’s name, so that this can be read alone.';
   if (PERSONAL.test(unquoted)) return 'Write in the third person, and do not address the reader.';
-  if (readsAsOpinion(text)) return JUDGEMENT;
-  const guess = isAttributed(sentence) ? null : SPECULATION.exec(unquoted);
+  const day = findRelativeDay(text);
+  return day ? `"${day}" will soon be untrue. Give the weekday, or no day.` : null;
+}
+
+/** The same, and also its tone as far as lists of words can tell. */
+export function wordingFault(text: string): string | null {
+  const fault = lineFault(text) ?? (readsAsOpinion(text) ? JUDGEMENT : null);
+  if (fault || isAttributed(readSentence(text))) return fault;
+  const guess = SPECULATION.exec(withoutQuotations(text).replace(STATED_LIMIT, ''));
   return guess && `"${guess[0]}" is speculation unless you say who said it.`;
 }
 
@@ -82,17 +85,5 @@ export function headlineFault(text: string): string | null {
 
 /** Whether a publisher's title could stand as a headline of ours, word for word. */
 export function isPlainTitle(title: string): boolean {
-  return headlineFault(title) === null;
-}
-
-/** The rules for a fact or a headline, and then the model's judgement where there is one. */
-export async function judgeWording(
-  text: string,
-  kind: 'fact' | 'headline',
-  meaning?: MeaningCheck
-): Promise<string | null> {
-  const fault = kind === 'fact' ? wordingFault(text) : headlineFault(text);
-  if (fault) return fault;
-  if (kind === 'headline' && (await meaning?.isTeaser?.(text))) return TEASER;
-  return (await meaning?.isSlanted?.(text)) ? JUDGEMENT : null;
+  return title.length <= MAX_TITLE_LENGTH && headlineFault(title) === null;
 }

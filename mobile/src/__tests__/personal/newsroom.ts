@@ -47,9 +47,9 @@ export interface Call {
 export const faithfulAnswer = ({ assignments }: Call): string =>
   JSON.stringify({
     stories: assignments.flatMap(({ reports, maxStories }) =>
-      reports.slice(0, maxStories).map(({ title, text, idx }) => ({
-        headline: title,
-        facts: text.split(/(?<=\.) /).slice(0, 2),
+      reports.slice(0, maxStories).map(({ sentences, idx }) => ({
+        headline: Object.values(sentences)[0],
+        facts: Object.values(sentences).slice(1, 3),
         category: 'society',
         sourceIdx: [idx],
       }))

@@ -1,0 +1,69 @@
+import { isTitleCase } from './text/names.ts';
+import { newestFirst, readReport } from './readReport.ts';
+import { contentTerms, coverage } from './text/terms.ts';
+import { isPlainTitle } from './wording/wording.ts';
+import { foldedWords } from '../filtering/phrases.ts';
+
+import type { Source } from '../contract/story.ts';
+import type { Card, Line, Report } from './types.ts';
+
+/** The headline, then the facts. */
+export function linesOf({ headline, headlineEvidence, facts, evidence }: Card): Line[] {
+  return [
+    { text: headline, evidence: headlineEvidence },
+    ...facts.map((text, at) => ({ text, evidence: evidence[at] ?? [] })),
+  ];
+}
+
+export function toCard(headline: Line, facts: Line[]): Card {
+  return {
+    headline: headline.text,
+    headlineEvidence: headline.evidence,
+    facts: facts.map(({ text }) => text),
+    evidence: facts.map(({ evidence }) => evidence),
+  };
+}
+
+/** Whether two lines differ at most in case and punctuation. */
+export const isSameLine = (a: string, b: string): boolean =>
+  foldedWords(a).join() === foldedWords(b).join();
+
+export const quotedIn = (lines: Line[], reports: Report[]): Report[] =>
+  reports.filter((report) =>
+    lines.some(({ evidence }) => evidence.some(({ url }) => url === report.url))
+  );
+
+export function toSource({ publisher, title, url, publishedAt, newsroom }: Report): Source {
+  return {
+    publisher,
+    title,
+    url,
+    publishedAt,
+    ...(newsroom && newsroom !== publisher && { newsroom }),
+    ...(isPlainTitle(title) && { isPlain: true }),
+  };
+}
+
+/** An article can report more than its title does, so a title must share this much with the story. */
+const SAME_TOPIC_SHARE = 0.3;
+const TITLE_CASE_PENALTY = 0.2;
+
+/** The sources' plain titles that could take the place of a failed headline, best first. */
+export function plainTitles(failed: string, facts: Line[], reports: Report[]): Line[] {
+  const wanted = new Set(contentTerms(failed));
+  const told = new Set([...wanted, ...facts.flatMap(({ text }) => contentTerms(text))]);
+  return [...reports]
+    .sort(newestFirst)
+    .flatMap((report) => readReport(report).title ?? [])
+    .filter(({ text, terms }) => coverage(terms, told) >= SAME_TOPIC_SHARE && isPlainTitle(text))
+    .filter(({ text }) => !facts.some((fact) => isSameLine(fact.text, text)))
+    .map((title) => ({
+      title,
+      fit:
+        coverage(wanted, title.terms) +
+        coverage(title.terms, told) -
+        (isTitleCase(title.tokens) ? TITLE_CASE_PENALTY : 0),
+    }))
+    .sort((a, b) => b.fit - a.fit)
+    .map(({ title: { text, report } }) => ({ text, evidence: [{ url: report.url, quote: text }] }));
+}
