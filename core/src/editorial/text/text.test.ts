@@ -1,8 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import * as fc from 'fast-check';
+
+import { withWeekdays } from './days.ts';
 import { findNames } from './names.ts';
 import { splitSentences } from './sentences.ts';
+import { shorten } from './shorten.ts';
 import { contentTerms } from './terms.ts';
 
 test('sentences end at full stops and line ends, not at abbreviations', () => {
@@ -44,4 +48,22 @@ test('sentences end where stripped markup has disturbed the spacing', () => {
     splitSentences('The dam opened . visitors came.They paid at Tarn.Com today The fee is £2.'),
     ['The dam opened .', 'visitors came.', 'They paid at Tarn.Com today', 'The fee is £2.']
   );
+});
+
+test('a shortened text fits, is valid and opens the original', () => {
+  assert.equal(shorten('The dam opened today', 16), 'The dam opened…');
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme' }), fc.integer({ min: 1, max: 12 }), (text, max) => {
+      const short = shorten(text, max);
+      return (
+        short.length <= max && short.isWellFormed() && text.startsWith(short.replace(/…$/, ''))
+      );
+    }),
+    { seed: 5 }
+  );
+});
+
+test('tomorrow is the next day when the clocks change', () => {
+  const dateline = { publishedAt: '2026-03-28T23:30:00Z', timeZone: 'Europe/London' };
+  assert.equal(withWeekdays('It opens tomorrow.', dateline), 'It opens tomorrow [Sunday].');
 });
