@@ -3,6 +3,7 @@ import { Argument, InvalidArgumentError, program } from 'commander';
 
 import { alertRace } from './alertRace.ts';
 import { databaseRestart } from './databaseRestart.ts';
+import { frozenWorker } from './frozenWorker.ts';
 import { killedWorkers } from './killedWorkers.ts';
 import { misbehavingFeeds } from './misbehavingFeeds.ts';
 import { privacy } from './privacy.ts';
@@ -12,6 +13,7 @@ import type { Finding, Scenario } from './scenario.ts';
 
 const SCENARIOS: Record<string, Scenario> = {
   kills: killedWorkers,
+  frozen: frozenWorker,
   database: databaseRestart,
   feeds: misbehavingFeeds,
   alerts: alertRace,

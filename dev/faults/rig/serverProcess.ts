@@ -20,6 +20,7 @@ export interface ServerProcess {
   jobsRunning: Set<string>;
   isAlive(): boolean;
   peakMegabytes(): Promise<number>;
+  signal(name: NodeJS.Signals): void;
   /** As `kill -9`. */
   kill(): Promise<unknown>;
 }
@@ -58,6 +59,7 @@ export function spawnServer(env: Environment): ServerProcess {
       const [usage] = (await once(child, 'message')) as [NodeJS.ResourceUsage];
       return Math.round(usage.maxRSS / 1024);
     },
+    signal: (name) => void child.kill(name),
     kill() {
       child.kill('SIGKILL');
       return closed;

@@ -20,9 +20,14 @@ export interface Job {
   isWaiting?(context: Context): Promise<boolean>;
   /** Whether work is left, even if it is not due because a model is away. */
   isUnfinished?(context: Context): Promise<boolean>;
+  /** `context.signal` aborts at shutdown, and when the job may have passed to another worker. */
   run(context: Context): Promise<void>;
+  /** Judged from the tables alone, so that an API process sees them when no worker runs. */
   problems?(context: Context): Promise<Problem[]>;
-  /** Deletes what this step stored and no longer needs. Called hourly. */
+  /**
+   * Deletes what this step stored and no longer needs. Called hourly, with a `context.now()` that is
+   * safe to delete by and may lag behind the real time.
+   */
   removeExpired?(context: Context): Promise<void>;
 }
 
