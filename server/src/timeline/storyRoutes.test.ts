@@ -10,7 +10,7 @@ import { catalogCovering, createTestDevice } from '@evenbrief/dev/testing/testDe
 import { eq } from 'drizzle-orm';
 
 import { createApi } from '../createApi.ts';
-import { removeExpired } from '../retention.ts';
+import { deleteIdleProfiles } from '../storage/profiles.ts';
 import { profiles } from '../storage/schema/profiles.ts';
 import { stories } from '../storage/schema/stories.ts';
 
@@ -121,7 +121,7 @@ test('a profile holds no identifier, and goes after 180 days without a visit', a
   context.setTime('2027-06-01T00:00:00Z');
   await page(active);
   context.setTime('2027-09-07T00:00:00Z');
-  await removeExpired(context);
+  await deleteIdleProfiles(context.db, context.now());
   assert.deepEqual(await context.db.select({ country: profiles.country }).from(profiles), [
     { country: 'US' },
   ]);
