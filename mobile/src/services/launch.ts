@@ -16,6 +16,7 @@ import { currentDay } from '@/utils/days';
 import { watchConnection } from './network';
 import { startPersonalFeeds } from './personal';
 import { startProfileSync } from './profileSync';
+import { followPublisherRenames } from './publisherRenames';
 import { queryClient } from './queryClient';
 import { healthQuery, publishersQuery } from './serverStatus';
 import { reloadAllDays } from './timeline';
@@ -66,7 +67,7 @@ export function startUpkeep(): () => void {
     () => {
       askForToday();
       void restoreTimeline();
-      running.push(startProfileSync(), startPersonalFeeds());
+      running.push(followPublisherRenames(), startProfileSync(), startPersonalFeeds());
     },
     { timeout: 2 * SECOND_MS }
   );

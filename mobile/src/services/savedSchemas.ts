@@ -5,7 +5,12 @@ import { muteSchema, profileSchema } from '@evenbrief/core/contract/profile';
 import { storiesPageSchema, storySchema } from '@evenbrief/core/contract/story';
 import { z } from 'zod';
 
-export const savedMuteSchema = muteSchema.extend({ id: z.string(), addedAt: timestampSchema });
+export const savedMuteSchema = muteSchema.extend({
+  id: z.string(),
+  addedAt: timestampSchema,
+  /** What a muted publisher was called before. Saved stories and briefs may still say so. */
+  formerNames: z.array(z.string()).optional(),
+});
 
 export const preferencesSchema = profileSchema.omit({ topics: true }).extend({
   deviceId: z.guid(),

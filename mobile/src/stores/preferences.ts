@@ -43,8 +43,15 @@ export function updatePreferences(
   usePreferences.setState(changes);
 }
 
-export function isSameMute(a: MuteRule, b: MuteRule): boolean {
-  return a.kind === b.kind && foldText(a.value) === foldText(b.value);
+type NamedMute = MuteRule & Pick<Mute, 'formerNames'>;
+
+const underEveryName = ({ kind, value, formerNames = [] }: NamedMute): MuteRule[] =>
+  [value, ...formerNames].map((name) => ({ kind, value: name }));
+
+export function isSameMute(saved: NamedMute, rule: MuteRule): boolean {
+  return underEveryName(saved).some(
+    ({ kind, value }) => kind === rule.kind && foldText(value) === foldText(rule.value)
+  );
 }
 
 export type MuteOutcome = 'added' | 'duplicate' | 'limit' | 'invalid';
@@ -77,7 +84,7 @@ const filters = new WeakMap<Mute[], MuteFilter>();
 /** The same object until the mutes change. */
 export function currentMuteFilter(): MuteFilter {
   const { mutes } = usePreferences.getState();
-  const filter = filters.get(mutes) ?? createMuteFilter(mutes);
+  const filter = filters.get(mutes) ?? createMuteFilter(mutes.flatMap(underEveryName));
   filters.set(mutes, filter);
   return filter;
 }
