@@ -62,6 +62,8 @@ export function readDevSettings(env: Environment): DevSettings {
       env.MEDIA_DIR?.trim() || resolve(import.meta.dirname, '../../data/dev', digest(database)),
     LOG_LEVEL: env.LOG_LEVEL?.trim() || 'warn',
     FEED_PRIVATE_HOSTS: [env.FEED_PRIVATE_HOSTS, ...LOOPBACK_HOSTS].join(),
+    no_proxy: undefined,
+    NO_PROXY: [env.no_proxy, env.NO_PROXY, ...LOOPBACK_HOSTS].join(),
   });
   const besideApi = server.PORT + STAND_IN_PORT_OFFSET;
   const defaultPort = server.PORT === 0 || besideApi > HIGHEST_PORT ? 0 : besideApi;

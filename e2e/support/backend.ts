@@ -6,6 +6,7 @@ import { createThrowawayDatabase } from '@evenbrief/dev/server/databases';
 import { startDevServer } from '@evenbrief/dev/server/startDevServer';
 import { insertStory } from '@evenbrief/dev/testing/insertStory';
 import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
+import { catalogEntries } from '@evenbrief/server/storage/schema/publishers';
 
 import type { Story } from '@evenbrief/core/contract/story';
 import type { Database } from '@evenbrief/server/storage/database';
@@ -44,6 +45,8 @@ export async function startBackend({ env, ...services }: BackendOptions): Promis
   await fetch(`${devServer.apiUrl}/cities?q=a`);
 
   const { db } = devServer.server.context;
+  // An API without a worker stands in for a healthy server, so no feed may count as overdue.
+  if (env?.ROLE === 'api') await db.delete(catalogEntries);
   const running = started.move();
   return {
     ...devServer,

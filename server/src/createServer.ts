@@ -1,4 +1,5 @@
 import { createApi } from './createApi.ts';
+import { followCatalog } from './feeds/followCatalog.ts';
 import { listen } from './http/listen.ts';
 import { createMetricsServer } from './http/metrics.ts';
 import { startWorker } from './jobs/worker.ts';
@@ -26,10 +27,11 @@ export async function createServer(services: Services): Promise<RunningServer> {
   started.defer(storage.close);
   const shutdown = new AbortController();
   const context: Context = { ...services, db: storage.db, signal: shutdown.signal };
+  await followCatalog(context);
 
   let port: number | undefined;
   if (settings.ROLE !== 'worker') {
-    const api = await createApi(context);
+    const api = await createApi({ ...context, db: storage.requestDb });
     started.defer(() => api.close());
     port = await listen(api, settings.HOST, settings.PORT, 'PORT');
   }

@@ -23,6 +23,10 @@ const list = z
   .string()
   .transform((value) => value.toLowerCase().match(/[^\s,]+/g) ?? ([] as string[]));
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http(s) address' });
+const proxyAddress = z
+  .string()
+  .overwrite((value) => (value.includes('://') ? value : `http://${value}`))
+  .pipe(z.url({ protocol: /^(https?|socks5?)$/, error: 'must look like http://host:port' }));
 const isNetwork = (entry: string): boolean =>
   entry === 'loopback' ||
   (/[.:]/.test(entry) && (ipaddr.isValid(entry) || ipaddr.isValidCIDR(entry)));
@@ -47,6 +51,9 @@ const settingsSchema = z.object({
   FEED_POLL_SECONDS: wholeNumber(1, 86_400).default(300),
   FEED_PRIVATE_HOSTS: list.default([]),
   FEED_CONTACT_URL: webAddress.optional(),
+  HTTPS_PROXY: proxyAddress.optional(),
+  HTTP_PROXY: proxyAddress.optional(),
+  NO_PROXY: z.string().optional(),
   MODEL_URL: webAddress.optional(),
   MODEL_NAME: z.string().optional(),
   MODEL_KEY: z.string().optional(),
@@ -59,7 +66,8 @@ export type Settings = z.infer<typeof settingsSchema>;
 /** A blank variable counts as unset. Messages never repeat a value, which could be a secret. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.entries(environment).map(([name, value]) => [
-    name,
+    // By custom, these are read in lower case too.
+    /^(https?|no)_proxy$/.test(name) && value ? name.toUpperCase() : name,
     value?.trim() || undefined,
   ]);
   const result = settingsSchema.safeParse(Object.fromEntries(given));

@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { tidyText } from '@evenbrief/core/contract/fields';
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { ownershipSchema } from '@evenbrief/core/contract/status';
@@ -7,11 +5,9 @@ import { foldText } from '@evenbrief/core/filtering/phrases';
 import JSON5 from 'json5';
 import { z } from 'zod';
 
-import { decodeText } from '../http/decodeText.ts';
 import { webAddress } from '../http/links.ts';
-import { SetupError } from '../setupError.ts';
+import { formatOf, readText, refusal } from './catalogFile.ts';
 
-const MAX_MISTAKES_SHOWN = 20;
 const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 
 const text = z
@@ -45,7 +41,7 @@ const feedSchema = z.object(
   'must be an object with a url and a reach'
 );
 
-const publisherSchema = z.object(
+export const publisherSchema = z.object(
   {
     // A publisher mute holds the name.
     name: text
@@ -62,6 +58,8 @@ const publisherSchema = z.object(
     ownership: optional(text.toLowerCase())
       .pipe(z.enum(ownershipSchema.options, 'must be state or public').optional())
       .optional(),
+    /** Needed only when a publisher's name and all of its addresses change at once. */
+    formerly: z.array(text, 'must be a list of names').optional(),
     commentary: feedSchema.shape.commentary,
     feeds: z.array(feedSchema, 'must be a list of feeds'),
   },
@@ -107,21 +105,38 @@ function mergeNamesakes(catalog: Catalog): Catalog {
       ...publisher.feeds.map((feed) => (commentary ? { ...feed, commentary } : feed))
     );
     if (publisher.ownership) merged.ownership ??= publisher.ownership;
+    if (publisher.formerly)
+      merged.formerly = [...new Set([...(merged.formerly ?? []), ...publisher.formerly])];
     byName.set(key, merged);
   }
   return [...byName.values()];
 }
 
+/** One entry for each publisher that has a feed, and each address once. */
+export function tidyCatalog(catalog: Catalog): Catalog {
+  const seen = new Set<string>();
+  const isFirst = ({ url }: CatalogFeed): boolean => !seen.has(url) && !!seen.add(url);
+  const distinct = catalog.map((publisher) => ({
+    ...publisher,
+    feeds: publisher.feeds.filter(isFirst),
+  }));
+  return mergeNamesakes(distinct).filter(({ feeds }) => feeds.length > 0);
+}
+
+export const catalogAsJson = (catalog: Catalog): string => JSON.stringify(catalog, null, 2);
+
 /** Throws a `SetupError` with one line for each mistake. */
 export async function loadCatalog(file: string): Promise<Catalog> {
-  const refuse = (...mistakes: string[]): SetupError =>
-    new SetupError(mistakes.map((mistake) => `CATALOG_FILE ${file}: ${mistake}`).join('\n'));
+  const fileName = `CATALOG_FILE ${file}`;
+  const refuse = (mistake: string): Error => refusal(fileName, [mistake]);
 
-  const source = decodeText(
-    await readFile(file).catch(({ code }: NodeJS.ErrnoException) => {
-      throw refuse(code === 'ENOENT' ? 'there is no such file' : `cannot be read (${code})`);
-    })
-  );
+  const source = await readText(file, fileName);
+  const format = formatOf(source);
+  if (format === 'OPML' || format === 'CSV' || format === 'a workbook') {
+    throw refuse(
+      `is ${format}, and a catalogue is JSON. Make one from OPML or CSV with "npm run --silent admin -- feeds import <file>"`
+    );
+  }
   if (source.includes('\uFFFD')) throw refuse('has undecodable characters. Save it as UTF-8');
   let json: unknown;
   try {
@@ -132,9 +147,10 @@ export async function loadCatalog(file: string): Promise<Catalog> {
 
   const { data, error } = catalogSchema.safeParse(json);
   if (data) return mergeNamesakes(data);
-  const mistakes = error.issues.map((issue) => describeMistake(json, issue));
-  const more = mistakes.splice(MAX_MISTAKES_SHOWN).length;
-  throw refuse(...mistakes, ...(more ? [`and ${more} more`] : []));
+  throw refusal(
+    fileName,
+    error.issues.map((issue) => describeMistake(json, issue))
+  );
 }
 
 /** Every feed once. An address that is listed twice keeps its first entry. */

@@ -1,26 +1,25 @@
-import { resolve } from 'node:path';
+import { writeFile } from 'node:fs/promises';
 
-import { catalogFeeds, loadCatalog } from '../catalog/catalog.ts';
+import { catalogAsJson, catalogFeeds, loadCatalog } from '../catalog/catalog.ts';
 import { articleKind } from '../feeds/articles/kind.ts';
-import { isSilent, readFeedHealth, summariseProblems } from '../feeds/feedHealth.ts';
-import { createTurns } from '../feeds/fetching/turns.ts';
+import { checkCatalog, mendCatalog } from '../feeds/checkCatalog.ts';
+import { readFeedHealth } from '../feeds/feedHealth.ts';
 import { inspectFeed } from '../feeds/inspectFeed.ts';
-import { readSettings } from '../settings.ts';
+import { SetupError } from '../setupError.ts';
 import { withAdminContext } from './adminContext.ts';
+import { addCatalogCommands } from './catalogCommands.ts';
+import { settingsWithoutDatabase, typedPath } from './commandLine.ts';
 
-import type { PublisherFeed } from '../catalog/catalog.ts';
-import type { FeedHealth } from '../feeds/feedHealth.ts';
+import type { Catalog } from '../catalog/catalog.ts';
+import type { FeedCheck } from '../feeds/checkCatalog.ts';
 import type { Inspection } from '../feeds/inspectFeed.ts';
-import type { Settings } from '../settings.ts';
 import type { Command } from 'commander';
 
 interface Options {
   json?: boolean;
   all?: boolean;
+  write?: string;
 }
-
-const settingsWithoutDatabase = (): Settings =>
-  readSettings({ ...process.env, DATABASE_URL: 'postgres://' });
 
 function previewAsJson(inspection: Inspection): string {
   if (inspection.error !== undefined)
@@ -48,15 +47,14 @@ function previewAsText(input: string, inspection: Inspection): string {
 async function preview(inputs: string[], { json }: Options): Promise<void> {
   const settings = settingsWithoutDatabase();
   for (const input of inputs) {
-    // npm runs scripts from the project's root, wherever the command was typed.
-    const source = URL.canParse(input) ? input : resolve(process.env.INIT_CWD ?? '', input);
+    const source = URL.canParse(input) ? input : typedPath(input);
     const inspection = await inspectFeed(source, settings);
     console.log(json ? previewAsJson(inspection) : previewAsText(input, inspection));
     if (inspection.error) process.exitCode = 1;
   }
 }
 
-function describeHealth(feed: FeedHealth): string {
+function describeHealth(feed: FeedCheck): string {
   const details = [
     feed.lastError &&
       `${feed.lastError}${feed.failures ? ` (failures in a row: ${feed.failures})` : ''}`,
@@ -64,6 +62,7 @@ function describeHealth(feed: FeedHealth): string {
       `last success: ${feed.lastSuccessAt?.toISOString() ?? 'never'}`,
     feed.status === 'silent' && `newest item: ${feed.newestItemAt?.toISOString() ?? 'none'}`,
     feed.status === 'failing' && feed.nextPollAt && `next try: ${feed.nextPollAt.toISOString()}`,
+    feed.dead && `dead: ${feed.dead}`,
     feed.movedTo && `moved to ${feed.movedTo}`,
     feed.itemProblems,
   ];
@@ -72,7 +71,7 @@ function describeHealth(feed: FeedHealth): string {
   );
 }
 
-function printHealth(feeds: FeedHealth[], { json, all }: Options): void {
+function printHealth(feeds: FeedCheck[], { json, all }: Options): void {
   if (json) {
     for (const feed of feeds) console.log(JSON.stringify(feed));
     return;
@@ -91,37 +90,38 @@ function printHealth(feeds: FeedHealth[], { json, all }: Options): void {
   );
 }
 
-async function checkFeed(
-  { publisher, url }: PublisherFeed,
-  settings: Settings
-): Promise<FeedHealth> {
-  const inspection = await inspectFeed(url, settings);
-  if (inspection.error !== undefined)
-    return { publisher, url, status: 'failing', lastError: inspection.error };
-  const now = new Date();
-  const dates = inspection.items
-    .filter((item) => item.url)
-    .map((item) => Number(item.publishedAt ?? now));
-  const newestItemAt = dates.length > 0 ? new Date(Math.max(...dates)) : null;
-  return {
-    publisher,
-    url,
-    status: isSilent(newestItemAt, now) ? 'silent' : 'ok',
-    newestItemAt,
-    movedTo: inspection.movedTo,
-    itemProblems: summariseProblems(inspection.problems),
-  };
+async function writeMended(path: string, catalog: Catalog, checks: FeedCheck[]): Promise<void> {
+  if (checks.every(({ status }) => status === 'failing')) {
+    throw new SetupError(
+      'No feed answered, so nothing was written. Check the network and any proxy.'
+    );
+  }
+  const mended = mendCatalog(catalog, checks);
+  await writeFile(path, `${catalogAsJson(mended)}\n`).catch(({ code }: NodeJS.ErrnoException) => {
+    throw new SetupError(`Cannot write ${path} (${code}).`);
+  });
+  const dead = checks.filter((feed) => feed.dead).length;
+  const moved = checks.filter((feed) => feed.movedTo && !feed.dead).length;
+  const failing = checks.filter((feed) => feed.status === 'failing' && !feed.dead).length;
+  // Not on standard output, which may be lines of JSON.
+  console.error(
+    `Wrote ${catalogFeeds(mended).length} feeds to ${path}: ${dead} dead left out, ${moved} moved followed, ${failing} failing kept since they may recover.`
+  );
 }
 
 async function check(options: Options): Promise<void> {
   const settings = settingsWithoutDatabase();
-  const feeds = catalogFeeds(await loadCatalog(settings.CATALOG_FILE));
-  const turns = createTurns('healthy');
-  const results = await Promise.all(
-    feeds.map((feed) => turns.take(feed.url, () => checkFeed(feed, settings)))
-  );
-  printHealth(results, options);
-  if (results.some(({ status }) => status === 'failing')) process.exitCode = 1;
+  const path = options.write && typedPath(options.write);
+  if (path === settings.CATALOG_FILE) {
+    throw new SetupError(
+      '--write names the catalogue itself, whose comments and extra fields would be lost. Name another file.'
+    );
+  }
+  const catalog = await loadCatalog(settings.CATALOG_FILE);
+  const checks = await checkCatalog(catalog, settings);
+  printHealth(checks, options);
+  if (path) await writeMended(path, catalog, checks);
+  if (checks.some(({ status }) => status === 'failing')) process.exitCode = 1;
 }
 
 export function addFeedCommands(program: Command): void {
@@ -143,5 +143,8 @@ export function addFeedCommands(program: Command): void {
     (options: Options) =>
       withAdminContext(async (context) => printHealth(await readFeedHealth(context), options))
   );
-  report('check', 'fetch every feed of the catalogue once (needs no database)').action(check);
+  report('check', 'fetch every feed of the catalogue once (needs no database)')
+    .option('--write <file>', 'write a catalogue without dead feeds, and with moved ones followed')
+    .action(check);
+  addCatalogCommands(feeds);
 }

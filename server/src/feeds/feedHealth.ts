@@ -1,16 +1,18 @@
 import { DAY_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
-import { max } from 'drizzle-orm';
+import { lte, max } from 'drizzle-orm';
 
 import { catalogFeeds } from '../catalog/catalog.ts';
+import { isAnyOf } from '../storage/isAnyOf.ts';
 import { feeds } from '../storage/schema/feeds.ts';
+import { catalogEntries } from '../storage/schema/publishers.ts';
+import { CLOCK_SKEW_MS, isInFuture } from './schedule.ts';
 
 import type { Problem } from '../jobs/job.ts';
 import type { Context } from '../services.ts';
-import type { Database } from '../storage/database.ts';
 import type { FeedState } from '../storage/schema/feeds.ts';
 
 const SILENT_DAYS = 3;
-/** A feed this long past its turn shows that no worker is polling. */
+/** A feed this long past its turn shows that polling has stopped or cannot keep up. */
 const OVERDUE_MS = 10 * MINUTE_MS;
 
 type FeedStatus = 'ok' | 'failing' | 'silent' | 'untried';
@@ -24,8 +26,11 @@ export interface FeedHealth extends Partial<Omit<FeedState, 'id' | 'version'>> {
 type HealthContext = Pick<Context, 'db' | 'catalog' | 'now'>;
 
 /** When a feed last answered, with or without news. It stands still during an outage. */
-export async function lastIngestAt(db: Database): Promise<Date | null> {
-  const [latest] = await db.select({ at: max(feeds.lastSuccessAt) }).from(feeds);
+export async function lastIngestAt({ db, now }: Pick<Context, 'db' | 'now'>): Promise<Date | null> {
+  const [latest] = await db
+    .select({ at: max(feeds.lastSuccessAt) })
+    .from(feeds)
+    .where(lte(feeds.lastSuccessAt, new Date(now().getTime() + CLOCK_SKEW_MS)));
   return latest?.at ?? null;
 }
 
@@ -50,19 +55,31 @@ export async function readFeedHealth({ db, catalog, now }: HealthContext): Promi
   });
 }
 
+async function isPollingBehind({ db, now }: HealthContext, health: FeedHealth[]): Promise<boolean> {
+  const untried = health.filter(({ status }) => status === 'untried').map(({ url }) => url);
+  const entries =
+    untried.length > 0
+      ? await db.select().from(catalogEntries).where(isAnyOf(catalogEntries.url, untried))
+      : [];
+  const addedAt = new Map(entries.map((entry) => [entry.url, entry.addedAt]));
+  const isLongAgo = (moment: Date | undefined): boolean =>
+    !!moment && now().getTime() - moment.getTime() > OVERDUE_MS;
+
+  const overdue = health.filter(
+    ({ url, lastTriedAt, nextPollAt = addedAt.get(url) }) =>
+      isLongAgo(nextPollAt) || isInFuture(lastTriedAt, now())
+  );
+  const hasStopped = health.every(({ lastTriedAt }) => !lastTriedAt || isLongAgo(lastTriedAt));
+  return overdue.length > (hasStopped ? 0 : health.length / 2);
+}
+
 /** These are public, so they give counts and leave addresses to `feeds health`. */
 export async function feedProblems(context: HealthContext): Promise<Problem[]> {
   const health = await readFeedHealth(context);
   const now = context.now().getTime();
   const problems: Problem[] = [];
 
-  const tried = health.flatMap(({ lastTriedAt, nextPollAt }) =>
-    lastTriedAt && nextPollAt ? [{ at: lastTriedAt.getTime(), next: nextPollAt.getTime() }] : []
-  );
-  if (
-    tried.some(({ next }) => now - next > OVERDUE_MS) &&
-    tried.every(({ at }) => now - at > OVERDUE_MS)
-  ) {
+  if (await isPollingBehind(context, health)) {
     const message = 'Feeds are overdue. Check that a worker is running.';
     problems.push({ code: 'feeds_not_polled', message, delaysStories: true });
   }

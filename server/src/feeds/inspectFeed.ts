@@ -14,7 +14,8 @@ const FILE_ERRORS: Record<string, string> = {
 };
 
 export type Inspection =
-  (Pick<Feed, 'items' | 'problems'> & { movedTo?: string; error?: undefined }) | { error: string };
+  | (Pick<Feed, 'items' | 'problems'> & { movedTo?: string; error?: undefined })
+  | { error: string; isGone: boolean };
 
 async function readFeedFile(path: string): Promise<Feed> {
   using held = holdBytes();
@@ -33,7 +34,7 @@ export async function inspectFeed(input: string, settings: FetchSettings): Promi
     const movedTo = permanentUrl === input ? undefined : permanentUrl;
     return { items: [], problems: [], ...feed, movedTo };
   } catch (error) {
-    if (error instanceof FeedError) return { error: error.message };
+    if (error instanceof FeedError) return { error: error.message, isGone: error.isGone };
     throw error;
   }
 }

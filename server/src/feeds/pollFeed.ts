@@ -6,12 +6,13 @@ import pg from 'pg';
 import { Counter } from 'prom-client';
 
 import { isDatabaseUnavailable } from '../storage/database.ts';
+import { loadPublisherNames } from '../storage/publisherNames.ts';
 import { feeds } from '../storage/schema/feeds.ts';
 import { storeItems } from './articles/storeItems.ts';
 import { FeedError } from './feedError.ts';
 import { summariseProblems } from './feedHealth.ts';
 import { fetchFeed } from './fetching/fetchFeed.ts';
-import { waitAfterFailure, waitAfterSuccess } from './schedule.ts';
+import { isInFuture, waitAfterFailure, waitAfterSuccess } from './schedule.ts';
 
 import type { PublisherFeed } from '../catalog/catalog.ts';
 import type { Context } from '../services.ts';
@@ -87,9 +88,16 @@ async function saveNewVersion(
   const itemProblems = summariseProblems(problems);
   const added = await context.db.transaction(async (transaction) => {
     const state = await saveState(transaction, feed.url, { lastTriedAt: now, nextPollAt: now });
-    const stored = await storeItems(transaction, { ...feed, id: state.id }, items, now);
-    let { newestItemAt } = state;
-    let lastNewItemAt = state.lastNewItemAt ?? now;
+    const formerNames = (await loadPublisherNames(transaction)).former(feed.publisher);
+    const stored = await storeItems(
+      transaction,
+      { ...feed, id: state.id, formerNames },
+      items,
+      now
+    );
+    const notAfterNow = (moment: Date): Date => (moment < now ? moment : now);
+    let newestItemAt = state.newestItemAt && notAfterNow(state.newestItemAt);
+    let lastNewItemAt = notAfterNow(state.lastNewItemAt ?? now);
     for (const date of stored.newItemDates) {
       lastNewItemAt = now;
       if (!newestItemAt || date > newestItemAt) newestItemAt = date;
@@ -135,7 +143,9 @@ export async function pollFeed(
   try {
     signal.throwIfAborted();
     const address = state?.movedTo ?? feed.url;
-    const fetched = await fetchFeed(address, settings, { known: state?.version, signal });
+    // What was read on a fast clock may have been passed over as too old, so it is read again.
+    const known = isInFuture(state?.lastSuccessAt, context.now()) ? undefined : state?.version;
+    const fetched = await fetchFeed(address, settings, { known, signal });
     const content = fetched.feed;
     if (content) await twoAtATime(() => saveNewVersion(context, feed, fetched, content));
     else

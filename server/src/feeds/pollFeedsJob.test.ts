@@ -48,7 +48,7 @@ test('names itself, asks conditionally, and only when a feed is due', async () =
     Object.values(validators)
   );
   assert.doesNotMatch(headers['cache-control'] ?? '', /no-cache/);
-  assert.deepEqual(await lastIngestAt(context.db), context.now());
+  assert.deepEqual(await lastIngestAt(context), context.now());
 });
 
 test('waits as the publisher asks, within bounds', async () => {
@@ -116,7 +116,7 @@ test('a day of 403s is backed off and shown as an outage, and then heals by itse
   assert.partialDeepStrictEqual(await readFeedHealth(context), [
     { status: 'failing', lastError: 'answered 403 Forbidden', lastSuccessAt },
   ]);
-  assert.deepEqual(await lastIngestAt(context.db), lastSuccessAt);
+  assert.deepEqual(await lastIngestAt(context), lastSuccessAt);
   assert.deepEqual([await delayingProblems(), await storedArticles()], [['feeds_failing'], []]);
 
   server.serve('/rss', [FERRY_ITEM]);
@@ -132,7 +132,7 @@ test('rests after a round that took longer than the interval', async () => {
   addFeed('/slow', (request, response) => void setTimeout(answer(200), 1200, request, response));
   const everySecond = { ...context, settings: { ...context.settings, FEED_POLL_SECONDS: 1 } };
   await pollFeedsJob.run({ ...everySecond, now: () => new Date() });
-  context.setTime(Number(await lastIngestAt(context.db)));
+  context.setTime(Number(await lastIngestAt({ ...context, now: () => new Date() })));
   assert.equal(await pollFeedsJob.isDue(everySecond), false);
 });
 
@@ -169,4 +169,63 @@ test('the token in a feed’s address stays out of the log', async (t) => {
   await pollAfter(0);
   assert.match(logged.join(''), /\/rss.*a feed failed/);
   assert.doesNotMatch(logged.join(''), /wombat/);
+});
+
+test('polling goes on at once when a clock that was nine hours fast is corrected', async () => {
+  addFeed('/rss', [FERRY_ITEM]);
+  await pollAfter(9 * HOUR_MS);
+  context.setTime(Number(context.now()) - 9 * HOUR_MS);
+  assert.deepEqual(await delayingProblems(), ['feeds_not_polled']);
+
+  server.serve('/rss', [{ title: 'Bridge reopens', link: '/bridge' }]);
+  await pollAfter(0);
+  assert.equal((await storedArticles()).length, 2);
+  assert.deepEqual([await minutesToNextPoll(), await delayingProblems()], [[5], []]);
+  assert.deepEqual(await lastIngestAt(context), context.now());
+});
+
+test('items that looked too old on a clock a year fast are taken once it is corrected', async () => {
+  addFeed('/rss', [FERRY_ITEM]);
+  await pollAfter(365 * DAY_MS);
+  assert.deepEqual(await storedArticles(), []);
+  await pollAfter(-365 * DAY_MS);
+  assert.partialDeepStrictEqual(await storedArticles(), [{ title: FERRY_ITEM.title }]);
+});
+
+for (const [validator, condition] of [
+  ['ETag', 'if-none-match'],
+  ['Last-Modified', 'if-modified-since'],
+]) {
+  test(`new items arrive from a feed whose ${validator} never changes`, async () => {
+    const items = [FERRY_ITEM];
+    addFeed('/rss', (request, response) =>
+      response
+        .writeHead(request.headers[condition] ? 304 : 200, { [validator]: FERRY_ITEM.pubDate })
+        .end(rssDocument(items))
+    );
+    async function pollsUntilStored(title: string): Promise<number> {
+      items.push({ title, link: `/${items.length}` });
+      let polls = 0;
+      for (; polls < 30 && (await storedArticles()).length < items.length; polls++)
+        await pollAfter(HOUR_MS);
+      return polls;
+    }
+    await pollAfter(0);
+    assert.equal(await pollsUntilStored('Bridge reopens'), 12);
+    await pollAfter(HOUR_MS);
+    assert.equal(await pollsUntilStored('Pier closes'), 1, 'once caught, it is asked for whole');
+  });
+}
+
+test('an archive that is re-dated to now keeps the dates in its addresses', async () => {
+  const paths = ['2019/03/04/old', '2025/feb/10/recent', '2025/03/04/new'];
+  addFeed(
+    '/rss',
+    paths.map((path) => ({ title: path, link: `/${path}`, pubDate: FERRY_ITEM.pubDate }))
+  );
+  await pollAfter(0);
+  assert.deepEqual(
+    (await storedArticles()).map(({ publishedAt }) => publishedAt.toISOString()),
+    ['2025-02-10T00:00:00.000Z', '2025-03-04T09:30:00.000Z']
+  );
 });

@@ -10,7 +10,7 @@ import { feedProblems } from './feedHealth.ts';
 import { FEED_LIMITS } from './feedLimits.ts';
 import { createTurns } from './fetching/turns.ts';
 import { pollFeed } from './pollFeed.ts';
-import { LONGEST_WAIT_MS } from './schedule.ts';
+import { CLOCK_SKEW_MS, LONGEST_WAIT_MS } from './schedule.ts';
 
 import type { PublisherFeed } from '../catalog/catalog.ts';
 import type { Job } from '../jobs/job.ts';
@@ -21,12 +21,18 @@ const PAUSE_BETWEEN_ROUNDS_MS = SECOND_MS;
 const RETRY_LEASE_MS = (FEED_LIMITS.fetchSeconds + 5) * SECOND_MS;
 
 async function findDueFeeds({ db, catalog, now }: Context): Promise<PublisherFeed[]> {
-  // A time further off than any wait was set by a wrong clock.
-  const furthest = new Date(now().getTime() + 2 * LONGEST_WAIT_MS);
+  const fromNow = (ms: number): Date => new Date(now().getTime() + ms);
   const waiting = await db
     .select({ url: feeds.url })
     .from(feeds)
-    .where(and(gt(feeds.nextPollAt, now()), lte(feeds.nextPollAt, furthest)));
+    .where(
+      and(
+        gt(feeds.nextPollAt, now()),
+        // A wait that began in the future, or is longer than any can be, was set by a fast clock.
+        lte(feeds.lastTriedAt, fromNow(CLOCK_SKEW_MS)),
+        lte(feeds.nextPollAt, fromNow(2 * LONGEST_WAIT_MS))
+      )
+    );
   const waitingUrls = new Set(waiting.map(({ url }) => url));
   return catalogFeeds(catalog).filter(({ url }) => !waitingUrls.has(url));
 }

@@ -1,8 +1,10 @@
-import { DAY_MS } from '@evenbrief/core/contract/time';
+import { DAY_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
 
 import type { FeedError } from './feedError.ts';
 
 export const LONGEST_WAIT_MS = DAY_MS;
+/** A stored time further ahead than this was written while the clock was fast. */
+export const CLOCK_SKEW_MS = 5 * MINUTE_MS;
 
 // Waits are counted in polling intervals, so that one setting scales them all.
 const QUIET_INTERVALS = 6;
@@ -32,3 +34,6 @@ export function waitAfterFailure(
   const intervals = status === 410 ? GONE_INTERVALS : Math.min(2 ** failures, FAILING_INTERVALS);
   return Math.min(Math.max(intervals * intervalMs, retryAfterMs), LONGEST_WAIT_MS);
 }
+
+export const isInFuture = (moment: Date | null | undefined, now: Date): boolean =>
+  !!moment && moment.getTime() > now.getTime() + CLOCK_SKEW_MS;

@@ -4,6 +4,9 @@ import DataLoader from 'dataloader';
 import { coveredCountries } from '../catalog/catalog.ts';
 import { lastIngestAt } from '../feeds/feedHealth.ts';
 import { isIdle } from '../jobs/job.ts';
+import { retentionProblems } from '../jobs/retentionClock.ts';
+import { workerProblems } from '../jobs/workerProblems.ts';
+import { loadPublisherNames } from '../storage/publisherNames.ts';
 
 import type { Api } from '../http/route.ts';
 import type { Job } from '../jobs/job.ts';
@@ -14,22 +17,31 @@ const HEALTH_BATCH_MS = 50;
 
 async function readHealth(context: Context, jobs: Job[]): Promise<Health> {
   const idle = await isIdle(context, jobs);
-  const problems = (await Promise.all(jobs.map((job) => job.problems?.(context) ?? []))).flat();
+  const reports = await Promise.all([
+    workerProblems(context),
+    ...jobs.map((job) => job.problems?.(context) ?? []),
+    retentionProblems(context),
+  ]);
+  const problems = reports.flat();
   return {
     status: problems.some((problem) => problem.delaysStories) ? 'delayed' : 'ok',
-    lastIngestAt: (await lastIngestAt(context.db))?.toISOString() ?? null,
+    lastIngestAt: (await lastIngestAt(context))?.toISOString() ?? null,
     idle,
     problems,
   };
 }
 
 export function registerStatusRoutes(api: Api, context: Context, jobs: Job[]): void {
-  const covered: Publishers = {
-    publishers: context.catalog
-      .map(({ name, country, ownership }) => ({ name, country, ownership }))
-      .sort((a, b) => a.name.localeCompare(b.name)),
-    countries: coveredCountries(context.catalog),
-  };
+  const byName = context.catalog.toSorted((a, b) => a.name.localeCompare(b.name));
+  const countries = coveredCountries(context.catalog);
+  async function listPublishers(): Promise<Publishers> {
+    const names = await loadPublisherNames(context.db);
+    const publishers = byName.map(({ name, country, ownership }) => {
+      const formerNames = names.former(name);
+      return { name, country, ownership, ...(formerNames.length > 0 && { formerNames }) };
+    });
+    return { publishers, countries };
+  }
   api.get(
     '/publishers',
     {
@@ -38,7 +50,7 @@ export function registerStatusRoutes(api: Api, context: Context, jobs: Job[]): v
         response: { 200: publishersSchema },
       },
     },
-    () => covered
+    listPublishers
   );
 
   // Every phone asks at every refresh, so callers that arrive together share one reading.

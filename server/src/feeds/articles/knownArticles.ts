@@ -5,6 +5,7 @@ import { pageIdentity } from '../../http/links.ts';
 import { isAnyOf } from '../../storage/isAnyOf.ts';
 import { ARTICLE_COLUMNS, articles } from '../../storage/schema/articles.ts';
 import { listings } from '../../storage/schema/feeds.ts';
+import { allKeys } from './candidates.ts';
 
 import type { Database } from '../../storage/database.ts';
 import type { Article } from '../../storage/schema/articles.ts';
@@ -36,7 +37,7 @@ export async function loadKnownArticles(
   const hasKey = (name: keyof Candidate['keys']): SQL =>
     isAnyOf(
       listings[name],
-      candidates.map(({ keys }) => keys[name])
+      candidates.flatMap(allKeys).map((keys) => keys[name])
     );
   const listed = await db
     .select()
@@ -56,7 +57,8 @@ export async function loadKnownArticles(
   const byWording = Map.groupBy(listed, ({ wordingKey }) => wordingKey);
   byGuid.delete(null);
 
-  return ({ keys, article }) => {
+  return (candidate) => {
+    const { article } = candidate;
     // Feeds hand old guids to new articles, so under another address the words must agree too.
     const isSamePiece = ({ articleId }: Listing): boolean => {
       const earlier = byId.get(articleId);
@@ -65,11 +67,11 @@ export async function loadKnownArticles(
         pageIdentity(earlier.url) === pageIdentity(article.url) || sharesWords(earlier, article)
       );
     };
-    const found = [
+    const found = allKeys(candidate).flatMap((keys) => [
       ...(byPage.get(keys.pageKey) ?? []).filter(isSamePiece),
       ...(byWording.get(keys.wordingKey) ?? []),
       ...(byGuid.get(keys.guidKey) ?? []).filter(isSamePiece),
-    ];
+    ]);
     const match =
       byUrl.get(article.url) ?? found.map(({ articleId }) => byId.get(articleId)).find(Boolean);
     return match || found.length > 0 ? { article: match, listings: found } : undefined;

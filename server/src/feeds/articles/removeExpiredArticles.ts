@@ -5,6 +5,7 @@ import { and, inArray, isNull, lt, notInArray, sql } from 'drizzle-orm';
 import { catalogFeeds } from '../../catalog/catalog.ts';
 import { articles } from '../../storage/schema/articles.ts';
 import { feeds, listings } from '../../storage/schema/feeds.ts';
+import { catalogEntries } from '../../storage/schema/publishers.ts';
 import { lockArticles } from './storeItems.ts';
 
 import type { Context } from '../../services.ts';
@@ -29,7 +30,7 @@ export async function removeExpiredArticles({ db, catalog, now, signal }: Contex
 
   // Counted back from the feed's last new item, because an unchanged feed still lists everything.
   const longUnlisted = sql`${listings.lastListedAt} < (
-    select ${feeds.lastNewItemAt} - make_interval(days => ${LIMITS.serverDays})
+    select least(${feeds.lastNewItemAt}, ${now()}) - make_interval(days => ${LIMITS.serverDays})
     from ${feeds} where ${feeds.id} = ${listings.feedId})`;
   await db.delete(listings).where(and(isNull(listings.articleId), longUnlisted));
 
@@ -37,4 +38,13 @@ export async function removeExpiredArticles({ db, catalog, now, signal }: Contex
   await db
     .delete(feeds)
     .where(and(lt(feeds.lastTriedAt, cutoff), notInArray(feeds.url, catalogued)));
+  await db
+    .delete(catalogEntries)
+    .where(
+      and(
+        lt(catalogEntries.addedAt, cutoff),
+        notInArray(catalogEntries.url, catalogued),
+        notInArray(catalogEntries.url, db.select({ url: feeds.url }).from(feeds))
+      )
+    );
 }

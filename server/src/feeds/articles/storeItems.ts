@@ -6,21 +6,22 @@ import { bulkInsert } from '../../storage/bulkInsert.ts';
 import { articles } from '../../storage/schema/articles.ts';
 import { listings } from '../../storage/schema/feeds.ts';
 import { reviewEventsOf } from '../../stories/grouping/eventStore.ts';
-import { toCandidates } from './candidates.ts';
+import { isInFuture } from '../schedule.ts';
+import { allKeys, toCandidates } from './candidates.ts';
 import { loadKnownArticles } from './knownArticles.ts';
 import { mergeListing } from './mergeListing.ts';
 
-import type { PublisherFeed } from '../../catalog/catalog.ts';
 import type { Database } from '../../storage/database.ts';
 import type { Article } from '../../storage/schema/articles.ts';
 import type { Listing } from '../../storage/schema/feeds.ts';
 import type { FeedItem } from '../reading/readFeed.ts';
-import type { Candidate } from './candidates.ts';
+import type { Candidate, NamedFeed } from './candidates.ts';
 import type { Novelty } from './mergeListing.ts';
 
-function noveltyOf({ keys }: Candidate, earlier: Listing | undefined): Novelty {
+function noveltyOf(candidate: Candidate, earlier: Listing | undefined): Novelty {
   if (!earlier) return 'new-to-feed';
-  return earlier.wordingKey === keys.wordingKey ? 'unchanged' : 'edited';
+  const isSame = allKeys(candidate).some(({ wordingKey }) => wordingKey === earlier.wordingKey);
+  return isSame ? 'unchanged' : 'edited';
 }
 
 async function updateArticle(
@@ -77,7 +78,7 @@ export async function lockArticles(transaction: Database): Promise<void> {
  */
 export async function storeItems(
   transaction: Database,
-  feed: PublisherFeed & { id: number },
+  feed: NamedFeed & { id: number },
   items: FeedItem[],
   now: Date
 ): Promise<{ newItemDates: Date[]; articlesAdded: number }> {
@@ -92,7 +93,13 @@ export async function storeItems(
   const newItemDates: Date[] = [];
   for (const candidate of candidates) {
     const { keys, article } = candidate;
-    const match = findKnown(candidate);
+    const known = findKnown(candidate);
+    // A fast clock makes new items look too old to keep, and they are then listed with no article.
+    const wasPassedOver =
+      article.hasTrustedDate &&
+      !known?.article &&
+      known?.listings.every(({ lastListedAt }) => isInFuture(lastListedAt, now));
+    const match = wasPassedOver ? undefined : known;
     // How this feed last listed the item, perhaps under an address that it has since dropped.
     const [earlier] = (match?.listings ?? [])
       .filter(({ feedId }) => feedId === feed.id)

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 
 import { startBadFeeds } from '@evenbrief/dev/testing/badFeeds';
-import { startFeedServer } from '@evenbrief/dev/testing/feedServer';
+import { rssDocument, startFeedServer } from '@evenbrief/dev/testing/feedServer';
 
 import { FeedError } from '../feedError.ts';
 import { MEGABYTE } from '../feedLimits.ts';
@@ -106,4 +106,62 @@ test('a host gets three requests at once, and slow ones soon give up their turn'
   t.mock.timers.tick(2000);
   await setImmediate();
   assert.equal(started.at(-1), '/4');
+});
+
+test('a cookie that a redirect sets lasts for that one fetch, on that one host', async () => {
+  const feed = allowed.serve('/guarded', ({ headers }, response) => {
+    if (headers.cookie === 'pass=1') response.end(rssDocument([]));
+    else response.writeHead(301, { Location: '/gate' }).end();
+  });
+  const setCookieThen = (path: string, Location: string) =>
+    allowed.serve(path, (_request, response) =>
+      response.writeHead(302, { 'Set-Cookie': ['pass=1; Path=/', 'broken'], Location }).end()
+    );
+  setCookieThen('/gate', '/guarded');
+  for (const round of [1, 2]) {
+    assert.partialDeepStrictEqual(await fetchFeed(feed, settings), {
+      permanentUrl: feed,
+      feed: {},
+    });
+    assert.equal(allowed.requests.filter(({ path }) => path === '/gate').length, round);
+  }
+
+  const otherHost = allowed.serve('/other', []).replace('127.0.0.1', 'localhost');
+  await fetchFeed(setCookieThen('/away', otherHost), {
+    FEED_PRIVATE_HOSTS: [allowed.host, 'localhost'],
+  });
+  assert.equal(allowed.requests.at(-1)?.headers.cookie, undefined);
+});
+
+test('a feed is read rightly when its header names the wrong encoding', async () => {
+  const read = async (bytes: Buffer, charset: string) => {
+    const url = allowed.serve('/encoded', (_request, response) =>
+      response.writeHead(200, { 'Content-Type': `text/xml; charset=${charset}` }).end(bytes)
+    );
+    return (await fetchFeed(url, settings)).feed;
+  };
+  const item = { title: 'Łukasz Nowak wins', link: '/a', description: 'He’s won £5m.' };
+  const xml = rssDocument([item]);
+  assert.partialDeepStrictEqual(await read(Buffer.from(xml), 'ISO-8859-1'), {
+    items: [{ title: item.title, text: item.description }],
+  });
+
+  const latin = rssDocument([{ ...item, title: 'Café shuts', description: '£5m' }]);
+  const declared = Buffer.from(latin.replace('?>', ' encoding="ISO-8859-1"?>'), 'latin1');
+  assert.partialDeepStrictEqual(await read(declared, 'UTF-8'), {
+    items: [{ title: 'Café shuts', text: '£5m' }],
+  });
+
+  // Text that the publisher has itself encoded twice cannot be told from its label.
+  const twice = (text: string) => Buffer.from(text).toString('latin1');
+  const garbled = rssDocument([
+    { ...item, title: twice(item.title) },
+    { ...item, link: '/b', description: twice('He’s won.') },
+  ]);
+  const feed = await read(Buffer.from(garbled), 'UTF-8');
+  assert.partialDeepStrictEqual(feed, { items: [{ url: null }, { text: '' }] });
+  assert.match(
+    feed.problems.join(),
+    /item 1 has a title that cannot.*item 2 has a paragraph that cannot/
+  );
 });

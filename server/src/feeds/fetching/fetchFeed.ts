@@ -7,9 +7,10 @@ import { FEED_LIMITS } from '../feedLimits.ts';
 import { readFeedOnThread } from '../reading/readerThreads.ts';
 import { holdBytes } from './heldBytes.ts';
 import { requestFeed } from './requestFeed.ts';
+import { afterDownload, afterNotModified } from './validators.ts';
 
-import type { Feed } from '../reading/readFeed.ts';
 import type { FeedVersion } from '../../storage/schema/feeds.ts';
+import type { Feed } from '../reading/readFeed.ts';
 import type { FetchSettings } from './requestFeed.ts';
 import type { Headers } from 'undici';
 
@@ -37,7 +38,8 @@ function cacheLifetimeMs(headers: Headers): number {
 function explain(error: Error & { code?: string }): FeedError {
   if (error instanceof FeedError) return error;
   if (error.cause instanceof Error) return explain(error.cause);
-  return new FeedError(`cannot be fetched (${error.message || error.code})`);
+  const isGone = error.code === 'ENOTFOUND' || error.code === 'ECONNREFUSED';
+  return new FeedError(`cannot be fetched (${error.message || error.code})`, { isGone });
 }
 
 /** Downloads and reads a feed within `FEED_LIMITS`. Rejects with a `FeedError`. */
@@ -60,7 +62,7 @@ export async function fetchFeed(
     AbortSignal.any([stop, deadline])
   ).catch(fail);
   const { headers, status, url } = response;
-  let version = known;
+  let version = afterNotModified(known);
   let feed: Feed | undefined;
 
   if (status !== 304) {
@@ -68,12 +70,7 @@ export async function fetchFeed(
     const digest = hash('sha256', bytes, 'base64url');
     const charset = /charset=["']?([\w-]+)/i.exec(headers.get('content-type') ?? '')?.[1];
     if (digest !== known.digest) feed = await readFeedOnThread({ bytes, charset, url }, stop);
-    version = {
-      etag: headers.get('etag') ?? undefined,
-      lastModified: headers.get('last-modified') ?? undefined,
-      digest,
-      ttlMinutes: (feed ?? known).ttlMinutes,
-    };
+    version = { ...afterDownload(known, headers, digest), ttlMinutes: (feed ?? known).ttlMinutes };
   }
   const freshForMs = Math.max(0, cacheLifetimeMs(headers), (version.ttlMinutes ?? 0) * MINUTE_MS);
   return { feed, version, permanentUrl, freshForMs };

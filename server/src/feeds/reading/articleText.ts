@@ -24,15 +24,16 @@ const PROMOTION =
 const CUT_MARK = / ?(\[ ?(…|\.{3}) ?\]|\((…|\.{3})\)|\(more…\)|\.{3}|…)$/;
 
 function withoutBoilerplate(paragraph: string): string {
-  if (PROMOTION.test(paragraph) || isGarbled(paragraph)) return '';
+  if (PROMOTION.test(paragraph)) return '';
   const prose = paragraph.replace(SIGN_OFF, '').replace(UNPUNCTUATED_SIGN_OFF, '').trimEnd();
   const uncut = prose.replace(CUT_MARK, '');
   // A sentence that was cut short keeps a mark, so that it is not taken for a whole one.
   return uncut === prose || /[.!?]["”’]?$/.test(uncut) ? uncut : `${uncut}…`;
 }
 
-function readProse(markup: string | undefined): string {
-  return plainParagraphs(markup)
+function readProse(paragraphs: string[]): string {
+  return paragraphs
+    .filter((paragraph) => !isGarbled(paragraph))
     .map(withoutBoilerplate)
     .filter((paragraph) => /[\p{L}\p{N}]/u.test(paragraph))
     .join('\n');
@@ -48,10 +49,16 @@ export function shorten(text: string, maxLength: number): string {
 }
 
 /** An item's summary and then its full text, one paragraph a line, with nothing said twice. */
-export function articleText(summaryMarkup?: string, contentMarkup?: string): string {
-  const summary = readProse(summaryMarkup);
-  const content = readProse(contentMarkup);
+export function articleText(
+  summaryMarkup?: string,
+  contentMarkup?: string
+): { text: string; hasLostText: boolean } {
+  const parts = [summaryMarkup, contentMarkup].map(plainParagraphs);
+  const [summary = '', content = ''] = parts.map(readProse);
   const letters = (text: string): string => text.replace(/[^\p{L}\p{N}]+/gu, '');
   const isExcerpt = content !== '' && letters(content).includes(letters(summary));
-  return shorten(isExcerpt ? content : `${summary}\n${content}`.trim(), FEED_LIMITS.textLength);
+  return {
+    text: shorten(isExcerpt ? content : `${summary}\n${content}`.trim(), FEED_LIMITS.textLength),
+    hasLostText: parts.flat().some(isGarbled),
+  };
 }

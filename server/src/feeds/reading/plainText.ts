@@ -12,6 +12,8 @@ const LINK_END = '\uE001';
 
 /** CDATA markers that were themselves escaped, and a tag that the summary's end cut short. */
 const STRAY_MARKUP = /<!\[CDATA\[|\]\]>|<(\/\w*|[a-z][\w-]*( [\w-]*)?|(?<=><))(…|\.{3})?$/g;
+/** UTF-8 read as Latin-1, where the second byte is one that tidying would turn into a space. */
+const HIDDEN_GARBLING = /[Â-ß][\u0080-\u009F]|â[\u0080-\u009F]{2}|[Â-Å]\u00A0/g;
 const COMMON_TAG =
   /^(a|b|i|u|p|br|hr|em|strong|span|font|div|img|ul|ol|li|h[1-6]|table|t[rdh]|blockquote|figure|script|style|iframe|wbr)$/;
 const NOT_PROSE =
@@ -54,6 +56,7 @@ function readLines(markup: string): string[] {
     text = convert(html).replaceAll('\n', PARAGRAPH_BREAK);
   }
   return text
+    .replace(HIDDEN_GARBLING, '\uFFFD')
     .replace(/[\u00AD\u200B\u202A-\u202E\u2060-\u2069\uFEFF]/g, '')
     .split(PARAGRAPH_BREAK)
     .map(tidyText);
@@ -82,5 +85,5 @@ export function plainParagraphs(markup: string | undefined): string[] {
 
 /** Whether text holds undecodable bytes, twice-encoded UTF-8 or an entity that the feed defined for itself. */
 export function isGarbled(text: string): boolean {
-  return /\uFFFD|[ÂÃ][¡-¿]|â€|&[a-z]\w*;/.test(text);
+  return /\uFFFD|[Â-Å][¡-ª¬-º¼-¿‚ƒ„†‡ˆ‰‹™›œžŸ]|[ÂÃ][«»]|Ð[°-¿]|â€|&[a-z]\w*;/.test(text);
 }

@@ -1,4 +1,4 @@
-import { FeedError } from '../feedError.ts';
+import { FeedError, IS_WEB_PAGE } from '../feedError.ts';
 import { FEED_LIMITS } from '../feedLimits.ts';
 import { parseDocument } from './formats.ts';
 
@@ -32,9 +32,7 @@ const isCutOff = (text: string): boolean => ROOT.test(text) && !/<\/(rss|feed|rd
 function whyUnreadable(text: string): string {
   if (!text.trim()) return 'is empty';
   if (ROOT.test(text)) return 'is malformed or cut-off XML';
-  if (/<(!doctype html|html|head|body)\b/i.test(text)) {
-    return 'is a web page, not a feed: perhaps a bot challenge or a wrong address';
-  }
+  if (/<(!doctype html|html|head|body)\b/i.test(text)) return IS_WEB_PAGE;
   return /^\s*[[{]/.test(text)
     ? 'is malformed JSON, or JSON that is not a JSON Feed'
     : 'is not an RSS, Atom or JSON feed';

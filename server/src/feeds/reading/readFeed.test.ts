@@ -139,12 +139,15 @@ test('leaves only prose, one paragraph a line', () => {
     ],
     ['<p>It sank.</p><p>Nobody was hurt.</', 'It sank.\nNobody was hurt.'],
   ];
-  for (const [markup, text] of cases) assert.equal(articleText(markup), text);
+  for (const [markup, text] of cases) assert.equal(articleText(markup).text, text);
 
-  assert.equal(articleText('It sank near...', '<p>It sank near Ely.</p>'), 'It sank near Ely.');
-  assert.equal(articleText('All are safe.', '<p>It sank.</p>'), 'All are safe.\nIt sank.');
+  assert.equal(
+    articleText('It sank near...', '<p>It sank near Ely.</p>').text,
+    'It sank near Ely.'
+  );
+  assert.equal(articleText('All are safe.', '<p>It sank.</p>').text, 'All are safe.\nIt sank.');
   assert.match(
-    articleText('The ferry sank on Monday. '.repeat(500)),
+    articleText('The ferry sank on Monday. '.repeat(500)).text,
     /^.{3900,4000}(?<=Monday\.)$/
   );
 });

@@ -28,6 +28,8 @@ export interface FeedItem {
   guid: string | null;
   publishedAt: Date | null;
   text: string;
+  /** A paragraph could not be decoded, and is left out of `text`. */
+  hasLostText?: boolean;
   byline: string | null;
   categories: string[];
 }
@@ -73,7 +75,7 @@ function readItem(entry: Entry, base: string | undefined, homePage: string | und
       : null,
     guid: entry.id ?? null,
     publishedAt: entry.dates.values().map(readDate).find(Boolean) ?? null,
-    text: articleText(entry.summary, entry.content),
+    ...articleText(entry.summary, entry.content),
     byline: shorten(readLabels(entry.authors).join(', '), MAX_LABEL_LENGTH) || null,
     categories: readLabels(entry.categories),
   };
@@ -86,6 +88,7 @@ function findProblem(item: FeedItem, entry: Entry, twin: FeedItem | undefined): 
   }
   if (!item.url) return 'has no http(s) link';
   if (twin && twin.title !== item.title) return 'has the link of an earlier item';
+  if (item.hasLostText) return 'has a paragraph that cannot be decoded, which is left out';
   const date = entry.dates.find(Boolean);
   return date && !item.publishedAt
     ? `has an unreadable or ambiguous date (${shorten(plainLine(date), 40)})`

@@ -2,7 +2,7 @@ import { SECOND_MS } from '@evenbrief/core/contract/time';
 import pLimit from 'p-limit';
 import { Piscina } from 'piscina';
 
-import { FeedError } from '../feedError.ts';
+import { FeedError, IS_WEB_PAGE } from '../feedError.ts';
 import { FEED_LIMITS, MEGABYTE } from '../feedLimits.ts';
 
 import type { Feed, FeedSource } from './readFeed.ts';
@@ -34,7 +34,8 @@ async function read(source: FeedSource, signal: AbortSignal): Promise<Feed> {
     if (deadline.aborted) throw new FeedError(`takes over ${FEED_LIMITS.readSeconds} s to read`);
     // An error loses its class on the way from the thread.
     const { code, message } = error as NodeJS.ErrnoException;
-    throw new FeedError(code === 'ERR_WORKER_OUT_OF_MEMORY' ? 'is too complex to read' : message);
+    if (code === 'ERR_WORKER_OUT_OF_MEMORY') throw new FeedError('is too complex to read');
+    throw new FeedError(message, { isGone: message === IS_WEB_PAGE });
   }
 }
 

@@ -9,6 +9,10 @@ export interface FeedVersion {
   lastModified?: string;
   /** Of the body, for servers that support neither. */
   digest?: string;
+  /** The 304 answers since the last download. */
+  notModifiedCount?: number;
+  /** The body has been seen to change while the ETag or Last-Modified did not. */
+  hasStuckValidator?: boolean;
   /** Kept because a 304 does not repeat it. */
   ttlMinutes?: number;
 }
