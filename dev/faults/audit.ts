@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { briefsSchema } from '@evenbrief/core/contract/brief';
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { WORLD } from '@evenbrief/core/contract/protocol';
-import { BITRATE_KBPS } from '@evenbrief/server/briefs/audio/mp3';
+import { frameLength } from '@evenbrief/server/briefs/audio/mp3';
 import { articles } from '@evenbrief/server/storage/schema/articles';
 import { stories } from '@evenbrief/server/storage/schema/stories';
 
@@ -17,7 +17,6 @@ import type { Finding } from './scenario.ts';
 import type { Brief } from '@evenbrief/core/contract/brief';
 
 const EDITION_ZONES = { US: 'America/New_York', GB: 'Europe/London', [WORLD]: 'Pacific/Auckland' };
-const MPEG_2_SAMPLE_RATES = [22_050, 24_000, 16_000];
 
 const repeated = (values: string[]): string[] =>
   values.filter((value, index) => values.indexOf(value) !== index);
@@ -50,13 +49,7 @@ export async function auditStories({ db }: Rig, published: Posting[]): Promise<F
 /** Follows the frame headers, which must lead exactly to the end of the file. */
 function isWholeMp3(audio: Buffer): boolean {
   let offset = 0;
-  while (audio[offset] === 0xff) {
-    const [, version = 0, format = 0] = audio.subarray(offset, offset + 3);
-    // MPEG 2.5 halves the rates of MPEG 2.
-    const sampleRate = (MPEG_2_SAMPLE_RATES[(format >> 2) & 3] ?? NaN) / (version & 0x10 ? 1 : 2);
-    const padding = (format >> 1) & 1;
-    offset += Math.floor((72_000 * BITRATE_KBPS) / sampleRate) + padding;
-  }
+  while (audio[offset] === 0xff) offset += frameLength(audio, offset);
   return offset > 0 && offset === audio.length;
 }
 

@@ -32,7 +32,7 @@ export interface BriefDesk {
   close(): Promise<void>;
 }
 
-// Stories with the same number have the same words, so a test file voices them only once.
+// The place comes from the name and number, since a brief leaves out what it has already said.
 const factsOf = (place: string): string[] => [
   `The harbour board of ${place} voted on Monday to rebuild the northern sea wall, which storms broke in two places last winter.`,
   `Engineers in ${place} told the board that the work will take 14 months and will close the coast road to lorries until the autumn.`,
@@ -63,7 +63,7 @@ export async function openBriefDesk(): Promise<BriefDesk> {
     },
     async publish(name, count, fields) {
       for (let index = 0; index < count; index++) {
-        const place = `${fields.country ?? 'Port'} ${index}`;
+        const place = `${name.charAt(0).toUpperCase()}${name.slice(1).replace(/\d/g, '')}ton ${index}`;
         const story = sampleStory({
           id: `${name}-${index}`,
           headline: `Flood defences approved in ${place}`,

@@ -29,7 +29,7 @@ const STORIES = [
 export async function publishBriefs(backend: Backend, days: number): Promise<void> {
   const now = new Date();
   for (let back = days - 1; back >= 0; back--) {
-    const slot = { country: 'US', date: addDays(todayOf('US', now), -back) };
+    const slot = { edition: 'US', date: addDays(todayOf('US', now), -back) };
     const evening = new Date(deadlineOf(slot).getTime() - HOURS_BEFORE_DEADLINE * HOUR_MS);
     for (const story of STORIES) {
       await backend.publish({

@@ -86,3 +86,13 @@ test('the day’s brief is listed with its transcript and chapters', async () =>
   assert.equal(brief.transcript, row?.transcript);
   assert.partialDeepStrictEqual(brief.chapters, row?.chapters);
 });
+
+test('every part of the world keeps the world briefs that it had', async () => {
+  const ids = before('briefs')
+    .filter(({ country }) => country === 'ZZ')
+    .map(({ id }) => id);
+  for (const tz of ['Asia/Tokyo', 'Europe/Paris', 'America/Lima']) {
+    const { briefs } = (await ask(`/briefs?tz=${tz}`)).json();
+    assert.ok(briefs.length > 0 && briefs.every(({ id }) => ids.includes(id)), tz);
+  }
+});

@@ -1,63 +1,76 @@
 import { createHash } from 'node:crypto';
 
 import { secondsOf } from './audio/mp3.ts';
-import { recordingsOf } from './runningOrder.ts';
-import { publishersBehind } from './script.ts';
+import { describeEdition } from './editions.ts';
+import { SIGNPOSTS } from './script/announcements.ts';
+import { supportOf } from './script/storyLines.ts';
 
-import type { Item, RecordedChapter } from './runningOrder.ts';
+import type { Recording } from './runningOrder.ts';
 import type { Slot } from './schedule.ts';
-import type { Brief, Chapter, Span } from '@evenbrief/core/contract/brief';
+import type { Brief, Chapter, ChapterLine } from '@evenbrief/core/contract/brief';
+import type { Story } from '@evenbrief/core/contract/story';
 
 const DIGEST_LENGTH = 12;
 
-interface AssembledBrief extends Omit<Brief, 'audioUrl'> {
+export interface AssembledBrief extends Omit<Brief, 'audioUrl' | 'country' | 'morning'> {
   audio: Buffer;
 }
 
 const toHundredths = (seconds: number): number => Math.round(seconds * 100) / 100;
 
+const isAtTheTop = ({ role, text }: ChapterLine): boolean =>
+  role === 'opening' || (role === 'signpost' && text === SIGNPOSTS.opening);
+
+/**
+ * Lines from the top of the brief are listed with their story, so that version 1.0 of the app skips
+ * them with it. They come last, because that version takes the first line for the chapter's start.
+ */
+function chapterOf(story: Story, placed: ChapterLine[]): Chapter {
+  const own = placed.filter((line) => !isAtTheTop(line));
+  const { publishers, support } = supportOf(story, story.headlineEvidence);
+  return {
+    storyId: story.id,
+    threadId: story.thread?.id,
+    startSec: own[0]?.startSec ?? 0,
+    endSec: own.at(-1)?.endSec ?? 0,
+    headline: story.headline,
+    headlinePublishers: publishers,
+    headlineSupport: support,
+    category: story.category,
+    lines: [...own, ...placed.filter(isAtTheTop)],
+    unspokenFacts: story.facts.filter((fact) => !own.some((line) => line.text === fact)),
+  };
+}
+
 /** Joins the recordings into one file, and notes where each of them falls. */
-export function assembleBrief(slot: Slot, items: Item[]): AssembledBrief {
+export function assembleBrief({ edition, date }: Slot, recordings: Recording[]): AssembledBrief {
+  const linesByStory = new Map<Story, ChapterLine[]>();
   let elapsedSec = 0;
-  function place(audio: Uint8Array): Span {
+  for (const recording of recordings) {
     const startSec = toHundredths(elapsedSec);
-    elapsedSec += secondsOf(audio);
-    return { startSec, endSec: toHundredths(elapsedSec) };
+    elapsedSec += secondsOf(recording.audio);
+    if (!recording.story) continue;
+    const line = { ...recording.line, startSec, endSec: toHundredths(elapsedSec) };
+    linesByStory.set(recording.story, [...(linesByStory.get(recording.story) ?? []), line]);
   }
-
-  function placeChapter({ story, lines }: RecordedChapter): Chapter {
-    const startSec = toHundredths(elapsedSec);
-    const placed = lines.map(({ audio, ...line }) => ({ ...line, ...place(audio) }));
-    return {
-      storyId: story.id,
-      startSec,
-      endSec: toHundredths(elapsedSec),
-      headline: story.headline,
-      headlinePublishers: publishersBehind(story, story.headlineEvidence),
-      category: story.category,
-      lines: placed,
-      unspokenFacts: story.facts.filter((fact) => !lines.some((line) => line.text === fact)),
-    };
-  }
-
-  const chapters: Chapter[] = [];
-  for (const item of items) {
-    if ('lines' in item) chapters.push(placeChapter(item));
-    else place(item.audio);
-  }
-  const paragraphs = items.map(recordingsOf);
-  const audio = Buffer.concat(paragraphs.flat().map((recording) => recording.audio));
+  const chapters = [...linesByStory]
+    .map(([story, lines]) => chapterOf(story, lines))
+    .sort((a, b) => a.startSec - b.startSec);
+  const audio = Buffer.concat(recordings.map((recording) => recording.audio));
   const digest = createHash('sha1').update(audio).update(JSON.stringify(chapters)).digest('hex');
 
   return {
-    ...slot,
-    id: `${slot.country.toLowerCase()}-${slot.date}-${digest.slice(0, DIGEST_LENGTH)}`,
+    id: `${describeEdition(edition).country.toLowerCase()}-${date}-${digest.slice(0, DIGEST_LENGTH)}`,
+    date,
     audio,
     audioBytes: audio.length,
     // Rounded down, so that a brief just short of the least length is reported as short.
     durationSec: Math.floor(secondsOf(audio)),
     storyIds: chapters.map((chapter) => chapter.storyId),
-    transcript: paragraphs.map((lines) => lines.map(({ text }) => text).join(' ')).join('\n\n'),
+    transcript: recordings
+      .map(({ text, startsParagraph }) => (startsParagraph ? '\n\n' : ' ') + text)
+      .join('')
+      .trim(),
     chapters,
   };
 }

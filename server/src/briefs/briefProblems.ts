@@ -18,17 +18,19 @@ export async function findBriefProblems(context: PlanningContext): Promise<Probl
       ({ slot, daysAgo, current }) =>
         daysAgo === 0 && !current?.isAccurate && now > deadlineOf(slot)
     )
-    .map(({ slot }) => slot.country);
-  const failed = owed.filter(({ order }) => order?.retryAt).map(({ slot }) => slot.country);
+    .map(({ slot }) => slot.edition);
+  const failed = owed.filter(({ order }) => order?.retryAt).map(({ slot }) => slot.edition);
+  const lost = published.filter((brief) => !brief.hasAudio).map((brief) => brief.edition);
   const short = published
     .filter(
-      (brief) => brief.durationSec < SHORTEST_SEC && brief.date === todayOf(brief.country, now)
+      (brief) => brief.durationSec < SHORTEST_SEC && brief.date === todayOf(brief.edition, now)
     )
-    .map((brief) => `${brief.country} (${brief.durationSec} s)`);
+    .map((brief) => `${brief.edition} (${brief.durationSec} s)`);
 
   return [
     ...problem('brief_late', "Today's brief is late", late),
     ...problem('brief_failed', 'A brief could not be made, and the log says why', failed),
+    ...problem('brief_lost', "A brief's audio file is gone, and is being made again", lost),
     ...problem('brief_short', "Today's brief is short because the news ran out", short),
   ];
 }

@@ -3,7 +3,7 @@ import { hash } from 'node:crypto';
 import { briefsSchema } from '@evenbrief/core/contract/brief';
 import { countrySchema } from '@evenbrief/core/contract/fields';
 import { WORLD } from '@evenbrief/core/contract/protocol';
-import { MINUTE_MS } from '@evenbrief/core/contract/time';
+import { MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import send from '@fastify/send';
 import { and, between, desc, eq, gte, inArray } from 'drizzle-orm';
 import { z } from 'zod';
@@ -12,14 +12,17 @@ import { ApiError } from '../http/errors.ts';
 import { idParamsSchema, timeZoneSchema } from '../http/route.ts';
 import { briefs } from '../storage/schema/briefs.ts';
 import { audioName, mediaPath } from './audio/mediaFolder.ts';
-import { IS_ACCURATE } from './briefRows.ts';
-import { dateIn, editionsOf, oldestKeptDate, oldestListedDate } from './schedule.ts';
+import { IS_ON_AIR } from './briefRows.ts';
+import { describeEdition, editionsOf, worldEditionIn } from './editions.ts';
+import { dateIn, deadlineOf, oldestKeptDate, oldestListedDate } from './schedule.ts';
 
 import type { Api } from '../http/route.ts';
 import type { Context } from '../services.ts';
 
 // The bytes at an address never change, but a cache must soon learn that a brief was pulled.
 const AUDIO_FRESH_MS = MINUTE_MS;
+// A player that has buffered enough and comes back later asks for the rest as a range.
+const STALLED_MS = 30 * SECOND_MS;
 
 function registerListRoute(api: Api, { db, catalog, now }: Context): void {
   const editions = editionsOf(catalog);
@@ -33,27 +36,32 @@ function registerListRoute(api: Api, { db, catalog, now }: Context): void {
       },
     },
     async ({ query, headers }, reply) => {
-      const country = editions.includes(query.country) ? query.country : WORLD;
+      const edition = editions.includes(query.country) ? query.country : worldEditionIn(query.tz);
       const today = dateIn(query.tz, now());
       const listed = and(
-        eq(briefs.country, country),
+        eq(briefs.edition, edition),
         between(briefs.date, oldestListedDate(today), today),
-        IS_ACCURATE
+        IS_ON_AIR
       );
       const found = await db.select({ id: briefs.id }).from(briefs).where(listed);
       const ids = found.map(({ id }) => id).sort();
 
       // An id stands for a brief's whole content, so most requests end without reading any.
-      const etag = `W/"${hash('sha1', ids.join(), 'base64url')}"`;
+      const etag = `W/"${hash('sha1', [edition, today, ...ids].join(), 'base64url')}"`;
       reply.header('etag', etag);
       if (headers['if-none-match'] === etag) return reply.code(304).send(null);
 
       const rows = await db
         .select()
         .from(briefs)
-        .where(inArray(briefs.id, ids))
+        .where(and(eq(briefs.edition, edition), inArray(briefs.id, ids)))
         .orderBy(desc(briefs.date));
-      return { briefs: rows.map((row) => ({ ...row, audioUrl: `/briefs/${row.id}/audio.mp3` })) };
+      const named = describeEdition(edition);
+      const readyBy = deadlineOf({ edition, date: today }).toISOString();
+      return {
+        briefs: rows.map((row) => ({ ...row, ...named, audioUrl: `/briefs/${row.id}/audio.mp3` })),
+        edition: { ...named, date: today, readyBy },
+      };
     }
   );
 }
@@ -71,7 +79,7 @@ function registerAudioRoute(api: Api, context: Context, path: string): void {
       const isServed = and(
         eq(briefs.id, params.id),
         gte(briefs.date, oldestKeptDate(context.now())),
-        IS_ACCURATE
+        IS_ON_AIR
       );
       if ((await context.db.$count(briefs, isServed)) === 0) {
         throw new ApiError(404, 'There is no such brief. It may have expired or been replaced.');
@@ -81,7 +89,10 @@ function registerAudioRoute(api: Api, context: Context, path: string): void {
         root: mediaPath(context, 'briefs'),
         maxAge: AUDIO_FRESH_MS,
       });
-      if (type === 'file') return reply.code(statusCode).headers(headers).send(stream);
+      if (type === 'file') {
+        reply.raw.setTimeout(STALLED_MS, () => reply.raw.destroy());
+        return reply.code(statusCode).headers(headers).send(stream);
+      }
       if (statusCode !== 416) throw new ApiError(statusCode, "The brief's audio cannot be sent.");
       reply.header('content-range', headers['Content-Range']);
       throw new ApiError(416, 'The range lies outside the audio.');

@@ -16,20 +16,32 @@ export const IS_ACCURATE = sql<boolean>`cardinality(briefs.story_ids) = (
     and stories.withdrawn_at is null
     and ${STORY_VERSION} = any(briefs.story_versions))`;
 
-/** False once newer facts have pushed a spoken one out of its story, which then cannot show its source. */
-export const IS_UP_TO_DATE = sql<boolean>`coalesce(briefs.spoken_facts <@ (
-  select jsonb_agg(stories.facts) from stories where stories.id = any(briefs.story_ids)), false)`;
+/** Where a story goes in a brief, and which mutes apply to it, depend on these. */
+export const STORY_LABELS = sql<string>`concat_ws(' ', stories.id, stories.category, stories.scope, stories.country)`;
+
+export const IS_RELABELLED = sql<boolean>`exists (
+  select from stories
+  where stories.id = any(briefs.story_ids) and ${STORY_LABELS} <> all(briefs.story_labels))`;
+
+/** False once a story has lost a headline, fact or publisher that the brief took from it. */
+export const IS_UP_TO_DATE = sql<boolean>`coalesce(briefs.relies_on <@ (
+  select jsonb_agg(stories.facts || to_jsonb(stories.headline)
+    || jsonb_path_query_array(stories.sources, '$[*].publisher'))
+  from stories where stories.id = any(briefs.story_ids)), briefs.story_ids = '{}')`;
+
+/** A row with no story records that none was fit to tell, so that it is not tried again and again. */
+export const IS_ON_AIR = sql<boolean>`cardinality(briefs.story_ids) > 0 and ${IS_ACCURATE}`;
 
 export const inSlot = (table: typeof briefs | typeof briefOrders, slot: Slot): SQL | undefined =>
-  and(eq(table.country, slot.country), eq(table.date, slot.date));
+  and(eq(table.edition, slot.edition), eq(table.date, slot.date));
 
 /** Has a worker make the brief again without waiting for the pipeline. */
 export async function orderAtOnce(db: Database, slot: Slot, now: Date): Promise<void> {
   const timing = { startBy: now, retryAt: null };
   await db
     .insert(briefOrders)
-    .values({ country: slot.country, date: slot.date, ...timing })
-    .onConflictDoUpdate({ target: [briefOrders.country, briefOrders.date], set: timing });
+    .values({ edition: slot.edition, date: slot.date, ...timing })
+    .onConflictDoUpdate({ target: [briefOrders.edition, briefOrders.date], set: timing });
 }
 
 export async function moveClosingTime(db: Database, slot: Slot, closesAt: Date): Promise<void> {

@@ -6,9 +6,9 @@ import { VoiceDownError } from './audio/studio.ts';
 import { findBriefProblems } from './briefProblems.ts';
 import { inSlot } from './briefRows.ts';
 import { makeBrief } from './makeBrief.ts';
-import { surveyBriefs } from './owedBriefs.ts';
+import { isUrgent, surveyBriefs } from './owedBriefs.ts';
 import { removeExpiredBriefs } from './retention.ts';
-import { latestStart } from './schedule.ts';
+import { latestStart, LONGEST_WAIT_MS } from './schedule.ts';
 import { areStoriesOnTheirWay } from './upstream.ts';
 
 import type { Job } from '../jobs/job.ts';
@@ -26,11 +26,13 @@ const briefSeconds = new Histogram({
 
 async function firstReady(context: Context, owed: OwedBrief[]): Promise<OwedBrief | undefined> {
   const now = context.now();
-  const waiting = owed.filter(({ order }) => order && (order.retryAt ?? now) <= now);
+  // A time further off than any wait was set by a clock that ran fast.
+  const hasCome = (time: Date): boolean =>
+    time <= now || time.getTime() - now.getTime() > LONGEST_WAIT_MS;
+  const waiting = owed.filter(({ order }) => order && hasCome(order.retryAt ?? now));
   if (waiting.length === 0 || !(await areStoriesOnTheirWay(context))) return waiting[0];
-  // An inaccurate brief is off the air, so its repair waits for nothing.
   return waiting.find(
-    ({ order, current }) => current?.isAccurate === false || (order && order.startBy <= now)
+    ({ order, current }) => (current && isUrgent(current)) || (order && hasCome(order.startBy))
   );
 }
 

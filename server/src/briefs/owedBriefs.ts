@@ -4,12 +4,13 @@ import { getTableColumns, sql } from 'drizzle-orm';
 
 import { briefOrders, briefs } from '../storage/schema/briefs.ts';
 import { storyChanges } from '../storage/schema/storyChanges.ts';
-import { IS_ACCURATE, IS_UP_TO_DATE } from './briefRows.ts';
-import { SHORTEST_SEC } from './runningOrder.ts';
+import { audioName, listAudio } from './audio/mediaFolder.ts';
+import { IS_ACCURATE, IS_RELABELLED, IS_UP_TO_DATE } from './briefRows.ts';
+import { describeEdition, editionsOf } from './editions.ts';
+import { SHORTEST_SEC, TOP_THREADS } from './runningOrder.ts';
 import {
   closingTime,
   deadlineOf,
-  editionsOf,
   firstDateOf,
   oldestKeptDate,
   startOf,
@@ -28,11 +29,16 @@ const CHARACTERS_PER_SECOND = 12;
 const WORTHWHILE_SEC = 45;
 const WORTHWHILE_STORIES = 3;
 
-export type PlanningContext = Pick<Context, 'db' | 'catalog' | 'now'>;
+export type PlanningContext = Pick<Context, 'db' | 'catalog' | 'settings' | 'now'>;
 
-type BriefSummary = Omit<BriefRow, 'transcript' | 'chapters' | 'storyVersions' | 'spokenFacts'> & {
+type BriefSummary = Omit<
+  BriefRow,
+  'transcript' | 'chapters' | 'storyVersions' | 'storyLabels' | 'reliesOn'
+> & {
   isAccurate: boolean;
+  isRelabelled: boolean;
   isUpToDate: boolean;
+  hasAudio: boolean;
 };
 
 export interface OwedBrief {
@@ -50,15 +56,36 @@ interface Survey {
   owed: OwedBrief[];
 }
 
-export const needsRepair = (brief: BriefSummary): boolean => !brief.isAccurate || !brief.isUpToDate;
+/** It is off the air, cannot be played or slips past a mute, so its repair waits for nothing. */
+export const isUrgent = (brief: BriefSummary): boolean =>
+  !brief.isAccurate || !brief.hasAudio || brief.isRelabelled;
 
-function loadSummaries(db: Database): Promise<BriefSummary[]> {
-  const { transcript, chapters, storyVersions, spokenFacts, ...summary } = getTableColumns(briefs);
-  return db
-    .select({ ...summary, isAccurate: IS_ACCURATE, isUpToDate: IS_UP_TO_DATE })
+export const needsRepair = (brief: BriefSummary): boolean => isUrgent(brief) || !brief.isUpToDate;
+
+async function loadSummaries(db: Database, audioFiles: string[]): Promise<BriefSummary[]> {
+  const { transcript, chapters, storyVersions, storyLabels, reliesOn, ...summary } =
+    getTableColumns(briefs);
+  const rows = await db
+    .select({
+      ...summary,
+      isAccurate: IS_ACCURATE,
+      isRelabelled: IS_RELABELLED,
+      isUpToDate: IS_UP_TO_DATE,
+    })
     .from(briefs)
-    .orderBy(briefs.date, briefs.country);
+    .orderBy(briefs.date, briefs.edition);
+  const present = new Set(audioFiles);
+  return rows.map((row) => ({
+    ...row,
+    hasAudio: row.audioBytes === 0 || present.has(audioName(row.id)),
+  }));
 }
+
+/** Whether one of the morning's top threads has had a new story since the brief was made. */
+export const missesTopNews = (pool: StoryPool, madeAt: Date, now: Date): boolean =>
+  pool.fresh
+    .slice(0, TOP_THREADS)
+    .some(([newest]) => newest && newest.publishedAt > madeAt && newest.publishedAt <= now);
 
 function hasMuchMoreNews(brief: BriefSummary, pool: StoryPool): boolean {
   const missingSec = SHORTEST_SEC - brief.durationSec;
@@ -77,35 +104,36 @@ function isOwed(candidate: OwedBrief, isNewEdition: boolean, now: Date): boolean
   // A new edition does not stay silent until morning. Its first brief is made again at that hour.
   if (!current) return pool.characters > 0 && (isNewEdition || now >= start);
   const wasEarly = current.madeAt < start && now >= start;
-  return needsRepair(current) || wasEarly || hasMuchMoreNews(current, pool);
+  // A brief that was made before its hour takes in the top news at that hour.
+  const isOvertaken = current.madeAt >= start && missesTopNews(pool, current.madeAt, now);
+  return needsRepair(current) || wasEarly || isOvertaken || hasMuchMoreNews(current, pool);
 }
 
-async function takeSurvey(context: PlanningContext): Promise<Survey> {
+async function takeSurvey(context: PlanningContext, audioFiles: string[]): Promise<Survey> {
   const now = context.now();
   const oldest = oldestKeptDate(now);
   const orders = await context.db.select().from(briefOrders);
-  const summaries = await loadSummaries(context.db);
+  const summaries = await loadSummaries(context.db, audioFiles);
   const headings = await loadHeadings(context.db, now);
 
   const owed: OwedBrief[] = [];
-  for (const country of editionsOf(context.catalog)) {
-    const made = summaries.filter((brief) => brief.country === country);
+  for (const edition of editionsOf(context.catalog)) {
+    const made = summaries.filter((brief) => brief.edition === edition);
+    const { country } = describeEdition(edition);
     const inEdition = headings.filter((heading) => isInScope(heading, { scope: 'both', country }));
-    const today =
-      made.length > 0
-        ? todayOf(country, now)
-        : firstDateOf(
-            country,
-            inEdition.map((heading) => heading.publishedAt),
-            now
-          );
+    const publishedAts = inEdition.map((heading) => heading.publishedAt);
+    const today = made.length > 0 ? todayOf(edition, now) : firstDateOf(edition, publishedAts, now);
 
     for (let daysAgo = 0; addDays(today, -daysAgo) >= oldest; daysAgo++) {
-      const slot = { country, date: addDays(today, -daysAgo) };
+      const slot = { edition, date: addDays(today, -daysAgo) };
       const current = made.find((brief) => brief.date === slot.date);
-      const order = orders.find((each) => each.country === country && each.date === slot.date);
+      const order = orders.find((each) => each.edition === edition && each.date === slot.date);
       const told = new Set(made.flatMap((brief) => (brief === current ? [] : brief.storyIds)));
-      const closesAt = current?.closesAt ?? closingTime(slot, today, now);
+      // A brief that was made before its hour is only a stopgap, and fixes no closing time.
+      const closesAt =
+        current && current.madeAt >= startOf(slot)
+          ? current.closesAt
+          : closingTime(slot, today, now);
       const pool = gatherPool(inEdition, slot, closesAt, told);
 
       const candidate = { slot, daysAgo, pool, closesAt, current, order };
@@ -125,19 +153,21 @@ const BRIEF_CHANGES = sql<string | null>`(
 
 const lastSurveys = new WeakMap<Database, { key: string; survey: Survey }>();
 
-/** Asked for every second, so it is kept until a story or brief is written or the minute turns. */
+/** Asked for every second, so it is kept until a story, brief or file changes or the minute turns. */
 export async function surveyBriefs(context: PlanningContext): Promise<Survey> {
   const { db, catalog, now } = context;
   const changes = await db
     .select({ stories: storyChanges.count, briefs: BRIEF_CHANGES })
     .from(storyChanges);
+  const audioFiles = await listAudio(context);
   const key = JSON.stringify([
     changes,
+    audioFiles,
     editionsOf(catalog),
     Math.floor(now().getTime() / MINUTE_MS),
   ]);
   const last = lastSurveys.get(db);
-  const survey = last?.key === key ? last.survey : await takeSurvey(context);
+  const survey = last?.key === key ? last.survey : await takeSurvey(context, audioFiles);
   lastSurveys.set(db, { key, survey });
   return survey;
 }

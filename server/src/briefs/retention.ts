@@ -24,13 +24,13 @@ export async function removeExpiredBriefs(context: Context): Promise<void> {
   await db.delete(briefOrders).where(lt(briefOrders.date, oldestKeptDate(now)));
 
   const kept = await db
-    .select({ id: briefs.id, country: briefs.country, date: briefs.date, bytes: briefs.audioBytes })
+    .select({ id: briefs.id, edition: briefs.edition, date: briefs.date, bytes: briefs.audioBytes })
     .from(briefs)
     .where(gte(briefs.date, oldestKeptDate(now)));
   for (const brief of kept) {
-    // As after restoring the database without the media folder.
+    // A file that is gone is noticed at once. This finds one that has been cut short.
     const file = await stat(audioPath(context, brief.id)).catch(() => null);
-    if (file?.size !== brief.bytes) await orderAtOnce(db, brief, now);
+    if (file && file.size !== brief.bytes) await orderAtOnce(db, brief, now);
   }
 
   const inUse = new Set(kept.map((brief) => audioPath(context, brief.id)));

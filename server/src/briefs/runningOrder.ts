@@ -1,125 +1,121 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 
 import { secondsOf } from './audio/mp3.ts';
-import { CLOSE, creditLine, greeting, SECTION_OPENINGS, storyLines } from './script.ts';
+import { describeEdition } from './editions.ts';
+import { closingSectionOf, threadItem } from './script/threadItem.ts';
+import { writeScript } from './script/writeScript.ts';
 
 import type { Studio } from './audio/studio.ts';
 import type { Slot } from './schedule.ts';
-import type { ScriptLine, ScriptStory, Section } from './script.ts';
+import type { Item } from './script/threadItem.ts';
+import type { Cue, Telling } from './script/writeScript.ts';
+import type { Story } from '@evenbrief/core/contract/story';
 
 export const SHORTEST_SEC = 240;
 const ENOUGH_SEC = 250;
 // A second short of the limit, since tools round the last frames differently.
 const LONGEST_SEC = 299;
-/** The share of the time that goes to the world's top stories, which all editions have in common. */
+/** The most significant threads of a morning, which a brief tells whatever else it leaves out. */
+export const TOP_THREADS = 5;
+/** The share of the items that goes to world news, whose lines all editions have in common. */
 const WORLD_SHARE = 0.6;
 const MAJOR_SIGNIFICANCE = 70;
 const FACTS_OF_MAJOR_STORY = 3;
-// A phone needs this long to notice, at double speed, that a muted line is about to start.
-const LINE_PAUSE_SEC = 0.5;
-const STORY_PAUSE_SEC = 1.1;
+/** Of sport and entertainment, unless there is no other news. */
+const MOST_CLOSING_ITEMS = 2;
 
-interface Recorded {
-  text: string;
-  audio: Uint8Array;
+export type Recording = Cue & { audio: Uint8Array };
+
+/** Threads, the most significant first, each as its untold stories with the newest first. */
+export interface Candidates {
+  fresh: Story[][];
+  earlier: Story[][];
+  /** Stories of the brief that is being repaired. They keep their places, so little is voiced anew. */
+  kept?: ReadonlySet<string>;
 }
 
-export interface RecordedChapter {
-  story: ScriptStory;
-  section: Section;
-  lines: (ScriptLine & Recorded)[];
-}
+const lengthOf = (recordings: Recording[]): number =>
+  recordings.reduce((seconds, { audio }) => seconds + secondsOf(audio), 0);
 
-/** An announcement, such as the greeting, or a story. */
-export type Item = Recorded | RecordedChapter;
-
-/** Both lists start with the story that most deserves a place. */
-interface Candidates {
-  fresh: ScriptStory[];
-  earlier: ScriptStory[];
-}
-
-export const recordingsOf = (item: Item): Recorded[] => ('lines' in item ? item.lines : [item]);
-
-const lengthOf = (items: Item[]): number =>
-  items.flatMap(recordingsOf).reduce((seconds, { audio }) => seconds + secondsOf(audio), 0);
-
-async function recordAnnouncement(studio: Studio, text: string, pauseSec: number): Promise<Item[]> {
-  const audio = await studio.record(text, pauseSec);
-  return audio ? [{ text, audio }] : [];
-}
-
-async function recordChapter(
+/** Records the script of these items. One with a line that the voice fails on is written again. */
+async function recordScript(
   studio: Studio,
-  story: ScriptStory,
-  section: Section,
-  factCount: number
-): Promise<RecordedChapter | null> {
-  const record = async (line: ScriptLine, place: number): Promise<RecordedChapter['lines']> => {
-    const audio = await studio.record(line.text, place === 0 ? STORY_PAUSE_SEC : LINE_PAUSE_SEC);
-    return audio ? [{ ...line, audio }] : [];
-  };
-  const lines = (await Promise.all(storyLines(story, factCount).map(record))).flat();
-  if (!lines.some((line) => line.kind === 'fact')) return null;
-  return { story, section, lines: [...lines, ...(await record(creditLine(lines), lines.length))] };
+  slot: Slot,
+  tellings: Telling[],
+  unsayable: Set<string>
+): Promise<Recording[]> {
+  const recordings: Recording[] = [];
+  for (const cue of writeScript(slot, tellings, unsayable)) {
+    // Our own words are read alike in every country.
+    const country = cue.story && cue.line.role !== 'signpost' ? cue.story.country : null;
+    const audio = await studio.record({ ...cue, country });
+    if (!audio) return recordScript(studio, slot, tellings, unsayable.add(cue.text));
+    recordings.push({ ...cue, audio });
+  }
+  return recordings;
 }
 
-/** Puts chapters in their sections, the most significant first, between greeting and close. */
-async function arrange(studio: Studio, slot: Slot, chapters: RecordedChapter[]): Promise<Item[]> {
-  const ranked = chapters.toSorted(
-    (a, b) =>
-      Number(a.section === 'earlier') - Number(b.section === 'earlier') ||
-      b.story.significance - a.story.significance
-  );
-  const items = await recordAnnouncement(studio, greeting(slot.date), LINE_PAUSE_SEC);
-  for (const [section, members] of Map.groupBy(ranked, (chapter) => chapter.section)) {
-    items.push(...(await recordAnnouncement(studio, SECTION_OPENINGS[section], STORY_PAUSE_SEC)));
-    items.push(...members);
-  }
-  return [...items, ...(await recordAnnouncement(studio, CLOSE, STORY_PAUSE_SEC))];
+/** The next item to try: world or home news, whichever is behind its share. */
+function nextItem(waiting: Item[], chosen: Item[], home: string): Item | undefined {
+  const isHome = (item: Item): boolean => item.main.story.country === home;
+  const hasRoomAtEnd = chosen.filter(closingSectionOf).length < MOST_CLOSING_ITEMS;
+  const allowed = waiting.filter((item) => hasRoomAtEnd || !closingSectionOf(item));
+  const wantsHome = chosen.filter((item) => !isHome(item)).length > chosen.length * WORLD_SHARE;
+  return allowed.find((item) => isHome(item) === wantsHome) ?? allowed[0];
 }
 
 /**
- * Voices stories until their measured length fills a brief. A thin day gets every fact of its
- * stories, then earlier stories, and is left short if those run out too.
+ * Adds items until their measured length fills a brief. A thin day gets every fact of its stories,
+ * then earlier stories, and is left short if those run out too.
  */
 export async function recordRunningOrder(
   studio: Studio,
   slot: Slot,
-  candidates: Candidates
-): Promise<Item[]> {
-  let chapters: RecordedChapter[] = [];
-  let items: Item[] = [];
-  const isFull = (): boolean => lengthOf(items) >= ENOUGH_SEC;
+  { fresh, earlier, kept = new Set() }: Candidates
+): Promise<Recording[]> {
+  const itemsOf = (threads: Story[][], isEarlier: boolean): Item[] =>
+    threads.flatMap((stories) => threadItem(stories, slot, isEarlier) ?? []);
+  const keptFirst = (items: Item[]): Item[] =>
+    items.toSorted((a, b) => Number(kept.has(b.main.story.id)) - Number(kept.has(a.main.story.id)));
+  const unsayable = new Set<string>();
+  let chosen: Telling[] = [];
+  let recordings: Recording[] = [];
+  const isFull = (): boolean => lengthOf(recordings) >= ENOUGH_SEC;
 
-  /** Adds or lengthens the story's chapter if it fits. Returns the seconds gained. */
-  async function tell(story: ScriptStory, section: Section, factCount: number): Promise<number> {
-    const chapter = isFull() ? null : await recordChapter(studio, story, section, factCount);
-    if (!chapter) return 0;
-    const withChapter = [...chapters.filter((other) => other.story !== story), chapter];
-    const arranged = await arrange(studio, slot, withChapter);
-    if (lengthOf(arranged) > LONGEST_SEC) return 0;
-
-    const gained = lengthOf(arranged) - lengthOf(items);
-    [chapters, items] = [withChapter, arranged];
-    return gained;
+  async function adoptIfItFits(tellings: Telling[]): Promise<boolean> {
+    const recorded = await recordScript(studio, slot, tellings, unsayable);
+    if (lengthOf(recorded) > LONGEST_SEC) return false;
+    [chosen, recordings] = [tellings, recorded];
+    return true;
   }
 
-  let waiting = candidates.fresh;
-  let worldSec = 0;
+  /** Adds the item, or tells more of one that is there already. */
+  async function tell(item: Item, factCount: number): Promise<void> {
+    if (isFull()) return;
+    const at = chosen.findIndex(({ main }) => main === item.main);
+    const telling = { ...item, factCount };
+    await adoptIfItFits(at < 0 ? [...chosen, telling] : chosen.with(at, telling));
+  }
+
+  const items = itemsOf(fresh, false);
+  const top = items.slice(0, TOP_THREADS).map((item) => ({ ...item, factCount: LIMITS.minFacts }));
+  while (!(await adoptIfItFits([...top]))) top.pop();
+  for (const item of top) {
+    if (item.significance >= MAJOR_SIGNIFICANCE) await tell(item, FACTS_OF_MAJOR_STORY);
+  }
+
+  let waiting = keptFirst(items.slice(top.length));
   while (!isFull()) {
-    const world = waiting.find((story) => story.scope === 'global');
-    const home = waiting.find((story) => story.country === slot.country);
-    const story = worldSec <= lengthOf(items) * WORLD_SHARE ? (world ?? home) : (home ?? world);
-    if (!story) break;
-    waiting = waiting.filter((other) => other !== story);
-
-    const section = story.country === slot.country ? 'national' : 'world';
-    const isMajor = story.significance >= MAJOR_SIGNIFICANCE;
-    const gained = await tell(story, section, isMajor ? FACTS_OF_MAJOR_STORY : LIMITS.minFacts);
-    if (story.scope === 'global') worldSec += gained;
+    const item = nextItem(waiting, chosen, describeEdition(slot.edition).country);
+    if (!item) break;
+    waiting = waiting.filter((other) => other !== item);
+    await tell(item, LIMITS.minFacts);
   }
-  for (const { story, section } of chapters) await tell(story, section, LIMITS.maxFacts);
-  for (const story of candidates.earlier) await tell(story, 'earlier', LIMITS.maxFacts);
-  return items;
+
+  for (const item of [...chosen, ...waiting]) await tell(item, LIMITS.maxFacts);
+  if (isFull()) return recordings;
+  // Sport from days ago would be read at the end, where nothing marks it as old.
+  const older = itemsOf(earlier, true).filter((item) => !closingSectionOf(item));
+  for (const item of keptFirst(older)) await tell(item, LIMITS.maxFacts);
+  return recordings;
 }

@@ -1,35 +1,27 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { WORLD } from '@evenbrief/core/contract/protocol';
 import { addDays, MINUTE_MS } from '@evenbrief/core/contract/time';
 import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 
-import { coveredCountries } from '../catalog/catalog.ts';
-import { editionZone } from './editionZone.ts';
-
-import type { Catalog } from '../catalog/catalog.ts';
+import { editionZone, lastZoneOf } from './editions.ts';
 
 const DEADLINE = '06:00';
 /** About twice what two cores need for 22 editions with one deadline. See `bench/voice.ts`. */
 export const VOICING_MS = 75 * MINUTE_MS;
-const LONGEST_WAIT_MS = 15 * MINUTE_MS;
+export const LONGEST_WAIT_MS = 15 * MINUTE_MS;
 const LEAD_MS = VOICING_MS + LONGEST_WAIT_MS;
 const LAST_ZONE_OF_THE_DAY = 'Pacific/Pago_Pago';
 
 /** One edition on one day. It has at most one brief. */
 export interface Slot {
-  country: string;
+  edition: string;
   date: string;
 }
-
-export const editionsOf = (catalog: Catalog): string[] => [
-  ...new Set([...coveredCountries(catalog), WORLD]),
-];
 
 export const dateIn = (zone: string, now: Date): string =>
   DateTime.fromJSDate(now, { zone }).toFormat('yyyy-MM-dd');
 
-export const todayOf = (country: string, now: Date): string => dateIn(editionZone(country), now);
+export const todayOf = (edition: string, now: Date): string => dateIn(editionZone(edition), now);
 
 export const oldestListedDate = (today: string): string => addDays(today, 1 - LIMITS.briefDays);
 
@@ -40,12 +32,12 @@ export const oldestKeptDate = (now: Date): string =>
 // Every slot's deadline is asked for each second, and zone arithmetic is slow.
 const deadlines = new LRUCache<string, Date, Slot>({
   max: 4096,
-  memoMethod: (_key, _stale, { context: { country, date } }) =>
-    DateTime.fromISO(`${date}T${DEADLINE}`, { zone: editionZone(country) }).toJSDate(),
+  memoMethod: (_key, _stale, { context: { edition, date } }) =>
+    DateTime.fromISO(`${date}T${DEADLINE}`, { zone: editionZone(edition) }).toJSDate(),
 });
 
 export const deadlineOf = (slot: Slot): Date =>
-  deadlines.memo(`${slot.country} ${slot.date}`, { context: slot });
+  deadlines.memo(`${slot.edition} ${slot.date}`, { context: slot });
 
 /** Counted back in elapsed time, so a clock change during the night takes nothing from it. */
 export const startOf = (slot: Slot): Date => new Date(deadlineOf(slot).getTime() - LEAD_MS);
@@ -59,13 +51,13 @@ export function latestStart(slot: Slot, now: Date): Date {
 }
 
 /**
- * The date of an edition's first brief. Auckland's is tomorrow to most readers for half the day, so
- * a world edition with no older news to give them starts on the date in UTC.
+ * The date of an edition's first brief. A world edition's day begins hours before that of its
+ * westernmost readers, so with no older news to give them it starts on their date.
  */
-export function firstDateOf(country: string, publishedAts: Date[], now: Date): string {
-  const date = dateIn('utc', now);
-  const hasOlderNews = publishedAts.some((at) => at <= deadlineOf({ country, date }));
-  return country === WORLD && !hasOlderNews ? date : todayOf(country, now);
+export function firstDateOf(edition: string, publishedAts: Date[], now: Date): string {
+  const date = dateIn(lastZoneOf(edition), now);
+  const hasOlderNews = publishedAts.some((at) => at <= deadlineOf({ edition, date }));
+  return hasOlderNews ? todayOf(edition, now) : date;
 }
 
 /** A past day's brief tells what was known that morning. A late one today tells the latest. */

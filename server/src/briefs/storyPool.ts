@@ -16,18 +16,24 @@ const HEADING = {
   scope: stories.scope,
   country: stories.country,
   follows: stories.follows,
+  significance: stories.significance,
   publishedAt: stories.publishedAt,
   newsAt: stories.newsAt,
 };
 
-type Heading = Pick<StoryRow, keyof typeof HEADING> & { characters: number };
+export type Heading = Pick<StoryRow, keyof typeof HEADING> & {
+  /** The length of its facts. */
+  characters: number;
+  /** The same for all the stories of one thread. */
+  threadKey: string;
+};
 
-/** The stories that a brief may tell, as ids, most significant first. */
+/** The threads that a brief may tell, the most significant first, each with its newest story first. */
 export interface StoryPool {
   /** News since work began on the day before's brief. */
-  fresh: string[];
-  earlier: string[];
-  /** The length of all their facts. */
+  fresh: Heading[][];
+  earlier: Heading[][];
+  /** The length of the facts of each thread's newest story. */
   characters: number;
 }
 
@@ -39,7 +45,11 @@ export const oldestNewsDate = (now: Date): string =>
 export function loadHeadings(db: Database, now: Date): Promise<Heading[]> {
   const since = oldestNewsDate(now);
   return db
-    .select({ ...HEADING, characters: sql<number>`length(${stories.facts}::text)` })
+    .select({
+      ...HEADING,
+      characters: sql<number>`length(${stories.facts}::text)`,
+      threadKey: sql<string>`coalesce(${stories.follows}, ${stories.id})`,
+    })
     .from(stories)
     .where(and(gte(stories.publishedAt, new Date(since)), isNull(stories.withdrawnAt)))
     .orderBy(
@@ -50,16 +60,10 @@ export function loadHeadings(db: Database, now: Date): Promise<Heading[]> {
     );
 }
 
-/** Of a story and its follow-up, which may give different figures, only the higher ranked stays. */
-function onePerEvent(ranked: Heading[]): Heading[] {
-  const seen = new Set<string>();
-  return ranked.filter(({ id, follows }) => {
-    const isRepeat = seen.has(id) || (follows !== null && seen.has(follows));
-    seen.add(id).add(follows ?? id);
-    return !isRepeat;
-  });
-}
+const latestNews = ({ publishedAt, newsAt }: Heading): number =>
+  Math.max(publishedAt.getTime(), newsAt?.getTime() ?? 0);
 
+/** `headings` are those of the slot's edition, the most significant first. */
 export function gatherPool(
   headings: Heading[],
   slot: Slot,
@@ -67,27 +71,32 @@ export function gatherPool(
   toldOnOtherDays: Set<string>
 ): StoryPool {
   const freshFrom = startOf({ ...slot, date: addDays(slot.date, -1) }).getTime();
-  const latestNews = ({ publishedAt, newsAt }: Heading): number =>
-    Math.max(publishedAt.getTime(), newsAt?.getTime() ?? 0);
-
-  const untold = headings.filter(
+  const isFresh = (heading: Heading): boolean => latestNews(heading) >= freshFrom;
+  const known = headings.filter(
     (heading) =>
       heading.publishedAt.getTime() <= closesAt.getTime() &&
-      latestNews(heading) >= freshFrom - EARLIER_DAYS * DAY_MS &&
-      !toldOnOtherDays.has(heading.id)
+      latestNews(heading) >= freshFrom - EARLIER_DAYS * DAY_MS
   );
-  const followedUp = new Set(
-    headings
-      .filter((each) => each.follows && each.publishedAt <= closesAt)
-      .map((each) => each.follows)
+
+  const [fresh, earlier]: [Heading[][], Heading[][]] = [[], []];
+  for (const thread of Map.groupBy(known, (heading) => heading.threadKey).values()) {
+    thread.sort(
+      (a, b) =>
+        b.publishedAt.getTime() - a.publishedAt.getTime() ||
+        Number(b.follows === a.id) - Number(a.follows === b.id)
+    );
+    // Whatever came before a story that has been told is no longer the thread's present state.
+    const toldAt = thread.findIndex(({ id }) => toldOnOtherDays.has(id));
+    const untold = toldAt < 0 ? thread : thread.slice(0, toldAt);
+    if (untold.some(isFresh)) fresh.push(untold.filter((each, at) => at === 0 || isFresh(each)));
+    else if (untold.length > 0) earlier.push(untold.slice(0, 1));
+  }
+
+  const peak = (thread: Heading[]): number => Math.max(...thread.map((each) => each.significance));
+  for (const threads of [fresh, earlier]) threads.sort((a, b) => peak(b) - peak(a));
+  const characters = [...fresh, ...earlier].reduce(
+    (sum, [newest]) => sum + (newest?.characters ?? 0),
+    0
   );
-  const fresh = onePerEvent(untold.filter((heading) => latestNews(heading) >= freshFrom));
-  const earlier = untold.filter(
-    (heading) => latestNews(heading) < freshFrom && !followedUp.has(heading.id)
-  );
-  return {
-    fresh: fresh.map(({ id }) => id),
-    earlier: earlier.map(({ id }) => id),
-    characters: [...fresh, ...earlier].reduce((sum, heading) => sum + heading.characters, 0),
-  };
+  return { fresh, earlier, characters };
 }

@@ -1,9 +1,11 @@
-import { daySchema } from '@evenbrief/core/contract/fields';
+import { countrySchema, daySchema } from '@evenbrief/core/contract/fields';
 
 import { moveClosingTime, orderAtOnce } from '../briefs/briefRows.ts';
+import { describeEdition, editionsOf } from '../briefs/editions.ts';
 import { surveyBriefs } from '../briefs/owedBriefs.ts';
 import { SHORTEST_SEC } from '../briefs/runningOrder.ts';
-import { closingTime, editionsOf, oldestKeptDate, todayOf } from '../briefs/schedule.ts';
+import { closingTime, oldestKeptDate, todayOf } from '../briefs/schedule.ts';
+import { spokenForm } from '../briefs/speech/spokenForm.ts';
 import { SetupError } from '../setupError.ts';
 import { withAdminContext } from './adminContext.ts';
 
@@ -14,38 +16,56 @@ import type { Command } from 'commander';
 async function listBriefs(context: AdminContext): Promise<void> {
   const { published, owed } = await surveyBriefs(context);
   const lines = [
-    ...published.map(({ date, country, durationSec, storyIds, id }) => {
+    ...published.map(({ date, edition, durationSec, storyIds, id }) => {
       const length = `${durationSec} s${durationSec < SHORTEST_SEC ? ' (short)' : ''}`;
-      return `${date}  ${country}  ${id}  ${storyIds.length} stories  ${length}`;
+      return `${date}  ${edition}  ${id}  ${storyIds.length} stories  ${length}`;
     }),
     ...owed.map(({ slot, order }) => {
       const state = order?.retryAt ? 'failed, and will be tried again' : 'waiting for a worker';
-      return `${slot.date}  ${slot.country}  ${state}`;
+      return `${slot.date}  ${slot.edition}  ${state}`;
     }),
   ];
   console.log(lines.sort().join('\n') || 'There are no briefs yet.');
 }
 
-function readSlot({ catalog, now }: AdminContext, edition: string, day?: string): Slot {
-  const country = edition.trim().toUpperCase();
-  const editions = editionsOf(catalog);
-  if (!editions.includes(country)) {
-    throw new SetupError(`There is no ${country} edition. Choose from ${editions.join(', ')}.`);
+/** `ZZ` alone stands for all three world editions. */
+function readSlots({ catalog, now }: AdminContext, name: string, day?: string): Slot[] {
+  const wanted = name.trim().toUpperCase();
+  const all = editionsOf(catalog);
+  const editions = all.filter((edition) =>
+    [edition.toUpperCase(), describeEdition(edition).country].includes(wanted)
+  );
+  if (editions.length === 0) {
+    throw new SetupError(`There is no ${wanted} edition. Choose from ${all.join(', ')}.`);
   }
-  const [oldest, today] = [oldestKeptDate(now()), todayOf(country, now())];
-  const date = day?.trim() ?? today;
-  if (!daySchema.safeParse(date).success || date < oldest || date > today) {
-    throw new SetupError(`The date must be written YYYY-MM-DD, from ${oldest} to ${today}.`);
+  const oldest = oldestKeptDate(now());
+  const slots = editions
+    .map((edition) => ({ edition, date: day?.trim() ?? todayOf(edition, now()) }))
+    .filter(({ date }) => daySchema.safeParse(date).success && date >= oldest)
+    .filter(({ edition, date }) => date <= todayOf(edition, now()));
+  if (slots.length === 0) {
+    const newest = editions
+      .map((edition) => todayOf(edition, now()))
+      .sort()
+      .at(-1);
+    throw new SetupError(`The date must be written YYYY-MM-DD, from ${oldest} to ${newest}.`);
   }
-  return { country, date };
+  return slots;
 }
 
 async function rebuildBrief(context: AdminContext, edition: string, day?: string): Promise<void> {
-  const slot = readSlot(context, edition, day);
   const now = context.now();
-  await moveClosingTime(context.db, slot, closingTime(slot, todayOf(slot.country, now), now));
-  await orderAtOnce(context.db, slot, now);
-  console.log(`A worker will rebuild the ${slot.country} brief for ${slot.date}.`);
+  for (const slot of readSlots(context, edition, day)) {
+    await moveClosingTime(context.db, slot, closingTime(slot, todayOf(slot.edition, now), now));
+    await orderAtOnce(context.db, slot, now);
+    console.log(`A worker will rebuild the ${slot.edition} brief for ${slot.date}.`);
+  }
+}
+
+function say(words: string[], options: { country?: string }): void {
+  const country = countrySchema.optional().safeParse(options.country);
+  if (!country.success) throw new SetupError('--country must be a two-letter country code.');
+  console.log(spokenForm(words.join(' '), country.data));
 }
 
 export function addBriefCommands(program: Command): void {
@@ -57,9 +77,17 @@ export function addBriefCommands(program: Command): void {
   briefs
     .command('rebuild')
     .description('Make a brief again from the stories as they are now')
-    .argument('<country>', 'a covered country, or ZZ for the world edition')
+    .argument('<edition>', 'a covered country, ZZ for the world editions, or one such as ZZ-europe')
     .argument('[date]', "YYYY-MM-DD, the edition's today by default")
-    .action((country: string, date?: string) =>
-      withAdminContext((context) => rebuildBrief(context, country, date))
+    .action((edition: string, date?: string) =>
+      withAdminContext((context) => rebuildBrief(context, edition, date))
     );
+  briefs
+    .command('say')
+    .description('Print what the voice would be given for a sentence. Needs no database')
+    .argument('<text...>')
+    .option('--country <code>', "the story's country, which decides how N950 or R370 is read")
+    // A sentence may start with a minus sign.
+    .allowUnknownOption()
+    .action(say);
 }

@@ -15,6 +15,10 @@ export const audioName = (briefId: string): string => `${briefId}.mp3`;
 export const audioPath = (context: MediaContext, briefId: string): string =>
   mediaPath(context, 'briefs', audioName(briefId));
 
+/** The names of the briefs' audio files, in order. */
+export const listAudio = async (context: MediaContext): Promise<string[]> =>
+  (await Array.fromAsync(glob('*', { cwd: mediaPath(context, 'briefs') }))).sort();
+
 /** The file appears at `path` whole or not at all, even if the power fails. */
 export async function writeMedia(
   context: MediaContext,

@@ -8,21 +8,31 @@ import { Counter } from 'prom-client';
 
 import { spokenForm } from '../speech/spokenForm.ts';
 import { mediaPath, writeMedia } from './mediaFolder.ts';
-import { BITRATE_KBPS, secondsOf } from './mp3.ts';
+import { BITRATE_KBPS, firstFrames, secondsOf } from './mp3.ts';
 
 import type { Context } from '../../services.ts';
 import type { EncodeInput } from './encodeTask.ts';
 
 const SOUND_CHECK = 'This is a sound check.';
+// A phone needs this long to notice, at double speed, that a muted line is about to start.
+export const LINE_PAUSE_SEC = 0.5;
 
 /** The voice fails whatever it is given, as when its model cannot be downloaded. */
 export class VoiceDownError extends Error {}
 
 type StudioContext = Pick<Context, 'voice' | 'settings' | 'log' | 'signal' | 'now'>;
 
+export interface Take {
+  text: string;
+  /** Where the words are from, which decides how some sums of money are read. */
+  country: string | null;
+  /** Doubles the pause before the words. */
+  startsParagraph: boolean;
+}
+
 export interface Studio {
   /** MP3 frames that can be joined end to end, or null if the voice fails on this text alone. */
-  record(text: string, pauseSec: number): Promise<Uint8Array | null>;
+  record(take: Take): Promise<Uint8Array | null>;
 }
 
 const clipSeconds = new Counter({
@@ -43,22 +53,22 @@ const encoder = new Piscina<EncodeInput, Uint8Array>({
 /** Each line is voiced and encoded once, then kept for every brief that has the same words. */
 export function createStudio(context: StudioContext): Studio {
   const { voice, signal, log } = context;
-  // One sentence waits for the model thread at a time, so that other models get their turns.
+  // One sentence goes to the voice at a time, so that a stop waits for no more than that.
   const inTurn = pLimit(1);
 
-  async function perform(words: string, pauseSec: number): Promise<Uint8Array> {
+  async function perform(words: string): Promise<Uint8Array> {
     const speech = await inTurn(() => {
       signal.throwIfAborted();
       return voice.speak(words);
     });
-    return encoder.run({ ...speech, pauseSec });
+    return encoder.run({ ...speech, pauseSec: LINE_PAUSE_SEC });
   }
 
-  async function performOrSkip(words: string, pauseSec: number): Promise<Uint8Array | null> {
+  async function performOrSkip(words: string): Promise<Uint8Array | null> {
     try {
-      return await perform(words, pauseSec);
+      return await perform(words);
     } catch (err) {
-      await perform(SOUND_CHECK, 0).catch((cause: unknown) => {
+      await perform(SOUND_CHECK).catch((cause: unknown) => {
         throw new VoiceDownError('The voice is not working.', { cause });
       });
       log.warn({ err, words }, 'the voice failed on a line, which is left out of the brief');
@@ -66,27 +76,29 @@ export function createStudio(context: StudioContext): Studio {
     }
   }
 
-  async function findOrPerform(text: string, pauseSec: number): Promise<Uint8Array | null> {
-    const words = spokenForm(text);
-    const name = hash('sha1', JSON.stringify([voice.name, BITRATE_KBPS, pauseSec, words]));
+  async function findOrPerform(words: string): Promise<Uint8Array | null> {
+    const name = hash('sha1', JSON.stringify([voice.name, BITRATE_KBPS, LINE_PAUSE_SEC, words]));
     const path = mediaPath(context, 'clips', name);
 
     const kept = await readFile(path).catch(() => null);
-    const clip = kept ?? (await performOrSkip(words, pauseSec));
+    const clip = kept ?? (await performOrSkip(words));
     if (!clip) return null;
     if (!kept) await writeMedia(context, path, clip);
     clipSeconds.inc({ origin: kept ? 'reused' : 'voiced' }, secondsOf(clip));
     return clip;
   }
 
-  // A brief's announcements are asked for again with each story that is tried.
+  // The whole script is asked for again with each story that is tried.
   const clips = new Map<string, Promise<Uint8Array | null>>();
   return {
-    record(text, pauseSec) {
-      const key = `${pauseSec} ${text}`;
-      const clip = clips.get(key) ?? findOrPerform(text, pauseSec);
-      clips.set(key, clip);
-      return clip;
+    async record({ text, country, startsParagraph }) {
+      const key = `${country} ${text}`;
+      if (!clips.has(key)) clips.set(key, findOrPerform(spokenForm(text, country)));
+      const clip = (await clips.get(key)) ?? null;
+      // The clip's own silence is repeated, so one recording serves wherever the line falls.
+      return clip && startsParagraph
+        ? Buffer.concat([firstFrames(clip, LINE_PAUSE_SEC), clip])
+        : clip;
     },
   };
 }

@@ -7,9 +7,11 @@ import type { Chapter } from '@evenbrief/core/contract/brief';
 export const briefs = pgTable(
   'briefs',
   {
-    country: text().notNull(),
+    /** A country, or `ZZ-` and a morning. */
+    edition: text().notNull(),
     date: date().notNull(),
-    id: text().notNull().unique(),
+    /** Names the audio file. World editions that say the same thing share one. */
+    id: text().notNull(),
     audioBytes: integer().notNull(),
     durationSec: integer().notNull(),
     transcript: text().notNull(),
@@ -17,8 +19,9 @@ export const briefs = pgTable(
     storyIds: text().array().notNull(),
     /** Each story as it stood when it was voiced. A correction changes its version. */
     storyVersions: text().array().notNull(),
-    /** By chapter. */
-    spokenFacts: jsonb().$type<string[][]>().notNull(),
+    storyLabels: text().array().notNull().default([]),
+    /** By chapter: the headline, the spoken facts and the publishers behind them. */
+    reliesOn: jsonb().$type<string[][]>().notNull(),
     /** How much news there was to choose from, to tell when much more has arrived. */
     poolCharacters: integer().notNull(),
     poolFreshStories: integer().notNull(),
@@ -26,21 +29,21 @@ export const briefs = pgTable(
     closesAt: instant().notNull(),
     madeAt: instant().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.country, table.date] })]
+  (table) => [primaryKey({ columns: [table.edition, table.date] })]
 );
 
 /** Briefs that are waiting to be made, or made again. */
 export const briefOrders = pgTable(
   'brief_orders',
   {
-    country: text().notNull(),
+    edition: text().notNull(),
     date: date().notNull(),
     /** Until then, the brief waits for stories that are still on their way. */
     startBy: instant().notNull(),
     /** Set after a failure. */
     retryAt: instant(),
   },
-  (table) => [primaryKey({ columns: [table.country, table.date] })]
+  (table) => [primaryKey({ columns: [table.edition, table.date] })]
 );
 
 export type BriefRow = typeof briefs.$inferSelect;

@@ -1,0 +1,251 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+
+import { filterBrief } from '@evenbrief/core/filtering/briefMutes';
+import { createMuteFilter } from '@evenbrief/core/filtering/mutes';
+import { paperStudio } from '@evenbrief/dev/testing/paperStudio';
+import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
+import * as fc from 'fast-check';
+
+import { assembleBrief } from './assembleBrief.ts';
+import { recordRunningOrder } from './runningOrder.ts';
+
+// A Wednesday.
+const slot = { edition: 'GB', date: '2027-01-20' };
+const TUESDAY = '2027-01-19T15:00:00.000Z';
+
+const story = (id: string, headline: string, facts: string[], fields = {}) =>
+  sampleStory({ id, headline, facts, publishedAt: TUESDAY, ...fields });
+
+/** Each argument is a story, or a thread with its newest story first. */
+async function briefOf(...threads) {
+  const fresh = threads.map((thread) => [thread].flat());
+  return assembleBrief(slot, await recordRunningOrder(paperStudio, slot, { fresh, earlier: [] }));
+}
+
+const cup = story(
+  'cup',
+  'Eastvale win the cup',
+  ['The final ended 2-1.', 'A crowd of 61,000 came.'],
+  {
+    category: 'sports',
+    significance: 95,
+  }
+);
+const dam = story(
+  'dam',
+  'Dam bursts near Tamale in Ghana',
+  ['A dam near Tamale in Ghana burst on Tuesday, killing 14 people.', 'Troops moved 900 families.'],
+  { country: 'GH', significance: 90 }
+);
+const rates = story(
+  'rates',
+  'Japan raises interest rates',
+  ['The rise was the first since 2024.', 'Shares fell.'],
+  {
+    country: 'JP',
+    category: 'business',
+    significance: 80,
+  }
+);
+const strike = story(
+  'strike',
+  'Rail workers end strike',
+  ['Rail workers ended their strike after a pay offer.', 'Trains ran by noon.'],
+  {
+    country: 'GB',
+    significance: 70,
+  }
+);
+const ferry = story(
+  'ferry',
+  'Ferry runs aground in Tonga',
+  ['All 40 passengers were rescued.', 'The hull was holed.'],
+  {
+    country: 'TO',
+    significance: 60,
+  }
+);
+const cocoa = story(
+  'cocoa',
+  'Cocoa harvest fails',
+  ['Growers picked a third less.', 'Prices have doubled.'],
+  {
+    country: 'GH',
+    significance: 50,
+  }
+);
+const MORNING = [cup, dam, rates, strike, ferry, cocoa];
+
+describe('the script', () => {
+  it('opens with three headlines, leads with the top news, keeps places together and ends with sport', async () => {
+    assert.deepEqual((await briefOf(...MORNING)).transcript.split('\n\n').slice(1, -1), [
+      'The headlines. Dam bursts near Tamale in Ghana. Japan raises interest rates. Rail workers end strike.',
+      `We begin in Ghana. ${dam.facts.join(' ')}`,
+      `Also in Ghana. Cocoa harvest fails. ${cocoa.facts.join(' ')}`,
+      `Turning to Japan. Japan raises interest rates. ${rates.facts.join(' ')}`,
+      `Now to the United Kingdom. ${strike.facts.join(' ')}`,
+      `Turning to Tonga. Ferry runs aground in Tonga. ${ferry.facts.join(' ')}`,
+      `Now, sport. Eastvale win the cup. ${cup.facts.join(' ')}`,
+    ]);
+  });
+
+  it('keeps the headline when the fact that restates it does not say where', async () => {
+    const facts = ['The strikes have hit more than 300 targets.', 'A port was closed.'];
+    const { transcript } = await briefOf(story('raid', 'Strikes hit 300 targets in Orland', facts));
+    assert.match(transcript, /in Orland\. A port was closed\./);
+  });
+
+  it('says nothing twice, even if two stories do', async () => {
+    const echo = story('echo', 'Aid reaches flooded villages', [
+      'Troops moved 900 families.',
+      'Boats brought rice.',
+    ]);
+    const { transcript, storyIds } = await briefOf(dam, { ...dam, id: 'twin' }, echo);
+    assert.deepEqual(storyIds, ['dam', 'echo']);
+    assert.equal(transcript.match(/900 families/g)?.length, 1);
+  });
+});
+
+describe('a thread', () => {
+  const later = { publishedAt: '2027-01-19T22:00:00.000Z', country: 'GH', significance: 50 };
+  const arrest = story(
+    'arrest',
+    'Police arrest dam engineer',
+    ['He was held in Accra.', 'No charge is filed.'],
+    later
+  );
+
+  it('is told by its newest story, after a far greater event of the same hours', async () => {
+    assert.deepEqual((await briefOf([arrest, dam])).storyIds, ['dam', 'arrest']);
+    assert.deepEqual((await briefOf([{ ...arrest, significance: 85 }, dam])).storyIds, ['arrest']);
+    const nextDay = { ...arrest, publishedAt: '2027-01-20T04:00:00.000Z' };
+    assert.deepEqual((await briefOf([nextDay, dam])).storyIds, ['arrest']);
+  });
+
+  it('never gives an older toll beside a newer one', async () => {
+    const toll = story(
+      'toll',
+      'Ghana dam toll rises to 31',
+      ['The burst dam near Tamale has killed 31 people.', 'Ten are missing.'],
+      later
+    );
+    const { transcript } = await briefOf([toll, dam]);
+    assert.match(transcript, /31/);
+    assert.doesNotMatch(transcript, /14/);
+  });
+});
+
+describe('what has gone stale', () => {
+  const written = { publishedAt: '2027-01-18T09:00:00.000Z', country: 'FR' };
+  const isHeard = async (fact: string) =>
+    (await briefOf(story('x', 'Ministers quit', ['Two left.', fact], written))).transcript.includes(
+      fact
+    );
+
+  it('leaves out a line that announces a day that is over, or says "today" on another day', async () => {
+    for (const fact of [
+      'The senate will vote on Tuesday.',
+      'On Monday, the senate is due to vote.',
+      'A vote is scheduled for 19 January.',
+      'The senate is expected to vote on Jan. 19.',
+      'The senate voted today.',
+    ]) {
+      assert.equal(await isHeard(fact), false, fact);
+    }
+  });
+
+  it('keeps what is past, and what is still to come', async () => {
+    for (const fact of [
+      'The senate will vote on Wednesday.',
+      'The senate will vote next Monday.',
+      'The senate will vote on 2 January.',
+      'The senate voted on Monday.',
+      'The speaker said on Monday that the senate will vote.',
+      "The senate will debate Monday's report.",
+      'USA Today named them.',
+    ]) {
+      assert.equal(await isHeard(fact), true, fact);
+    }
+  });
+
+  it('leaves out a whole story that is a preview of such a day', async () => {
+    const facts = ['The French senate will vote on the budget on Tuesday.', 'It has 348 seats.'];
+    const preview = story('preview', 'French senate to vote on budget', facts, written);
+    assert.deepEqual((await briefOf(preview, dam)).storyIds, ['dam']);
+  });
+});
+
+describe('with mutes', () => {
+  const mutes = fc.subarray([
+    { kind: 'category', value: 'sports' },
+    { kind: 'category', value: 'business' },
+    { kind: 'keyword', value: 'Tamale' },
+    { kind: 'keyword', value: 'trains' },
+    { kind: 'publisher', value: 'Harbour Times' },
+    { kind: 'publisher', value: 'Meridian Wire' },
+  ]);
+
+  it('every item that is heard starts with its subject, and no signpost leads nowhere', async () => {
+    const brief = await briefOf(...MORNING);
+    const SUBJECTS = {
+      cup: /Eastvale/,
+      dam: /dam/,
+      rates: /Japan/,
+      strike: /Rail/,
+      ferry: /Ferry/,
+      cocoa: /Cocoa/,
+    };
+    const check = (rules) => {
+      const filter = createMuteFilter(rules);
+      const { chapters, skipped } = filterBrief(brief, filter);
+      for (const { storyId, lines } of chapters) {
+        assert.match(lines.find((line) => !line.role).text, SUBJECTS[storyId]);
+      }
+      const heard = brief.chapters
+        .flatMap(({ storyId, lines }) => lines.map((line) => ({ ...line, storyId })))
+        .filter(
+          ({ startSec }) =>
+            !skipped.some((span) => span.startSec <= startSec && startSec < span.endSec)
+        )
+        .sort((a, b) => a.startSec - b.startSec);
+      heard.forEach(({ role, storyId }, at) => {
+        if (role === 'signpost') assert.ok(heard[at + 1] && heard[at + 1].role !== 'signpost');
+        else assert.ok(filter.apply(MORNING.find(({ id }) => id === storyId)));
+      });
+    };
+    await fc.assert(fc.property(mutes, check), { seed: 4, numRuns: 100 });
+  });
+
+  it('version 1.0 of the app can skip all but the greeting and the close, each line with its story', async () => {
+    const { chapters } = await briefOf(...MORNING);
+    const lines = chapters
+      .flatMap((chapter) => chapter.lines)
+      .sort((a, b) => a.startSec - b.startSec);
+    lines.slice(1).forEach((line, at) => assert.equal(line.startSec, lines[at].endSec));
+    for (const chapter of chapters) {
+      // It starts a chapter at its first line, and never plays a line that names no publisher.
+      assert.equal(chapter.lines[0].startSec, chapter.startSec);
+      for (const { role, text, publishers } of chapter.lines) {
+        assert.ok(publishers.length > 0);
+        if (role === 'opening')
+          assert.deepEqual([text, publishers], [`${chapter.headline}.`, ['Harbour Times']]);
+      }
+    }
+  });
+
+  it("skips a muted newsroom's reprints, and a line that needs a muted passage with another", async () => {
+    const reprint = {
+      ...dam,
+      sources: dam.sources.map((source) => ({ ...source, newsroom: 'Orbit Wire' })),
+    };
+    const joint = {
+      ...strike,
+      evidence: [strike.evidence.flat().map((each) => ({ ...each, joint: 1 })), strike.evidence[1]],
+    };
+    const heardWithout = async (value: string, told) =>
+      filterBrief(await briefOf(told), createMuteFilter([{ kind: 'publisher', value }])).chapters;
+    assert.deepEqual(await heardWithout('Orbit Wire', reprint), []);
+    assert.deepEqual(await heardWithout('Meridian Wire', joint), []);
+  });
+});
