@@ -1,6 +1,7 @@
 import { Platform, Pressable, StyleSheet } from 'react-native';
 
 import { TOUCH_TARGET, useTheme } from '@/theme';
+import { onceForDoubleTap } from '@/utils/doubleTap';
 
 import type { ReactNode } from 'react';
 import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
@@ -31,6 +32,7 @@ export function Touchable({
   selected,
   expanded,
   style,
+  onPress,
   ...props
 }: TouchableProps): ReactNode {
   const { colors } = useTheme();
@@ -50,6 +52,7 @@ export function Touchable({
         style,
         ripples ? styles.rippleBounds : pressed && styles[feedback],
       ]}
+      onPress={(event) => onceForDoubleTap(event, () => onPress?.(event))}
       {...props}
     />
   );
