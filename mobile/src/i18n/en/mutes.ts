@@ -14,9 +14,12 @@ export const mutes = {
   keywords: {
     quoted: '“%{keyword}”',
     label: 'Keyword to mute',
-    placeholder: 'Word',
-    hint: 'A name or subject. Whole words only: “art” does not hide “party”.',
+    placeholder: 'Words',
+    hint: 'Names or subjects, with commas between. “Art” hides “arts”, but not “party”.',
     submit: 'Mute keyword',
+    many: '%{count} keywords',
+    isCategory: '%{name} is also a category. A keyword hides only the stories that use that word.',
+    muteCategory: 'Mute all of %{name}',
   },
   categories: {
     title: 'Categories',
