@@ -6,6 +6,7 @@ import { categories, common } from './en/common';
 import { mutes } from './en/mutes';
 import { personal } from './en/personal';
 import { player } from './en/player';
+import { search } from './en/search';
 import { settings } from './en/settings';
 import { story } from './en/story';
 import { thread } from './en/thread';
@@ -19,6 +20,7 @@ const en = {
   timeline,
   story,
   thread,
+  search,
   settings,
   mutes,
   about,

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { applyMutes } from '@evenbrief/core/filtering/mutes';
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 
@@ -11,68 +13,95 @@ import { EmptyState } from '@/components/EmptyState';
 import { Screen, useScreenPadding } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
-import { StoryCard } from '@/components/timeline/StoryCard';
+import { CompactStoryRow } from '@/components/timeline/CompactStoryRow';
+import { JoinedRow } from '@/components/timeline/JoinedRow';
 import { useMuteFilter } from '@/hooks/useMuteFilter';
 import { useSavedStories } from '@/hooks/useSavedStories';
+import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import { SPACE } from '@/theme';
-import { searchStories } from '@/utils/storyText';
+import { dayOf } from '@/utils/days';
+import { formatDate } from '@/utils/formatTime';
+import { searchStories } from '@/utils/searchStories';
 
 import type { TaggedStory } from '@/services/personal/mergeStories';
-import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 
-const renderResult: ListRenderItem<TaggedStory> = ({ item }) => (
-  <View style={styles.result}>
-    <StoryCard story={item} />
-  </View>
-);
+const EMPTY_ICONS = { start: Search, unsaved: SearchX, none: SearchX, muted: EyeOff };
 
-function NoResults({ hasQuery }: { hasQuery: boolean }): ReactNode {
-  const state = hasQuery ? 'none' : 'start';
+function whyEmpty(saved: TaggedStory[], query: string): keyof typeof EMPTY_ICONS {
+  if (query === '') return 'start';
+  if (saved.length === 0) return 'unsaved';
+  return searchStories(saved, query).length > 0 ? 'muted' : 'none';
+}
+
+function NoResults({ saved, query }: { saved: TaggedStory[]; query: string }): ReactNode {
+  const reason = whyEmpty(saved, query);
+  const review = { label: t('search.reviewMutes'), onPress: () => router.navigate('/mutes') };
   return (
     <EmptyState
-      icon={hasQuery ? SearchX : Search}
-      title={t(`timeline.search.${state}Title`)}
-      message={t(`timeline.search.${state}`)}
+      icon={EMPTY_ICONS[reason]}
+      title={t(`search.${reason}.title`)}
+      message={t(`search.${reason}.message`)}
+      action={reason === 'muted' ? review : undefined}
     />
   );
+}
+
+/** How far back the search goes. The stories come newest first. */
+function describeReach(saved: TaggedStory[], today: string): string | undefined {
+  const oldest = saved.at(-1);
+  if (!oldest) return undefined;
+  const day = dayOf(oldest.publishedAt);
+  return day >= today ? t('search.reachToday') : t('search.reach', { date: formatDate(day) });
 }
 
 export function SearchScreen(): ReactNode {
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed).trim();
-  const { stories } = useSavedStories();
+  const { stories, isLoaded } = useSavedStories();
   const mutes = useMuteFilter();
-  const results = useMemo(
-    () => searchStories(applyMutes(stories, mutes), query),
-    [stories, mutes, query]
-  );
+  const unmuted = useMemo(() => applyMutes(stories, mutes), [stories, mutes]);
+  const results = useMemo(() => searchStories(unmuted, query), [unmuted, query]);
+  const summary = [
+    results.length > 0 && t('search.found', { count: results.length }),
+    describeReach(stories, useToday()),
+  ];
 
   return (
-    <Screen title={t('timeline.search.title')} scroll={false} testID="search-screen">
+    <Screen title={t('search.title')} scroll={false} testID="search-screen">
       <View style={styles.form}>
         <SearchField
           autoFocus
-          label={t('timeline.search.field')}
+          label={t('search.field')}
           maxLength={LIMITS.queryMaxLength}
           value={typed}
           onChangeText={setTyped}
           testID="search-field"
         />
-        <Text variant="meta" tone="secondary" aria-live="polite" style={styles.count}>
-          {results.length > 0 && t('timeline.search.found', { count: results.length })}
+        <Text
+          variant="meta"
+          tone="secondary"
+          aria-live="polite"
+          testID="search-summary"
+          style={styles.summary}
+        >
+          {summary.filter(Boolean).join(' · ')}
         </Text>
       </View>
       <FlashList
         key={query}
         data={results}
-        renderItem={renderResult}
+        renderItem={({ item, index }) => (
+          <JoinedRow isFirst={index === 0} isLast={index === results.length - 1}>
+            <CompactStoryRow story={item} showsThread />
+          </JoinedRow>
+        )}
         keyExtractor={(story) => story.id}
         contentContainerStyle={useScreenPadding()}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        ListEmptyComponent={<NoResults hasQuery={query !== ''} />}
+        ListEmptyComponent={isLoaded ? <NoResults saved={stories} query={query} /> : null}
       />
     </Screen>
   );
@@ -80,6 +109,5 @@ export function SearchScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   form: { gap: SPACE.sm, paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg },
-  count: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
-  result: { paddingBottom: SPACE.md },
+  summary: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
 });
