@@ -47,7 +47,12 @@ function serialise({ stories, ...rest }: StoriesPage): Buffer {
  */
 export function createBodyCache(
   db: Database
-): (cachedDay: CachedDay, reader: Reader, encoding: Encoding) => Promise<Body> {
+): (
+  cachedDay: CachedDay,
+  reader: Reader,
+  encoding: Encoding,
+  keepsSources: boolean
+) => Promise<Body> {
   const mutesOf = createMutesLookup(db);
   const etags = new LRUCache<string, string>({ max: MUTE_LISTS_KEPT });
   const askedFor = new LRUCache<string, true>({ max: OUTCOMES_KEPT });
@@ -58,19 +63,21 @@ export function createBodyCache(
     fetchMethod: (_key, _stale, { context: encode }) => encode(),
   });
 
-  return async (cachedDay, reader, encoding) => {
-    const knownEtag = etags.get(`${cachedDay.tag} ${reader.mutesKey}`);
+  return async (cachedDay, reader, encoding, keepsSources) => {
+    const knownEtag = etags.get(`${cachedDay.tag} ${reader.mutesKey} ${keepsSources}`);
     const knownBytes = knownEtag && bodies.get(knownEtag + encoding);
     if (knownBytes) return { etag: knownEtag, bytes: knownBytes };
 
     const mutes = await mutesOf(reader);
-    const stories = applyMutes(cachedDay.page.stories, mutes.filter);
+    const stories = keepsSources
+      ? cachedDay.page.stories.filter((story) => mutes.filter.apply(story))
+      : applyMutes(cachedDay.page.stories, mutes.filter);
     const whole = new Set(cachedDay.page.stories);
     const outcome = stories.map((story) =>
       whole.has(story) ? story.id : [story.id, story.sources.map(({ publisher }) => publisher)]
     );
     const etag = `W/"${hash('sha1', cachedDay.tag + JSON.stringify(outcome), 'base64url')}"`;
-    etags.set(`${cachedDay.tag} ${mutes.key}`, etag);
+    etags.set(`${cachedDay.tag} ${mutes.key} ${keepsSources}`, etag);
 
     const encode = async (): Promise<Buffer> => {
       const json = serialise({ ...cachedDay.page, stories });

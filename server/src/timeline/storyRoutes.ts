@@ -20,7 +20,14 @@ import { createDayCache } from './dayPages.ts';
 import type { Api } from '../http/route.ts';
 import type { Context } from '../services.ts';
 
-const storiesQuerySchema = z.object({
+const sourcesQuerySchema = z.object({
+  sources: z
+    .enum(['unmuted', 'all'])
+    .default('unmuted')
+    .describe("`all` leaves a muted publisher's lines in a story that others report too"),
+});
+
+const storiesQuerySchema = sourcesQuerySchema.extend({
   day: daySchema.pipe(z.string().regex(/^[12]/, 'must be in the years 1000 to 2999')).optional(),
   scope: z.string().trim().toLowerCase().pipe(readerScopeSchema).default('both'),
   country: countrySchema.default(WORLD),
@@ -51,7 +58,8 @@ export function registerStoryRoutes(api: Api, context: Context): void {
       const cachedDay = await dayFor(choice, reader.storyChanges);
 
       const wantsGzip = negotiate(headers['accept-encoding'] ?? '', ['gzip']) !== null;
-      const { etag, bytes } = await bodyFor(cachedDay, reader, wantsGzip ? 'gzip' : 'identity');
+      const encoding = wantsGzip ? 'gzip' : 'identity';
+      const { etag, bytes } = await bodyFor(cachedDay, reader, encoding, query.sources === 'all');
       if (wantsGzip) reply.header('content-encoding', 'gzip');
       reply.headers({
         'content-type': 'application/json; charset=utf-8',
@@ -64,17 +72,25 @@ export function registerStoryRoutes(api: Api, context: Context): void {
 
   api.get(
     '/stories/:id',
-    { schema: { summary: 'One story', params: idParamsSchema, response: { 200: storySchema } } },
-    async ({ params, reader }) => {
+    {
+      schema: {
+        summary: 'One story',
+        params: idParamsSchema,
+        querystring: sourcesQuerySchema,
+        response: { 200: storySchema },
+      },
+    },
+    async ({ params, query, reader }) => {
       const [row] = await db.select().from(stories).where(eq(stories.id, params.id));
       if (!row) throw new ApiError(404, 'There is no such story.');
       if (row.withdrawnAt) throw new ApiError(404, 'This story was withdrawn.', 'story_withdrawn');
 
       const { filter } = await mutesOf(reader);
-      const story = filter.apply(storyFromRow(row, context.now()));
+      const whole = storyFromRow(row, context.now());
+      const story = filter.apply(whole);
       if (!story)
         throw new ApiError(404, "This story is hidden by the reader's mutes.", 'story_muted');
-      return story;
+      return query.sources === 'all' ? whole : story;
     }
   );
 }

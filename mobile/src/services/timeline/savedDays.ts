@@ -23,8 +23,21 @@ const slotFor = (day: string): Slot<DayPage> => ({
   schema: () => dayPageSchema,
 });
 
+/**
+ * The first day of the week that the phone keeps. The week ends on the newest day that it holds,
+ * so that time spent offline takes nothing away.
+ */
+export function keptSince(heldDays: string[], today: string): string {
+  const newest = heldDays
+    .filter((day) => day <= today)
+    .sort()
+    .pop();
+  return addDays(newest ?? today, 1 - LIMITS.phoneDays);
+}
+
+/** Whether a day is worth downloading for offline use. */
 export function isKeptOffline(day: string): boolean {
-  return day > addDays(currentDay(), -LIMITS.phoneDays);
+  return day >= keptSince([], currentDay());
 }
 
 /** An outsized day keeps its most significant stories, and no longer matches its ETag. */
@@ -44,9 +57,10 @@ export async function readSavedDay(day: string): Promise<DayPage | undefined> {
   return (await readSlot(slotFor(day))).value;
 }
 
-/** The saved days, newest first, after removing those that have passed their week. */
+/** The saved days, newest first, after removing those that newer ones have pushed out. */
 export async function pruneSavedDays(): Promise<string[]> {
   const days = (await storedNames(PREFIX)).map((name) => name.slice(PREFIX.length));
-  await removeStored(days.filter((day) => !isKeptOffline(day)).map((day) => PREFIX + day));
-  return days.filter(isKeptOffline).reverse();
+  const since = keptSince(days, currentDay());
+  await removeStored(days.filter((day) => day < since).map((day) => PREFIX + day));
+  return days.filter((day) => day >= since).reverse();
 }
