@@ -8,6 +8,9 @@ import type { System } from '@/services/services';
 
 export const browserSystem: System = {
   openPage: system.openPage,
+  async openMail() {
+    showToast({ message: 'On a phone, this starts an email.' });
+  },
   async openSettings() {
     showToast({ message: 'On a phone, this opens the system settings.' });
   },

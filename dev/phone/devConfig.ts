@@ -31,4 +31,6 @@ export const devConfig: AppConfig = {
     url: `http://${host}:${ports.standIn}/v1`,
     model: STAND_IN_MODEL_NAME,
   },
+  contact: 'desk@news.example',
+  privacyPage: 'https://news.example/privacy',
 };

@@ -12,6 +12,7 @@ import Server from 'lucide-react-native/icons/server';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { Explanation } from '@/components/about/Explanation';
+import { OperatorLinks } from '@/components/about/OperatorLinks';
 import { Logo } from '@/components/Logo';
 import { Notice } from '@/components/Notice';
 import { Row } from '@/components/Row';
@@ -74,6 +75,7 @@ export function AboutScreen(): ReactNode {
         />
       </RowGroup>
       <RowGroup title={t('about.privacy.title')}>{PRIVACY.map(explain)}</RowGroup>
+      <OperatorLinks />
       <RowGroup
         title={t('about.credits.title')}
         footer={version && t('about.version', { version })}

@@ -8,6 +8,8 @@ import type { ModelClient, ModelConnection } from '@evenbrief/core/model/modelCl
 export interface System {
   /** Opens a web page in the in-app browser. */
   openPage(url: string): Promise<void>;
+  /** Starts an email in the reader's mail app. Rejects if they have none. */
+  openMail(address: string): Promise<void>;
   /** Opens this app's page in the system's settings. */
   openSettings(): Promise<void>;
   /** Hands the chosen theme to keyboards, switches and other native controls. */

@@ -4,6 +4,9 @@ import { parseEnv } from 'node:util';
 
 import { FONTS } from '@/theme/typography';
 
+import configure from '../../../app.config';
+import withBackgroundLaunch from '../../../plugins/withBackgroundLaunch';
+
 const SETTINGS = parseEnv(readFileSync('.env.example', 'utf8'));
 
 function run(command: string, settings = SETTINGS) {
@@ -40,13 +43,53 @@ test('the settings reach expo-constants', () => {
       url: SETTINGS.KEY_SERVICE_URL,
       model: SETTINGS.KEY_SERVICE_MODEL,
     },
+    contact: SETTINGS.OPERATOR_CONTACT,
+    privacyPage: SETTINGS.PRIVACY_PAGE,
   });
 });
 
-test('a build names every setting that is missing or not https', () => {
-  const settings = { ...SETTINGS, API_URL: ' ', KEY_SERVICE_URL: 'http://ai.example.com/v1' };
+test('both stores get the operator’s identifier, and a build number made from the version', () => {
+  expect([config.ios.bundleIdentifier, config.android.package]).toEqual([
+    SETTINGS.APP_ID,
+    SETTINGS.APP_ID,
+  ]);
+  expect(ios.infoPlist.CFBundleVersion).toBe(String(config.android.versionCode));
+
+  jest.replaceProperty(process, 'env', SETTINGS);
+  const codeOf = (version) => configure({ config: { version } }).android.versionCode;
+  expect(['1.0.0', '1.0.12', '1.1.0', '2.0.0'].map(codeOf)).toEqual([
+    1000000, 1000012, 1001000, 2000000,
+  ]);
+  expect(() => codeOf('1.1.0-beta')).toThrow('version in app.json');
+  jest.restoreAllMocks();
+});
+
+test('iOS starts JavaScript on a launch that has no scene', async () => {
+  const template = execFileSync('tar', [
+    '-xOzf',
+    require.resolve('expo/template.tgz'),
+    'package/ios/HelloWorld/AppDelegate.swift',
+  ]).toString();
+  const { appDelegate } = withBackgroundLaunch({}).mods.ios;
+  const edit = async (contents) =>
+    (await appDelegate({ modResults: { contents }, modRequest: {} })).modResults.contents;
+
+  const edited = await edit(template);
+  expect(edited).toMatch(/didFinishLaunching[^]*initializeReactHost[^]*return super\.application/);
+  expect(await edit(edited)).toBe(edited);
+  await expect(edit('class AppDelegate {}')).rejects.toThrow('has changed');
+  expect(config.plugins).toContain('./plugins/withBackgroundLaunch.ts');
+});
+
+test('a build names every setting that is missing or malformed', () => {
+  const settings = {
+    ...SETTINGS,
+    API_URL: ' ',
+    KEY_SERVICE_URL: 'http://ai.example.com/v1',
+    OPERATOR_CONTACT: 'The desk',
+  };
   expect(() => run('expo config', settings)).toThrow(
-    'API_URL (apiUrl) is not set; KEY_SERVICE_URL (keyService.url) must be an https address.'
+    'API_URL (apiUrl) is not set; KEY_SERVICE_URL (keyService.url) must be an https address; OPERATOR_CONTACT must be an email or https address.'
   );
 });
 

@@ -39,6 +39,12 @@ export const about = {
       text: 'There are no accounts, ads or analytics. A publisher sees your visit only when you open its article.',
     },
   },
+  operator: {
+    title: 'Who runs this service',
+    contact: 'Contact us',
+    privacy: 'Privacy policy',
+    failed: 'No app on this phone could open %{address}.',
+  },
   credits: {
     title: 'Credits',
     geonames: { name: 'GeoNames', use: 'City data, adapted from geonames.org. CC BY 4.0.' },

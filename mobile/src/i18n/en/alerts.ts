@@ -3,7 +3,7 @@ export const alerts = {
   switch: 'Breaking alerts',
   switchDetail: 'Major news only, at most one an hour',
   timing:
-    'While the app is closed, your phone decides when to check, so an alert can be hours late.',
+    'While the app is closed, your phone decides when to check, so an alert can be hours late or missed. If you swipe the app away, checks may stop until you open it.',
   onlyMyTopics: 'Only my topics',
   onlyMyTopicsDetail: 'Leave out major news on other subjects',
   noTopicsDetail: 'Applies once you follow a topic',
