@@ -41,5 +41,6 @@ export function createPollingAlertChannel(): AlertChannel {
     return BackgroundTaskResult.Success;
   });
 
-  return { register: checker.register, onReceive: checker.onReceive, setEnabled };
+  const { register, isAllowed, onReceive } = checker;
+  return { register, isAllowed, onReceive, setEnabled };
 }

@@ -4,3 +4,6 @@ export const DEVICE_ID_HEADER = 'x-device-id';
 export const WORLD = 'ZZ';
 
 export const ALERT_COLLAPSE_KEY = 'breaking';
+
+/** The error code that tells a device to send its profile again. */
+export const PROFILE_MISSING = 'profile_missing';

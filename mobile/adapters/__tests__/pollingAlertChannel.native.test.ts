@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
+import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 // What the phone keeps between runs of the app.
@@ -41,6 +42,13 @@ const alertAbout = (storyId) => ({
   collapseKey: 'breaking',
   sentAt: new Date().toISOString(),
 });
+const storyOf = ({ storyId, headline, fact }) =>
+  sampleStory({
+    id: storyId,
+    headline,
+    facts: ['The water rose at dawn.', fact],
+    category: 'disaster',
+  });
 const titles = () => [...mockPhone.tray.values()].map(({ content }) => content.title);
 const wait = (minutes) => jest.advanceTimersByTimeAsync(minutes * MINUTE_MS + 100);
 
@@ -54,6 +62,9 @@ function launch() {
   testServer.on('POST /alerts/check', () =>
     serverAlert === 'unreachable' ? serverAlert : { body: { alert: serverAlert } }
   );
+  testServer.on('GET /stories', () => ({
+    body: { stories: [storyOf(serverAlert)], olderDay: null },
+  }));
 
   const channel = require('../pollingAlertChannel').createPollingAlertChannel();
   require('@/services/services').provideServices({
@@ -181,4 +192,50 @@ test('a reset stops the checks and the task, and clears the notification', async
   expect(titles()).toEqual([]);
   expect(mockPhone.task).toBeNull();
   expect(testServer.requests('POST /alerts/check')).toHaveLength(1);
+});
+
+test('a server that has lost the profile gets it again, and alerts at the same check', async () => {
+  const alert = serverAlert;
+  serverAlert = null;
+  const { testServer } = await launchAndTurnOn();
+  serverAlert = alert;
+  const lost = { status: 404, body: { error: { code: 'profile_missing', message: 'Gone.' } } };
+  testServer.on('POST /alerts/check', () =>
+    testServer.requests('POST /profile').length > 1 ? { body: { alert } } : lost
+  );
+  await wait(1);
+  expect(titles()).toEqual(['Officials confirm flood']);
+});
+
+test('the profile is sent again each hour, in case the server holds an older one', async () => {
+  const { testServer } = await launchAndTurnOn();
+  await wait(125);
+  expect(testServer.requests('POST /profile')).toHaveLength(3);
+});
+
+test('an alert’s story is saved once, with its new fact, and is there after a restart', async () => {
+  const { testServer } = await launchAndTurnOn();
+  await wait(61);
+  expect(testServer.requests('GET /stories')).toHaveLength(1);
+  serverAlert = { ...serverAlert, id: 'again', fact: 'The ports have reopened.' };
+  await wait(1);
+
+  launch();
+  await require('@/services/timeline/restore').restoreTimeline();
+  const [story] = require('@/services/timeline').cachedStories();
+  expect(story.facts).toContain('The ports have reopened.');
+});
+
+test.each([
+  ['keyword', 'floods', []],
+  ['keyword', 'water', []],
+  ['category', 'disaster', []],
+  ['publisher', 'Meridian Wire', []],
+  ['keyword', 'storm', ['Officials confirm flood']],
+])('muting the %s %s, with the server away, leaves %j', async (kind, value, left) => {
+  const { addMute, testServer } = await launchAndTurnOn();
+  testServer.on('POST /profile', () => 'unreachable');
+  addMute({ kind, value });
+  await wait(0);
+  expect(titles()).toEqual(left);
 });

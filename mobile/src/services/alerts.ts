@@ -15,6 +15,14 @@ export function notePermissionDenied(): void {
   useAlertState.setState({ isPermissionDenied: true });
 }
 
+/** Takes the hint away once the reader has allowed notifications in the system's settings. */
+export async function recheckPermission(): Promise<void> {
+  const isAllowed = await getServices()
+    .alerts.isAllowed()
+    .catch(() => false);
+  if (isAllowed) useAlertState.setState({ isPermissionDenied: false });
+}
+
 /** The switch must not stay on while nothing is checking. */
 export function noteChannelFailure(): void {
   turnAlertsOff();

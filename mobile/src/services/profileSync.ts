@@ -1,5 +1,5 @@
 import { muteSchema } from '@evenbrief/core/contract/profile';
-import { MINUTE_MS } from '@evenbrief/core/contract/time';
+import { HOUR_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
 import { onlineManager } from '@tanstack/react-query';
 import { z } from 'zod';
 
@@ -31,8 +31,11 @@ const useServerMutes = createSavedStore({
   initial: () => ({ mutes: [] }),
 });
 
+/** A server that was restored from a backup holds an older profile, and cannot know it. */
+const TRUSTED_MS = HOUR_MS;
+
 // Not saved, so that the profile is sent again at each launch.
-let lastAccepted: string | undefined;
+let lastAccepted: { fingerprint: string; at: number } | undefined;
 let lastFlush = Promise.resolve(true);
 
 function currentProfile(): Profile {
@@ -51,7 +54,12 @@ async function sendProfile(): Promise<void> {
   const { deviceId } = usePreferences.getState();
   const profile = currentProfile();
   const fingerprint = deviceId + JSON.stringify(profile);
-  if (fingerprint === lastAccepted) return;
+  if (
+    fingerprint === lastAccepted?.fingerprint &&
+    Math.abs(Date.now() - lastAccepted.at) < TRUSTED_MS
+  ) {
+    return;
+  }
 
   const isLifted = (held: MuteRule): boolean =>
     !profile.mutes.some(({ kind, value }) => kind === held.kind && value === held.value);
@@ -62,7 +70,7 @@ async function sendProfile(): Promise<void> {
   await request({ method: 'POST', path: '/profile', body: profile, deviceId, retry: false });
   if (session.aborted) return;
 
-  lastAccepted = fingerprint;
+  lastAccepted = { fingerprint, at: Date.now() };
   useServerMutes.setState({ mutes: profile.mutes });
   if (lifted.length > 0) void reloadAllDays();
 }
@@ -86,6 +94,12 @@ export function flushProfile(): Promise<boolean> {
     return outcomes.every(({ status }) => status === 'fulfilled');
   });
   return lastFlush;
+}
+
+/** For when the server turns out to have lost the profile. */
+export function resendProfile(): Promise<boolean> {
+  lastAccepted = undefined;
+  return flushProfile();
 }
 
 /** Has the server delete an identifier's profile, however many launches that takes. */

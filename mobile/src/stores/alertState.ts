@@ -9,7 +9,15 @@ export const useAlertState = createSavedStore({
     z.object({
       isPermissionDenied: z.boolean(),
       hasSeenTopicChoice: z.boolean(),
-      lastShown: z.object({ id: z.string(), at: z.number(), wording: z.string() }).nullable(),
+      lastShown: z
+        .object({
+          id: z.string(),
+          storyId: z.string().default(''),
+          at: z.number(),
+          /** The headline and the fact, a line each. */
+          wording: z.string(),
+        })
+        .nullable(),
     }),
   initial: () => ({ isPermissionDenied: false, hasSeenTopicChoice: false, lastShown: null }),
 });

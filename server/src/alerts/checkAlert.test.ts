@@ -155,3 +155,13 @@ test('a withdrawal ends an alert, and deleting the profile deletes its record', 
   assert.equal(await check(), null);
   assert.equal(await context.db.$count(alerts), 0);
 });
+
+test('a device that asks is told when its profile is gone', async () => {
+  const { request } = await reader();
+  const check = async (query) =>
+    (await request(`/alerts/check${query}`, { method: 'POST' })).json();
+  assert.deepEqual(await check('?registered=true'), { alert: null });
+  await request('/profile', { method: 'DELETE' });
+  assert.equal((await check('?registered=true')).error.code, 'profile_missing');
+  assert.deepEqual(await check(''), { alert: null });
+});

@@ -31,6 +31,7 @@ function createTestServices(): Services {
     createModelClient: () => ({ complete: () => Promise.reject(new Error('No model was given.')) }),
     alerts: {
       register: jest.fn(async () => 'token'),
+      isAllowed: jest.fn(async () => false),
       onReceive: jest.fn(() => jest.fn()),
       setEnabled: jest.fn(async () => undefined),
     },
@@ -43,6 +44,7 @@ function createTestServices(): Services {
     system: {
       openPage: jest.fn(async () => undefined),
       openSettings: jest.fn(async () => undefined),
+      openMail: jest.fn(async () => undefined),
       setColorScheme: jest.fn(),
       shareText: jest.fn(async () => undefined),
     },
