@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@evenbrief/core/contract/time';
 import { toneVoice } from '@evenbrief/dev/testing/toneVoice';
 import { profiles } from '@evenbrief/server/storage/schema/profiles';
 
-import { expect, test } from './support/fixtures.ts';
+import { expect, FAILED_REQUEST, test } from './support/fixtures.ts';
 import { addTopic, openSetting } from './support/personal.ts';
 import { goBack, tap } from './support/taps.ts';
 
@@ -49,15 +49,58 @@ test.describe('from feed to notification', () => {
   });
 });
 
-test('a denied permission leaves the switch off and points to system settings', async ({
-  page,
-}) => {
+test('a denied permission points to system settings, until it is given there', async ({ page }) => {
   await page.addInitScript(() => localStorage.setItem('notifications', 'denied'));
   await page.goto('/');
   await page.getByTestId('open-settings').click();
   await alertsSwitch(page).click();
   await expect(page.getByText('Enable in system settings')).toBeVisible();
   await expect(alertsSwitch(page)).not.toBeChecked();
+
+  await page.evaluate(() => {
+    localStorage.removeItem('notifications');
+    for (const value of ['hidden', 'visible']) {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }
+  });
+  await expect(page.getByText('Enable in system settings')).toBeHidden();
+});
+
+test.describe('after the server has lost the profile', () => {
+  test.use({ expectedConsole: FAILED_REQUEST });
+  const headline = 'Earthquake closes the port';
+  const notification = (page) => page.getByRole('complementary', { name: 'Notification' });
+
+  test.beforeEach(async ({ page, backend }) => {
+    await page.clock.install();
+    await page.goto('/');
+    await page.getByTestId('open-settings').click();
+    await Promise.all([page.waitForResponse(/alerts\/check/), alertsSwitch(page).click()]);
+    await backend.db.delete(profiles);
+    await backend.publish({ headline, significance: 90 });
+    await page.clock.fastForward(MINUTE_MS);
+    await expect(notification(page)).toContainText(headline);
+    await page.waitForFunction(() =>
+      Object.entries(localStorage).some(
+        ([key, day]) => key.includes('/day/') && day.includes('Earthquake')
+      )
+    );
+  });
+
+  test('an alert still comes, and its story opens offline', async ({ page, setOffline }) => {
+    await setOffline(true);
+    await notification(page).getByText(headline).click();
+    await expect(page.getByTestId('story-headline')).toHaveText(headline);
+  });
+
+  test('an alert still comes, and a mute made offline clears it', async ({ page, setOffline }) => {
+    await setOffline(true);
+    await tap(page, /^Mutes/);
+    await page.getByLabel('Keyword to mute').fill('earthquakes');
+    await page.keyboard.press('Enter');
+    await expect(notification(page)).toBeHidden();
+  });
 });
 
 test('the reader chooses when alerts and a topic meet, and the server holds labels only while they apply', async ({

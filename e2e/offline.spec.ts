@@ -1,5 +1,7 @@
+import { DAY_MS } from '@evenbrief/core/contract/time';
+
 import { expect, FAILED_REQUEST, test } from './support/fixtures.ts';
-import { goBack } from './support/taps.ts';
+import { goBack, tap } from './support/taps.ts';
 import { beforeNoon, card, NOON, publishDays, scrollTo } from './support/timeline.ts';
 
 test.use({ expectedConsole: FAILED_REQUEST });
@@ -26,6 +28,43 @@ test('check 11: in airplane mode, the saved week opens with the Offline strip', 
   await expect(page.getByTestId('source-error-screen')).toContainText('needs a connection');
   await setOffline(false);
   await expect(page.getByRole('button', { name: 'Open the article' })).toBeVisible();
+});
+
+test('after eight days offline, the last saved week is still there', async ({
+  page,
+  setOffline,
+}) => {
+  await setOffline(true);
+  await page.clock.setSystemTime(NOON + 8 * DAY_MS);
+  await page.reload();
+  await expect(card(page, 'Day 0 report 1.')).toBeVisible();
+  await scrollTo(page, card(page, 'Day 6 report 2.'));
+});
+
+test('an unmute offline brings back the facts of a story that came while muted', async ({
+  page,
+  backend,
+  setOffline,
+}) => {
+  await page.goto('/story/d0-r1');
+  await Promise.all([
+    page.waitForResponse((response) => !!response.request().postData()?.includes('Meridian')),
+    tap(page, /^Mute.*Meridian Wire/),
+  ]);
+  await backend.publish({
+    id: 'ferry',
+    headline: 'Ferry service resumes',
+    facts: ['The ferry sailed at dawn.', 'It carried 90 cars.'],
+    publishedAt: beforeNoon(0),
+  });
+  await page.goto('/');
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('sailed at dawn'));
+
+  await setOffline(true);
+  await page.goto('/mutes');
+  await tap(page, 'Unmute Meridian Wire');
+  await page.goto('/story/ferry');
+  await expect(page.getByTestId('story-screen').getByText('It carried 90 cars.')).toBeVisible();
 });
 
 test('on a flapping connection, no row moves and saved stories open', async ({

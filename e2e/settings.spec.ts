@@ -123,6 +123,57 @@ test('a keyword mute and its unmute can each be undone', async ({ page, backend 
   await expect(headlines(page)).toHaveText([BRIDGE]);
 });
 
+test('a typed list becomes its keywords, and a category’s name offers the category', async ({
+  page,
+  backend,
+}) => {
+  await backend.publish();
+  await backend.publish(MATCH);
+  await backend.publish({
+    id: 'ferry',
+    headline: 'Ferry service resumes',
+    facts: ['It sailed.', 'It docked.'],
+  });
+  await page.goto('/mutes');
+  const field = page.getByLabel('Keyword to mute');
+
+  await field.fill('.');
+  await field.press('Enter');
+  await expect(page.getByText(/^Enter a word or phrase/)).toBeVisible();
+  await field.fill('"bridges", sports');
+  await field.press('Enter');
+  await tap(page, 'Mute all of Sports');
+  await expect(page.getByTestId('mute-row')).toHaveText([/“sports”/, /“bridges”/, /Sports/]);
+  await goBack(page);
+  await expect(headlines(page)).toHaveText(['Ferry service resumes']);
+});
+
+test('a double-tap removes one row, and Undo brings it back', async ({ page }) => {
+  await page.goto('/mutes');
+  await page.getByLabel('Keyword to mute').fill('tuna, floods, chess');
+  await page.keyboard.press('Enter');
+  await page.getByRole('button', { name: 'Unmute “chess”' }).dblclick({ delay: 40 });
+  await expect(page.getByTestId('mute-row')).toHaveText([/floods/, /tuna/]);
+  await tap(page, 'Undo');
+  await expect(page.getByTestId('mute-row')).toHaveCount(3);
+
+  await page.goto('/topics');
+  await addTopic(page, 'beekeeping');
+  await addTopic(page, 'rowing');
+  await page
+    .getByRole('button', { name: /^Remove/ })
+    .first()
+    .dblclick({ delay: 40 });
+  await expect(page.getByTestId('feed-row')).toHaveCount(1);
+});
+
+test('About leads to the operator and the privacy page', async ({ page }) => {
+  await page.goto('/about');
+  await expect(page.getByRole('link', { name: /^Privacy policy, news.example/ })).toBeVisible();
+  await page.getByRole('link', { name: 'Contact us, desk@news.example' }).click();
+  await expect(page.getByTestId('toast')).toContainText('starts an email');
+});
+
 test('a publisher is found and muted in the picker', async ({ page, backend }) => {
   const [{ name }] = backend.server.context.catalog;
   await page.goto('/mutes');

@@ -30,6 +30,7 @@ interface ButtonProps extends Action {
   busy?: boolean;
   disabled?: boolean;
   compact?: boolean;
+  goesAway?: boolean;
   style?: StyleProp<ViewStyle>;
   testID?: string;
 }
@@ -43,6 +44,7 @@ export function Button({
   busy,
   disabled,
   compact,
+  goesAway,
   style,
   testID,
 }: ButtonProps): ReactNode {
@@ -54,6 +56,7 @@ export function Button({
       label={spokenLabel}
       onPress={() => onPress()}
       disabled={disabled || busy}
+      goesAway={goesAway}
       aria-busy={busy}
       testID={testID}
       style={[

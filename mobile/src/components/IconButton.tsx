@@ -14,6 +14,7 @@ interface IconButtonProps extends Action {
   variant?: 'raised' | 'plain';
   tone?: Tone;
   disabled?: boolean;
+  goesAway?: boolean;
   testID?: string;
 }
 

@@ -36,7 +36,7 @@ export function Notice({
       <View style={styles.words}>
         {!!title && <Text variant="label">{title}</Text>}
         <Text variant="note">{message}</Text>
-        {action && <Button {...action} compact style={styles.action} />}
+        {action && <Button {...action} compact goesAway style={styles.action} />}
       </View>
     </View>
   );

@@ -15,6 +15,8 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   hint?: string;
   /** `dim` suits rows and buttons, and is a ripple on Android. `fade` suits cards in a list. */
   feedback?: 'dim' | 'fade';
+  /** A tap removes it, so the second half of a double-tap must not reach what takes its place. */
+  goesAway?: boolean;
   checked?: boolean;
   selected?: boolean;
   expanded?: boolean;
@@ -28,6 +30,7 @@ export function Touchable({
   hint,
   role = 'button',
   feedback = 'dim',
+  goesAway,
   checked,
   selected,
   expanded,
@@ -52,7 +55,7 @@ export function Touchable({
         style,
         ripples ? styles.rippleBounds : pressed && styles[feedback],
       ]}
-      onPress={(event) => onceForDoubleTap(event, () => onPress?.(event))}
+      onPress={(event) => onceForDoubleTap(event, () => onPress?.(event), goesAway)}
       {...props}
     />
   );

@@ -8,11 +8,15 @@ const FINGER_DRIFT = 40;
 let spentTap: { x: number; y: number; at: number } | undefined;
 
 /**
- * Runs a tap's action, unless the first half of a double-tap has just shown or hidden a toast.
- * Whatever can be undone shows one, and often slides the next row under the finger. Other taps,
- * such as those on Skip, may come as fast as the reader likes.
+ * Runs a tap's action, unless the first half of a double-tap has just put something else under the
+ * finger. A control can say that it goes away, and any that shows or hides a toast is taken to,
+ * since whatever can be undone shows one. Other taps, as on Skip, may come as fast as they like.
  */
-export function onceForDoubleTap(event: GestureResponderEvent | undefined, act: () => void): void {
+export function onceForDoubleTap(
+  event: GestureResponderEvent | undefined,
+  act: () => void,
+  goesAway = false
+): void {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
   // A keyboard or screen reader presses no place.
   const tap = event && x && y ? { x, y, at: event.timeStamp } : undefined;
@@ -25,5 +29,5 @@ export function onceForDoubleTap(event: GestureResponderEvent | undefined, act: 
 
   const { toast } = useToast.getState();
   act();
-  spentTap = useToast.getState().toast === toast ? undefined : tap;
+  spentTap = goesAway || useToast.getState().toast !== toast ? tap : undefined;
 }

@@ -41,6 +41,7 @@ export function PersonalizeBanner(): ReactNode {
         tone="secondary"
         label={t('settings.banner.dismiss')}
         onPress={dismiss}
+        goesAway
       />
     </View>
   );
