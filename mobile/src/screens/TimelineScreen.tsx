@@ -12,7 +12,6 @@ import { TimelineEnd } from '@/components/timeline/TimelineEnd';
 import { TimelineHeader } from '@/components/timeline/TimelineHeader';
 import { TimelineList } from '@/components/timeline/TimelineList';
 import { useDays } from '@/hooks/timeline/useDays';
-import { useFreshness } from '@/hooks/timeline/useFreshness';
 import { useRefreshing } from '@/hooks/timeline/useRefreshing';
 import { useTimeline } from '@/hooks/timeline/useTimeline';
 import { usePreferences } from '@/stores/preferences';
@@ -33,9 +32,8 @@ function Timeline(): ReactNode {
   const [{ chip, openings }, setView] = useState({ chip: 'all' as TimelineChip, openings: 0 });
 
   const days = useDays();
-  const { rows, isEmpty, arrivals } = useTimeline(days, chip);
+  const { rows, isEmpty, arrivals, ...timeline } = useTimeline(days, chip);
   const { awaited, refresh } = useRefreshing(days, arrivals, isAtTop);
-  const { isDelayed } = useFreshness();
 
   /** A new list starts at the top, whereas the old one would hold on to the row in view. */
   function openFromTop(chosen: TimelineChip): void {
@@ -45,7 +43,7 @@ function Timeline(): ReactNode {
 
   // An empty week may have older stories behind it, and gives the reader nothing to scroll.
   useEffect(() => {
-    if (isEmpty && chip !== 'local' && chip !== 'topic') days.loadOlder();
+    if (timeline.wantsOlderDays) days.loadOlder();
   });
 
   return (
@@ -54,7 +52,7 @@ function Timeline(): ReactNode {
         chip={chip}
         onChipPress={openFromTop}
         connection={days.connection}
-        isRefreshing={awaited !== undefined || (!days.hasToday && days.connection === 'ok')}
+        isRefreshing={awaited !== undefined || (!days.answeredAt && days.connection === 'ok')}
         onRefresh={refresh}
       />
       <View style={styles.page} onTouchStart={arrivals.hold} onPointerDown={arrivals.hold}>
@@ -62,13 +60,13 @@ function Timeline(): ReactNode {
           key={openings}
           ref={list}
           rows={rows}
-          isCurrent={days.connection === 'ok' && !isDelayed}
+          completeness={timeline.completeness}
           isPulled={awaited === 'pull'}
           onPull={() => refresh('pull')}
           onEndReached={isEmpty ? undefined : days.loadOlder}
           footer={
             isEmpty ? (
-              <TimelineEmptyState chip={chip} days={days} onRefresh={refresh} />
+              <TimelineEmptyState chip={chip} days={days} hasHiddenStories={timeline.hasAnyStories} onRefresh={refresh} />
             ) : (
               <TimelineEnd days={days} onRefresh={refresh} />
             )

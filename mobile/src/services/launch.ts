@@ -1,5 +1,8 @@
 import { SECOND_MS } from '@evenbrief/core/contract/time';
 
+import { useAnnouncedFacts } from '@/stores/announcedFacts';
+import { useFollowedThreads } from '@/stores/followedThreads';
+import { useLayout } from '@/stores/layout';
 import { useBriefList } from '@/stores/briefs';
 import { useCalendar, watchCalendar } from '@/stores/calendar';
 import { useBuiltStories, useFeedRecords } from '@/stores/feeds';
@@ -8,7 +11,7 @@ import { useListening } from '@/stores/playback';
 import { usePreferences } from '@/stores/preferences';
 import { useReadingHistory } from '@/stores/readingHistory';
 import { useSeenLines } from '@/stores/seenLines';
-import { beginVisit, useVisits } from '@/stores/visits';
+import { arrive, useVisits, watchVisits } from '@/stores/visits';
 import { useWithdrawnStories } from '@/stores/withdrawnStories';
 import { loadFonts } from '@/theme/loadFonts';
 import { currentDay } from '@/utils/days';
@@ -18,6 +21,7 @@ import { startPersonalFeeds } from './personal';
 import { startProfileSync } from './profileSync';
 import { followPublisherRenames } from './publisherRenames';
 import { queryClient } from './queryClient';
+import { startSendingReports } from './reports';
 import { healthQuery, publishersQuery } from './serverStatus';
 import { reloadAllDays } from './timeline';
 import { cachedDays, dayQuery } from './timeline/dayQueries';
@@ -31,7 +35,10 @@ async function readFirstScreen(): Promise<void> {
   // With today saved, its stories go on screen before any request is made.
   if (!cachedDays().has(currentDay())) askForToday();
   await Promise.all([
-    useVisits.load().then(beginVisit),
+    useVisits.load().then(arrive),
+    useLayout.load(),
+    useFollowedThreads.load(),
+    useAnnouncedFacts.load(),
     useReadingHistory.load(),
     useSeenLines.load(),
     useWithdrawnStories.load(),
@@ -55,6 +62,7 @@ export async function prepareLaunch(): Promise<void> {
 export function startUpkeep(): () => void {
   const running = [
     watchCalendar(),
+    watchVisits(),
     usePreferences.subscribe((now, before) => {
       if (now.scope !== before.scope || now.country !== before.country) void reloadAllDays();
     }),
@@ -67,7 +75,7 @@ export function startUpkeep(): () => void {
     () => {
       askForToday();
       void restoreTimeline();
-      running.push(followPublisherRenames(), startProfileSync(), startPersonalFeeds());
+      running.push(followPublisherRenames(), startProfileSync(), startPersonalFeeds(), startSendingReports());
     },
     { timeout: 2 * SECOND_MS }
   );

@@ -1,45 +1,84 @@
 import { z } from 'zod';
 
+import { sessionSignal } from '@/services/session';
 import { shortHash } from '@/utils/shortHash';
 
 import { createSavedStore } from './savedStore';
+import { useVisits } from './visits';
 
 import type { Correction, Story } from '@evenbrief/core/contract/story';
 
-const STORIES_REMEMBERED = 500;
+/** Well over a week of full days, so that no story on the phone is forgotten and shown as new. */
+const STORIES_REMEMBERED = 800;
 
-/** The headlines and facts that the reader has seen, on a card or in a story, latest first. */
-export const useSeenLines = createSavedStore({
+interface Sighting {
+  id: string;
+  hashes: string[];
+  /** As the reader last had it, to say which story was meant if it is withdrawn. */
+  headline?: string;
+  /** The start of the visit in which they first met the story. */
+  visit?: number;
+}
+
+type Named = Pick<Story, 'id' | 'headline'>;
+
+/** The headlines and facts that the reader has seen, heard or been alerted to, latest first. */
+export const useSeenLines = createSavedStore<{ stories: Sighting[] }>({
   name: 'seen-lines',
   version: 1,
   schema: () =>
-    z.object({ stories: z.array(z.object({ id: z.string(), hashes: z.array(z.string()) })) }),
+    z.object({
+      stories: z.array(
+        z.object({
+          id: z.string(),
+          hashes: z.array(z.string()),
+          headline: z.string().optional(),
+          visit: z.number().optional(),
+        })
+      ),
+    }),
   initial: () => ({ stories: [] }),
 });
 
-const linesOf = ({ headline, facts }: Story): string[] => [headline, ...facts];
+const indexes = new WeakMap<Sighting[], Map<string, Sighting>>();
 
-const recorded = (storyId: string): string[] =>
-  useSeenLines.getState().stories.find(({ id }) => id === storyId)?.hashes ?? [];
+export function sightingOf(storyId: string): Sighting | undefined {
+  const { stories } = useSeenLines.getState();
+  const index = indexes.get(stories) ?? new Map(stories.map((each) => [each.id, each]));
+  indexes.set(stories, index);
+  return index.get(storyId);
+}
 
-function record(id: string, hashes: string[]): void {
-  if (hashes.join() === recorded(id).join()) return;
+export const linesOf = ({ headline, facts }: Story): string[] => [headline, ...facts];
+
+const recorded = (storyId: string): string[] => sightingOf(storyId)?.hashes ?? [];
+
+const recordedWith = (storyId: string, lines: string[]): string[] => [
+  ...new Set([...recorded(storyId), ...lines.map(shortHash)]),
+];
+
+function record({ id, headline }: Named, hashes: string[]): void {
+  const before = sightingOf(id);
+  if (hashes.join() === before?.hashes.join()) return;
+  const visit = before ? before.visit : useVisits.getState().startedAt;
   useSeenLines.setState(({ stories }) => ({
-    stories: [{ id, hashes }, ...stories.filter((each) => each.id !== id)].slice(
+    stories: [{ id, hashes, headline, visit }, ...stories.filter((each) => each.id !== id)].slice(
       0,
       STORIES_REMEMBERED
     ),
   }));
 }
 
-export const hasSeen = (storyId: string): boolean => recorded(storyId).length > 0;
+/** A story stays new for the whole of the visit in which it is first seen. */
+export function wasSeenBefore(storyId: string, visitStartedAt: number): boolean {
+  const sighting = sightingOf(storyId);
+  return sighting !== undefined && sighting.visit !== visitStartedAt;
+}
 
-/** What the reader will have seen of a story once they have looked at it as it now stands. */
-export const seenWith = (story: Story): string[] => [
-  ...new Set([...recorded(story.id), ...linesOf(story).map(shortHash)]),
-];
+/** What the reader will have seen of a story once they have opened it as it now stands. */
+export const seenWith = (story: Story): string[] => recordedWith(story.id, linesOf(story));
 
-/** Corrections to lines that this reader saw. */
+/** Corrections to lines that reached this reader. */
 export function correctionsOwed(story: Story, seen?: string[]): Correction[] {
   return story.corrections.filter(
     ({ previous }) =>
@@ -48,24 +87,29 @@ export function correctionsOwed(story: Story, seen?: string[]): Correction[] {
   );
 }
 
-export function noteCardSeen(story: Story): void {
-  record(story.id, seenWith(story));
+export function noteLinesSeen(story: Named, lines: string[]): void {
+  record(story, recordedWith(story.id, lines));
 }
 
-/** A corrected line is forgotten here, which is why its correction shows only once. */
-export function noteStorySeen(story: Story): void {
+/** For lines that reach the reader by ear or in an alert, perhaps while the app has no screen. */
+export async function noteLinesTold(story: Named, lines: string[]): Promise<void> {
+  const session = sessionSignal();
+  await Promise.all([useSeenLines.load(), useVisits.load()]);
+  if (!session.aborted) noteLinesSeen(story, lines);
+}
+
+/** The corrected lines are forgotten here, which is why a correction shows only until then. */
+export function noteCorrectionsSeen(story: Story, linesShown: string[]): void {
   const told = correctionsOwed(story).map(({ previous }) => shortHash(previous));
   record(
-    story.id,
-    seenWith(story).filter((hash) => !told.includes(hash))
+    story,
+    recordedWith(story.id, linesShown).filter((hash) => !told.includes(hash))
   );
 }
 
-/** For lines that reach the reader by ear or in an alert, which are owed corrections too. */
-export async function noteLinesTold(
-  story: Pick<Story, 'id' | 'headline'>,
-  lines: string[]
-): Promise<void> {
-  await useSeenLines.load();
-  record(story.id, [...new Set([...recorded(story.id), ...lines.map(shortHash)])]);
+export function forgetSeen(storyIds: string[]): void {
+  if (!storyIds.some(sightingOf)) return;
+  useSeenLines.setState(({ stories }) => ({
+    stories: stories.filter(({ id }) => !storyIds.includes(id)),
+  }));
 }

@@ -1,35 +1,62 @@
-import { storySchema } from '@evenbrief/core/contract/story';
+import { timestampSchema } from '@evenbrief/core/contract/fields';
 import { z } from 'zod';
 
 import { forgetRead } from './readingHistory';
 import { createSavedStore } from './savedStore';
-import { hasSeen } from './seenLines';
+import { forgetSeen, sightingOf } from './seenLines';
 
 import type { Story } from '@evenbrief/core/contract/story';
 
-export const useWithdrawnStories = createSavedStore({
+/** Whatever the phone still knew of a story when it was withdrawn. */
+export interface Withdrawal {
+  headline?: string;
+  category?: string;
+  publishedAt?: string;
+  /** Its reports, by which a story that it was merged into can be found. */
+  urls?: string[];
+}
+
+export const useWithdrawnStories = createSavedStore<{ ids: string[]; untold: Withdrawal[] }>({
   name: 'withdrawn-stories',
   version: 1,
   schema: () =>
     z.object({
       /** The stories that the server last listed as withdrawn. */
       ids: z.array(z.string()),
-      /** Enough to tell the reader about those that they had read, without repeating a word of them. */
-      untold: z.array(storySchema.pick({ category: true, publishedAt: true })),
+      /** Those that had reached the reader, until the notice is dismissed. */
+      untold: z.array(
+        z
+          .object({
+            headline: z.string(),
+            category: z.string(),
+            publishedAt: timestampSchema,
+            urls: z.array(z.string()),
+          })
+          .partial()
+      ),
     }),
   initial: () => ({ ids: [], untold: [] }),
 });
 
+/** A story that was only heard, or that has left the phone, is named by the record of its lines. */
 export function noteWithdrawals(ids: string[], onPhone: Story[]): void {
   const known = useWithdrawnStories.getState();
   if (ids.join() === known.ids.join()) return;
-  const read = onPhone
-    .filter(({ id }) => ids.includes(id) && hasSeen(id))
-    .map(({ category, publishedAt }) => ({ category, publishedAt }));
-  useWithdrawnStories.setState({ ids, untold: [...known.untold, ...read] });
+  const untold = ids.flatMap((id): Withdrawal[] => {
+    const sighting = sightingOf(id);
+    const story = onPhone.find((each) => each.id === id);
+    const headline = sighting?.headline ?? story?.headline;
+    if (!sighting || !headline || known.ids.includes(id)) return [];
+    const urls = story?.sources.map(({ url }) => url);
+    return [{ headline, category: story?.category, publishedAt: story?.publishedAt, urls }];
+  });
+  useWithdrawnStories.setState({ ids, untold: [...known.untold, ...untold] });
   forgetRead(ids);
+  forgetSeen(ids);
 }
 
-export function dismissWithdrawal(): void {
-  useWithdrawnStories.setState(({ untold }) => ({ untold: untold.slice(1) }));
+export function dismissWithdrawal(withdrawal: Withdrawal): void {
+  useWithdrawnStories.setState(({ untold }) => ({
+    untold: untold.filter((each) => each !== withdrawal),
+  }));
 }

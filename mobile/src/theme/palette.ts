@@ -71,6 +71,12 @@ export const CATEGORY_COLORS: Record<Category, Record<Scheme, string>> = {
   opinion: { light: '#556577', dark: '#B3C1D1' },
 };
 
+/** The lead card is deep blue in both themes, and takes the dark theme's inks. */
+export const LEAD_GROUND: Record<Scheme, string> = { light: '#0B2447', dark: '#102B50' };
+
+/** Each of its rings adds this much of the category's colour. */
+export const LEAD_RING_OPACITY = 0.05;
+
 export const SHADOWS = {
   light: { card: '0 2px 8px rgba(10, 22, 40, 0.08)', floating: '0 6px 20px rgba(10, 22, 40, 0.2)' },
   dark: { card: '0 2px 8px rgba(0, 0, 0, 0.3)', floating: '0 6px 20px rgba(0, 0, 0, 0.55)' },

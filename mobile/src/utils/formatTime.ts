@@ -36,7 +36,7 @@ export function formatDate(day: string): string {
   return DATE.format(new Date(day));
 }
 
-function formatClock(moment: string | number): string {
+export function formatClock(moment: string | number): string {
   return CLOCK.format(wallClock(moment));
 }
 

@@ -6,6 +6,7 @@ import { Sheet } from '../Sheet';
 import { AboutAndReset } from './AboutAndReset';
 import { CoverageSettings } from './CoverageSettings';
 import { FeedSettings } from './FeedSettings';
+import { ReadingSettings } from './ReadingSettings';
 import { ThemeSettings } from './ThemeSettings';
 
 import type { ReactNode } from 'react';
@@ -21,6 +22,7 @@ export function SettingsSheet(): ReactNode {
     >
       <CoverageSettings />
       <FeedSettings />
+      <ReadingSettings />
       <AlertSettings />
       <ThemeSettings />
       <AboutAndReset />

@@ -3,11 +3,14 @@ import { LayoutAnimation, StyleSheet, View } from 'react-native';
 
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Flag from 'lucide-react-native/icons/flag';
 import Quote from 'lucide-react-native/icons/quote';
 
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
 import { t } from '@/i18n';
 import { SPACE } from '@/theme';
+import { gatherPassages } from '@/utils/passages';
+import { isReportable, openReport } from '@/utils/reportLinks';
 import { openSource } from '@/utils/storyLinks';
 
 import { Icon } from '../Icon';
@@ -30,10 +33,7 @@ interface FactRowProps {
 export function FactRow({ story, fact, evidence, isNew }: FactRowProps): ReactNode {
   const [isOpen, setOpen] = useState(false);
   const isStill = useIsMotionReduced();
-  const passages = story.sources.flatMap((source) => {
-    const quotes = evidence.filter(({ url }) => url === source.url).map(({ quote }) => quote);
-    return quotes.length > 0 ? { source, quotes: [...new Set(quotes)] } : [];
-  });
+  const passages = gatherPassages(evidence, story.sources);
   const count = passages.length;
 
   function toggle(): void {
@@ -64,15 +64,27 @@ export function FactRow({ story, fact, evidence, isNew }: FactRowProps): ReactNo
       </Touchable>
       {isOpen && (
         <View style={styles.passages}>
-          {passages.map(({ source, quotes }) => (
+          {passages.map((passage) => (
             <Passage
-              key={source.url}
-              quotes={quotes}
+              key={passage.quotes[0]}
+              {...passage}
               fact={fact}
-              publisher={source.publisher}
-              onOpen={() => void openSource(story, source)}
+              onOpen={(source) => void openSource(story, source)}
             />
           ))}
+          {isReportable(story) && (
+            <Touchable
+              label={t('story.report.aboutFact')}
+              onPress={() => openReport(story, fact)}
+              testID="report-fact"
+              style={[styles.prompt, styles.report]}
+            >
+              <Icon as={Flag} size={14} tone="secondary" />
+              <Text variant="tag" tone="secondary" style={styles.label}>
+                {t('story.report.title')}
+              </Text>
+            </Touchable>
+          )}
         </View>
       )}
     </View>
@@ -83,5 +95,7 @@ const styles = StyleSheet.create({
   fact: { alignItems: 'flex-start', gap: SPACE.sm, padding: SPACE.lg },
   words: { alignSelf: 'stretch' },
   prompt: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
-  passages: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  passages: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
+  report: { alignSelf: 'flex-start' },
+  label: { flexShrink: 1 },
 });

@@ -9,18 +9,19 @@ import { markSharedWords } from '@/utils/storyText';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { OwnershipTag } from './OwnershipTag';
 
+import type { SharedPassage } from '@/utils/passages';
+import type { Source } from '@evenbrief/core/contract/story';
 import type { ReactNode } from 'react';
 
-interface PassageProps {
-  quotes: string[];
+interface PassageProps extends SharedPassage {
   fact: string;
-  publisher: string;
-  onOpen: () => void;
+  onOpen: (source: Source) => void;
 }
 
 /** A source's own words, with those that the fact uses highlighted. */
-export function Passage({ quotes, fact, publisher, onOpen }: PassageProps): ReactNode {
+export function Passage({ quotes, sources, fact, onOpen }: PassageProps): ReactNode {
   const styles = useStyles();
   return (
     <View testID="passage" style={styles.passage}>
@@ -35,17 +36,23 @@ export function Passage({ quotes, fact, publisher, onOpen }: PassageProps): Reac
           ”
         </Text>
       ))}
-      <Touchable
-        role="link"
-        label={t('story.facts.readAt', { publisher })}
-        onPress={onOpen}
-        style={styles.link}
-      >
-        <Text variant="label" tone="action" style={styles.publisher}>
-          {publisher}
-        </Text>
-        <Icon as={ExternalLink} size={14} tone="action" />
-      </Touchable>
+      <View style={styles.links}>
+        {sources.map((source) => (
+          <Touchable
+            key={source.url}
+            role="link"
+            label={t('story.facts.readAt', { publisher: source.publisher })}
+            onPress={() => onOpen(source)}
+            style={styles.link}
+          >
+            <Text variant="label" tone="action" style={styles.publisher}>
+              {source.publisher}
+            </Text>
+            <Icon as={ExternalLink} size={14} tone="action" />
+            <OwnershipTag publisher={source.publisher} />
+          </Touchable>
+        ))}
+      </View>
     </View>
   );
 }
@@ -59,6 +66,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   further: { marginTop: SPACE.sm },
   shared: { backgroundColor: colors.tint },
-  link: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
+  link: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 6, maxWidth: '100%' },
   publisher: { flexShrink: 1 },
 }));

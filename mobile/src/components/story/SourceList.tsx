@@ -1,6 +1,7 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { independentNewsrooms } from '@evenbrief/core/filtering/newsrooms';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Newspaper from 'lucide-react-native/icons/newspaper';
@@ -17,90 +18,97 @@ import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { OwnershipTag } from './OwnershipTag';
 
 import type { Source, Story } from '@evenbrief/core/contract/story';
 import type { ReactNode } from 'react';
 
-function SourceRow({ source, onOpen }: { source: Source; onOpen: () => void }): ReactNode {
-  const today = useToday();
+/** A longer list opens with its first few, which are the quoted ones. */
+const LONGEST_WHOLE_LIST = 6;
+const SHOWN_AT_FIRST = 4;
+
+function SourceRow({ story, source }: { story: Story; source: Source }): ReactNode {
   const { publisher, newsroom = publisher } = source;
+  const isQuoted = story.evidence.flat().some(({ url }) => url === source.url);
+  const details = [
+    formatMoment(source.publishedAt, useToday()),
+    isQuoted && t('story.sources.quoted'),
+    newsroom !== publisher && t('story.sources.reprint', { newsroom }),
+  ];
 
   return (
-    <View testID="source">
+    <View testID="source" style={styles.row}>
       <Touchable
         role="link"
         hint={t('story.sources.hint')}
-        onPress={onOpen}
+        onPress={() => void openSource(story, source)}
         testID="source-link"
         style={styles.link}
       >
-        <View style={styles.words}>
-          <Text variant="label" tone="action">
-            {publisher}
-          </Text>
-          <Text variant="note">{source.title}</Text>
-          {newsroom !== publisher && (
-            <Text variant="meta" tone="secondary">
-              {t('story.sources.reprint', { newsroom })}
+        <View style={styles.names}>
+          <View style={styles.publisher}>
+            <Text variant="label" tone="action" style={styles.name}>
+              {publisher}
             </Text>
-          )}
+            <Icon as={ExternalLink} size={14} tone="action" />
+          </View>
+          <OwnershipTag publisher={publisher} />
         </View>
-        <Icon as={ExternalLink} tone="action" />
-      </Touchable>
-      <View style={styles.foot}>
+        <Text variant="note">{source.title}</Text>
         <Text variant="meta" tone="secondary">
-          {formatMoment(source.publishedAt, today)}
+          {details.filter(Boolean).join(' · ')}
         </Text>
-        <Touchable
-          label={t('story.sources.muteNamed', { publisher })}
-          onPress={() => mute({ kind: 'publisher', value: publisher })}
-          testID="mute-publisher"
-          style={styles.mute}
-        >
-          <Icon as={EyeOff} size={16} tone="secondary" />
-          <Text variant="tag" tone="secondary">
-            {t('story.sources.mute')}
-          </Text>
-        </Touchable>
-      </View>
+      </Touchable>
+      <Touchable
+        label={t('story.sources.muteNamed', { publisher })}
+        onPress={() => mute({ kind: 'publisher', value: publisher })}
+        testID="mute-publisher"
+        style={styles.mute}
+      >
+        <Icon as={EyeOff} size={18} tone="secondary" />
+        <Text variant="meta" tone="secondary">
+          {t('story.sources.mute')}
+        </Text>
+      </Touchable>
     </View>
   );
 }
 
-/** A story lists only some of its reports, so its count of newsrooms can exceed their names. */
-function nameNewsrooms(story: Story): string {
-  const known = independentNewsrooms(story.sources);
-  const names = known.join(', ');
-  const count = story.independentSources - known.length;
-  return count > 0 ? t('story.sources.andMore', { names, count }) : names;
-}
-
 export function SourceList({ story }: { story: Story }): ReactNode {
+  const { sources } = story;
+  const [isWhole, setWhole] = useState(false);
+  const shown = isWhole || sources.length <= LONGEST_WHOLE_LIST ? sources.length : SHOWN_AT_FIRST;
+  const rest = sources.slice(shown);
+
   return (
     <RowGroup title={t('story.sources.title')} testID="sources">
       <Row
         icon={Newspaper}
         label={t('story.sources.newsrooms', { count: story.independentSources })}
-        detail={nameNewsrooms(story)}
         testID="newsrooms"
       />
-      {story.sources.map((source) => (
-        <SourceRow key={source.url} source={source} onOpen={() => void openSource(story, source)} />
+      {sources.slice(0, shown).map((source) => (
+        <SourceRow key={source.url} story={story} source={source} />
       ))}
+      {rest.length > 0 && (
+        <Row
+          tone="action"
+          label={t('story.sources.showRest', { count: rest.length })}
+          detail={rest.map(({ publisher }) => publisher).join(', ')}
+          onPress={() => setWhole(true)}
+          trailing={<Icon as={ChevronDown} tone="action" />}
+          testID="more-sources"
+        />
+      )}
     </RowGroup>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', gap: SPACE.md, paddingTop: SPACE.lg, paddingHorizontal: SPACE.lg },
-  words: { flex: 1, gap: SPACE.xs },
-  foot: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.md,
-    paddingHorizontal: SPACE.lg,
-  },
-  mute: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row' },
+  link: { flex: 1, gap: SPACE.xs, paddingVertical: SPACE.md, paddingLeft: SPACE.lg },
+  names: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
+  publisher: { flexDirection: 'row', alignItems: 'center', gap: 6, maxWidth: '100%' },
+  name: { flexShrink: 1 },
+  mute: { alignItems: 'center', justifyContent: 'center', gap: 2, paddingHorizontal: SPACE.lg },
 });

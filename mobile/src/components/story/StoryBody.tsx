@@ -2,18 +2,25 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useIsFocused } from 'expo-router';
+import Activity from 'lucide-react-native/icons/activity';
+import Flag from 'lucide-react-native/icons/flag';
 
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import { factsRead, markRead } from '@/stores/readingHistory';
-import { correctionsOwed, noteStorySeen, seenWith } from '@/stores/seenLines';
+import { correctionsOwed, linesOf, noteCorrectionsSeen, seenWith } from '@/stores/seenLines';
 import { SPACE } from '@/theme';
 import { formatMoment } from '@/utils/formatTime';
+import { isReportable, openReport } from '@/utils/reportLinks';
 import { isCutByMute } from '@/utils/storyText';
 
+import { Card } from '../Card';
+import { Row } from '../Row';
 import { RowGroup } from '../RowGroup';
+import { Section } from '../Section';
+import { Tag } from '../Tag';
 import { Text } from '../Text';
-import { CorrectionLine } from './CorrectionLine';
+import { Corrections } from './Corrections';
 import { Developments } from './Developments';
 import { FactRow } from './FactRow';
 import { MutedFactsNote } from './MutedFactsNote';
@@ -36,11 +43,13 @@ export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
     seen: seenWith(story),
   }));
 
+  const corrections = correctionsOwed(story, opening.seen);
+
   const isFocused = useIsFocused();
   useEffect(() => {
     if (!isFocused) return;
     markRead(story);
-    noteStorySeen(story);
+    noteCorrectionsSeen(story, linesOf(story));
   }, [story, isFocused]);
 
   return (
@@ -58,9 +67,17 @@ export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
         <StoryLabels
           story={story}
           time={t('story.updated', { time: formatMoment(story.updatedAt, today) })}
-        />
+        >
+{story.developing && <Tag label={t('story.developing')} tone="warning" icon={Activity} />}
+</StoryLabels>
       </View>
-      <CorrectionLine corrections={correctionsOwed(story, opening.seen)} />
+      {corrections.length > 0 && (
+        <Section title={t('story.correction.title')}>
+          <Card style={styles.corrections}>
+            <Corrections story={story} corrections={corrections} />
+          </Card>
+        </Section>
+      )}
       <RowGroup title={t('story.facts.title')} footer={t('story.facts.footer')}>
         {story.facts.map((fact, index) => (
           <FactRow
@@ -75,10 +92,16 @@ export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
       {isCutByMute(story) && <MutedFactsNote />}
       <Developments story={story} />
       <SourceList story={story} />
+      {isReportable(story) && (
+        <RowGroup>
+          <Row icon={Flag} label={t('story.report.title')} onPress={() => openReport(story)} testID="report-story" />
+        </RowGroup>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   lead: { gap: SPACE.md, paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
+  corrections: { gap: SPACE.sm, padding: SPACE.sm },
 });

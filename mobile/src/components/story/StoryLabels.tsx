@@ -1,11 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { CATEGORIES } from '@evenbrief/core/contract/categories';
-import Activity from 'lucide-react-native/icons/activity';
 import Hash from 'lucide-react-native/icons/hash';
 import MapPin from 'lucide-react-native/icons/map-pin';
 
-import { t } from '@/i18n';
 import { SPACE } from '@/theme';
 
 import { CategoryPill } from '../CategoryPill';
@@ -17,12 +15,14 @@ import type { ReactNode } from 'react';
 
 interface StoryLabelsProps {
   story: TaggedStory;
-  time: string;
+  time?: string;
   compact?: boolean;
+  /** A tag for the story's state. */
+  children?: ReactNode;
 }
 
 /** Category, state, cities and topics on the left, and a time on the right. */
-export function StoryLabels({ story, time, compact }: StoryLabelsProps): ReactNode {
+export function StoryLabels({ story, time, compact, children }: StoryLabelsProps): ReactNode {
   const category = CATEGORIES.find((known) => known === story.category);
   return (
     <View style={styles.line}>
@@ -32,7 +32,7 @@ export function StoryLabels({ story, time, compact }: StoryLabelsProps): ReactNo
         ) : (
           <Tag label={story.category} tone="secondary" />
         )}
-        {story.developing && <Tag label={t('story.developing')} tone="warning" icon={Activity} />}
+        {children}
         {story.tags?.map(({ kind, label }, index) => (
           <Tag
             key={index}
@@ -42,9 +42,9 @@ export function StoryLabels({ story, time, compact }: StoryLabelsProps): ReactNo
           />
         ))}
       </View>
-      <Text variant="meta" tone="secondary" style={styles.time}>
+      {!!time && <Text variant="meta" tone="secondary" style={styles.time}>
         {time}
-      </Text>
+      </Text>}
     </View>
   );
 }
@@ -53,7 +53,8 @@ const WRAPPING_ROW = {
   flexDirection: 'row',
   flexWrap: 'wrap',
   alignItems: 'center',
-  gap: SPACE.sm,
+  columnGap: 6,
+  rowGap: SPACE.xs,
 } as const;
 
 const styles = StyleSheet.create({

@@ -1,6 +1,8 @@
 import { View } from 'react-native';
 
+import CircleArrowUp from 'lucide-react-native/icons/circle-arrow-up';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 
 import { t } from '@/i18n';
@@ -9,40 +11,43 @@ import { SPACE, themedStyles } from '@/theme';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 
+import type { Completeness } from '@/hooks/timeline/useTimeline';
 import type { ReactNode } from 'react';
 
+const ICONS = {
+  complete: CircleCheck,
+  checking: CircleEllipsis,
+  waiting: CircleArrowUp,
+  unsure: ClockAlert,
+};
+
 interface CaughtUpLineProps {
-  storiesToday: number | null;
-  /** False during an outage, which must not look like a quiet day. */
-  isCurrent: boolean;
+  completeness: Completeness;
+  /** What the reader has now had. It is said only when the server has borne it out. */
+  claim: string;
+  testID: string;
 }
 
-function explain({ storiesToday, isCurrent }: CaughtUpLineProps): string {
-  if (!isCurrent) return t('timeline.caughtUp.unsure');
-  if (storiesToday === null) return t('timeline.caughtUp.lastVisit');
-  if (storiesToday === 0) return t('timeline.caughtUp.nothingToday');
-  return t('timeline.caughtUp.today', { count: storiesToday });
-}
-
-export function CaughtUpLine(props: CaughtUpLineProps): ReactNode {
+/** It has one shape in every state, so that an answer from the server moves no row. */
+export function CaughtUpLine({ completeness, claim, testID }: CaughtUpLineProps): ReactNode {
   const styles = useStyles();
-  const { isCurrent } = props;
+  const isComplete = completeness === 'complete';
   return (
-    <View accessible testID="caught-up" style={styles.block}>
+    <View accessible testID={testID} style={styles.block}>
       <View style={styles.ornament}>
         <View style={styles.rule} />
         <Icon
-          as={isCurrent ? CircleCheck : ClockAlert}
+          as={ICONS[completeness]}
           size={28}
-          tone={isCurrent ? 'action' : 'warning'}
+          tone={completeness === 'unsure' ? 'warning' : 'action'}
         />
         <View style={styles.rule} />
       </View>
       <Text variant="heading" centered>
-        {t(isCurrent ? 'timeline.caughtUp.title' : 'timeline.caughtUp.unsureTitle')}
+        {t(isComplete ? 'timeline.caughtUp.title' : `timeline.caughtUp.${completeness}.title`)}
       </Text>
       <Text variant="meta" tone="secondary" centered>
-        {explain(props)}
+        {isComplete ? claim : t(`timeline.caughtUp.${completeness}.message`)}
       </Text>
     </View>
   );

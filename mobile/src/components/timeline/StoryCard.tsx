@@ -1,97 +1,87 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
-import Check from 'lucide-react-native/icons/check';
-
+import { useReadingState } from '@/hooks/timeline/useReadingState';
 import { t } from '@/i18n';
-import { useCalendar } from '@/stores/calendar';
-import { factsRead, useReadingHistory } from '@/stores/readingHistory';
-import { correctionsOwed, useSeenLines } from '@/stores/seenLines';
-import { FONTS, SPACE, themedStyles } from '@/theme';
-import { formatMoment } from '@/utils/formatTime';
+import { RADIUS, SPACE, themedStyles } from '@/theme';
+import { formatClock } from '@/utils/formatTime';
 import { openStory } from '@/utils/storyLinks';
-import { cardBullets, isCutByMute } from '@/utils/storyText';
+import { isCutByMute } from '@/utils/storyText';
+import { bulletsFor } from '@/utils/timeline/frontPage';
 
-import { Card } from '../Card';
 import { MutedFactsNote } from '../story/MutedFactsNote';
 import { StoryLabels } from '../story/StoryLabels';
-import { Tag } from '../Tag';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { Bullets } from './Bullets';
+import { CompactStoryRow } from './CompactStoryRow';
+import { LeadCard } from './LeadCard';
+import { ReadingMark } from './ReadingMark';
+import { THREAD_LINK_TUCK, ThreadLink } from './ThreadLink';
 
 import type { TaggedStory } from '@/services/personal/mergeStories';
+import type { CardSize } from '@/utils/timeline/frontPage';
 import type { ReactNode } from 'react';
 
-/** What has changed for this reader, or else the story's first source. */
-function CornerNote({ story, seen }: { story: TaggedStory; seen?: string[] }): ReactNode {
-  const styles = useStyles();
-  const isCorrected = useSeenLines(() => correctionsOwed(story).length > 0);
-  if (isCorrected) return <Tag label={t('timeline.card.corrected')} tone="warning" />;
-  if (!seen) {
-    return (
-      <Text variant="meta" tone="secondary" style={styles.sources}>
-        {story.sources[0]?.publisher}
-      </Text>
-    );
-  }
-  const newFacts = story.facts.filter((fact) => !seen.includes(fact));
-  if (newFacts.length > 0) {
-    return <Tag label={t('timeline.card.newFacts', { count: newFacts.length })} />;
-  }
-  return <Tag label={t('timeline.card.read')} tone="secondary" icon={Check} />;
+interface StoryCardProps {
+  story: TaggedStory;
+  size: CardSize;
 }
 
-export const StoryCard = memo(function StoryCard({ story }: { story: TaggedStory }): ReactNode {
+// The day's heading gives the date, so no card changes at midnight.
+const bylineOf = ({ publishedAt, sources }: TaggedStory): string =>
+  `${formatClock(publishedAt)} · ${t('timeline.card.sources', { count: sources.length })}`;
+
+/** A top story is a card of its own. The rest are quieter, and the list joins them into one. */
+function FactCard({ story, size }: StoryCardProps): ReactNode {
   const styles = useStyles();
-  const { today } = useCalendar();
-  const seen = useReadingHistory(() => factsRead(story.id));
-  const tone = seen ? 'secondary' : 'text';
+  const state = useReadingState(story);
+  const isTop = size === 'top';
+  // Colour does the dimming, because opacity would take the text below 4.5:1.
+  const tone = state.isRead ? 'secondary' : 'text';
 
   return (
-    <Card
-      testID="story-card"
-      hint={t('timeline.card.hint')}
-      onPress={() => openStory(story.id)}
-      style={[styles.card, seen && styles.read]}
-    >
-      <StoryLabels compact story={story} time={formatMoment(story.publishedAt, today)} />
-      <Text variant="heading" tone={tone} testID="card-headline">
-        {story.headline}
-      </Text>
-      {/* Keyed by position, so that a recycled card reuses its views. */}
-      {cardBullets(story).map((fact, index) => (
-        <View key={index} style={styles.fact}>
-          <Text aria-hidden tone={seen ? 'secondary' : 'action'} style={styles.bullet}>
-            •
-          </Text>
-          <Text tone={tone} style={styles.words}>
-            {fact}
-          </Text>
-        </View>
-      ))}
-      {isCutByMute(story) && <MutedFactsNote />}
-      <View style={styles.foot}>
-        <Text variant="tag" tone={seen ? 'secondary' : 'action'} style={styles.sources}>
-          {t('timeline.card.sources', { count: story.sources.length })}
+    <View style={isTop && styles.card}>
+      <Touchable
+        feedback="fade"
+        hint={t('timeline.card.hint')}
+        onPress={() => openStory(story.id)}
+        testID="story-card"
+        style={styles.body}
+      >
+        <StoryLabels compact story={story} time={bylineOf(story)}>
+          <ReadingMark state={state} isDeveloping={story.developing} />
+        </StoryLabels>
+        <Text
+          variant={isTop ? 'cardTitle' : 'rowTitle'}
+          tone={tone}
+          testID="card-headline"
+          style={styles.headline}
+        >
+          {story.headline}
         </Text>
-        <CornerNote story={story} seen={seen} />
-      </View>
-    </Card>
+        <Bullets facts={bulletsFor(story, size)} tone={isTop ? tone : 'secondary'} />
+        {isCutByMute(story) && <MutedFactsNote />}
+      </Touchable>
+      {story.thread && <ThreadLink thread={story.thread} style={THREAD_LINK_TUCK} />}
+    </View>
   );
+}
+
+export const StoryCard = memo(function StoryCard({ story, size }: StoryCardProps): ReactNode {
+  if (size === 'headline') {
+    return <CompactStoryRow story={story} time={formatClock(story.publishedAt)} marksNew />;
+  }
+  if (size === 'lead' || size === 'lead-headline') {
+    return (
+      <LeadCard showsThread story={story} facts={bulletsFor(story, size)} byline={bylineOf(story)} />
+    );
+  }
+  return <FactCard story={story} size={size} />;
 });
 
-const useStyles = themedStyles(({ colors }) => ({
-  card: { gap: SPACE.sm },
-  // Colour does the dimming, because opacity would take the text below 4.5:1.
-  read: { backgroundColor: colors.field, boxShadow: `inset 0 0 0 1px ${colors.line}` },
-  fact: { flexDirection: 'row', gap: SPACE.sm },
-  bullet: { fontFamily: FONTS.extrabold },
-  words: { flex: 1 },
-  foot: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-  },
-  // As tall as the read mark, so that gaining one does not resize the card.
-  sources: { paddingVertical: 2, maxWidth: '100%' },
+const useStyles = themedStyles(({ colors, shadows }) => ({
+  card: { borderRadius: RADIUS.lg, backgroundColor: colors.card, boxShadow: shadows.card },
+  body: { gap: SPACE.xs, paddingVertical: 14, paddingHorizontal: SPACE.lg, borderRadius: RADIUS.lg },
+  headline: { marginTop: SPACE.xs },
 }));

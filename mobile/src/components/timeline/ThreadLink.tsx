@@ -15,6 +15,9 @@ import type { ThreadName } from '@evenbrief/core/contract/story';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
+/** Draws the link up into the padding of the card above it, which its touch target then replaces. */
+export const THREAD_LINK_TUCK = { marginTop: -14 } as const;
+
 interface ThreadLinkProps {
   thread: ThreadName;
   /** Follows the title, as in "2 later developments". */

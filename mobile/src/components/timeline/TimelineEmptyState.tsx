@@ -12,6 +12,8 @@ import { t } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 import { openSettings } from '@/stores/settingsSheet';
 
+import { isOwnChip, whyChipIsOff } from '@/utils/timeline/chips';
+
 import { EmptyState } from '../EmptyState';
 import { PersonalEmptyState } from '../personal/PersonalEmptyState';
 import { Skeleton, SkeletonCard } from '../Skeleton';
@@ -23,7 +25,7 @@ import type { TimelineChip } from '@/utils/timeline/chips';
 import type { ReactNode } from 'react';
 
 type Reason =
-  'offline' | 'retrying' | 'failed' | 'globalOff' | 'nationalOff' | 'uncovered' | 'muted' | 'quiet';
+  'offline' | 'unsaved' | 'quietOrMuted' | 'retrying' | 'failed' | 'globalOff' | 'nationalOff' | 'uncovered' | 'muted' | 'quiet';
 
 const explain = (reason: Reason, icon: IconShape, action?: Action): ReactNode => (
   <EmptyState
@@ -38,31 +40,40 @@ const explain = (reason: Reason, icon: IconShape, action?: Action): ReactNode =>
 interface TimelineEmptyStateProps {
   chip: TimelineChip;
   days: Days;
+  /** The phone holds stories for this chip, so it is the mutes that have emptied the list. */
+  hasHiddenStories: boolean;
   onRefresh: () => void;
 }
 
 /** Says why a chip has no stories, or shows skeletons while that is not yet known. */
-export function TimelineEmptyState({ chip, days, onRefresh }: TimelineEmptyStateProps): ReactNode {
-  const { scope, lacksCountry } = useCoverage();
+export function TimelineEmptyState(props: TimelineEmptyStateProps): ReactNode {
+  const { chip, days, hasHiddenStories, onRefresh } = props;
+  const whyOff = whyChipIsOff(chip, useCoverage());
   const hasMutes = usePreferences((preferences) => preferences.mutes.length > 0);
-  const changeCoverage = { label: t('timeline.empty.changeCoverage'), onPress: openSettings };
+  const reviewMutes = {
+    label: t('timeline.empty.reviewMutes'),
+    onPress: () => router.navigate('/mutes'),
+  };
 
-  if (chip === 'local' || chip === 'topic') return <PersonalEmptyState kind={chip} />;
-  if (chip === 'global' && scope === 'national') return explain('globalOff', Globe, changeCoverage);
-  if (chip === 'national' && lacksCountry) {
+  if (whyOff === 'uncovered') {
     const onPress = (): void => router.navigate('/country');
-    return explain('uncovered', Flag, { label: t('timeline.empty.chooseCountry'), onPress });
+    return explain(whyOff, Flag, { label: t('timeline.empty.chooseCountry'), onPress });
   }
-  if (chip === 'national' && scope === 'global')
-    return explain('nationalOff', Flag, changeCoverage);
+  if (whyOff) {
+    const action = { label: t('timeline.empty.changeCoverage'), onPress: openSettings };
+    return explain(whyOff, whyOff === 'globalOff' ? Globe : Flag, action);
+  }
+  if (hasHiddenStories) return explain('muted', EyeOff, reviewMutes);
+  if (isOwnChip(chip)) return <PersonalEmptyState kind={chip} />;
 
-  if (days.connection === 'offline' && days.stories.length === 0)
-    return explain('offline', WifiOff);
+  if (days.connection === 'offline' && days.isRestored) {
+    return explain(days.stories.length > 0 ? 'unsaved' : 'offline', WifiOff);
+  }
   if (days.connection === 'retrying') return explain('retrying', Hourglass);
   if (days.connection === 'failed') {
     return explain('failed', CloudOff, { label: t('timeline.empty.tryAgain'), onPress: onRefresh });
   }
-  if (days.connection === 'ok' && days.loadedTo) {
+  if (days.unansweredDay !== null) {
     return (
       <Skeleton testID="timeline-loading">
         <SkeletonCard />
@@ -71,9 +82,7 @@ export function TimelineEmptyState({ chip, days, onRefresh }: TimelineEmptyState
       </Skeleton>
     );
   }
-  if (hasMutes) {
-    const onPress = (): void => router.navigate('/mutes');
-    return explain('muted', EyeOff, { label: t('timeline.empty.reviewMutes'), onPress });
-  }
+  // The server leaves muted stories out without saying so.
+  if (hasMutes) return explain('quietOrMuted', EyeOff, reviewMutes);
   return explain('quiet', Newspaper, { label: t('timeline.empty.checkAgain'), onPress: onRefresh });
 }

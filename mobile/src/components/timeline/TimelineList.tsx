@@ -3,17 +3,15 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { FlashList } from '@shopify/flash-list';
 
-import { useSeenCards } from '@/hooks/timeline/useSeenCards';
+import { useSeenRows } from '@/hooks/timeline/useSeenRows';
 import { useIsTimelineRestored } from '@/services/timeline/restore';
 import { useDockClearance } from '@/stores/dock';
+import { useSettingsSheet } from '@/stores/settingsSheet';
 import { COLUMN, SPACE, useTheme } from '@/theme';
 
-import { BriefCard } from '../player/BriefCard';
-import { CaughtUpLine } from './CaughtUpLine';
-import { DayHeading } from './DayHeading';
-import { StoryCard } from './StoryCard';
-import { TimelineNotes } from './TimelineNotes';
+import { noteRowSeen, TimelineCell } from './TimelineCell';
 
+import type { Completeness } from '@/hooks/timeline/useTimeline';
 import type { TimelineRow } from '@/utils/timeline/rows';
 import type { FlashListProps, FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { ReactNode, Ref } from 'react';
@@ -23,28 +21,12 @@ const SCREENS_AHEAD = 4;
 const DRAW_DISTANCE = 250;
 
 const keyOf = (row: TimelineRow): string => row.key;
-const kindOf = (row: TimelineRow): string => row.kind;
-
-function contentOf(row: TimelineRow, isCurrent: boolean): ReactNode {
-  switch (row.kind) {
-    case 'notes':
-      return <TimelineNotes />;
-    case 'day':
-      return <DayHeading day={row.day} />;
-    case 'brief':
-      return <BriefCard day={row.day} />;
-    case 'story':
-      return <StoryCard story={row.story} />;
-    case 'caught-up':
-      return <CaughtUpLine storiesToday={row.storiesToday} isCurrent={isCurrent} />;
-  }
-}
+const kindOf = (row: TimelineRow): string => (row.kind === 'story' ? row.size : row.kind);
 
 interface TimelineListProps extends Pick<FlashListProps<TimelineRow>, 'onEndReached'> {
   ref: Ref<FlashListRef<TimelineRow>>;
   rows: TimelineRow[];
-  /** Whether news is known to be getting through. */
-  isCurrent: boolean;
+  completeness: Completeness;
   isPulled: boolean;
   onPull: () => void;
   footer: ReactNode;
@@ -52,7 +34,7 @@ interface TimelineListProps extends Pick<FlashListProps<TimelineRow>, 'onEndReac
 
 export function TimelineList({
   rows,
-  isCurrent,
+  completeness,
   isPulled,
   onPull,
   footer,
@@ -61,14 +43,15 @@ export function TimelineList({
   const { colors } = useTheme();
   const paddingBottom = useDockClearance() + SPACE.xxl;
   const renderRow = useCallback<ListRenderItem<TimelineRow>>(
-    ({ item }) => <View style={styles.row}>{contentOf(item, isCurrent)}</View>,
-    [isCurrent]
+    ({ item }) => <TimelineCell row={item} completeness={completeness} />,
+    [completeness]
   );
+  const isCovered = useSettingsSheet((sheet) => sheet.isOpen);
 
   return (
     <FlashList
       {...list}
-      {...useSeenCards(rows)}
+      {...useSeenRows(rows, noteRowSeen, isCovered)}
       testID="timeline"
       data={rows}
       renderItem={renderRow}
@@ -77,7 +60,7 @@ export function TimelineList({
       // At launch, rows beyond the screen can wait.
       drawDistance={useIsTimelineRestored() ? DRAW_DISTANCE : 0}
       onEndReachedThreshold={SCREENS_AHEAD}
-      ListFooterComponent={<View style={[styles.row, { paddingBottom }]}>{footer}</View>}
+      ListFooterComponent={<View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
       refreshControl={
         <RefreshControl
           refreshing={isPulled}
@@ -92,5 +75,5 @@ export function TimelineList({
 }
 
 const styles = StyleSheet.create({
-  row: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  footer: { ...COLUMN, paddingHorizontal: SPACE.lg },
 });

@@ -3,17 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { WORLD } from '@evenbrief/core/contract/protocol';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import Globe from 'lucide-react-native/icons/globe';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
 
 import { useCoverage } from '@/hooks/timeline/useCoverage';
 import { useFreshness } from '@/hooks/timeline/useFreshness';
-import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import { countryName } from '@/i18n/countries';
 import { usePreferences } from '@/stores/preferences';
-import { dismissWithdrawal, useWithdrawnStories } from '@/stores/withdrawnStories';
 import { SPACE } from '@/theme';
-import { formatMoment } from '@/utils/formatTime';
 
 import { Notice } from '../Notice';
 import { PersonalizeBanner } from '../settings/PersonalizeBanner';
@@ -27,22 +23,6 @@ function DelayNote(): ReactNode {
     ? t('timeline.delayed.since', { time: updated })
     : t('timeline.delayed.fromStart');
   return <Notice icon={ClockAlert} tone="warning" message={message} testID="delay-note" />;
-}
-
-function WithdrawalNote(): ReactNode {
-  const story = useWithdrawnStories(({ untold }) => untold[0]);
-  const today = useToday();
-  if (!story) return null;
-  const time = formatMoment(story.publishedAt, today);
-  return (
-    <Notice
-      icon={PencilLine}
-      tone="secondary"
-      message={t('timeline.withdrawal.message', { category: story.category, time })}
-      action={{ label: t('timeline.withdrawal.dismiss'), onPress: dismissWithdrawal }}
-      testID="withdrawal-note"
-    />
-  );
 }
 
 function CoverageNote(): ReactNode {
@@ -60,11 +40,10 @@ export function TimelineNotes(): ReactNode {
   return (
     <View style={styles.notes}>
       <DelayNote />
-      <WithdrawalNote />
       <PersonalizeBanner />
       <CoverageNote />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ notes: { gap: SPACE.md, paddingTop: SPACE.sm } });
+const styles = StyleSheet.create({ notes: { gap: SPACE.md, paddingTop: SPACE.xs } });

@@ -1,5 +1,8 @@
 import { useMemo, useState } from 'react';
 
+import { dayOf } from '@/utils/days';
+import { hasSameStanding, withStandingOf } from '@/utils/timeline/frontPage';
+
 import type { TaggedStory } from '@/services/personal/mergeStories';
 
 export interface Arrivals {
@@ -13,7 +16,10 @@ export interface Arrivals {
 
 const wording = (story: TaggedStory): string => story.headline + story.facts.join();
 
-/** Older days still join at the end, and corrections and withdrawals never wait. */
+/**
+ * Older days still join at the end, and corrections and withdrawals never wait. Every story keeps
+ * its place on the front page, however its significance has changed.
+ */
 function holdBack(
   stories: TaggedStory[],
   held: TaggedStory[]
@@ -25,9 +31,11 @@ function holdBack(
   let updated = 0;
   const shown = stories.flatMap((story) => {
     const before = heldById.get(story.id);
-    if (!before) return story.publishedAt < oldest.publishedAt ? story : [];
+    if (!before) return dayOf(story.publishedAt) < dayOf(oldest.publishedAt) ? story : [];
     const isCorrected = story.corrections.length > before.corrections.length;
-    if (story === before || isCorrected || wording(story) === wording(before)) return story;
+    if (story === before || isCorrected || wording(story) === wording(before)) {
+      return hasSameStanding(story, before) ? story : withStandingOf(story, before);
+    }
     updated++;
     return before;
   });

@@ -4,8 +4,10 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { addDays } from '@evenbrief/core/contract/time';
 import { useQueries, useQuery } from '@tanstack/react-query';
 
-import { dayQuery } from '@/services/timeline/dayQueries';
-import { useRetryingDays } from '@/stores/retryingDays';
+import { dayQuery, isAnswered } from '@/services/timeline/dayQueries';
+import { useIsTimelineRestored } from '@/services/timeline/restore';
+import { useDayRequests } from '@/stores/dayRequests';
+import { useVisits } from '@/stores/visits';
 import { followDays, storiesOf } from '@/utils/timeline/dayChain';
 
 import { useIsOnline } from '../useIsOnline';
@@ -19,7 +21,12 @@ export type Connection = 'ok' | 'retrying' | 'failed' | 'offline';
 
 export interface Days {
   stories: Story[];
-  hasToday: boolean;
+  /** Whether every saved day has been read back. */
+  isRestored: boolean;
+  /** When the server last answered for today, if it has during this visit. */
+  answeredAt: number | undefined;
+  /** The newest day that the server has yet to answer for, and null if there is none. */
+  unansweredDay: string | null;
   /** The oldest day on show while there may be older ones, and null at the end. */
   loadedTo: string | null;
   connection: Connection;
@@ -38,8 +45,10 @@ const lastFailure = (results: UseQueryResult[]): number =>
 export function useDays(): Days {
   const today = useToday();
   const pages = useCachedDays();
-  const [scrolledTo, setScrolledTo] = useState(today);
-  const [oldest = today] = [scrolledTo, addDays(today, 1 - LIMITS.phoneDays)].sort();
+  const weekStart = addDays(today, 1 - LIMITS.phoneDays);
+  // It stays put at midnight, so that the day which the reader is in does not leave the list.
+  const [scrolledTo, setScrolledTo] = useState(weekStart);
+  const [oldest = today] = [scrolledTo, weekStart].sort();
   const { days, nextDay } = useMemo(() => followDays(pages, today, oldest), [pages, today, oldest]);
 
   // Older days wait for today's answer, so that a server in trouble gets one request and not seven.
@@ -52,7 +61,7 @@ export function useDays(): Days {
   const failedAt = Math.max(lastFailure([first]), olderFailedAt);
 
   const isOnline = useIsOnline();
-  const isRetrying = useRetryingDays((retrying) => retrying.days.length > 0);
+  const isRetrying = useDayRequests(({ retrying }) => retrying.length > 0);
   function connection(): Connection {
     if (!isOnline) return 'offline';
     if (isRetrying) return 'retrying';
@@ -68,9 +77,15 @@ export function useDays(): Days {
     [pages, days, today]
   );
   const lastLoaded = days.filter((day) => pages.has(day)).pop();
+  const round = useDayRequests((requests) => requests.round);
+  const visitStartedAt = useVisits((visits) => visits.startedAt);
+  const unansweredDay =
+    days.find((day) => !isAnswered(day, pages.get(day), { round, visitStartedAt })) ?? nextDay;
   return {
     stories,
-    hasToday: pages.has(today),
+    isRestored: useIsTimelineRestored(),
+    answeredAt: unansweredDay === today ? undefined : pages.get(today)?.fetchedAt,
+    unansweredDay,
     loadedTo: lastLoaded === days.at(-1) && !nextDay ? null : (lastLoaded ?? today),
     connection: connection(),
     failedAt,

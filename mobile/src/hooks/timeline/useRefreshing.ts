@@ -10,7 +10,6 @@ import { onForeground } from '@/services/network';
 import { refreshPersonalFeeds } from '@/services/personal';
 import { refreshTimeline } from '@/services/timeline';
 import { hideToast, showToast, useToast } from '@/stores/toast';
-import { beginVisit } from '@/stores/visits';
 
 import type { Arrivals } from './useArrivals';
 import type { Days } from './useDays';
@@ -56,11 +55,7 @@ export function useRefreshing(days: Days, arrivals: Arrivals, isAtTop: () => boo
     return () => clearInterval(timer);
   }, [hasNoNews]);
 
-  const welcomeBack = useEffectEvent(() => {
-    if (!isAtTop()) return arrivals.hold();
-    arrivals.release();
-    beginVisit();
-  });
+  const welcomeBack = useEffectEvent(() => (isAtTop() ? arrivals.release() : arrivals.hold()));
   useEffect(() => onForeground(() => welcomeBack()), []);
 
   const navigation = useNavigation();

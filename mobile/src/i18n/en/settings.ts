@@ -22,6 +22,11 @@ export const settings = {
     key: 'AI Key',
     footer: 'Cities and topics run on your own free AI key. Everything else works without one.',
   },
+  reading: {
+    title: 'Reading',
+    headlinesOnly: 'Headlines only',
+    headlinesOnlyDetail: 'Facts stay one tap away',
+  },
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
   storage: {
     unread:

@@ -31,9 +31,27 @@ export const timeline = {
     since: 'News is held up on our side, so recent stories may be missing. Last updated %{time}.',
     fromStart: 'News is held up on our side, so recent stories may be missing.',
   },
-  withdrawal: {
-    message: 'Correction: the %{category} story from %{time} that you read has been withdrawn.',
+  sections: {
+    top: 'Top stories',
+    rest: 'More stories',
+    corrections: 'Corrections',
+    updates: 'New facts',
+    missed: 'What mattered most',
+  },
+  briefExpired: 'This day’s brief is no longer kept.',
+  since: {
+    title: 'Since you last looked',
     dismiss: 'Got it',
+    dismissNamed: 'Got it: %{headline}',
+    others: { one: '1 more development', other: '%{count} more developments' },
+    later: { one: '1 later development', other: '%{count} later developments' },
+  },
+  withdrawal: {
+    label: 'Withdrawn',
+    message: 'This story was withdrawn, or merged into another. Please don’t rely on it.',
+    unnamed: 'A story that you saw',
+    described: 'The %{category} story from %{time}',
+    merged: 'This story was withdrawn. Its reports are now part of another:',
   },
   uncovered: {
     country: 'There’s no national coverage for %{country} yet, so you’re seeing world news.',
@@ -46,9 +64,11 @@ export const timeline = {
       other: 'That’s all %{count} of today’s stories so far.',
     },
     nothingToday: 'Nothing to report yet today.',
-    lastVisit: 'The stories below were here on your last visit.',
-    unsureTitle: 'There may be more',
-    unsure: 'Newer stories can’t get through right now.',
+    nothingUnmuted: 'Nothing yet today that your mutes let through.',
+    missed: 'That’s what mattered most since %{date}.',
+    checking: { title: 'Checking for news', message: 'Newer stories may be on their way.' },
+    waiting: { title: 'There’s more', message: 'New stories are waiting for your tap.' },
+    unsure: { title: 'There may be more', message: 'Newer stories can’t get through right now.' },
   },
   end: {
     reached: 'That’s everything. Stories are kept for %{days} days.',
@@ -84,7 +104,15 @@ export const timeline = {
     },
     muted: {
       title: 'No stories to show',
-      message: 'Your mutes may be hiding them. Unmute something to see more.',
+      message: 'Your mutes hide every story here. Unmute something to see more.',
+    },
+    quietOrMuted: {
+      title: 'No stories to show',
+      message: 'There are none here yet, unless your mutes hide them.',
+    },
+    unsaved: {
+      title: 'Not saved on this phone',
+      message: 'No saved story fits this choice. The news will load as soon as you’re connected.',
     },
     quiet: {
       title: 'No stories yet',
@@ -99,6 +127,7 @@ export const timeline = {
   card: {
     hint: 'Opens the facts and their sources',
     sources: { one: '1 source', other: '%{count} sources' },
+    isNew: 'New',
     read: 'Read',
     corrected: 'Corrected',
     newFacts: { one: '1 new fact', other: '%{count} new facts' },

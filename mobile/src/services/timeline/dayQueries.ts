@@ -4,12 +4,14 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 
 import { currentMuteFilter, usePreferences } from '@/stores/preferences';
-import { noteRetrying } from '@/stores/retryingDays';
-import { noteWithdrawals } from '@/stores/withdrawnStories';
+import { noteRetrying, useDayRequests } from '@/stores/dayRequests';
+import { useReadingHistory } from '@/stores/readingHistory';
+import { useSeenLines } from '@/stores/seenLines';
+import { noteWithdrawals, useWithdrawnStories } from '@/stores/withdrawnStories';
 import { currentDay, currentTimeZone } from '@/utils/days';
 import { storiesOf } from '@/utils/timeline/dayChain';
 
-import { revalidate } from '../api';
+import { ApiError, revalidate } from '../api';
 import { queryClient } from '../queryClient';
 import { saveDay } from './savedDays';
 
@@ -24,10 +26,27 @@ export const dayKey = (day: string): string[] => [...DAYS_KEY, day];
 /** A story takes new facts for 12 hours, so only the last two days change often. */
 export const isRecent = (day: string): boolean => day >= addDays(currentDay(), -1);
 
-let lastDays: ReadonlyMap<string, DayPage> = new Map();
+const staleTimeOf = (day: string): number => (isRecent(day) ? MINUTE_MS : HOUR_MS);
+
+/** A day that was read back from storage has no round. */
+export type HeldDay = DayPage & { round?: number };
+
+/**
+ * Whether the server has vouched for a day during this visit and for the reader's present choices.
+ * Only then may the app say that there is nothing more.
+ */
+export function isAnswered(
+  day: string,
+  page: HeldDay | undefined,
+  now: { round: number; visitStartedAt: number }
+): boolean {
+  return page?.round === now.round && page.fetchedAt >= now.visitStartedAt - staleTimeOf(day);
+}
+
+let lastDays: ReadonlyMap<string, HeldDay> = new Map();
 
 /** Every day in memory. It is the same map until one of them changes. */
-export function cachedDays(): ReadonlyMap<string, DayPage> {
+export function cachedDays(): ReadonlyMap<string, HeldDay> {
   const days = new Map<string, DayPage>();
   for (const [[, day], page] of queryClient.getQueriesData<DayPage>({ queryKey: DAYS_KEY })) {
     if (page) days.set(String(day), page);
@@ -65,9 +84,10 @@ function mergeStories(fresh: Story[], previous: Story[]): Story[] {
   return [...stories, ...[...leftOut.values()].filter((story) => !mutes.apply(story))];
 }
 
-async function fetchDay(day: string, signal: AbortSignal): Promise<DayPage> {
+async function fetchDay(day: string, signal: AbortSignal): Promise<HeldDay> {
   const held = (): DayPage | undefined => queryClient.getQueryData(dayKey(day));
   const known = held();
+  const { round } = useDayRequests.getState();
   const { scope, country } = usePreferences.getState();
   const answer = await revalidate(
     {
@@ -79,9 +99,12 @@ async function fetchDay(day: string, signal: AbortSignal): Promise<DayPage> {
     },
     known?.etag
   ).finally(() => noteRetrying(day, false));
-  if (!answer) return (held() ?? known) as DayPage;
+  if (!answer) return { ...((held() ?? known) as DayPage), fetchedAt: Date.now(), round };
 
   const { stories, olderDay, withdrawnIds } = answer.data;
+  // A withdrawal is noted once, so the record of what the reader has seen must be in memory.
+  await Promise.all([useSeenLines.load(), useReadingHistory.load(), useWithdrawnStories.load()]);
+  if (signal.aborted) throw new ApiError('cancelled');
   removeWithdrawn(withdrawnIds);
   const page = {
     stories: mergeStories(stories, held()?.stories ?? []),
@@ -90,18 +113,18 @@ async function fetchDay(day: string, signal: AbortSignal): Promise<DayPage> {
     fetchedAt: Date.now(),
   };
   saveDay(day, page);
-  return page;
+  return { ...page, round };
 }
 
 /**
  * Coverage and time zone are not in the key: after a change, the old answer stays on screen,
  * filtered on the phone, until the new one arrives.
  */
-export function dayQuery(day: string): UseQueryOptions<DayPage> & { staleTime: number } {
+export function dayQuery(day: string): UseQueryOptions<HeldDay> & { staleTime: number } {
   return {
     queryKey: dayKey(day),
     queryFn: ({ signal }) => fetchDay(day, signal),
-    staleTime: isRecent(day) ? MINUTE_MS : HOUR_MS,
+    staleTime: staleTimeOf(day),
     gcTime: Infinity,
     structuralSharing: false,
   };

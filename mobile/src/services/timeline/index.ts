@@ -1,3 +1,4 @@
+import { beginRound } from '@/stores/dayRequests';
 import { usePreferences } from '@/stores/preferences';
 import { currentDay } from '@/utils/days';
 
@@ -9,6 +10,7 @@ import { dayKey, dayQuery, DAYS_KEY, isRecent } from './dayQueries';
 import { restoreTimeline } from './restore';
 import { isKeptOffline, pruneSavedDays } from './savedDays';
 import { STORIES_KEY } from './storyQuery';
+import { THREADS_KEY } from './threadQuery';
 
 import type { DayPage } from './savedDays';
 
@@ -54,7 +56,9 @@ export async function refreshTimeline({ wholeWeek = false } = {}): Promise<void>
 
 /** For when the server would answer differently for every day: new coverage, zone or mutes. */
 export async function reloadAllDays(): Promise<void> {
+  beginRound();
   await queryClient.cancelQueries({ queryKey: DAYS_KEY });
+  void queryClient.invalidateQueries({ queryKey: THREADS_KEY });
   void queryClient.invalidateQueries({ queryKey: STORIES_KEY });
   await queryClient.invalidateQueries({ queryKey: DAYS_KEY });
 }

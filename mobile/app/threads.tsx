@@ -1,0 +1,1 @@
+export { FollowedThreadsScreen as default } from '@/screens/FollowedThreadsScreen';
