@@ -6,7 +6,7 @@ const project = (platform, tests) => ({
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['@shopify/flash-list/jestSetup', '<rootDir>/src/__tests__/support/mockPlatform.ts'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|standard-navigation|stemmer|@shopify/flash-list|@gorhom))',
+    '/node_modules/(?!(@?react-native|@?expo|standard-navigation|fast-check|pure-rand|stemmer|@shopify/flash-list|@gorhom))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

@@ -66,7 +66,12 @@ function Timeline(): ReactNode {
           onEndReached={isEmpty ? undefined : days.loadOlder}
           footer={
             isEmpty ? (
-              <TimelineEmptyState chip={chip} days={days} hasHiddenStories={timeline.hasAnyStories} onRefresh={refresh} />
+              <TimelineEmptyState
+                chip={chip}
+                days={days}
+                hasHiddenStories={timeline.hasAnyStories}
+                onRefresh={refresh}
+              />
             ) : (
               <TimelineEnd days={days} onRefresh={refresh} />
             )

@@ -1,12 +1,12 @@
 import { SECOND_MS } from '@evenbrief/core/contract/time';
 
 import { useAnnouncedFacts } from '@/stores/announcedFacts';
-import { useFollowedThreads } from '@/stores/followedThreads';
-import { useLayout } from '@/stores/layout';
 import { useBriefList } from '@/stores/briefs';
 import { useCalendar, watchCalendar } from '@/stores/calendar';
 import { useBuiltStories, useFeedRecords } from '@/stores/feeds';
+import { useFollowedThreads } from '@/stores/followedThreads';
 import { useFollows } from '@/stores/follows';
+import { useLayout } from '@/stores/layout';
 import { useListening } from '@/stores/playback';
 import { usePreferences } from '@/stores/preferences';
 import { useReadingHistory } from '@/stores/readingHistory';
@@ -75,7 +75,12 @@ export function startUpkeep(): () => void {
     () => {
       askForToday();
       void restoreTimeline();
-      running.push(followPublisherRenames(), startProfileSync(), startPersonalFeeds(), startSendingReports());
+      running.push(
+        followPublisherRenames(),
+        startProfileSync(),
+        startPersonalFeeds(),
+        startSendingReports()
+      );
     },
     { timeout: 2 * SECOND_MS }
   );

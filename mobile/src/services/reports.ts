@@ -77,7 +77,7 @@ export async function sendReport(storyId: string, report: Report): Promise<Repor
 /** Sends what is waiting: now, on reconnecting and on return to the app. Returns a way to stop. */
 export function startSendingReports(): () => void {
   const send = (): void => void sendWaiting();
-  const subscriptions = [onlineManager.subscribe(send), onForeground(send)];
+  const subscriptions = [onlineManager.subscribe((isBack) => isBack && send()), onForeground(send)];
   send();
   return () => subscriptions.forEach((stop) => stop());
 }

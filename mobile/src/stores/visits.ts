@@ -43,15 +43,14 @@ export function arrive(): void {
 
 /** Follows the reader's comings and goings. Returns a way to stop. */
 export function watchVisits(): () => void {
-  const noteActive = (): void => useVisits.setState({ activeAt: Date.now() });
   function stay(): void {
     arrive();
-    noteActive();
+    useVisits.setState({ activeAt: Date.now() });
   }
   stay();
   // An app that is killed gets no word of leaving.
   const timer = setInterval(() => focusManager.isFocused() && stay(), MINUTE_MS);
-  const stopListening = focusManager.subscribe((isFocused) => (isFocused ? stay() : noteActive()));
+  const stopListening = focusManager.subscribe(stay);
   // A reset empties the store, and the next minute must not begin a visit that follows this one.
   const stopWatching = useVisits.subscribe(({ startedAt }) => startedAt === 0 && arrive());
   return () => {

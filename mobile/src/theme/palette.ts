@@ -74,8 +74,8 @@ export const CATEGORY_COLORS: Record<Category, Record<Scheme, string>> = {
 /** The lead card is deep blue in both themes, and takes the dark theme's inks. */
 export const LEAD_GROUND: Record<Scheme, string> = { light: '#0B2447', dark: '#102B50' };
 
-/** Each of its rings adds this much of the category's colour. */
-export const LEAD_RING_OPACITY = 0.05;
+/** Each of its rings adds this much of the action colour. */
+export const LEAD_RING_OPACITY = 0.06;
 
 export const SHADOWS = {
   light: { card: '0 2px 8px rgba(10, 22, 40, 0.08)', floating: '0 6px 20px rgba(10, 22, 40, 0.2)' },

@@ -8,7 +8,10 @@ export interface SharedPassage {
   sources: Source[];
 }
 
-const bare = (quote: string): string => ` ${foldText(quote).replace(/[^\p{L}\p{N}]+/gu, ' ').trim()} `;
+const bare = (quote: string): string =>
+  ` ${foldText(quote)
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim()} `;
 
 /** A fact's passages in the order of its sources, with none shown twice. */
 export function gatherPassages(evidence: Evidence[], sources: Source[]): SharedPassage[] {

@@ -67,6 +67,13 @@ const useStyles = themedStyles(({ colors }) => ({
   further: { marginTop: SPACE.sm },
   shared: { backgroundColor: colors.tint },
   links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.lg },
-  link: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', alignContent: 'center', columnGap: 6, maxWidth: '100%' },
+  link: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    columnGap: 6,
+    maxWidth: '100%',
+  },
   publisher: { flexShrink: 1 },
 }));

@@ -68,8 +68,8 @@ export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
           story={story}
           time={t('story.updated', { time: formatMoment(story.updatedAt, today) })}
         >
-{story.developing && <Tag label={t('story.developing')} tone="warning" icon={Activity} />}
-</StoryLabels>
+          {story.developing && <Tag label={t('story.developing')} tone="warning" icon={Activity} />}
+        </StoryLabels>
       </View>
       {corrections.length > 0 && (
         <Section title={t('story.correction.title')}>
@@ -94,7 +94,12 @@ export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
       <SourceList story={story} />
       {isReportable(story) && (
         <RowGroup>
-          <Row icon={Flag} label={t('story.report.title')} onPress={() => openReport(story)} testID="report-story" />
+          <Row
+            icon={Flag}
+            label={t('story.report.title')}
+            onPress={() => openReport(story)}
+            testID="report-story"
+          />
         </RowGroup>
       )}
     </>

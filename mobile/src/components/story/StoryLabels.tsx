@@ -42,9 +42,11 @@ export function StoryLabels({ story, time, compact, children }: StoryLabelsProps
           />
         ))}
       </View>
-      {!!time && <Text variant="meta" tone="secondary" style={styles.time}>
-        {time}
-      </Text>}
+      {!!time && (
+        <Text variant="meta" tone="secondary" style={styles.time}>
+          {time}
+        </Text>
+      )}
     </View>
   );
 }

@@ -17,26 +17,25 @@ import { ReadingMark } from '../timeline/ReadingMark';
 import type { Story } from '@evenbrief/core/contract/story';
 import type { ReactNode } from 'react';
 
-const SOURCES_NAMED = 2;
 const DOT = 12;
 
+/** Two names, or one and a count, so that it fits a line. */
 export function nameSources({ sources }: Story): string {
-  const names = sources
-    .slice(0, SOURCES_NAMED)
-    .map(({ publisher }) => publisher)
-    .join(', ');
-  const count = sources.length - SOURCES_NAMED;
-  return count > 0 ? t('thread.andMore', { names, count }) : names;
+  const [first = '', ...others] = sources.map(({ publisher }) => publisher);
+  if (others.length <= 1) return [first, ...others].join(', ');
+  return t('thread.andMore', { name: first, count: others.length });
 }
 
 interface DevelopmentProps {
   story: Story;
   /** The first of its day in the list, which carries the date. */
   opensDay: boolean;
+  /** The line starts at this story's dot. */
+  isFirst: boolean;
 }
 
 /** One story on the thread's line. */
-export function Development({ story, opensDay }: DevelopmentProps): ReactNode {
+export function Development({ story, opensDay, isFirst }: DevelopmentProps): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const state = useReadingState(story);
@@ -44,7 +43,7 @@ export function Development({ story, opensDay }: DevelopmentProps): ReactNode {
 
   return (
     <View testID="development">
-      <View style={styles.line} />
+      <View style={[styles.line, isFirst && styles.lineStart]} />
       {opensDay && (
         <View accessible role="heading" aria-level={3} style={styles.date}>
           <View style={styles.dot} />
@@ -79,6 +78,7 @@ const useStyles = themedStyles(({ colors }) => ({
     width: 2,
     backgroundColor: colors.line,
   },
+  lineStart: { top: SPACE.xl },
   date: {
     flexDirection: 'row',
     alignItems: 'center',

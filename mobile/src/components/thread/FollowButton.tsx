@@ -23,7 +23,8 @@ export function FollowButton({ thread }: { thread: ThreadName }): ReactNode {
     tapFeedback();
     if (isFollowed) unfollowThread(thread.id);
     else if (followThread(thread)) showToast({ message: t('thread.followed') });
-    else showToast({ message: t('thread.limit', { limit: MOST_FOLLOWED_THREADS }), tone: 'danger' });
+    else
+      showToast({ message: t('thread.limit', { limit: MOST_FOLLOWED_THREADS }), tone: 'danger' });
   }
 
   return (

@@ -39,7 +39,7 @@ export function ThreadList({ thread }: { thread: ThreadLookup }): ReactNode {
     const later = stories[index - 1];
     if (later) {
       const opensDay = index === 1 || dayOf(later.publishedAt) !== dayOf(story.publishedAt);
-      return <Development story={story} opensDay={opensDay} />;
+      return <Development story={story} opensDay={opensDay} isFirst={index === 1} />;
     }
     return (
       <View style={styles.present}>

@@ -68,7 +68,10 @@ export const CompactStoryRow = memo(function CompactStoryRow({
             <Text variant="meta" tone="secondary" style={styles.byline}>
               {[label, time ?? formatMoment(story.publishedAt, today), sources].join(' · ')}
             </Text>
-            <ReadingMark state={{ ...state, isNew: marksNew && state.isNew }} isDeveloping={false} />
+            <ReadingMark
+              state={{ ...state, isNew: marksNew && state.isNew }}
+              isDeveloping={false}
+            />
           </View>
         </View>
       </Touchable>

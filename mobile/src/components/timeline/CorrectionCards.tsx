@@ -6,6 +6,8 @@ import { useMuteFilter } from '@/hooks/useMuteFilter';
 import { useSavedStories } from '@/hooks/useSavedStories';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
+import { LOOKED_UP, noteAnnounced } from '@/stores/announcedFacts';
+import { factsRead, markRead } from '@/stores/readingHistory';
 import { correctionsOwed, noteCorrectionsSeen } from '@/stores/seenLines';
 import { dismissWithdrawal } from '@/stores/withdrawnStories';
 import { RADIUS, SPACE } from '@/theme';
@@ -53,12 +55,17 @@ function DismissibleCard({ name, onDismiss, testID, children }: DismissibleCardP
 export function CorrectionCard({ story }: { story: Story }): ReactNode {
   const corrections = correctionsOwed(story);
   const newLines = corrections.flatMap((each) => finalWording(story, each) ?? []);
+
+  /** The new words have been had here, so they are not announced again as a new fact. */
+  function dismiss(): void {
+    const told = { ...story, facts: newLines };
+    noteAnnounced([told], LOOKED_UP);
+    if (factsRead(story.id)) markRead(told);
+    noteCorrectionsSeen(story, newLines);
+  }
+
   return (
-    <DismissibleCard
-      name={story.headline}
-      onDismiss={() => noteCorrectionsSeen(story, newLines)}
-      testID="correction-card"
-    >
+    <DismissibleCard name={story.headline} onDismiss={dismiss} testID="correction-card">
       <Touchable
         feedback="fade"
         hint={t('timeline.card.hint')}
@@ -77,7 +84,9 @@ export function WithdrawalCard({ withdrawal }: { withdrawal: Withdrawal }): Reac
   const mutes = useMuteFilter();
   const today = useToday();
   const [heir] = applyMutes(
-    useSavedStories().stories.filter(({ sources }) => sources.some(({ url }) => urls.includes(url))),
+    useSavedStories().stories.filter(({ sources }) =>
+      sources.some(({ url }) => urls.includes(url))
+    ),
     mutes
   );
 

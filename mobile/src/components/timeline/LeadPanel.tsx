@@ -6,13 +6,13 @@ import { LEAD_GROUND, LEAD_RING_OPACITY } from '@/theme/palette';
 
 import type { ReactNode } from 'react';
 
-const RINGS = [340, 240, 152, 76];
+const RINGS = [340, 226, 124];
+const SUN = 48;
 /** How far the middle of the rings is from the panel's top and right edges. */
 const CENTRE = 40;
-const GLYPH = 28;
 
 /** Keeps a panel's first line clear of the category's picture. */
-export const LEAD_GLYPH_ROOM = { minHeight: 44, paddingRight: 56 } as const;
+export const LEAD_GLYPH_ROOM = { minHeight: 48, paddingRight: 56 } as const;
 
 const centred = (size: number) =>
   ({ position: 'absolute', top: CENTRE - size / 2, right: CENTRE - size / 2 }) as const;
@@ -33,17 +33,10 @@ export function LeadPanel({ category, children }: LeadPanelProps): ReactNode {
     >
       <View aria-hidden style={styles.picture}>
         {RINGS.map((size) => (
-          <View
-            key={size}
-            style={[
-              styles.ring,
-              centred(size),
-              { width: size, height: size, backgroundColor: color },
-            ]}
-          />
+          <View key={size} style={[styles.ring, centred(size), { width: size, height: size }]} />
         ))}
-        <View style={centred(GLYPH)}>
-          <Shape size={GLYPH} color={color} strokeWidth={1.8} />
+        <View style={[styles.sun, centred(SUN), { backgroundColor: color }]}>
+          <Shape size={SUN / 2} color={LEAD_GROUND[scheme]} />
         </View>
       </View>
       <ThemeContext value={THEMES.dark}>{children}</ThemeContext>
@@ -60,5 +53,16 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.xl,
     pointerEvents: 'none',
   },
-  ring: { borderRadius: RADIUS.pill, opacity: LEAD_RING_OPACITY },
+  ring: {
+    borderRadius: RADIUS.pill,
+    backgroundColor: THEMES.dark.colors.action,
+    opacity: LEAD_RING_OPACITY,
+  },
+  sun: {
+    width: SUN,
+    height: SUN,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -74,7 +74,12 @@ export const StoryCard = memo(function StoryCard({ story, size }: StoryCardProps
   }
   if (size === 'lead' || size === 'lead-headline') {
     return (
-      <LeadCard showsThread story={story} facts={bulletsFor(story, size)} byline={bylineOf(story)} />
+      <LeadCard
+        showsThread
+        story={story}
+        facts={bulletsFor(story, size)}
+        byline={bylineOf(story)}
+      />
     );
   }
   return <FactCard story={story} size={size} />;
@@ -82,6 +87,11 @@ export const StoryCard = memo(function StoryCard({ story, size }: StoryCardProps
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
   card: { borderRadius: RADIUS.lg, backgroundColor: colors.card, boxShadow: shadows.card },
-  body: { gap: SPACE.xs, paddingVertical: 14, paddingHorizontal: SPACE.lg, borderRadius: RADIUS.lg },
+  body: {
+    gap: SPACE.xs,
+    paddingVertical: 14,
+    paddingHorizontal: SPACE.lg,
+    borderRadius: RADIUS.lg,
+  },
   headline: { marginTop: SPACE.xs },
 }));

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
+import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 
+import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
 import { noteAnnounced } from '@/stores/announcedFacts';
 import { usePreferences } from '@/stores/preferences';
@@ -15,7 +16,6 @@ import { COLUMN, SPACE } from '@/theme';
 import { dayOf } from '@/utils/days';
 import { formatDate, formatDayName } from '@/utils/formatTime';
 import { bulletsFor } from '@/utils/timeline/frontPage';
-import { useToday } from '@/hooks/useToday';
 
 import { Card } from '../Card';
 import { BriefCard } from '../player/BriefCard';
@@ -133,7 +133,7 @@ export function TimelineCell({ row, completeness }: TimelineCellProps): ReactNod
   return (
     <View
       testID={`cell-${row.kind === 'story' ? row.size : row.kind}`}
-      style={[styles.cell, (!place || place.isLast) && styles.spaced]}
+      style={[styles.cell, !place && styles.spaced, place?.isLast && styles.afterGroup]}
     >
       {place ? <JoinedRow {...place}>{content}</JoinedRow> : content}
     </View>
@@ -155,5 +155,6 @@ export function noteRowSeen(row: TimelineRow): void {
 const styles = StyleSheet.create({
   cell: { ...COLUMN, paddingHorizontal: SPACE.lg },
   spaced: { paddingBottom: ROW_GAP },
+  afterGroup: { paddingBottom: SPACE.lg },
   expired: { justifyContent: 'center', minHeight: BRIEF_HEIGHT },
 });

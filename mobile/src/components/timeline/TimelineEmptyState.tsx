@@ -11,7 +11,6 @@ import { useCoverage } from '@/hooks/timeline/useCoverage';
 import { t } from '@/i18n';
 import { usePreferences } from '@/stores/preferences';
 import { openSettings } from '@/stores/settingsSheet';
-
 import { isOwnChip, whyChipIsOff } from '@/utils/timeline/chips';
 
 import { EmptyState } from '../EmptyState';
@@ -25,7 +24,16 @@ import type { TimelineChip } from '@/utils/timeline/chips';
 import type { ReactNode } from 'react';
 
 type Reason =
-  'offline' | 'unsaved' | 'quietOrMuted' | 'retrying' | 'failed' | 'globalOff' | 'nationalOff' | 'uncovered' | 'muted' | 'quiet';
+  | 'offline'
+  | 'unsaved'
+  | 'quietOrMuted'
+  | 'retrying'
+  | 'failed'
+  | 'globalOff'
+  | 'nationalOff'
+  | 'uncovered'
+  | 'muted'
+  | 'quiet';
 
 const explain = (reason: Reason, icon: IconShape, action?: Action): ReactNode => (
   <EmptyState

@@ -21,7 +21,8 @@ export function useReadingState(story: Story): ReadingState {
   const read = useReadingHistory(() => factsRead(story.id));
   const visit = useVisits((visits) => (visits.lookedBeforeAt === null ? null : visits.startedAt));
   // What was seen before the saved week may have been forgotten.
-  const canBeNew = visit !== null && visit - Date.parse(story.updatedAt) < LIMITS.phoneDays * DAY_MS;
+  const canBeNew =
+    visit !== null && visit - Date.parse(story.updatedAt) < LIMITS.phoneDays * DAY_MS;
   return {
     isRead: read !== undefined,
     isCorrected: useSeenLines(() => correctionsOwed(story).length > 0),

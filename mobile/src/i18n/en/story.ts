@@ -50,7 +50,8 @@ export const story = {
       repeat: { label: 'It’s a repeat', detail: 'Another story or fact says the same' },
       mislabelled: { label: 'It’s mislabelled', detail: 'Wrong category, country or thread' },
     },
-    footer: 'The story is checked again against its sources. Nothing about you is kept with a report.',
+    footer:
+      'The story is checked again against its sources. Nothing about you is kept with a report.',
     send: 'Send report',
     outcome: {
       sent: 'Thank you. Your report was sent.',
@@ -71,7 +72,8 @@ export const story = {
     },
     withdrawn: {
       title: 'This story was withdrawn',
-      message: 'It was taken out of Evenbrief, or merged into another. Please don’t rely on what it said.',
+      message:
+        'It was taken out of Evenbrief, or merged into another. Please don’t rely on what it said.',
     },
     missing: {
       title: 'Story not found',

@@ -5,7 +5,7 @@ export const thread = {
   present: 'Where it stands',
   latestSaved: 'The latest saved',
   earlier: 'How it got here',
-  andMore: '%{names} and %{count} more',
+  andMore: '%{name} and %{count} more',
   follow: 'Follow',
   following: 'Following',
   followNamed: 'Follow %{title}',

@@ -3,8 +3,8 @@ import { addDays, HOUR_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { shallow } from 'zustand/shallow';
 
-import { currentMuteFilter, usePreferences } from '@/stores/preferences';
 import { noteRetrying, useDayRequests } from '@/stores/dayRequests';
+import { currentMuteFilter, usePreferences } from '@/stores/preferences';
 import { useReadingHistory } from '@/stores/readingHistory';
 import { useSeenLines } from '@/stores/seenLines';
 import { noteWithdrawals, useWithdrawnStories } from '@/stores/withdrawnStories';
@@ -47,11 +47,11 @@ let lastDays: ReadonlyMap<string, HeldDay> = new Map();
 
 /** Every day in memory. It is the same map until one of them changes. */
 export function cachedDays(): ReadonlyMap<string, HeldDay> {
-  const days = new Map<string, DayPage>();
+  const days = new Map<string, HeldDay>();
   for (const [[, day], page] of queryClient.getQueriesData<DayPage>({ queryKey: DAYS_KEY })) {
     if (page) days.set(String(day), page);
   }
-  if (!shallow(days, lastDays)) lastDays = days;
+  if (!shallow<typeof lastDays>(days, lastDays)) lastDays = days;
   return lastDays;
 }
 

@@ -1,3 +1,5 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+
 import { weightiest } from './frontPage';
 
 import type { Correction, Story } from '@evenbrief/core/contract/story';
@@ -6,7 +8,7 @@ const MISSED_STORIES = 10;
 
 export interface Update<T extends Story = Story> {
   story: T;
-  /** Its facts that the reader has not had. */
+  /** Its facts that the reader has not had: all if they opened it, and otherwise two. */
   facts: string[];
   /** The other stories of a followed thread that have such facts. This entry speaks for them too. */
   others: T[];
@@ -41,7 +43,7 @@ export function findUpdates<T extends Story>(stories: T[], interests: Interests)
       latest.others.push(story);
       continue;
     }
-    const update = { story, facts, others: [] };
+    const update = { story, facts: read ? facts : facts.slice(0, LIMITS.minFacts), others: [] };
     updates.push(update);
     if (threadId && !byThread.has(threadId)) byThread.set(threadId, update);
   }
