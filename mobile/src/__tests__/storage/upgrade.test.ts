@@ -22,12 +22,17 @@ test.each([
   ['alerts', () => require('@/stores/alertState').useAlertState],
   ['reading-history', () => require('@/stores/readingHistory').useReadingHistory],
   ['seen-lines', () => require('@/stores/seenLines').useSeenLines],
-  ['visits', () => require('@/stores/visits').useVisits],
   ['withdrawn-stories', () => require('@/stores/withdrawnStories').useWithdrawnStories],
 ])('what 1.0.0 saved as %s opens whole', async (name, importStore) => {
   const store = importStore();
   await store.load();
   expect(store.getState()).toMatchObject(releasedValue(name));
+});
+
+test('the newest story of a visit in 1.0.0 becomes the time of the last look', async () => {
+  const { useVisits } = require('@/stores/visits');
+  await useVisits.load();
+  expect(useVisits.getState().lookedAt).toBe(Date.parse(releasedValue('visits').current));
 });
 
 test('the days that 1.0.0 saved open whole, with the fields that stories have gained', async () => {

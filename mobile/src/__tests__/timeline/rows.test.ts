@@ -2,7 +2,7 @@ import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
 
 import { cardBullets, markSharedWords, searchStories } from '@/utils/storyText';
 import { followDays, storiesOf } from '@/utils/timeline/dayChain';
-import { buildRows } from '@/utils/timeline/rows';
+import { dayRows } from '@/utils/timeline/rows';
 
 const TODAY = '2027-03-10';
 const [late, early, old] = [
@@ -12,34 +12,26 @@ const [late, early, old] = [
 ].map(([id, time]) => sampleStory({ id, publishedAt: `2027-03-${time}:00:00.000Z` }));
 
 const outline = (sources = {}) =>
-  buildRows({
+  dayRows({
     stories: [late, early, old],
     briefDays: [],
+    expiredBriefDays: [],
     today: TODAY,
-    hasToday: true,
-    lastVisit: null,
+    closesToday: true,
+    isHeadlinesOnly: false,
     ...sources,
   })
-    .slice(1)
     .map(({ key }) => key.replace(/story |2027-03-/, ''))
     .join(', ');
 
-test('a brief leads its day, even a day without stories', () => {
+test('a brief leads its day, even a day without stories, and a line closes today', () => {
   expect(outline({ briefDays: [TODAY, '2027-03-08'] })).toBe(
-    'day 10, brief 10, late, early, caught-up, day 09, old, day 08, brief 08'
+    'day 10, brief 10, top 10, late, early, end 10, day 09, top 09, old, day 08, brief 08'
   );
 });
 
-test.each([
-  [early, 'day 10, late, caught-up, early, day 09, old'],
-  [old, 'day 10, late, early, caught-up, day 09, old'],
-  [late, 'day 10, late, early, caught-up, day 09, old'],
-])('the caught-up line follows what is new since $id, or else ends today', (seen, expected) => {
-  expect(outline({ lastVisit: seen.publishedAt })).toBe(expected);
-});
-
-test('nobody is caught up before today has loaded', () => {
-  expect(outline({ stories: [old], hasToday: false })).toBe('day 09, old');
+test('a chip of the phone’s own stories makes no claim about today', () => {
+  expect(outline({ stories: [old], closesToday: false })).toBe('day 09, top 09, old');
 });
 
 test('saved days bridge a today that cannot load', () => {

@@ -72,7 +72,7 @@ export function useTimeline(days: Days, chip: TimelineChip): Timeline {
   const view = useMemo(() => ({ chip, scope, country, mutes }), [chip, scope, country, mutes]);
 
   // While older days are on their way, nothing may be listed below the place where they will go.
-  const floor = days.connection === 'ok' ? (days.loadedTo ?? '') : '';
+  const floor = days.connection === 'ok' && !isOwnChip(chip) ? (days.loadedTo ?? '') : '';
   const beforeMutes = useMemo(() => {
     if (isOff) return [];
     const inScope = days.stories.filter((story) => isInScope(story, view));
