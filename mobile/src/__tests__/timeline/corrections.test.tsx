@@ -23,7 +23,8 @@ const corrected = {
   corrections: [correctionOf(story.facts[1])],
 };
 
-const lingerOnCard = (seen = story, size = 'top') => noteRowSeen({ kind: 'story', story: seen, size });
+const lingerOnCard = (seen = story, size = 'top') =>
+  noteRowSeen({ kind: 'story', story: seen, size });
 
 beforeEach(async () => {
   await freshInstall();

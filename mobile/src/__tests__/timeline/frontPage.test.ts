@@ -25,7 +25,9 @@ const ofThread = (stories, { thread }) =>
 test('a front page holds every story once, and the same top stories in whatever order they came', () =>
   holds((stories) => {
     const { top, rest } = frontPage(stories);
-    expect([...top, ...rest].map(({ id }) => id).sort()).toEqual(stories.map(({ id }) => id).sort());
+    expect([...top, ...rest].map(({ id }) => id).sort()).toEqual(
+      stories.map(({ id }) => id).sort()
+    );
     expect(frontPage([...stories].reverse()).top).toEqual(top);
   }));
 
@@ -50,7 +52,9 @@ test('a catch-up has at most ten stories of the absence, and the weightiest of e
     for (const story of missed) {
       expect(ofAbsence).toContain(story);
       expect(ofThread(missed, story).length).toBeLessThanOrEqual(1);
-      expect(ofThread(ofAbsence, story).filter((s) => s.significance > story.significance)).toEqual([]);
+      expect(ofThread(ofAbsence, story).filter((s) => s.significance > story.significance)).toEqual(
+        []
+      );
     }
   }));
 

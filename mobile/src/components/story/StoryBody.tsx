@@ -78,17 +78,19 @@ export function StoryBody({ story }: { story: TaggedStory }): ReactNode {
           </Card>
         </Section>
       )}
-      <RowGroup title={t('story.facts.title')} footer={t('story.facts.footer')}>
-        {story.facts.map((fact, index) => (
-          <FactRow
-            key={fact}
-            story={story}
-            fact={fact}
-            evidence={story.evidence[index] ?? []}
-            isNew={!opening.read.includes(fact)}
-          />
-        ))}
-      </RowGroup>
+      {story.facts.length > 0 && (
+        <RowGroup title={t('story.facts.title')} footer={t('story.facts.footer')}>
+          {story.facts.map((fact, index) => (
+            <FactRow
+              key={fact}
+              story={story}
+              fact={fact}
+              evidence={story.evidence[index] ?? []}
+              isNew={!opening.read.includes(fact)}
+            />
+          ))}
+        </RowGroup>
+      )}
       {isCutByMute(story) && <MutedFactsNote />}
       <Developments story={story} />
       <SourceList story={story} />
