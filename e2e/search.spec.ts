@@ -1,4 +1,5 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
+import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
 
 import { expect, test } from './support/fixtures.ts';
 import { goBack, tap } from './support/taps.ts';
@@ -55,6 +56,21 @@ test('neither searching nor reading a result reaches the server', async ({ page 
   await results(page).click();
   await expect(page.getByTestId('story-headline')).toHaveText(TRAM);
   expect(addresses.filter((address) => /tram|zur/i.test(address))).toEqual([]);
+});
+
+test('a result leads to its thread', async ({ page }) => {
+  const thread = { id: 'maravu', title: 'Maravu earthquake' };
+  await page.route(/\/(stories\?|threads\/)/, async (route) => {
+    const headers = { 'access-control-allow-origin': '*' };
+    const stories = [
+      sampleStory({ id: 'quake', headline: QUAKE, publishedAt: beforeNoon(0), thread }),
+    ];
+    await route.fulfill({ headers, json: { ...thread, stories, olderDay: null } });
+  });
+  await page.reload();
+  await type(page, 'maravu');
+  await page.getByTestId('search-screen').getByTestId('thread-link').click();
+  await expect(page).toHaveURL(/\/thread\/maravu/);
 });
 
 test('a match that is muted is not called missing', async ({ page }) => {

@@ -37,7 +37,7 @@ async function tourNews(page: Page, look: Look): Promise<void> {
 
   await tap(page, 'Search');
   await page.getByLabel('Search saved stories').fill(word);
-  await page.getByTestId('search-screen').getByTestId('story-card').first().waitFor();
+  await page.getByTestId('search-screen').getByTestId('story-row').first().waitFor();
   await look('search');
   await goBack(page);
 

@@ -1,7 +1,6 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { foldText } from '@evenbrief/core/filtering/phrases';
 
-import type { TaggedStory } from '@/services/personal/mergeStories';
 import type { Story } from '@evenbrief/core/contract/story';
 
 const WORD = /[\p{L}\p{M}\p{N}]+/gu;
@@ -49,28 +48,4 @@ export function markSharedWords(quote: string, fact: string): QuotePart[] {
   return [0, ...cuts]
     .map((start, part) => ({ text: quote.slice(start, cuts[part]), isShared: part % 2 === 1 }))
     .filter(({ text }) => text !== '');
-}
-
-// Full stops and apostrophes go, so that "us" finds "U.S." and "oneill" finds "O'Neill".
-const searchWords = (text: string): string[] => wordsOf(text.replace(/[.'’]/g, ''));
-
-const searchTexts = new WeakMap<TaggedStory, string>();
-
-function searchText(story: TaggedStory): string {
-  let text = searchTexts.get(story);
-  if (text === undefined) {
-    const labels = story.tags?.map((tag) => tag.label) ?? [];
-    const publishers = story.sources.map((source) => source.publisher);
-    const parts = [story.headline, ...story.facts, story.category, ...labels, ...publishers];
-    text = ` ${searchWords(parts.join(' ')).join(' ')}`;
-    searchTexts.set(story, text);
-  }
-  return text;
-}
-
-/** The stories in which every typed word begins some word, whatever its case or accents. */
-export function searchStories(stories: TaggedStory[], query: string): TaggedStory[] {
-  const beginnings = searchWords(query).map((word) => ` ${word}`);
-  if (beginnings.length === 0) return [];
-  return stories.filter((story) => beginnings.every((word) => searchText(story).includes(word)));
 }

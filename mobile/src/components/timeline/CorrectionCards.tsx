@@ -47,6 +47,7 @@ function DismissibleCard({ name, onDismiss, testID, children }: DismissibleCardP
         label={t('timeline.since.dismiss')}
         spokenLabel={t('timeline.since.dismissNamed', { headline: name })}
         onPress={onDismiss}
+        goesAway
       />
     </Card>
   );

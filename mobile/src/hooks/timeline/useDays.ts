@@ -1,11 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import { LIMITS } from '@evenbrief/core/contract/limits';
-import { addDays } from '@evenbrief/core/contract/time';
 import { useQueries, useQuery } from '@tanstack/react-query';
 
 import { dayQuery, isAnswered } from '@/services/timeline/dayQueries';
 import { useIsTimelineRestored } from '@/services/timeline/restore';
+import { keptSince } from '@/services/timeline/savedDays';
 import { useDayRequests } from '@/stores/dayRequests';
 import { useVisits } from '@/stores/visits';
 import { followDays, storiesOf } from '@/utils/timeline/dayChain';
@@ -45,9 +44,9 @@ const lastFailure = (results: UseQueryResult[]): number =>
 export function useDays(): Days {
   const today = useToday();
   const pages = useCachedDays();
-  const weekStart = addDays(today, 1 - LIMITS.phoneDays);
+  const weekStart = keptSince([...pages.keys()], today);
   // It stays put at midnight, so that the day which the reader is in does not leave the list.
-  const [scrolledTo, setScrolledTo] = useState(weekStart);
+  const [scrolledTo, setScrolledTo] = useState(() => keptSince([], today));
   const [oldest = today] = [scrolledTo, weekStart].sort();
   const { days, nextDay } = useMemo(() => followDays(pages, today, oldest), [pages, today, oldest]);
 

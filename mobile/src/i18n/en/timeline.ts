@@ -132,16 +132,6 @@ export const timeline = {
     corrected: 'Corrected',
     newFacts: { one: '1 new fact', other: '%{count} new facts' },
   },
-  search: {
-    title: 'Search',
-    field: 'Search saved stories',
-    found: { one: '1 story', other: '%{count} stories' },
-    startTitle: 'Find a story',
-    start:
-      'Search the days saved on this phone by name, place or publisher. What you type stays here.',
-    noneTitle: 'No matches',
-    none: 'No saved story has all of those words. Try fewer, or check the spelling.',
-  },
   notFound: { title: 'Nothing here', message: 'That link doesn’t lead anywhere in Evenbrief.' },
   crash: {
     title: 'Something went wrong',

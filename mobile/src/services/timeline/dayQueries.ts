@@ -14,6 +14,7 @@ import { storiesOf } from '@/utils/timeline/dayChain';
 import { ApiError, revalidate } from '../api';
 import { queryClient } from '../queryClient';
 import { saveDay } from './savedDays';
+import { WHOLE_STORIES } from './storyQuery';
 
 import type { DayPage } from './savedDays';
 import type { Story } from '@evenbrief/core/contract/story';
@@ -92,7 +93,7 @@ async function fetchDay(day: string, signal: AbortSignal): Promise<HeldDay> {
   const answer = await revalidate(
     {
       path: '/stories',
-      params: { day, scope, country, tz: currentTimeZone() },
+      params: { day, scope, country, tz: currentTimeZone(), ...WHOLE_STORIES },
       schema: storiesPageSchema,
       signal,
       onRetry: () => noteRetrying(day, true),

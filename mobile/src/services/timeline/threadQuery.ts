@@ -2,7 +2,7 @@ import { threadSchema } from '@evenbrief/core/contract/story';
 
 import { request } from '../api';
 import { queryClient } from '../queryClient';
-import { storyQuery } from './storyQuery';
+import { storyQuery, WHOLE_STORIES } from './storyQuery';
 
 import type { ApiError } from '../api';
 import type { Thread } from '@evenbrief/core/contract/story';
@@ -15,7 +15,7 @@ export function threadQuery(id: string): UseQueryOptions<Thread, ApiError> {
     queryKey: [...THREADS_KEY, id],
     async queryFn({ signal }) {
       const path = `/threads/${encodeURIComponent(id)}`;
-      const thread = await request({ path, schema: threadSchema, signal });
+      const thread = await request({ path, params: WHOLE_STORIES, schema: threadSchema, signal });
       // Its stories then open at once, those older than the saved week too.
       thread.stories.forEach((story) =>
         queryClient.setQueryData(storyQuery(story.id).queryKey, story)
