@@ -50,7 +50,10 @@ export const frozenWorker: Scenario = async () => {
   await rig.breakStory();
   const resumedMs = await waitUntil(
     'the thawed worker publishes',
-    async () => (await db.$count(stories)) > 1 && !(await isDelayed()),
+    async () => {
+      if (!frozen.isAlive()) throw new Error(`It died:\n${frozen.log.slice(-30).join('\n')}`);
+      return (await db.$count(stories)) > 1 && !(await isDelayed());
+    },
     5 * MINUTE_MS
   );
   const published = await db.$count(stories);

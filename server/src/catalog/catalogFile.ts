@@ -31,5 +31,5 @@ export function formatOf(text: string): 'OPML' | 'XML' | 'JSON' | 'CSV' | 'a wor
     return 'a workbook';
   if (/^\s*</.test(text)) return /<opml[\s>]/i.test(text) ? 'OPML' : 'XML';
   if (/^\s*([[{]|\/[/*])/.test(text)) return 'JSON';
-  return /[,;\t|]/.test(text) ? 'CSV' : undefined;
+  return /[,;\t|]/.test(text) && !/"\s*:\s*[[{"]/.test(text) ? 'CSV' : undefined;
 }

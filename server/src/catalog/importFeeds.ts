@@ -53,6 +53,7 @@ function toEntry(row: FeedRow, options: ImportOptions): unknown {
 }
 
 function readRows(text: string): FeedRow[] {
+  if (!text.trim()) throw new Error('is empty');
   const format = formatOf(text);
   if (format === 'a workbook') throw new Error('is a workbook. Save it as "CSV UTF-8"');
   if (format === 'JSON' || format === 'XML') throw new Error(`is ${format}, not OPML or CSV`);
