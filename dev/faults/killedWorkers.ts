@@ -3,8 +3,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
 import { PIPELINE } from '@evenbrief/server/pipeline';
 import { alerts } from '@evenbrief/server/storage/schema/alerts';
-import { developments } from '@evenbrief/server/storage/schema/events';
-import { and, eq } from 'drizzle-orm';
+import { clusters } from '@evenbrief/server/storage/schema/clusters';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { uniformInt } from 'pure-rand/distribution/uniformInt';
 import { mersenne } from 'pure-rand/generator/mersenne';
 
@@ -24,12 +24,12 @@ const READERS = 5;
 const AIM_FOR_MS = 25_000;
 const LONGEST_DELAY_MS = 120;
 
-/** Days are replayed in minutes, so drafts are spared their wait for a batch to fill. */
-async function hurryDrafts({ db }: Rig): Promise<void> {
+/** Days are replayed in minutes, so clusters are spared their wait for the editor's next round. */
+async function hurryEditor({ db }: Rig): Promise<void> {
   await db
-    .update(developments)
+    .update(clusters)
     .set({ dueAt: new Date() })
-    .where(and(eq(developments.task, 'draft'), eq(developments.failures, 0)));
+    .where(and(isNotNull(clusters.dueAt), eq(clusters.failures, 0)));
 }
 
 /** Kills whichever worker next runs `job`, `delayMs` into it. Returns what it was then running. */
@@ -77,7 +77,7 @@ export const killedWorkers: Scenario = async ({ seed }) => {
   const interrupted: string[][] = [];
   for (const instalment of instalments.values()) {
     await Promise.all(workers.values().map((worker) => worker.ready()));
-    await hurryDrafts(rig);
+    await hurryEditor(rig);
     rig.publish(instalment);
     const job = PIPELINE[uniformInt(random, 0, PIPELINE.length - 1)]?.name ?? '';
     interrupted.push(await killDuring(workers, job, uniformInt(random, 0, LONGEST_DELAY_MS)));
@@ -87,7 +87,7 @@ export const killedWorkers: Scenario = async ({ seed }) => {
 
   rig.publish(updates);
   const isIdle = (): Promise<boolean> =>
-    hurryDrafts(rig).then(async () => (await observer.health()).idle);
+    hurryEditor(rig).then(async () => (await observer.health()).idle);
   const settlingMs = await waitUntil('the pipeline is idle', isIdle, 5 * MINUTE_MS);
   await checkAlerts();
 

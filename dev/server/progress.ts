@@ -4,13 +4,12 @@ import { makeBriefsJob } from '@evenbrief/server/briefs/makeBriefsJob';
 import { pollFeedsJob } from '@evenbrief/server/feeds/pollFeedsJob';
 import { hasWork } from '@evenbrief/server/jobs/job';
 import { PIPELINE } from '@evenbrief/server/pipeline';
-import { articles } from '@evenbrief/server/storage/schema/articles';
+import { articles, UNCLUSTERED } from '@evenbrief/server/storage/schema/articles';
 import { briefs } from '@evenbrief/server/storage/schema/briefs';
-import { events } from '@evenbrief/server/storage/schema/events';
+import { clusters } from '@evenbrief/server/storage/schema/clusters';
 import { stories } from '@evenbrief/server/storage/schema/stories';
-import { draftStoriesJob } from '@evenbrief/server/stories/draftStoriesJob';
-import { UNGROUPED } from '@evenbrief/server/stories/pendingWork';
-import { eq } from 'drizzle-orm';
+import { NEWSROOM } from '@evenbrief/server/publishing/newsroom';
+import { isNotNull } from 'drizzle-orm';
 
 import type { Context } from '@evenbrief/server/services';
 
@@ -32,16 +31,13 @@ async function readProgress(context: Context): Promise<Progress | undefined> {
   if ((await db.$count(stories)) === 0 && (await pollFeedsJob.isDue(context))) {
     return { stage: 'Reading feeds', detail: read };
   }
-  const ungrouped = await db.$count(articles, UNGROUPED);
-  if (ungrouped > 0) {
-    return { stage: 'Grouping', detail: `${read}, ${ungrouped.toLocaleString('en')} to go` };
-  }
-  const unranked = await db.$count(events, eq(events.needsReview, true));
-  if (unranked > 0) return { stage: 'Ranking', detail: `${counted(unranked, 'event')} to go` };
-
-  const isWriting = await hasWork(context, [draftStoriesJob]);
   const written = counted(await db.$count(stories), 'story', 'stories');
-  if (isWriting) return { stage: 'Writing stories', detail: `${written} so far` };
+  if (await hasWork(context, NEWSROOM)) {
+    const unread = counted(await db.$count(articles, UNCLUSTERED), 'article');
+    const unjudged = counted(await db.$count(clusters, isNotNull(clusters.dueAt)), 'cluster');
+    const detail = `${written} so far, ${unread} and ${unjudged} to go`;
+    return { stage: 'Writing stories', detail };
+  }
 
   const isRecording = await hasWork(context, [makeBriefsJob]);
   const recorded = counted(await db.$count(briefs), 'brief');

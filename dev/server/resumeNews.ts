@@ -1,7 +1,8 @@
 import { SetupError } from '@evenbrief/server/setupError';
 import { articles } from '@evenbrief/server/storage/schema/articles';
 import { briefs } from '@evenbrief/server/storage/schema/briefs';
-import { developments, events, storyDecisions } from '@evenbrief/server/storage/schema/events';
+import { clusters } from '@evenbrief/server/storage/schema/clusters';
+import { storyHistory, storyRecords } from '@evenbrief/server/storage/schema/storyRecords';
 import { feeds, listings } from '@evenbrief/server/storage/schema/feeds';
 import { stories } from '@evenbrief/server/storage/schema/stories';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
@@ -15,9 +16,9 @@ const DATED_TABLES: PgTable[] = [
   feeds,
   listings,
   articles,
-  events,
-  developments,
-  storyDecisions,
+  clusters,
+  storyRecords,
+  storyHistory,
   stories,
 ];
 
@@ -69,17 +70,17 @@ export async function resumeNews(
 
   const publishers = new Set(news.feeds.map((feed) => feed.publisher));
   const postings = new Map(news.postings.map((posting) => [posting.link, posting]));
-  const [twin] = stored.flatMap((article) => {
+  const [match] = stored.flatMap((article) => {
     const posting = postings.get(article.url) ?? postings.get(new URL(article.url).pathname);
     return posting ? [{ article, posting }] : [];
   });
-  if (!twin || stored.some((article) => !publishers.has(article.publisher))) {
+  if (!match || stored.some((article) => !publishers.has(article.publisher))) {
     throw new SetupError(
       'The database already holds other news. Set DATABASE_URL to an empty database, or leave it unset and add "-- --fresh".'
     );
   }
 
-  const { article, posting } = twin;
+  const { article, posting } = match;
   const shiftMs = posting.publishedAt.getTime() - article.publishedAt.getTime();
   const isSameDay = new Date(now.getTime() - shiftMs).toDateString() === now.toDateString();
   const storedOrigin = new URL(article.url).origin;

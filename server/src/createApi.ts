@@ -22,6 +22,7 @@ import { registerPlaceRoutes } from './places/placeRoutes.ts';
 import { registerProfileRoutes } from './profiles/profileRoutes.ts';
 import { registerStatusRoutes } from './status/statusRoutes.ts';
 import { registerStoryRoutes } from './timeline/storyRoutes.ts';
+import { registerThreadRoutes } from './timeline/threadRoutes.ts';
 
 import type { Api } from './http/route.ts';
 import type { Context } from './services.ts';
@@ -104,6 +105,7 @@ export async function createApi(context: Context): Promise<Api> {
 
   registerProfileRoutes(api, context);
   registerStoryRoutes(api, context);
+  registerThreadRoutes(api, context);
   registerStatusRoutes(api, context, PIPELINE);
   registerAlertRoutes(api, context);
   registerBriefRoutes(api, context);

@@ -1,6 +1,5 @@
 import type { Catalog } from './catalog/catalog.ts';
 import type { Embedder } from './models/embedder.ts';
-import type { ReportComparer } from './models/meaning/reportComparer.ts';
 import type { Voice } from './models/voice/voice.ts';
 import type { Settings } from './settings.ts';
 import type { Database } from './storage/database.ts';
@@ -15,8 +14,6 @@ export interface Services {
   model: ModelClient;
   embedder: Embedder;
   meaning: MeaningCheck;
-  /** Runs on the same model as `meaning`. Without it, grouping has no second opinion. */
-  compareReports?: ReportComparer;
   voice: Voice;
   log: Logger;
   now(): Date;

@@ -4,8 +4,7 @@ import { and, gt, inArray } from 'drizzle-orm';
 import { catalogFeeds } from '../catalog/catalog.ts';
 import { hasWork } from '../jobs/job.ts';
 import { feeds } from '../storage/schema/feeds.ts';
-import { draftStoriesJob } from '../stories/draftStoriesJob.ts';
-import { groupArticlesJob } from '../stories/groupArticlesJob.ts';
+import { NEWSROOM } from '../publishing/newsroom.ts';
 
 import type { Context } from '../services.ts';
 
@@ -19,5 +18,5 @@ async function areFeedsBehind({ db, catalog, now }: Context): Promise<boolean> {
 }
 
 export async function areStoriesOnTheirWay(context: Context): Promise<boolean> {
-  return (await areFeedsBehind(context)) || hasWork(context, [groupArticlesJob, draftStoriesJob]);
+  return (await areFeedsBehind(context)) || hasWork(context, NEWSROOM);
 }

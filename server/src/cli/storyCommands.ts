@@ -2,8 +2,8 @@ import { desc } from 'drizzle-orm';
 
 import { SetupError } from '../setupError.ts';
 import { modelOutages, modelUsage } from '../storage/schema/modelState.ts';
-import { explainStories } from '../stories/explainStory.ts';
-import { withdrawStory } from '../stories/withdrawStory.ts';
+import { explainStories } from '../publishing/explainStory.ts';
+import { withdrawStory } from '../publishing/withdrawStory.ts';
 import { withAdminContext } from './adminContext.ts';
 
 import type { AdminContext } from './adminContext.ts';

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { eq, inArray } from 'drizzle-orm';
 
 import { modelOutages } from '../storage/schema/modelState.ts';
-import { storable } from '../stories/storable.ts';
+import { storable } from '../storage/storable.ts';
 
 import type { Problem } from '../jobs/job.ts';
 import type { Context } from '../services.ts';
@@ -20,8 +20,10 @@ const MESSAGES: Record<string, string> = {
   model_quota: 'The drafting model’s quota is used up for now.',
   model_key_refused: 'The drafting model’s service refuses the key.',
   model_refused: 'The drafting model’s service refuses our requests.',
+  editor_unusable: 'The drafting model gives no usable answer as editor.',
+  writer_unusable: 'The drafting model gives no usable answer as writer or proofreader.',
   meaning_unavailable: 'The model that checks facts against their sources cannot run.',
-  embedder_unavailable: 'The model that groups articles cannot run.',
+  embedder_unavailable: 'The model that clusters articles cannot run.',
 };
 
 export function reasonOf(error: unknown): string {
@@ -33,7 +35,11 @@ export function readOutages(db: Database, models: Model[]): Promise<ModelOutage[
 }
 
 export async function isPaused({ db, now }: Context, models: Model[]): Promise<boolean> {
-  return (await readOutages(db, models)).some(({ retryAt }) => retryAt > now());
+  const waitsMs = (await readOutages(db, models)).map(
+    ({ retryAt }) => retryAt.getTime() - now().getTime()
+  );
+  // A longer wait was set by a clock that has since been put back.
+  return waitsMs.some((ms) => ms > 0 && ms <= LONGEST_REQUESTED_PAUSE_MS);
 }
 
 /** Pauses the model's use, for twice as long after each failure in a row. */

@@ -16,7 +16,6 @@ const TEXTS_A_CALL = 16;
 export function createSentenceEmbedder(thread: ModelThread): Embedder {
   return {
     name: 'all-MiniLM-L6-v2-q8',
-    weight: 0.8,
     async embed(texts) {
       const calls = [];
       for (let at = 0; at < texts.length; at += TEXTS_A_CALL)

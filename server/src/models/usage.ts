@@ -1,3 +1,4 @@
+import { DAY_MS } from '@evenbrief/core/contract/time';
 import { eq, sql } from 'drizzle-orm';
 
 import { modelUsage } from '../storage/schema/modelState.ts';
@@ -6,6 +7,9 @@ import type { Context } from '../services.ts';
 
 type Clocked = Pick<Context, 'db' | 'now'>;
 export type Usage = Omit<typeof modelUsage.$inferSelect, 'day'>;
+
+/** The share of a day's tokens that may go on any news, however early in the day. */
+const HEAD_START = 0.2;
 
 const NO_USAGE: Usage = { articles: 0, calls: 0, failedCalls: 0, inputTokens: 0, outputTokens: 0 };
 
@@ -30,9 +34,15 @@ export async function usageToday(context: Clocked): Promise<Usage> {
   return usage ?? NO_USAGE;
 }
 
-export function isBudgetSpent(
-  usage: Usage,
-  { MODEL_DAILY_TOKENS = Infinity }: Context['settings']
-): boolean {
-  return usage.inputTokens + usage.outputTokens >= MODEL_DAILY_TOKENS;
+/** `tight`: the day's tokens are going faster than its hours, so only well reported news is paid for. */
+export async function budgetState(
+  context: Clocked & Pick<Context, 'settings'>
+): Promise<'open' | 'tight' | 'spent'> {
+  const allowed = context.settings.MODEL_DAILY_TOKENS;
+  if (!allowed) return 'open';
+  const { inputTokens, outputTokens } = await usageToday(context);
+  const shareUsed = (inputTokens + outputTokens) / allowed;
+  if (shareUsed >= 1) return 'spent';
+  const shareOfDay = (context.now().getTime() % DAY_MS) / DAY_MS;
+  return shareUsed > Math.max(HEAD_START, shareOfDay) ? 'tight' : 'open';
 }

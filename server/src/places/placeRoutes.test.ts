@@ -10,7 +10,7 @@ import * as fc from 'fast-check';
 import { createApi } from '../createApi.ts';
 import { createLog } from '../log.ts';
 import { articles } from '../storage/schema/articles.ts';
-import { groupArticlesJob } from '../stories/groupArticlesJob.ts';
+import { clusterArticlesJob } from '../clusters/clusterArticlesJob.ts';
 
 import type { Headline, Place } from '@evenbrief/core/contract/places';
 import type { ArticleFields } from '@evenbrief/dev/testing/insertArticles';
@@ -257,7 +257,7 @@ describe('GET /headlines', () => {
       { title: 'Norvik recalls pickup trucks', text: recall, ...LAMAR },
       { title: 'Norvik Motors recalls 410,000 pickup trucks', text: recall }
     );
-    while (await groupArticlesJob.isDue(context)) await groupArticlesJob.run(context);
+    while (await clusterArticlesJob.isDue(context)) await clusterArticlesJob.run(context);
     assert.deepEqual(await titles('Paris', 'Texas', 'US'), [
       'Congress funds a bypass for Paris',
       'Library adds Sunday hours',

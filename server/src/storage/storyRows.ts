@@ -27,7 +27,7 @@ export function storyFromRow(row: StoryRow, now: Date): Story {
     significance: row.significance,
     sources: row.sources,
     independentSources: row.independentSources,
-    thread: null,
+    thread: row.threadId ? { id: row.threadId, title: row.threadTitle ?? '' } : null,
     follows: row.follows,
     corrections: row.corrections,
   };

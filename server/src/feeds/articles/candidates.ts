@@ -1,7 +1,6 @@
 import { hash } from 'node:crypto';
 
 import { pageIdentity } from '../../http/links.ts';
-import { sectionOf } from '../../stories/ranking/category.ts';
 import { isInFuture } from '../schedule.ts';
 import { itemDate } from './itemDate.ts';
 import { articleKind, isAllCommentary } from './kind.ts';
@@ -64,7 +63,7 @@ export function toCandidates(feed: NamedFeed, items: FeedItem[], now: Date): Can
         publisher: feed.publisher,
         publisherCountry: feed.country,
         reach: feed.reach,
-        section: sectionOf(feed.section, item.categories),
+        section: feed.section ?? null,
         city: (isLocal && feed.city) || null,
         region: (isLocal && feed.region) || null,
         publishedAt: publishedAt && publishedAt < now ? publishedAt : now,

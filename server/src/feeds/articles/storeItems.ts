@@ -5,7 +5,6 @@ import { eq, sql } from 'drizzle-orm';
 import { bulkInsert } from '../../storage/bulkInsert.ts';
 import { articles } from '../../storage/schema/articles.ts';
 import { listings } from '../../storage/schema/feeds.ts';
-import { reviewEventsOf } from '../../stories/grouping/eventStore.ts';
 import { isInFuture } from '../schedule.ts';
 import { allKeys, toCandidates } from './candidates.ts';
 import { loadKnownArticles } from './knownArticles.ts';
@@ -30,11 +29,9 @@ async function updateArticle(
   changes: Partial<Article>
 ): Promise<void> {
   if (Object.keys(changes).length === 0) return;
-  // Its event is weighed again only for a new revision, and scope and category rest on these.
-  if (changes.title || changes.reach || changes.section) changes.revision = known.revision + 1;
+  // The newsroom looks again only at a new revision, as when a source proves to be opinion.
+  if (changes.title || changes.reach || changes.kind) changes.revision = known.revision + 1;
   await db.update(articles).set(changes).where(eq(articles.id, known.id));
-  // A source that proves to be opinion has to leave its story.
-  if (changes.kind) await reviewEventsOf(db, [known.id]);
   Object.assign(known, changes);
 }
 
@@ -42,7 +39,7 @@ async function updateArticle(
 async function insertArticles(db: Database, fresh: Candidate[]): Promise<Map<string, number>> {
   const distinct = Map.groupBy(fresh, ({ keys }) => keys.wordingKey)
     .values()
-    .flatMap((twins) => twins.slice(0, 1))
+    .flatMap((copies) => copies.slice(0, 1))
     .toArray();
   if (distinct.length === 0) return new Map();
   const { rows } = await db.execute<{ id: string; url: string }>(

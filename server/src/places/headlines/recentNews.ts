@@ -3,7 +3,7 @@ import { DAY_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { and, desc, eq, gt, isNull, or, sql } from 'drizzle-orm';
 
 import { articles } from '../../storage/schema/articles.ts';
-import { eventArticles } from '../../storage/schema/events.ts';
+import { clusterArticles } from '../../storage/schema/clusters.ts';
 import { SEARCH_PERIOD_SECONDS } from '../../storage/searchPeriod.ts';
 
 import type { Context } from '../../services.ts';
@@ -135,8 +135,8 @@ export async function carriedElsewhere({ db }: Context, ids: number[]): Promise<
       where other.title = own.title and other.city is distinct from own.city
         and other.published_at > own.published_at - interval '2 days'
       union all
-      select from ${eventArticles} link
-      join ${eventArticles} sibling using (event_id)
+      select from ${clusterArticles} link
+      join ${clusterArticles} sibling using (cluster_id)
       join ${articles} other on other.id = sibling.article_id
       where link.article_id = own.id and other.reach <> 'local'
     )`);

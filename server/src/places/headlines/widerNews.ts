@@ -1,4 +1,4 @@
-import { AGENCY_SPELLINGS } from '../../stories/ranking/reprints.ts';
+import { AGENCY_SPELLINGS } from '../../clusters/reprints.ts';
 import { namePattern } from './mentions.ts';
 
 import type { Gazetteer } from '../cities/gazetteer.ts';

@@ -6,6 +6,9 @@ import { PERIOD_WORD } from '../searchPeriod.ts';
 
 export type ArticleKind = 'news' | 'opinion' | 'review' | 'advertising' | 'live' | 'feature';
 
+/** New articles of the kind that can be a source, and any edit to one that was. */
+export const UNCLUSTERED = sql`grouped_revision < revision and (kind = 'news' or grouped_revision > 0)`;
+
 export const articles = pgTable(
   'articles',
   {
@@ -27,9 +30,9 @@ export const articles = pgTable(
     /** False when the feed's date was missing, unreadable or in the future. */
     hasTrustedDate: boolean().notNull(),
     firstSeenAt: instant().notNull(),
-    /** Rises when the publisher edits the title or text, or a feed adds reach or a section. */
+    /** Rises when the publisher edits the title or text, or the reach or kind changes. */
     revision: integer().notNull().default(1),
-    /** The revision that grouping last read. */
+    /** The revision that clustering last read. */
     groupedRevision: integer().notNull().default(0),
     search: tsvector().generatedAlwaysAs(
       sql`setweight(to_tsvector('news_english', title), 'A') || setweight(to_tsvector('news_english', left(text, 600)), 'B') || ${PERIOD_WORD}`
@@ -38,9 +41,9 @@ export const articles = pgTable(
   (table) => [
     index().on(table.publishedAt),
     index().using('hash', table.title),
-    index('articles_ungrouped_index')
+    index('articles_unclustered_index')
       .on(table.publishedAt)
-      .where(sql`kind = 'news' and grouped_revision < revision`),
+      .where(UNCLUSTERED),
     index()
       .on(table.city, table.publishedAt)
       .where(sql`city is not null`),

@@ -14,7 +14,8 @@ export const modelUsage = pgTable('model_usage', {
 
 /** A row for each model that is failing. Its next success deletes the row. */
 export const modelOutages = pgTable('model_outages', {
-  model: text().$type<'drafting' | 'meaning' | 'embedder'>().primaryKey(),
+  /** `drafting` is the service. `editor` and `writer` mean that its answers in that role are unusable. */
+  model: text().$type<'drafting' | 'editor' | 'writer' | 'meaning' | 'embedder'>().primaryKey(),
   code: text().notNull(),
   /** The service's own words, for the operator alone. */
   reason: text().notNull(),

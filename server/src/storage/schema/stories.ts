@@ -19,12 +19,14 @@ export const stories = pgTable(
     country: text(),
     significance: integer().notNull(),
     independentSources: integer().notNull(),
+    threadId: text(),
+    threadTitle: text(),
     follows: text(),
     publishedAt: instant().notNull(),
     updatedAt: instant().notNull(),
     /** When new facts last joined an event that already had a story. */
     developedAt: instant(),
-    /** The time of the story's newest fact. Null when no source has a date that can be trusted. */
+    /** When three newsrooms had reported its latest news. Null until then, and it cannot alert. */
     newsAt: instant(),
     withdrawnAt: instant(),
   },
@@ -32,6 +34,7 @@ export const stories = pgTable(
     index().on(table.publishedAt),
     index().on(table.newsAt),
     index().on(table.withdrawnAt),
+    index().on(table.threadId),
   ]
 );
 

@@ -1,0 +1,171 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { DAY_MS } from '@evenbrief/core/contract/time';
+import { and, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+
+import { embeddedText, embedOrPause } from '../models/embedOrPause.ts';
+import { isPaused, outageProblems, readOutages } from '../models/outages.ts';
+import { addUsage } from '../models/usage.ts';
+import { isAnyOf } from '../storage/isAnyOf.ts';
+import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
+import { articles, UNCLUSTERED } from '../storage/schema/articles.ts';
+import { clusterArticles, clusters } from '../storage/schema/clusters.ts';
+import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
+import { saveInClusters } from './clusterStore.ts';
+import { isDueBy, LATE_MS, newsDayOf } from './dueWork.ts';
+import { scheduleClusters } from './scheduleClusters.ts';
+
+import type { Job, Problem } from '../jobs/job.ts';
+import type { Context } from '../services.ts';
+import type { Database } from '../storage/database.ts';
+import type { Article } from '../storage/schema/articles.ts';
+import type { LoadedClusters } from './clusterStore.ts';
+import type { NewsDay } from './dueWork.ts';
+
+const ARTICLES_PER_PASS = 200;
+
+type Waiting = Pick<Article, 'id' | 'title' | 'text' | 'publishedAt' | 'groupedRevision'>;
+
+const loadedByDatabase = new WeakMap<Database, LoadedClusters>();
+
+const idsOf = (rows: { id: number }[]): number[] => rows.map(({ id }) => id);
+
+/** The newest day that has articles to cluster. */
+async function dayToCluster({ db, now }: Context): Promise<NewsDay | undefined> {
+  const [newest] = await db
+    .select({ publishedAt: articles.publishedAt })
+    .from(articles)
+    .where(UNCLUSTERED)
+    .orderBy(desc(articles.publishedAt))
+    .limit(1);
+  return newest && newsDayOf(newest.publishedAt, now());
+}
+
+/** Embedding an older day would take the processor from the checks of a newer day's stories. */
+async function isNewerDayInHand({ db, now }: Context, { to }: NewsDay): Promise<boolean> {
+  if (!to || (await readOutages(db, ['drafting', 'editor', 'writer'])).length > 0) return false;
+  const counts = await Promise.all([
+    db.$count(clusters, and(isDueBy(clusters.dueAt, now()), gt(clusters.lastAt, to))),
+    db.$count(
+      storyRecords,
+      and(isDueBy(storyRecords.dueAt, now()), gt(storyRecords.happenedAt, to))
+    ),
+  ]);
+  return counts.some((count) => count > 0);
+}
+
+async function dueDay(context: Context): Promise<NewsDay | undefined> {
+  const day = await dayToCluster(context);
+  if (!day || (await isPaused(context, ['embedder']))) return undefined;
+  return (await isNewerDayInHand(context, day)) ? undefined : day;
+}
+
+/** An edited article stays in its cluster. If it is a source, its story is looked at again. */
+async function noteEdits({ db: pool, now }: Context, ids: number[]): Promise<void> {
+  await withNewsroomLocked(pool, async (db) => {
+    await db
+      .update(articles)
+      .set({ groupedRevision: articles.revision })
+      .where(isAnyOf(articles.id, ids));
+    const affected = db
+      .select({ id: storyArticles.storyId })
+      .from(storyArticles)
+      .where(isAnyOf(storyArticles.articleId, ids));
+    await db
+      .update(storyRecords)
+      .set({ changes: sql`${storyRecords.changes} + 1` })
+      .where(inArray(storyRecords.id, affected));
+    // Some publishers put each new toll into the same article.
+    const reopened = await db
+      .update(clusterArticles)
+      .set({ verdict: null })
+      .where(
+        and(isAnyOf(clusterArticles.articleId, ids), sql`verdict is distinct from 'skip'`)
+      )
+      .returning({ id: clusterArticles.clusterId });
+    await scheduleClusters(db, [...new Set(idsOf(reopened))], now());
+  });
+}
+
+async function clusterNewArticles(context: Context, waiting: Waiting[]): Promise<void> {
+  const vectors = await embedOrPause(context, waiting.map(embeddedText));
+  if (!vectors) return;
+
+  const kept = loadedByDatabase.get(context.db);
+  loadedByDatabase.delete(context.db);
+  const loaded = await withNewsroomLocked(context.db, async (db) => {
+    // Another worker may have taken some while these were embedded.
+    const claimed = await db
+      .update(articles)
+      .set({ groupedRevision: articles.revision })
+      .where(and(isAnyOf(articles.id, idsOf(waiting)), eq(articles.groupedRevision, 0)))
+      .returning({
+        id: articles.id,
+        isInStory: sql<boolean>`exists (select from ${storyArticles} where article_id = articles.id)`,
+      });
+    const embedded = waiting.flatMap(({ id, publishedAt }, index) => {
+      const claim = claimed.find((each) => each.id === id);
+      const vector = vectors[index];
+      return claim && vector ? [{ ...claim, at: publishedAt.getTime(), vector }] : [];
+    });
+    if (embedded.length === 0) return undefined;
+
+    const saved = await saveInClusters({ ...context, db }, embedded, kept);
+    await scheduleClusters(db, saved.changedIds, context.now());
+    await addUsage({ ...context, db }, { articles: embedded.length });
+    return saved.loaded;
+  });
+  if (loaded) loadedByDatabase.set(context.db, loaded);
+}
+
+async function clusterPass(context: Context, day: NewsDay): Promise<void> {
+  const { id, title, text, publishedAt, groupedRevision } = articles;
+  const waiting = await context.db
+    .select({ id, title, text, publishedAt, groupedRevision })
+    .from(articles)
+    .where(and(UNCLUSTERED, gt(publishedAt, day.from)))
+    // Local reports come last, because the editor can start without them.
+    .orderBy(eq(articles.reach, 'local'), publishedAt, articles.url)
+    .limit(ARTICLES_PER_PASS);
+
+  const { edited, fresh } = Object.groupBy(waiting, (article) =>
+    article.groupedRevision > 0 ? 'edited' : 'fresh'
+  );
+  if (edited) await noteEdits(context, idsOf(edited));
+  if (fresh) await clusterNewArticles(context, fresh);
+}
+
+async function problems({ db, now }: Context): Promise<Problem[]> {
+  const found = await outageProblems(db, ['embedder']);
+  const late = await db.$count(
+    articles,
+    and(
+      UNCLUSTERED,
+      eq(articles.groupedRevision, 0),
+      gt(articles.publishedAt, newsDayOf(now(), now()).from),
+      lt(articles.firstSeenAt, new Date(now().getTime() - LATE_MS))
+    )
+  );
+  if (late === 0) return found;
+  const message = `Articles that have waited too long to be read: ${late}.`;
+  return [...found, { code: 'articles_waiting', message, delaysStories: true }];
+}
+
+/** Puts each news article into a cluster. */
+export const clusterArticlesJob: Job = {
+  name: 'cluster-articles',
+  problems,
+  isDue: async (context) => (await dueDay(context)) !== undefined,
+  isUnfinished: async (context) => (await dayToCluster(context)) !== undefined,
+
+  async run(context) {
+    for (let day; !context.signal.aborted && (day = await dueDay(context)); ) {
+      await clusterPass(context, day);
+    }
+  },
+
+  removeExpired: ({ db, now }) =>
+    withNewsroomLocked(db, async (transaction) => {
+      const cutoff = new Date(now().getTime() - LIMITS.serverDays * DAY_MS);
+      await transaction.delete(clusters).where(lt(clusters.lastAt, cutoff));
+    }),
+};

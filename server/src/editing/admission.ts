@@ -1,0 +1,74 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { DAY_MS } from '@evenbrief/core/contract/time';
+import { and, between, eq } from 'drizzle-orm';
+
+import { coveredCountries } from '../catalog/catalog.ts';
+import { CONFIRMING_NEWSROOMS } from '../clusters/dueWork.ts';
+import { storyRecords } from '../storage/schema/storyRecords.ts';
+import { holdsPlace } from './storyStates.ts';
+
+import type { Context } from '../services.ts';
+import type { StoryRecord } from '../storage/schema/storyRecords.ts';
+
+export const PLACES_PER_DAY = 30;
+/** Once the places are taken, each further story must rank this much higher than the last. */
+const RANKS_PER_EXTRA_STORY = 2;
+const LEAST_CONSEQUENCE = 2;
+/** An event that so many newsrooms report, and most of those that could, gets in whatever its rank. */
+const WIDELY_REPORTED = { newsrooms: 6, coverage: 0.7 };
+
+/** The stories that compete for a day's places: `global`, or the code of a country. */
+export type Pool = string;
+
+type Rival = Pick<StoryRecord, 'id' | 'state' | 'significance' | 'newsrooms'>;
+
+/** A pool's stories and candidates in the 24 hours around a moment, or up to now. */
+export function rivalsIn(
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  pool: Pool,
+  moment: Date
+): Promise<Rival[]> {
+  const end = Math.min(now().getTime(), moment.getTime() + DAY_MS / 2);
+  const { id, state, significance, newsrooms, scope, country, happenedAt } = storyRecords;
+  return db
+    .select({ id, state, significance, newsrooms })
+    .from(storyRecords)
+    .where(
+      and(
+        between(happenedAt, new Date(end - DAY_MS), new Date(end)),
+        pool === 'global' ? eq(scope, 'global') : and(eq(scope, 'national'), eq(country, pool))
+      )
+    );
+}
+
+export function hasRoom(significance: number, rivals: Rival[]): boolean {
+  const taken = rivals.filter(({ state }) => holdsPlace(state)).length;
+  const rank = rivals.filter(
+    (rival) => rival.state !== 'refused' && rival.significance >= significance
+  ).length;
+  return rank + RANKS_PER_EXTRA_STORY * Math.max(0, taken - PLACES_PER_DAY) < PLACES_PER_DAY;
+}
+
+/** Why the story stays out, or undefined if it gets in. */
+export async function objectionTo(
+  context: Pick<Context, 'db' | 'now' | 'catalog'>,
+  record: StoryRecord,
+  coverage: number
+): Promise<string | undefined> {
+  const { id, scope, country, consequence, significance, newsrooms } = record;
+  const pool = scope === 'global' ? scope : (country ?? '');
+  if (scope === 'national' && !coveredCountries(context.catalog).includes(pool)) {
+    return 'It is domestic news of a country without national coverage.';
+  }
+  if (consequence < LEAST_CONSEQUENCE) return 'The editor rates it as trivia.';
+
+  const isSureOfPlace =
+    significance >= LIMITS.alertSignificance ||
+    (record.isSequel && newsrooms >= CONFIRMING_NEWSROOMS) ||
+    (newsrooms >= WIDELY_REPORTED.newsrooms && coverage >= WIDELY_REPORTED.coverage);
+  if (isSureOfPlace) return undefined;
+
+  const rivals = await rivalsIn(context, pool, record.happenedAt);
+  const others = rivals.filter((rival) => rival.id !== id);
+  return hasRoom(significance, others) ? undefined : 'Its 24 hours hold enough that matters more.';
+}

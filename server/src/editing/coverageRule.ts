@@ -1,0 +1,97 @@
+import { and, desc, eq, gt, gte, isNotNull } from 'drizzle-orm';
+
+import { coveredCountries } from '../catalog/catalog.ts';
+import { CONFIRMING_NEWSROOMS } from '../clusters/dueWork.ts';
+import { loadMembers } from '../clusters/members.ts';
+import { directionOf, nearest } from '../models/vectors.ts';
+import { isAnyOf } from '../storage/isAnyOf.ts';
+import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
+import { clusters } from '../storage/schema/clusters.ts';
+import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
+import { addReports, beginStory } from './applyDecision.ts';
+import { NO_THREAD } from './threads.ts';
+
+import type { NewsDay } from '../clusters/dueWork.ts';
+import type { Member } from '../clusters/members.ts';
+import type { Context } from '../services.ts';
+import type { Labels } from './answer.ts';
+import type { KnownStory } from './knownStories.ts';
+
+/** Solid news. With full coverage that stays well below an alert. */
+const ASSUMED_CONSEQUENCE = 4;
+/** A cluster this much like a story is taken to repeat it. */
+const REPEAT_LIKENESS = 0.75;
+const HOME_SHARE = 0.75;
+
+function labelsByCoverage(members: Member[], covered: string[]): Labels {
+  const home = covered.find(
+    (code) =>
+      members.filter(({ publisherCountry, reach }) => publisherCountry === code && reach !== 'global')
+        .length >=
+      HOME_SHARE * members.length
+  );
+  return {
+    event: members.at(-1)?.title ?? '',
+    category: null,
+    scope: home ? 'national' : 'global',
+    country: home ?? null,
+    consequence: ASSUMED_CONSEQUENCE,
+  };
+}
+
+/**
+ * For a model that cannot edit: a cluster of three newsrooms is a story, ranked by coverage alone.
+ * Its articles stay unjudged, so the editor puts the labels right if it recovers.
+ */
+export async function applyCoverageRule(
+  context: Context,
+  day: NewsDay,
+  known: KnownStory[]
+): Promise<void> {
+  const covered = coveredCountries(context.catalog);
+  await withNewsroomLocked(context.db, async (db) => {
+    const desk = { ...context, db };
+    const waiting = await db
+      .select()
+      .from(clusters)
+      .where(
+        and(
+          isNotNull(clusters.dueAt),
+          gte(clusters.newsrooms, CONFIRMING_NEWSROOMS),
+          gt(clusters.lastAt, day.from)
+        )
+      )
+      .orderBy(desc(clusters.newsrooms), clusters.id);
+    const membersById = await loadMembers(
+      db,
+      waiting.map(({ id }) => id)
+    );
+
+    for (const { id, vector } of waiting) {
+      const members = membersById.get(id) ?? [];
+      const memberIds = members.map((member) => member.id);
+      const links = await db
+        .select()
+        .from(storyArticles)
+        .where(isAnyOf(storyArticles.articleId, memberIds));
+      const unlinked = members
+        .filter((member) => member.verdict !== 'skip')
+        .filter((member) => !links.some(({ articleId }) => articleId === member.id))
+        // No editor has said what they report, so they confirm nothing.
+        .map((member) => ({ ...member, isAlike: false }));
+      if (unlinked.length === 0) continue;
+
+      const storyId =
+        links[0]?.storyId ?? nearest(known, directionOf(vector), REPEAT_LIKENESS)[0]?.item.id;
+      const [record] = await db
+        .select()
+        .from(storyRecords)
+        .where(eq(storyRecords.id, storyId ?? ''));
+      if (record) await addReports(desk, record, unlinked);
+      else if (unlinked.length >= CONFIRMING_NEWSROOMS) {
+        const labels = labelsByCoverage(unlinked, covered);
+        await beginStory(desk, { ...labels, ...NO_THREAD, isUnedited: true }, unlinked);
+      }
+    }
+  });
+}

@@ -1,0 +1,17 @@
+import { storyHistory } from '../storage/schema/storyRecords.ts';
+import { storable } from '../storage/storable.ts';
+
+import type { Context } from '../services.ts';
+import type { Refusal } from '@evenbrief/core/editorial/types';
+
+/** Adds a line to what `admin stories why` prints. */
+export async function noteHistory(
+  { db, now }: Pick<Context, 'db' | 'now'>,
+  storyId: string,
+  outcome: string,
+  refusals: Refusal[] = []
+): Promise<void> {
+  await db
+    .insert(storyHistory)
+    .values({ storyId, decidedAt: now(), ...storable({ outcome, refusals }) });
+}

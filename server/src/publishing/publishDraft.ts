@@ -1,0 +1,52 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { SECOND_MS } from '@evenbrief/core/contract/time';
+import { Histogram } from 'prom-client';
+
+import { noteHistory } from '../editing/history.ts';
+import { stateAfter } from '../editing/storyStates.ts';
+import { commitIfUnchanged, markSearched, saveStory } from './saveStory.ts';
+
+import type { Draft } from '../writing/dossier.ts';
+import type { Desk } from './saveStory.ts';
+
+const waitSeconds = new Histogram({
+  name: 'evenbrief_story_wait_seconds',
+  help: 'From the admission of a story to its publication',
+  labelNames: ['major'],
+  buckets: [10, 120, 900, 3600],
+});
+
+/** Publishes what passed the checks, or notes the refusal. A published story then keeps its text. */
+export function publishDraft(context: Desk, { dossier, checked, refusals }: Draft): Promise<void> {
+  const written = dossier.record;
+  return commitIfUnchanged(context, dossier, async (desk, current) => {
+    const { record, story } = current;
+    // A turn that came during the draft is still to be written. So is a refused story that has grown.
+    const isStillDue = record.turn > written.turn || (!checked && record.newsrooms > written.newsrooms);
+    const done = {
+      dueAt: isStillDue ? desk.now() : null,
+      failures: 0,
+      newsroomsWhenWritten: written.newsrooms,
+    };
+    if (!checked) {
+      const state = isStillDue ? record.state : stateAfter(record.state, 'refuse');
+      await saveStory(desk, current, { ...done, state });
+      return noteHistory(desk, record.id, 'The draft was refused.', refusals);
+    }
+
+    const state = stateAfter(record.state, 'publish');
+    const columns = { ...done, state, toldTurn: written.turn, renewedChanges: written.changes };
+    const { replaced, category } = checked;
+    // The draft may quote a report that has since been found to be no source.
+    const gone = dossier.reports.filter(({ id }) => !current.reports.some((now) => now.id === id));
+    const reports = [...gone, ...current.reports];
+    await saveStory(desk, { ...current, reports }, columns, { card: checked, replaced, category });
+    await markSearched(desk.db, dossier);
+    await noteHistory(desk, record.id, story ? 'Updated.' : 'Published.', refusals);
+    if (story) return;
+    waitSeconds.observe(
+      { major: String(record.significance >= LIMITS.alertSignificance) },
+      (+desk.now() - +(written.dueAt ?? desk.now())) / SECOND_MS
+    );
+  });
+}

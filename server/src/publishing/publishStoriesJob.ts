@@ -1,0 +1,105 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { DAY_MS } from '@evenbrief/core/contract/time';
+import { and, desc, gt, gte, isNotNull, lt, or } from 'drizzle-orm';
+
+import { LATE_MS, newsDayOf, STUCK_FAILURES } from '../clusters/dueWork.ts';
+import { canCheckMeaning } from '../models/meaningProbe.ts';
+import { isPaused, outageProblems, readOutages } from '../models/outages.ts';
+import { isAnyOf } from '../storage/isAnyOf.ts';
+import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
+import { stories } from '../storage/schema/stories.ts';
+import { NEEDS_RENEWAL, storyRecords } from '../storage/schema/storyRecords.ts';
+import { nextBatch } from '../writing/queue.ts';
+import { writeBatch } from '../writing/writeBatch.ts';
+import { publishDraft } from './publishDraft.ts';
+import { renewStory } from './renewStory.ts';
+
+import type { Job, Problem } from '../jobs/job.ts';
+import type { Context } from '../services.ts';
+import type { StoryRecord } from '../storage/schema/storyRecords.ts';
+
+const RENEWALS_PER_TURN = 8;
+/** Fewer failing drafts than this are those stories' own trouble. */
+const MANY_FAILING = 3;
+
+const { dueAt, failures, happenedAt } = storyRecords;
+
+async function dueRenewals(context: Context): Promise<StoryRecord[]> {
+  const records = await context.db
+    .select()
+    .from(storyRecords)
+    .where(NEEDS_RENEWAL)
+    .orderBy(desc(happenedAt), storyRecords.id)
+    .limit(RENEWALS_PER_TURN);
+  return records.length === 0 || (await isPaused(context, ['meaning'])) ? [] : records;
+}
+
+async function needsMeaningProbe(context: Context): Promise<boolean> {
+  const outages = await readOutages(context.db, ['meaning']);
+  return outages.length > 0 && !(await isPaused(context, ['meaning']));
+}
+
+async function problems({ db, now }: Context): Promise<Problem[]> {
+  const found = await outageProblems(db, ['writer', 'meaning']);
+  const stuck = await db.$count(storyRecords, and(isNotNull(dueAt), gte(failures, STUCK_FAILURES)));
+  if (stuck > 0) {
+    const message = `Drafts that keep failing: ${stuck}. They are tried again every hour.`;
+    found.push({ code: 'drafts_failing', message, delaysStories: stuck >= MANY_FAILING });
+  }
+  const late = await db.$count(
+    storyRecords,
+    and(lt(dueAt, new Date(now().getTime() - LATE_MS)), gt(happenedAt, newsDayOf(now(), now()).from))
+  );
+  if (late > 0) {
+    const message = `Stories that have waited too long for the writer: ${late}.`;
+    found.push({ code: 'writer_behind', message, delaysStories: true });
+  }
+  return found;
+}
+
+function removeExpired({ db: pool, now }: Context): Promise<void> {
+  const daysAgo = (days: number): Date => new Date(now().getTime() - days * DAY_MS);
+  return withNewsroomLocked(pool, async (db) => {
+    const expired = await db
+      .delete(stories)
+      .where(lt(stories.publishedAt, daysAgo(LIMITS.serverDays)))
+      .returning({ id: stories.id });
+    const ids = expired.map(({ id }) => id);
+    await db.update(stories).set({ follows: null }).where(isAnyOf(stories.follows, ids));
+    await db.delete(storyRecords).where(lt(happenedAt, daysAgo(LIMITS.serverDays)));
+  });
+}
+
+/** Has admitted stories written and checked, publishes them and keeps them true to their sources. */
+export const publishStoriesJob: Job = {
+  name: 'publish-stories',
+  problems,
+  removeExpired,
+
+  async isDue(context) {
+    return (
+      (await needsMeaningProbe(context)) ||
+      (await nextBatch(context)).length > 0 ||
+      (await dueRenewals(context)).length > 0
+    );
+  },
+
+  async isUnfinished({ db }) {
+    const isQueued = and(isNotNull(dueAt), lt(failures, STUCK_FAILURES));
+    return (await db.$count(storyRecords, or(isQueued, NEEDS_RENEWAL))) > 0;
+  },
+
+  async run(context) {
+    // While facts cannot be checked, the drafting model is not paid for them.
+    if ((await needsMeaningProbe(context)) && !(await canCheckMeaning(context))) return;
+    while (!context.signal.aborted) {
+      const batch = await nextBatch(context);
+      const drafts = batch.length > 0 ? await writeBatch(context, batch) : [];
+      for (const draft of drafts) await publishDraft(context, draft);
+
+      const renewals = await dueRenewals(context);
+      for (const record of renewals) await renewStory(context, record);
+      if (batch.length + renewals.length === 0) return;
+    }
+  },
+};

@@ -1,0 +1,76 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { eq, sql } from 'drizzle-orm';
+
+import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
+import { stories } from '../storage/schema/stories.ts';
+import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
+import { cardOf, loadDossier } from '../writing/dossier.ts';
+import { composeStory } from './composeStory.ts';
+
+import type { Context } from '../services.ts';
+import type { Database } from '../storage/database.ts';
+import type { StoryRecord } from '../storage/schema/storyRecords.ts';
+import type { Dossier } from '../writing/dossier.ts';
+import type { Revision } from './composeStory.ts';
+
+export type Desk = Pick<Context, 'db' | 'now' | 'catalog'>;
+
+/** Points each story of a thread at the one before it that readers can see. */
+export async function relinkThread(db: Database, threadId: string | null): Promise<void> {
+  if (!threadId) return;
+  const { rows } = await db.execute<{ id: string; previous: string | null }>(sql`
+    select id, previous from (
+      select id, follows, lag(id) over (order by published_at, id) as previous
+      from ${stories} where thread_id = ${threadId} and withdrawn_at is null
+    ) as linked where follows is distinct from previous`);
+  for (const { id, previous } of rows) {
+    await db.update(stories).set({ follows: previous }).where(eq(stories.id, id));
+  }
+}
+
+/**
+ * Commits the result of slow work on a story, with the story as it now stands. Does nothing if its
+ * text or state changed meanwhile: it was withdrawn, or another worker got there first.
+ */
+export function commitIfUnchanged(
+  context: Desk,
+  read: Dossier,
+  commit: (desk: Desk, current: Dossier) => Promise<void>
+): Promise<void> {
+  return withNewsroomLocked(context.db, async (db) => {
+    const [record] = await db.select().from(storyRecords).where(eq(storyRecords.id, read.record.id));
+    if (record?.state !== read.record.state) return;
+    const current = await loadDossier(db, record);
+    const [before, now] = [read, current].map(({ story }) => story && cardOf(story));
+    if (isDeepStrictEqual(before, now)) await commit({ ...context, db }, current);
+  });
+}
+
+export async function markSearched(db: Database, { record, reports }: Dossier): Promise<void> {
+  const searched = reports.map(({ id, revision }) => ({ id, revision }));
+  await db.execute(sql`
+    update ${storyArticles} set searched_revision = searched.revision
+    from json_to_recordset(${JSON.stringify(searched)}) as searched (id bigint, revision int)
+    where story_id = ${record.id} and article_id = searched.id and searched_revision < searched.revision`);
+}
+
+/** Writes a story's record and, given its lines, what readers get. Call it with the newsroom locked. */
+export async function saveStory(
+  { db, now, catalog }: Desk,
+  dossier: Dossier,
+  columns: Partial<StoryRecord>,
+  revision?: Revision
+): Promise<void> {
+  const record = { ...dossier.record, ...columns };
+  await db.update(storyRecords).set(columns).where(eq(storyRecords.id, record.id));
+  if (!revision) return;
+
+  const row = composeStory({ ...dossier, record }, revision, catalog, now());
+  // Any write to a story empties the API's caches.
+  if (isDeepStrictEqual(row, dossier.story)) return;
+  await db.insert(stories).values(row).onConflictDoUpdate({ target: stories.id, set: row });
+  for (const threadId of new Set([row.threadId, dossier.story?.threadId ?? null])) {
+    await relinkThread(db, threadId);
+  }
+}
