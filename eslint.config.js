@@ -26,6 +26,25 @@ const forbidImports = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+/** The server's folders from the top down. Each imports only from its own layer and those below. */
+const SERVER_LAYERS = [
+  ['cli', 'main', 'createServer', 'createApi', 'pipeline', 'retention'],
+  ['timeline', 'briefs', 'alerts', 'places', 'profiles', 'status', 'corrections'],
+  ['publishing'],
+  ['writing'],
+  ['editing'],
+  ['clusters'],
+  ['feeds'],
+  ['catalog', 'storage', 'models', 'http', 'jobs'],
+];
+const serverLayers = SERVER_LAYERS.slice(1).map((folders, depth) => {
+  const above = SERVER_LAYERS.slice(0, depth + 1).flat();
+  return forbidImports(folders.map((folder) => `server/src/${folder}/**`), DEV, MOBILE, {
+    regex: `^(\\.\\./)+(${above.join('|')})(/|\\.ts$)`,
+    message: 'That is in a higher layer of the server. See docs/architecture.md.',
+  });
+});
+
 export default defineConfig(
   globalIgnores(['.build', 'data', '**/.expo', '{mobile,dev}/{ios,android}', '**/expo-env.d.ts']),
   js.configs.recommended,
@@ -75,6 +94,7 @@ export default defineConfig(
   },
   forbidImports(['core/**'], DEV, MOBILE, SERVER, PLATFORMS),
   forbidImports(['server/**'], DEV, MOBILE),
+  serverLayers,
   forbidImports(['mobile/**'], DEV, SERVER),
   forbidImports(['mobile/{app,src}/**'], DEV, SERVER, ADAPTERS)
 );
