@@ -39,10 +39,15 @@ const SERVER_LAYERS = [
 ];
 const serverLayers = SERVER_LAYERS.slice(1).map((folders, depth) => {
   const above = SERVER_LAYERS.slice(0, depth + 1).flat();
-  return forbidImports(folders.map((folder) => `server/src/${folder}/**`), DEV, MOBILE, {
-    regex: `^(\\.\\./)+(${above.join('|')})(/|\\.ts$)`,
-    message: 'That is in a higher layer of the server. See docs/architecture.md.',
-  });
+  return forbidImports(
+    folders.map((folder) => `server/src/${folder}/**`),
+    DEV,
+    MOBILE,
+    {
+      regex: `^(\\.\\./)+(${above.join('|')})(/|\\.ts$)`,
+      message: 'That is in a higher layer of the server. See docs/architecture.md.',
+    }
+  );
 });
 
 export default defineConfig(

@@ -38,7 +38,7 @@ export interface TestNewsroom {
 
 /** Runs the newsroom's jobs until none is due. */
 export async function runNewsroom(context: Context): Promise<void> {
-  for (let hasRun = true; hasRun; ) {
+  for (let hasRun = true; hasRun;) {
     hasRun = false;
     for (const job of NEWSROOM) {
       if (!(await job.isDue(context))) continue;

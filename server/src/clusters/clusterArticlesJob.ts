@@ -78,9 +78,7 @@ async function noteEdits({ db: pool, now }: Context, ids: number[]): Promise<voi
     const reopened = await db
       .update(clusterArticles)
       .set({ verdict: null })
-      .where(
-        and(isAnyOf(clusterArticles.articleId, ids), sql`verdict is distinct from 'skip'`)
-      )
+      .where(and(isAnyOf(clusterArticles.articleId, ids), sql`verdict is distinct from 'skip'`))
       .returning({ id: clusterArticles.clusterId });
     await scheduleClusters(db, [...new Set(idsOf(reopened))], now());
   });
@@ -158,7 +156,7 @@ export const clusterArticlesJob: Job = {
   isUnfinished: async (context) => (await dayToCluster(context)) !== undefined,
 
   async run(context) {
-    for (let day; !context.signal.aborted && (day = await dueDay(context)); ) {
+    for (let day; !context.signal.aborted && (day = await dueDay(context));) {
       await clusterPass(context, day);
     }
   },

@@ -47,7 +47,8 @@ const FERRY = [
 const ferry = (hoursApart: number, from = 8) =>
   FERRY.map(([title, text], index) => sampleArticle(from + index * hoursApart, title, text));
 
-const insert = (list) => context.db.insert(articles).values(list.map(({ id, ...fields }) => fields));
+const insert = (list) =>
+  context.db.insert(articles).values(list.map(({ id, ...fields }) => fields));
 
 test('five unrelated events in one country on one day stay five', async () => {
   const found = await receive(

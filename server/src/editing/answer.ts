@@ -20,7 +20,10 @@ export type Decision<Item> = { items: Item[] } & (
 
 const regionNames = new Intl.DisplayNames('en', { type: 'region', fallback: 'none' });
 
-const wholeNumber = z.union([z.number(), z.string().trim().min(1)]).transform(Number).pipe(z.int());
+const wholeNumber = z
+  .union([z.number(), z.string().trim().min(1)])
+  .transform(Number)
+  .pipe(z.int());
 const anyList = z.array(z.unknown()).catch([]);
 const optionalText = z.string().transform(tidyText).optional().catch(undefined);
 
@@ -35,7 +38,11 @@ const newsSchema = citationSchema.extend({
     .refine((code) => code !== 'ZZ' && regionNames.of(code) !== undefined)
     .nullable()
     .catch(null),
-  scope: z.string().trim().toLowerCase().pipe(z.enum(['global', 'national'])),
+  scope: z
+    .string()
+    .trim()
+    .toLowerCase()
+    .pipe(z.enum(['global', 'national'])),
   consequence: wholeNumber.pipe(z.int().min(0).max(10)),
 });
 const answerSchema = z

@@ -27,7 +27,9 @@ type Desk = Pick<Context, 'db' | 'now' | 'catalog'>;
 export type CitedReport = Member & { isAlike: boolean };
 
 type Cited = CitedReport[];
-type Beginning = Labels & ThreadColumns & Partial<Pick<StoryRecord, 'isSequel' | 'isUnedited' | 'barredLines'>>;
+type Beginning = Labels &
+  ThreadColumns &
+  Partial<Pick<StoryRecord, 'isSequel' | 'isUnedited' | 'barredLines'>>;
 
 const timesOf = (cited: Cited): number[] => cited.map(({ publishedAt }) => publishedAt.getTime());
 
@@ -128,7 +130,11 @@ async function applyUpdate(
   if (wasPublished(record.state) && !isInWindow && !isEdit) {
     const thread = named.threadId ? named : await threadAfter(desk, record);
     await joinThread(desk.db, record.id, thread);
-    return applyNew(desk, { ...labels, ...thread, isSequel: true, barredLines: record.barredLines }, cited);
+    return applyNew(
+      desk,
+      { ...labels, ...thread, isSequel: true, barredLines: record.barredLines },
+      cited
+    );
   }
 
   // A backlog is read backwards, and an earlier state must not replace a later one.

@@ -26,8 +26,9 @@ const HOME_SHARE = 0.75;
 function labelsByCoverage(members: Member[], covered: string[]): Labels {
   const home = covered.find(
     (code) =>
-      members.filter(({ publisherCountry, reach }) => publisherCountry === code && reach !== 'global')
-        .length >=
+      members.filter(
+        ({ publisherCountry, reach }) => publisherCountry === code && reach !== 'global'
+      ).length >=
       HOME_SHARE * members.length
   );
   return {

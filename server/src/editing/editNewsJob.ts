@@ -93,11 +93,13 @@ export const editNewsJob: Job = {
 
   async isWaiting(context) {
     if ((await readOutages(context.db, ['drafting', 'editor'])).length > 0) return false;
-    return (await budgetState(context)) === 'open' && (await context.db.$count(clusters, QUEUED)) > 0;
+    return (
+      (await budgetState(context)) === 'open' && (await context.db.$count(clusters, QUEUED)) > 0
+    );
   },
 
   async run(context) {
-    for (let round; !context.signal.aborted && (round = await dueRound(context)); ) {
+    for (let round; !context.signal.aborted && (round = await dueRound(context));) {
       await editRound(context, round);
     }
   },

@@ -93,7 +93,11 @@ test('the editor cannot make a story major without three independent newsrooms',
   const [unconfirmed] = await newsroom.receive(first, second, reprint);
   assert.partialDeepStrictEqual(unconfirmed, { significance: 79, newsAt: null });
 
-  const [confirmed] = await newsroom.receive({ ...third, publishedAt: atHour(9), firstSeenAt: atHour(9) });
+  const [confirmed] = await newsroom.receive({
+    ...third,
+    publishedAt: atHour(9),
+    firstSeenAt: atHour(9),
+  });
   assert.ok(confirmed.significance >= 80);
   assert.deepEqual(confirmed.newsAt, atHour(9));
 });
@@ -127,7 +131,12 @@ test('a turn after twelve hours is the next story of a thread, which the first o
   assert.deepEqual([first.threadTitle, second.threadId], ['Skarvik ferry sinking', first.threadId]);
 });
 
-for (const title of ['See evil.example/now', '<b>Skarvik</b>', 'Skarvik: 900 dead', 'Buy gold today']) {
+for (const title of [
+  'See evil.example/now',
+  '<b>Skarvik</b>',
+  'Skarvik: 900 dead',
+  'Buy gold today',
+]) {
   test(`"${title}" is refused as a thread’s title`, async () => {
     newsroom.editWith((data) => ({ new: [labelled(data, { thread: title })] }));
     const [story] = await newsroom.receive(...ferry(8));
@@ -146,7 +155,9 @@ test('an earlier report that arrives late does not take a story back to its earl
 for (const broken of ['{"stories":[]}', '', 'Sorry, I cannot help.', '{"new":[{"items":[99]}]}']) {
   test(`hours of the answer ${JSON.stringify(broken)} lose nothing`, async () => {
     const working = context.model;
-    context.model = { complete: async () => ({ text: broken, usage: { inputTokens: 1, outputTokens: 1 } }) };
+    context.model = {
+      complete: async () => ({ text: broken, usage: { inputTokens: 1, outputTokens: 1 } }),
+    };
     await newsroom.receive(...ferry(8), ...otherNews(8, 3));
     for (let hour = 0; hour < 8; hour++) assert.deepEqual(await newsroom.wait(HOUR_MS), []);
     assert.ok((await newsroom.delays()).includes('editor_unusable'));
@@ -206,7 +217,9 @@ test('a cluster that spoils every call that it is in costs only itself', async (
 });
 
 test('on a busy day ordinary news waits for the next quarter hour, and three newsrooms do not', async () => {
-  const filler = Array.from({ length: 301 }, () => sampleArticle(7, 'Quiz', '', { kind: 'feature' }));
+  const filler = Array.from({ length: 301 }, () =>
+    sampleArticle(7, 'Quiz', '', { kind: 'feature' })
+  );
   await context.db.insert(articles).values(filler.map(({ id, ...fields }) => fields));
   assert.deepEqual(await newsroom.receive(...otherNews(8.05, 1)), []);
   assert.equal((await newsroom.wait(12 * MINUTE_MS)).length, 1);
@@ -235,7 +248,11 @@ test('under a tight token budget the most reported news goes first, and the rest
 
 test('a backlog is cleared from today backwards', async () => {
   const [old, fresh] = otherNews(1, 2);
-  const late = (article, hour) => ({ ...article, publishedAt: atHour(hour), firstSeenAt: atHour(99) });
+  const late = (article, hour) => ({
+    ...article,
+    publishedAt: atHour(hour),
+    firstSeenAt: atHour(99),
+  });
   await newsroom.receive(late(old, 1), late(fresh, 98));
   assert.deepEqual(
     newsroom.briefings.map(({ groups }) => groups[0].items[0].title),

@@ -1,12 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { and, desc, gt, gte, isNotNull, lt, lte, ne, or, sql } from 'drizzle-orm';
 
-import {
-  CONFIRMING_NEWSROOMS,
-  isDueBy,
-  newsDayOf,
-  STUCK_FAILURES,
-} from '../clusters/dueWork.ts';
+import { CONFIRMING_NEWSROOMS, isDueBy, newsDayOf, STUCK_FAILURES } from '../clusters/dueWork.ts';
 import { BACKLOG_MS } from '../clusters/scheduleClusters.ts';
 import { shareOfFeedsDue } from '../feeds/pollFeedsJob.ts';
 import { isPaused, readOutages } from '../models/outages.ts';
@@ -49,7 +44,9 @@ async function isBacklogArriving(context: Context): Promise<boolean> {
   if (!late[0] || late.length < latest.length / 2) return false;
 
   const unread = await shareOfFeedsDue(context);
-  const lately = new Date(now - Math.max(BACKLOG_SILENCE_MS.least, unread * BACKLOG_SILENCE_MS.most));
+  const lately = new Date(
+    now - Math.max(BACKLOG_SILENCE_MS.least, unread * BACKLOG_SILENCE_MS.most)
+  );
   if (unread === 0 || late[0].firstSeenAt < lately) return false;
   const [triedLately, overdue] = await Promise.all([
     db.$count(feeds, gt(feeds.lastTriedAt, lately)),

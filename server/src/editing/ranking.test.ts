@@ -86,7 +86,12 @@ test('a decision with an unknown id or a value out of range is not carried out',
 
 test('whatever the answer holds, no item gets two decisions', () => {
   const items = fc.array(fc.oneof(fc.integer({ min: 0, max: 4 }), fc.jsonValue({ maxDepth: 1 })));
-  const entries = fc.array(fc.oneof(fc.jsonValue(), items.map((list) => ({ ...news, story: 's1', items: list }))));
+  const entries = fc.array(
+    fc.oneof(
+      fc.jsonValue(),
+      items.map((list) => ({ ...news, story: 's1', items: list }))
+    )
+  );
   const answers = fc.record({ new: entries, update: entries, same: entries, skip: items });
   const holds = fc.property(answers, (answer) => {
     const cited = readDecisions(JSON.stringify(answer), shown).flatMap((each) => each.items);

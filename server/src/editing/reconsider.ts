@@ -26,7 +26,9 @@ export interface Addition {
 
 /** The date of the report that got a story in. In a backlog, that of the one that would have. */
 function admissionTime(reports: StoryReport[], { firstAt }: Addition): Date {
-  const confirmedAt = independentReports(reports).slice(0, CONFIRMING_NEWSROOMS).at(-1)?.publishedAt;
+  const confirmedAt = independentReports(reports)
+    .slice(0, CONFIRMING_NEWSROOMS)
+    .at(-1)?.publishedAt;
   return confirmedAt && confirmedAt > firstAt ? confirmedAt : firstAt;
 }
 

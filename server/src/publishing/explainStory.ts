@@ -57,7 +57,9 @@ function whyUnplaced({ kind, verdict, clusterId, dueAt }: Unplaced): string {
   if (verdict === 'skip') return 'The editor skipped it as no news for our readers.';
   if (verdict === 'wait') return 'The editor is waiting for another newsroom to confirm it.';
   if (clusterId === null) return 'Not in a cluster yet.';
-  return dueAt ? 'Waiting for the editor.' : 'Too few newsrooms report it for the editor to see it.';
+  return dueAt
+    ? 'Waiting for the editor.'
+    : 'Too few newsrooms report it for the editor to see it.';
 }
 
 /** Says what became of the news that matches a story id, an article's address or part of a title. */
@@ -66,7 +68,15 @@ export async function explainStories(db: Database, query: string): Promise<strin
   const { title, url, kind } = articles;
   const { verdict, clusterId } = clusterArticles;
   const matched = await db
-    .select({ title, url, kind, verdict, clusterId, dueAt: clusters.dueAt, id: storyArticles.storyId })
+    .select({
+      title,
+      url,
+      kind,
+      verdict,
+      clusterId,
+      dueAt: clusters.dueAt,
+      id: storyArticles.storyId,
+    })
     .from(articles)
     .leftJoin(clusterArticles, eq(clusterArticles.articleId, articles.id))
     .leftJoin(clusters, eq(clusters.id, clusterId))

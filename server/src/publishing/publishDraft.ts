@@ -22,7 +22,8 @@ export function publishDraft(context: Desk, { dossier, checked, refusals }: Draf
   return commitIfUnchanged(context, dossier, async (desk, current) => {
     const { record, story } = current;
     // A turn that came during the draft is still to be written. So is a refused story that has grown.
-    const isStillDue = record.turn > written.turn || (!checked && record.newsrooms > written.newsrooms);
+    const isStillDue =
+      record.turn > written.turn || (!checked && record.newsrooms > written.newsrooms);
     const done = {
       dueAt: isStillDue ? desk.now() : null,
       failures: 0,

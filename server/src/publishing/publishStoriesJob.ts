@@ -48,7 +48,10 @@ async function problems({ db, now }: Context): Promise<Problem[]> {
   }
   const late = await db.$count(
     storyRecords,
-    and(lt(dueAt, new Date(now().getTime() - LATE_MS)), gt(happenedAt, newsDayOf(now(), now()).from))
+    and(
+      lt(dueAt, new Date(now().getTime() - LATE_MS)),
+      gt(happenedAt, newsDayOf(now(), now()).from)
+    )
   );
   if (late > 0) {
     const message = `Stories that have waited too long for the writer: ${late}.`;

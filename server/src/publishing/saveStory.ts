@@ -39,7 +39,10 @@ export function commitIfUnchanged(
   commit: (desk: Desk, current: Dossier) => Promise<void>
 ): Promise<void> {
   return withNewsroomLocked(context.db, async (db) => {
-    const [record] = await db.select().from(storyRecords).where(eq(storyRecords.id, read.record.id));
+    const [record] = await db
+      .select()
+      .from(storyRecords)
+      .where(eq(storyRecords.id, read.record.id));
     if (record?.state !== read.record.state) return;
     const current = await loadDossier(db, record);
     const [before, now] = [read, current].map(({ story }) => story && cardOf(story));

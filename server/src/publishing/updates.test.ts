@@ -21,7 +21,11 @@ const CREWS = 'Crews from three towns fought the flames.';
 const fire = (fields) =>
   sampleArticle(6, 'Fire at Halden paper mill injures 12', `${INJURED} ${SMOKE}`, fields);
 const laterToll = (hour) =>
-  sampleArticle(hour, 'Halden paper mill fire injures 31', `${INJURED.replace('12', '31')} ${OWNER}`);
+  sampleArticle(
+    hour,
+    'Halden paper mill fire injures 31',
+    `${INJURED.replace('12', '31')} ${OWNER}`
+  );
 const draftCalls = () => prompts.filter((prompt) => prompt.startsWith('{"assignments"')).length;
 
 function only(found) {
@@ -146,7 +150,9 @@ test('a reworded title is no correction and no news', async () => {
     [first.publishedAt, first.newsAt, null, []]
   );
   assert.equal(story.sources[0].title, title);
-  assert.ok(story.headlineEvidence.every(({ quote }) => `${title} ${article.text}`.includes(quote)));
+  assert.ok(
+    story.headlineEvidence.every(({ quote }) => `${title} ${article.text}`.includes(quote))
+  );
 });
 
 test('a source that proves to be opinion leaves its story', async () => {

@@ -25,7 +25,11 @@ export function withdrawStory(
     await relinkThread(db, story.threadId);
     const [record] = await db
       .update(storyRecords)
-      .set({ state: 'withdrawn', dueAt: null, barredLines: sql`barred_lines || ${JSON.stringify(story.facts)}::jsonb` })
+      .set({
+        state: 'withdrawn',
+        dueAt: null,
+        barredLines: sql`barred_lines || ${JSON.stringify(story.facts)}::jsonb`,
+      })
       .where(eq(storyRecords.id, id))
       .returning({ id: storyRecords.id });
     if (record) await noteHistory({ db, now }, id, `Withdrawn: ${reason}`);

@@ -20,7 +20,8 @@ export function registerThreadRoutes(api: Api, { db, now }: Context): void {
     '/threads/:id',
     {
       schema: {
-        summary: 'The stories of one running subject, oldest first, without what the reader has muted',
+        summary:
+          'The stories of one running subject, oldest first, without what the reader has muted',
         params: idParamsSchema,
         response: { 200: threadSchema },
       },

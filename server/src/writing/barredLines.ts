@@ -12,7 +12,9 @@ export function withoutBarredLines(draft: Draft): Draft {
   if (!checked || refused.length === 0) return draft;
 
   const facts = checked.facts.filter((fact) => !refused.includes(fact));
-  const evidence = checked.evidence.filter((_, index) => facts.includes(checked.facts[index] ?? ''));
+  const evidence = checked.evidence.filter((_, index) =>
+    facts.includes(checked.facts[index] ?? '')
+  );
   const stands = facts.length >= LIMITS.minFacts && !refused.includes(checked.headline);
   return {
     dossier,

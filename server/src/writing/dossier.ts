@@ -8,7 +8,13 @@ import type { StoryReport } from '../editing/storyReports.ts';
 import type { Database } from '../storage/database.ts';
 import type { StoryRow } from '../storage/schema/stories.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
-import type { Assignment, Card, CheckedStory, Refusal, Report } from '@evenbrief/core/editorial/types';
+import type {
+  Assignment,
+  Card,
+  CheckedStory,
+  Refusal,
+  Report,
+} from '@evenbrief/core/editorial/types';
 
 const REPORTS_PER_ASSIGNMENT = 30;
 

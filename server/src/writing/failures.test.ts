@@ -12,7 +12,8 @@ const { context, receive, wait, prompts, delays } = await useTestNewsroom();
 const isDraft = ({ user }) => user.startsWith('{"assignments"');
 const isProofreading = ({ user }) => user.startsWith('{"cards"');
 const says = (text) => async () => ({ text, usage: { inputTokens: 1, outputTokens: 1 } });
-const fails = (kind, retryAfterMs) => () => Promise.reject(new ModelError(kind, kind, retryAfterMs));
+const fails = (kind, retryAfterMs) => () =>
+  Promise.reject(new ModelError(kind, kind, retryAfterMs));
 
 /** Gives the requests that match to `instead`. Returns a function that mends the model. */
 function breakModel(matches, instead) {

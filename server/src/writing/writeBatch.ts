@@ -26,7 +26,11 @@ async function keepWaiting(
     const failures = record.failures + Number(countsAsFailure);
     await db
       .update(storyRecords)
-      .set({ failures, triedAt: now(), ...(countsAsFailure && { dueAt: retryTime(failures, now()) }) })
+      .set({
+        failures,
+        triedAt: now(),
+        ...(countsAsFailure && { dueAt: retryTime(failures, now()) }),
+      })
       .where(and(eq(storyRecords.id, record.id), isNotNull(storyRecords.dueAt)));
   }
 }
@@ -62,7 +66,9 @@ export async function writeBatch(context: Context, records: StoryRecord[]): Prom
   const outages = await readOutages(db, ['drafting', 'writer']);
   if (outages.some(({ model }) => model === 'drafting')) return drafts;
 
-  const unanswered = records.filter((each) => !drafts.some(({ dossier }) => dossier.record === each));
+  const unanswered = records.filter(
+    (each) => !drafts.some(({ dossier }) => dossier.record === each)
+  );
   await keepWaiting(context, unanswered, drafts.length > 0 || outages.length === 0);
   if (drafts.length > 0) await endOutage(db, 'writer');
   else await noteOutage(context, { model: 'writer', code: 'writer_unusable', error });

@@ -41,9 +41,7 @@ export const articles = pgTable(
   (table) => [
     index().on(table.publishedAt),
     index().using('hash', table.title),
-    index('articles_unclustered_index')
-      .on(table.publishedAt)
-      .where(UNCLUSTERED),
+    index('articles_unclustered_index').on(table.publishedAt).where(UNCLUSTERED),
     index()
       .on(table.city, table.publishedAt)
       .where(sql`city is not null`),

@@ -97,7 +97,10 @@ export const storyArticles = pgTable(
     /** The revision that was last searched for passages. */
     searchedRevision: integer().notNull().default(0),
   },
-  (table) => [primaryKey({ columns: [table.storyId, table.articleId] }), index().on(table.articleId)]
+  (table) => [
+    primaryKey({ columns: [table.storyId, table.articleId] }),
+    index().on(table.articleId),
+  ]
 );
 
 /** What happened to each story, for `admin stories why`. */
