@@ -1,17 +1,20 @@
 import { draftStories } from './draftStories.ts';
 import { proofreadCard } from './proofreadCard.ts';
+import { editNews } from './standInEditor.ts';
 
 import type { PromptData } from '@evenbrief/core/editorial/prompt';
 import type { ProofData } from '@evenbrief/core/editorial/proofread';
 import type { ModelAnswer, ModelClient, ModelRequest } from '@evenbrief/core/model/modelClient';
+import type { EditorData } from '@evenbrief/server/editing/prompt';
 
 const CHARACTERS_PER_TOKEN = 4;
 
 const tokensIn = (text: string): number => Math.ceil(text.length / CHARACTERS_PER_TOKEN);
 
-/** Drafts when it is sent assignments. Anything else, such as a key check, gets "OK". */
+/** Edits, writes or proofreads, by what it is sent. Anything else, such as a key check, gets "OK". */
 export function answerPrompt({ system, user }: Pick<ModelRequest, 'system' | 'user'>): ModelAnswer {
   let text = 'OK';
+  if (user.startsWith('{"now"')) text = JSON.stringify(editNews(JSON.parse(user) as EditorData));
   if (user.startsWith('{"assignments"')) {
     const { assignments } = JSON.parse(user) as PromptData;
     text = JSON.stringify({ stories: assignments.flatMap(draftStories) });

@@ -1,4 +1,5 @@
 import { CATEGORIES } from '@evenbrief/core/contract/categories';
+import { listOf, strictObject } from '@evenbrief/core/editorial/jsonSchema';
 
 import type { ModelRequest } from '@evenbrief/core/model/modelClient';
 
@@ -48,17 +49,8 @@ Fields of new and update:
 
 Answer in JSON on one line: {"new":[{"items":[n],"event":string,"story":id or null,"thread":string or null,"category":string,"country":string or null,"scope":string,"consequence":number}],"update":[the same fields],"same":[{"items":[n],"story":id}],"wait":[n],"skip":[n]}`;
 
-const strictObject = (properties: Record<string, unknown>): Record<string, unknown> => ({
-  type: 'object',
-  properties,
-  required: Object.keys(properties),
-  additionalProperties: false,
-});
-
-/** Every list has an end, so that a weak model cannot spend its allowance on one of them. */
 function answerSchema(maxItems: number): Record<string, unknown> {
-  const listOf = (items: unknown): unknown => ({ type: 'array', items, maxItems });
-  const items = listOf({ type: 'integer' });
+  const items = listOf({ type: 'integer' }, maxItems);
   const textOrNull = { type: ['string', 'null'] };
   const news = strictObject({
     items,
@@ -71,9 +63,9 @@ function answerSchema(maxItems: number): Record<string, unknown> {
     consequence: { type: 'integer' },
   });
   return strictObject({
-    new: listOf(news),
-    update: listOf(news),
-    same: listOf(strictObject({ items, story: { type: 'string' } })),
+    new: listOf(news, maxItems),
+    update: listOf(news, maxItems),
+    same: listOf(strictObject({ items, story: { type: 'string' } }), maxItems),
     wait: items,
     skip: items,
   });

@@ -36,13 +36,16 @@ export function publishDraft(context: Desk, { dossier, checked, refusals }: Draf
     }
 
     const state = stateAfter(record.state, 'publish');
-    const columns = { ...done, state, toldTurn: written.turn, renewedChanges: written.changes };
+    // An update keeps its earlier passages as they were, so those are still to be renewed.
+    const isWhollyNew = written.state !== 'published';
+    const renewedChanges = isWhollyNew ? written.changes : record.renewedChanges;
+    const columns = { ...done, state, toldTurn: written.turn, renewedChanges };
     const { replaced, category } = checked;
     // The draft may quote a report that has since been found to be no source.
     const gone = dossier.reports.filter(({ id }) => !current.reports.some((now) => now.id === id));
     const reports = [...gone, ...current.reports];
     await saveStory(desk, { ...current, reports }, columns, { card: checked, replaced, category });
-    await markSearched(desk.db, dossier);
+    if (isWhollyNew) await markSearched(desk.db, dossier);
     await noteHistory(desk, record.id, story ? 'Updated.' : 'Published.', refusals);
     if (story) return;
     waitSeconds.observe(

@@ -7,6 +7,9 @@ import { standInMeaning } from '@evenbrief/dev/localModels/standInMeaning';
 import { ferry, otherNews } from '@evenbrief/dev/testing/sampleNews';
 import { useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
 
+import { isIdle } from '../jobs/job.ts';
+import { NEWSROOM } from '../publishing/newsroom.ts';
+
 const { context, receive, wait, prompts, delays } = await useTestNewsroom();
 
 const isDraft = ({ user }) => user.startsWith('{"assignments"');
@@ -89,6 +92,13 @@ for (const instead of [fails('too-large'), fails('bad-answer'), says('{"stories"
     assert.equal((await wait()).length, 5);
   });
 }
+
+test('a story that the writer finds nothing in is refused, and holds nothing up', async () => {
+  breakModel((request) => isDraft(request) && /ferry/.test(request.user), says('{"stories":[]}'));
+  assert.deepEqual(await receive(...ferry(8)), []);
+  assert.deepEqual(await delays(), []);
+  assert.ok(await isIdle(context, NEWSROOM));
+});
 
 test('a batch shares one call to the writer and one to the proofreader', async () => {
   assert.equal((await receive(...ferry(8), ...otherNews(8, 5))).length, 6);

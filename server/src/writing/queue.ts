@@ -1,4 +1,4 @@
-import { and, desc, gt, gte, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, gt, gte, isNotNull } from 'drizzle-orm';
 
 import { batchSizeAfter, CONFIRMING_NEWSROOMS, isDueBy, newsDayOf } from '../clusters/dueWork.ts';
 import { isPaused, readOutages } from '../models/outages.ts';
@@ -13,7 +13,7 @@ const STORIES_PER_CALL = 8;
 /** The stories for the writer's next call: the newest day's most significant. Empty while it must wait. */
 export async function nextBatch(context: Context): Promise<StoryRecord[]> {
   const { db } = context;
-  const { dueAt, happenedAt, failures, newsrooms, significance, triedAt } = storyRecords;
+  const { dueAt, happenedAt, failures, newsrooms, significance } = storyRecords;
   const budget = await budgetState(context);
   if (budget === 'spent') return [];
   const isDue = and(
@@ -30,17 +30,11 @@ export async function nextBatch(context: Context): Promise<StoryRecord[]> {
   if (!newest || (await isPaused(context, ['drafting', 'writer', 'meaning']))) return [];
 
   const outages = await readOutages(db, ['drafting', 'writer']);
-  const isUnusable = outages.some(({ model }) => model === 'writer');
   const queued = await db
     .select()
     .from(storyRecords)
     .where(and(isDue, gt(happenedAt, newsDayOf(newest.happenedAt, context.now()).from)))
-    // One story may be what spoils the answers, so each takes its turn at the front.
-    .orderBy(
-      isUnusable ? sql`${triedAt} nulls first` : failures,
-      desc(significance),
-      storyRecords.id
-    )
+    .orderBy(failures, desc(significance), storyRecords.id)
     .limit(STORIES_PER_CALL);
 
   const failedCalls = Math.max(0, ...outages.map((outage) => outage.failures));

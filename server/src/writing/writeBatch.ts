@@ -10,67 +10,72 @@ import { isDatabaseUnavailable } from '../storage/database.ts';
 import { storyRecords } from '../storage/schema/storyRecords.ts';
 import { withoutBarredLines } from './barredLines.ts';
 import { assignmentFor, loadDossier } from './dossier.ts';
+import { canWrite } from './writerProbe.ts';
 
 import type { Context } from '../services.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
-import type { Draft } from './dossier.ts';
-import type { AssignmentResult } from '@evenbrief/core/editorial/types';
+import type { Dossier, Draft } from './dossier.ts';
 
-/** `countsAsFailure` is false while every call is failing, which is no story's own fault. */
-async function keepWaiting(
-  { db, now }: Context,
-  records: StoryRecord[],
-  countsAsFailure: boolean
-): Promise<void> {
-  for (const record of records) {
-    const failures = record.failures + Number(countsAsFailure);
-    await db
-      .update(storyRecords)
-      .set({
-        failures,
-        triedAt: now(),
-        ...(countsAsFailure && { dueAt: retryTime(failures, now()) }),
-      })
-      .where(and(eq(storyRecords.id, record.id), isNotNull(storyRecords.dueAt)));
+const LEFT_OUT = { text: '', reason: 'The writer twice found no story in these reports.' };
+
+interface Attempt {
+  drafts: Draft[];
+  /** Undefined if the model merely left stories out. */
+  error?: unknown;
+}
+
+async function attempt(context: Context, dossiers: Dossier[]): Promise<Attempt> {
+  const { db, meaning, signal } = context;
+  const assignments = await Promise.all(dossiers.map((dossier) => assignmentFor(db, dossier)));
+  const options = { model: meteredModel(context), meaning, signal, repair: true, proofread: true };
+  try {
+    const results = await writeStories(assignments, options);
+    const drafts = dossiers.flatMap((dossier, index) => {
+      const { stories: [checked] = [], refusals = [], unanswered = true } = results[index] ?? {};
+      return unanswered ? [] : withoutBarredLines({ dossier, checked, refusals });
+    });
+    return { drafts, error: results.find(({ failure }) => failure)?.failure };
+  } catch (error) {
+    signal.throwIfAborted();
+    if (!(error instanceof ModelError) && isDatabaseUnavailable(error)) throw error;
+    return { drafts: [], error };
   }
+}
+
+/** Whether the models work, so that what went unanswered is the stories' own trouble. Pauses if not. */
+async function areModelsWorking(context: Context, { drafts, error }: Attempt): Promise<boolean> {
+  const { db } = context;
+  if (isServiceFailure(error)) return false;
+  if (error && !(error instanceof ModelError) && !(await canCheckMeaning(context))) return false;
+  if (drafts.length > 0 || (await canWrite(context))) {
+    await endOutage(db, 'writer');
+    return true;
+  }
+  if ((await readOutages(db, ['drafting'])).length === 0) {
+    const cause = error ?? 'Its answers hold no story.';
+    await noteOutage(context, { model: 'writer', code: 'writer_unusable', error: cause });
+  }
+  return false;
+}
+
+async function countFailure({ db, now }: Context, record: StoryRecord): Promise<void> {
+  const failures = record.failures + 1;
+  await db
+    .update(storyRecords)
+    .set({ failures, dueAt: retryTime(failures, now()) })
+    .where(and(eq(storyRecords.id, record.id), isNotNull(storyRecords.dueAt)));
 }
 
 /** Drafts, checks and proofreads some stories. Those that got no usable answer stay in the queue. */
 export async function writeBatch(context: Context, records: StoryRecord[]): Promise<Draft[]> {
-  const { db, meaning, signal } = context;
-  const dossiers = await Promise.all(records.map((record) => loadDossier(db, record)));
-  const assignments = await Promise.all(dossiers.map((dossier) => assignmentFor(db, dossier)));
+  const dossiers = await Promise.all(records.map((record) => loadDossier(context.db, record)));
+  const { drafts, error } = await attempt(context, dossiers);
+  if (!(await areModelsWorking(context, { drafts, error }))) return drafts;
 
-  let results: AssignmentResult[] = [];
-  let error: unknown = 'The answer held no story.';
-  try {
-    const model = meteredModel(context);
-    const options = { model, meaning, signal, repair: true, proofread: true };
-    results = await writeStories(assignments, options);
-  } catch (thrown) {
-    signal.throwIfAborted();
-    if (isServiceFailure(thrown)) return [];
-    if (!(thrown instanceof ModelError)) {
-      if (isDatabaseUnavailable(thrown)) throw thrown;
-      if (!(await canCheckMeaning(context))) return [];
-    }
-    error = thrown;
+  for (const dossier of dossiers.filter((each) => !drafts.some((d) => d.dossier === each))) {
+    const isDeclined = !error && dossier.record.failures > 0;
+    if (isDeclined) drafts.push({ dossier, checked: undefined, refusals: [LEFT_OUT] });
+    else await countFailure(context, dossier.record);
   }
-
-  const drafts = dossiers.flatMap((dossier, index): Draft[] => {
-    const result = results[index];
-    if (!result || result.unanswered) return [];
-    return [withoutBarredLines({ dossier, checked: result.stories[0], refusals: result.refusals })];
-  });
-  // The service can also fail between the draft and the proofreading.
-  const outages = await readOutages(db, ['drafting', 'writer']);
-  if (outages.some(({ model }) => model === 'drafting')) return drafts;
-
-  const unanswered = records.filter(
-    (each) => !drafts.some(({ dossier }) => dossier.record === each)
-  );
-  await keepWaiting(context, unanswered, drafts.length > 0 || outages.length === 0);
-  if (drafts.length > 0) await endOutage(db, 'writer');
-  else await noteOutage(context, { model: 'writer', code: 'writer_unusable', error });
   return drafts;
 }

@@ -55,7 +55,6 @@ export const storyRecords = pgTable(
 
     /** When it goes to the writer. Null while there is nothing to write. */
     dueAt: instant(),
-    triedAt: instant(),
     /** Calls in a row that gave no draft of it while the model was otherwise working. */
     failures: integer().notNull().default(0),
     newsroomsWhenWritten: integer().notNull().default(0),
