@@ -7,7 +7,7 @@ import type { Embedder } from '@evenbrief/server/models/embedder';
 /** As many as a SHA-384 hash has bits. */
 const DIMENSIONS = 384;
 /** A real model finds two reports of one event more alike than their shared words alone make them. */
-const COMMON_LIKENESS = 0.25;
+const COMMON_LIKENESS = 0.22;
 
 /** The unit vector that is the sum of one random direction for each word. */
 function sumOf(words: Iterable<string>): Float32Array {

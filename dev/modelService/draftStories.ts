@@ -24,7 +24,6 @@ const titleOf = ({ sentences }: PromptReport): string => Object.values(sentences
 const wholeText = ({ sentences }: PromptReport): string => Object.values(sentences).join(' ');
 const overlap = (a: Set<string>, b: Set<string>): number =>
   Math.max(coverage(a, b), coverage(b, a));
-const isTurn = (report: PromptReport): boolean => Boolean(labelsOf(titleOf(report))?.turn);
 
 /** The title, then the text, with "tomorrow [Friday]" as "on Friday". */
 function sentencesOf({ sentences }: PromptReport): Copied[] {
@@ -39,8 +38,11 @@ function sentencesOf({ sentences }: PromptReport): Copied[] {
 
 function draftEvent(
   oldestFirst: PromptReport[],
-  { soFar, refused = [], recent = [] }: PromptAssignment
+  { soFar, event, refused = [], recent = [] }: PromptAssignment
 ): object[] {
+  // The stand-in editor names a turn by the title that reports it.
+  const isTurn = (report: PromptReport): boolean =>
+    labelsOf(titleOf(report))?.turn ?? (report.new === true && titleOf(report) === event);
   // What came before the last turn of events is stale, and a story is updated from new reports.
   const lastTurn = oldestFirst.findLastIndex(isTurn);
   const current = oldestFirst.filter(

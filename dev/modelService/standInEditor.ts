@@ -75,7 +75,7 @@ function judgeByOverlap(
   }
   const told = figuresIn(story ? storyWording(story) : '');
   const turns = items.filter(
-    ({ title }) => story?.facts && figuresIn(title).some((figure) => !told.includes(figure))
+    ({ title }) => story && figuresIn(title).some((figure) => !told.includes(figure))
   );
   const newsrooms = new Set(items.map(({ by }) => by)).size;
   const news = {

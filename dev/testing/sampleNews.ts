@@ -38,7 +38,7 @@ const UNRELATED: Wording[] = [
   ],
   [
     'Astronomers photograph distant comet',
-    'Astronomers in Chile photographed a comet beyond Neptune. Its orbit lasts 9,000 years.',
+    'Astronomers in Chile photographed a comet beyond Neptune. One orbit lasts 9,000 years.',
   ],
   [
     'Parliament approves housing budget',

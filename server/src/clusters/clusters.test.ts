@@ -6,7 +6,7 @@ import { standInEmbedder } from '@evenbrief/dev/localModels/standInEmbedder';
 import { atHour, sampleArticle } from '@evenbrief/dev/testing/sampleArticle';
 import { ferry as sinking, otherNews } from '@evenbrief/dev/testing/sampleNews';
 import { runNewsroom, useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { directionOf, likeness, nearest } from '../models/vectors.ts';
 import { NEWSROOM } from '../publishing/newsroom.ts';

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@evenbrief/core/contract/time';
-import { and, between, eq } from 'drizzle-orm';
+import { and, between, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 
 import { coveredCountries } from '../catalog/catalog.ts';
 import { batchSizeAfter, CONFIRMING_NEWSROOMS } from '../clusters/dueWork.ts';
 import { isUndecided, loadMembers } from '../clusters/members.ts';
 import { directionOf, likeness, nearest } from '../models/vectors.ts';
-import { clusters } from '../storage/schema/clusters.ts';
+import { clusterArticles, clusters } from '../storage/schema/clusters.ts';
 import { PLACES_PER_DAY, rivalsIn } from './admission.ts';
 
 import type { Member } from '../clusters/members.ts';
@@ -20,6 +20,7 @@ const ITEMS_PER_CLUSTER = 24;
 /** Stories this much like a cluster may share its subject, and those above `CLOSE` its event. */
 export const RELATED = 0.35;
 export const CLOSE = 0.55;
+const WAITING_LIKENESS = 0.45;
 const LONE_REPORTS_PER_DAY = 40;
 
 /** A report as the editor sees it, followed by its reprints, which share its verdict. */
@@ -71,6 +72,43 @@ async function roomForLoneReports(context: Context, pool: Pool, moment: Date): P
   return LONE_REPORTS_PER_DAY - shown;
 }
 
+/** Claims that wait for confirmation, which may come in a cluster that is only related to theirs. */
+async function waitingClaims(
+  { db, embedder }: Context,
+  entries: AgendaEntry[]
+): Promise<AgendaEntry[]> {
+  if (entries.length === 0) return [];
+  const since = new Date(Math.min(...entries.map(({ cluster }) => +cluster.lastAt)) - DAY_MS);
+  const waiting = db
+    .select({ id: clusterArticles.clusterId })
+    .from(clusterArticles)
+    .where(sql`verdict = 'wait'`);
+  const rows = await db
+    .select()
+    .from(clusters)
+    .where(
+      and(
+        inArray(clusters.id, waiting),
+        gt(clusters.lastAt, since),
+        isNull(clusters.dueAt),
+        eq(clusters.embedder, embedder.name)
+      )
+    )
+    .orderBy(clusters.id);
+  const related = rows
+    .map((cluster) => ({ cluster, direction: directionOf(cluster.vector), near: [] }))
+    .filter(({ direction }) => nearest(entries, direction, WAITING_LIKENESS).length > 0);
+  const membersById = await loadMembers(
+    db,
+    related.map(({ cluster }) => cluster.id)
+  );
+  return related.flatMap((entry) => {
+    const members = membersById.get(entry.cluster.id) ?? [];
+    const items = members.filter(isUndecided).map((member): Item => [member]);
+    return items.length > 0 ? { ...entry, members, items } : [];
+  });
+}
+
 /** Chooses what one call to the editor is about, from clusters given best first. */
 export async function drawUpAgenda(
   context: Context,
@@ -110,7 +148,7 @@ export async function drawUpAgenda(
     const members = membersById.get(cluster.id) ?? [];
     const direction = directionOf(cluster.vector);
     const items = itemsOf(cluster, members);
-    const room = batchSizeAfter(Math.max(failedCalls, 3 * cluster.failures), ITEMS_PER_CALL);
+    const room = batchSizeAfter(Math.max(2 * failedCalls, 3 * cluster.failures), ITEMS_PER_CALL);
     if (itemCount > 0 && itemCount + items.length > room) break;
 
     const isComparable = cluster.embedder === context.embedder.name;
@@ -121,5 +159,6 @@ export async function drawUpAgenda(
       itemCount += items.length;
     } else agenda.setAside.push(cluster);
   }
+  if (failedCalls === 0) agenda.entries.push(...(await waitingClaims(context, agenda.entries)));
   return agenda;
 }

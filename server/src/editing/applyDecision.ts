@@ -71,7 +71,7 @@ export async function addReports(
   await reconsider(desk, record, { isTurn, firstAt: new Date(Math.min(...timesOf(cited))) });
 }
 
-export async function beginStory(desk: Desk, beginning: Beginning, cited: Cited): Promise<void> {
+export async function beginStory(desk: Desk, beginning: Beginning, cited: Cited): Promise<string> {
   // The same reports always give the same id, so a decision that is applied twice adds nothing.
   const versions = cited.map(({ url, revision }) => `${url} ${revision}`).sort();
   const id = hash('sha256', versions.join('\n'), 'base64url').replace(/[-_]/g, '').slice(0, 16);
@@ -81,10 +81,11 @@ export async function beginStory(desk: Desk, beginning: Beginning, cited: Cited)
     .values({ id, state: 'candidate', happenedAt, ...beginning })
     .onConflictDoNothing()
     .returning();
-  if (!record) return;
+  if (!record) return id;
   const finder = record.isUnedited ? 'Found by coverage alone' : 'Found by the editor';
   await noteHistory(desk, id, `${finder}: ${record.event}`);
   await addReports(desk, record, cited, true);
+  return id;
 }
 
 /** The story that coverage alone made of these reports while the model could not edit. */
@@ -101,7 +102,7 @@ async function uneditedStoryOf({ db }: Desk, cited: Cited): Promise<StoryRecord 
 
 async function applyNew(desk: Desk, beginning: Beginning, cited: Cited): Promise<void> {
   const unedited = await uneditedStoryOf(desk, cited);
-  if (!unedited) return beginStory(desk, beginning, cited);
+  if (!unedited) return void (await beginStory(desk, beginning, cited));
   const columns = { ...beginning, isUnedited: false, embedder: null };
   return addReports(desk, await changeRecord(desk, unedited, columns), cited, true);
 }

@@ -8,6 +8,7 @@ import { isAnyOf } from '../storage/isAnyOf.ts';
 import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
 import { clusters } from '../storage/schema/clusters.ts';
 import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
+import { CLOSE } from './agenda.ts';
 import { addReports, beginStory } from './applyDecision.ts';
 import { NO_THREAD } from './threads.ts';
 
@@ -19,8 +20,6 @@ import type { KnownStory } from './knownStories.ts';
 
 /** Solid news. With full coverage that stays well below an alert. */
 const ASSUMED_CONSEQUENCE = 4;
-/** A cluster this much like a story is taken to repeat it. */
-const REPEAT_LIKENESS = 0.75;
 const HOME_SHARE = 0.75;
 
 function labelsByCoverage(members: Member[], covered: string[]): Labels {
@@ -50,6 +49,7 @@ export async function applyCoverageRule(
   known: KnownStory[]
 ): Promise<void> {
   const covered = coveredCountries(context.catalog);
+  const stories = [...known];
   await withNewsroomLocked(context.db, async (db) => {
     const desk = { ...context, db };
     const waiting = await db
@@ -82,8 +82,10 @@ export async function applyCoverageRule(
         .map((member) => ({ ...member, isAlike: false }));
       if (unlinked.length === 0) continue;
 
+      // With no editor to tell a turn from a retelling, a close cluster is taken for the same event.
+      const direction = directionOf(vector);
       const storyId =
-        links[0]?.storyId ?? nearest(known, directionOf(vector), REPEAT_LIKENESS)[0]?.item.id;
+        links[0]?.storyId ?? nearest(stories, direction, CLOSE)[0]?.item.id;
       const [record] = await db
         .select()
         .from(storyRecords)
@@ -91,7 +93,8 @@ export async function applyCoverageRule(
       if (record) await addReports(desk, record, unlinked);
       else if (unlinked.length >= CONFIRMING_NEWSROOMS) {
         const labels = labelsByCoverage(unlinked, covered);
-        await beginStory(desk, { ...labels, ...NO_THREAD, isUnedited: true }, unlinked);
+        const begun = await beginStory(desk, { ...labels, ...NO_THREAD, isUnedited: true }, unlinked);
+        stories.push({ id: begun, threadTitle: null, direction });
       }
     }
   });

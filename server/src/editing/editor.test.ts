@@ -28,7 +28,7 @@ const toll = (hour, dead, fields) =>
   sampleArticle(
     hour,
     `Skarvik ferry sinking: death toll rises to ${dead}`,
-    `The death toll from the ferry sinking off Skarvik has risen to ${dead}, police said. Divers entered the wreck.`,
+    `The death toll from the passenger ferry that sank on rocks off Skarvik has risen to ${dead} people, police said. Rescue divers entered the wreck.`,
     fields
   );
 

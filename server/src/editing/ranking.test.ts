@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { sampleArticle } from '@evenbrief/dev/testing/sampleArticle';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { loadCatalog } from '../catalog/catalog.ts';
 import { hasRoom, PLACES_PER_DAY } from './admission.ts';

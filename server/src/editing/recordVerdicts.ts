@@ -19,7 +19,7 @@ import type { CitedReport } from './applyDecision.ts';
 import type { KnownStory } from './knownStories.ts';
 
 /** Two reports of one event are seldom less alike than this, and unrelated ones seldom more. */
-const PLAUSIBLE_LIKENESS = 0.3;
+const PLAUSIBLE_LIKENESS = 0.4;
 
 /** Marks the reports that resemble the event, so that unrelated ones cannot make up three newsrooms. */
 function withLikeness(

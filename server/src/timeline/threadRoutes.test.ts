@@ -20,13 +20,13 @@ const readThread = async (id) =>
 
 test('a thread gives its stories oldest first, without the withdrawn and the muted', async () => {
   let rows;
-  for (const [day, detail] of ['Divers', 'Lawyers', 'Relatives'].entries()) {
+  for (const [day, detail] of ['Divers entered the wreck', 'Lawyers filed a claim', 'Relatives held a vigil'].entries()) {
     const dead = 10 * (day + 1);
     rows = await receive(
       sampleArticle(
         24 * day,
         `Skarvik ferry death toll reaches ${dead}`,
-        `Police in Skarvik counted ${dead} passengers killed in the ferry sinking. ${detail} visited the harbour.`
+        `Police in Skarvik counted ${dead} passengers killed in the ferry sinking. ${detail}.`
       )
     );
   }

@@ -72,8 +72,10 @@ export async function writeBatch(context: Context, records: StoryRecord[]): Prom
   const { drafts, error } = await attempt(context, dossiers);
   if (!(await areModelsWorking(context, { drafts, error }))) return drafts;
 
+  // An answer with no story at all may have been put off by any one of them.
+  const wasConsidered = !error && (drafts.length > 0 || dossiers.length === 1);
   for (const dossier of dossiers.filter((each) => !drafts.some((d) => d.dossier === each))) {
-    const isDeclined = !error && dossier.record.failures > 0;
+    const isDeclined = wasConsidered && dossier.record.failures > 0;
     if (isDeclined) drafts.push({ dossier, checked: undefined, refusals: [LEFT_OUT] });
     else await countFailure(context, dossier.record);
   }
