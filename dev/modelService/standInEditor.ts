@@ -34,10 +34,21 @@ const storyWording = ({ event, facts = [] }: Story): string => [event, ...facts]
 const numbersOf = (items: Item[]): number[] => items.map(({ n }) => n);
 const figuresIn = (text: string): string[] => text.match(/\d[\d,.]*\d|\d/g) ?? [];
 
-function overlaps(a: string, b: string): boolean {
+function overlaps(a: string, b: string, share = SAME_EVENT_OVERLAP): boolean {
   const [ours, theirs] = [wordRoots(a), wordRoots(b)];
   const shared = ours.intersection(theirs).size;
-  return shared > 2 && shared >= SAME_EVENT_OVERLAP * Math.min(ours.size, theirs.size);
+  return shared > 2 && shared >= share * Math.min(ours.size, theirs.size);
+}
+
+/** A group stays whole, apart from items that share hardly a word with the rest. */
+function splitGroup(items: Item[]): Item[][] {
+  const parts: Item[][] = [];
+  for (const item of items) {
+    const part = parts.find((each) => overlaps(each.map(wordingOf).join(' '), wordingOf(item), 0));
+    if (part) part.push(item);
+    else parts.push([item]);
+  }
+  return parts;
 }
 
 /** The fictional news carries its own labels. A story's `event` is the title of one of its reports. */
@@ -103,12 +114,16 @@ export function editNews({ groups, stories, countries }: EditorData): EditorAnsw
   }
 
   const events: { items: Item[]; story: Story | undefined }[] = [];
-  for (const group of groups) {
-    const items = group.items.filter((item) => !fiction.includes(item));
-    if (items.length === 0) continue;
+  const parts = groups.flatMap((group) =>
+    splitGroup(group.items.filter((item) => !fiction.includes(item))).map((items) => ({
+      items,
+      before: group.before ?? [],
+    }))
+  );
+  for (const { items, before } of parts) {
     const isLike = (text: string): boolean => items.some((item) => overlaps(wordingOf(item), text));
     const story =
-      stories.findLast(({ id }) => group.before?.includes(id)) ??
+      stories.findLast((each) => before.includes(each.id) && items.some((item) => overlaps(wordingOf(item), storyWording(each), 0))) ??
       stories.findLast((each) => isLike(storyWording(each)));
     const known = events.find((event) =>
       story ? event.story === story : event.items.some((item) => isLike(wordingOf(item)))

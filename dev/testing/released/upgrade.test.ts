@@ -2,14 +2,17 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { DEVICE_ID_HEADER } from '@evenbrief/core/contract/protocol';
-import { storySchema } from '@evenbrief/core/contract/story';
+import { storySchema, threadSchema } from '@evenbrief/core/contract/story';
 import { createApi } from '@evenbrief/server/createApi';
 import { alerts } from '@evenbrief/server/storage/schema/alerts';
+import { stories } from '@evenbrief/server/storage/schema/stories';
 import { profiles } from '@evenbrief/server/storage/schema/profiles';
 
+import { standInModel } from '../../modelService/standInModel.ts';
+import { runNewsroom } from '../testNewsroom.ts';
 import { openReleasedDatabase, RELEASED } from './openReleasedDatabase.ts';
 
-const context = await openReleasedDatabase();
+const context = await openReleasedDatabase({ model: standInModel });
 const api = await createApi(context);
 const before = (table: string) => context.rowsBefore[table] ?? [];
 after(async () => {
@@ -95,4 +98,40 @@ test('every part of the world keeps the world briefs that it had', async () => {
     const { briefs } = (await ask(`/briefs?tz=${tz}`)).json();
     assert.ok(briefs.length > 0 && briefs.every(({ id }) => ids.includes(id)), tz);
   }
+});
+
+test('each chain of stories is a thread', async () => {
+  const following = before('stories').filter(({ follows }) => follows);
+  const lengths = new Map();
+  for (const { id, follows } of following) {
+    const { thread } = storySchema.parse((await ask(`/stories/${id}`)).json());
+    const told = threadSchema.parse((await ask(`/threads/${thread.id}`)).json()).stories;
+    const order = told.map((story) => story.id);
+    assert.equal(order.indexOf(follows), order.indexOf(id) - 1);
+    lengths.set(thread.id, told.length);
+  }
+  assert.deepEqual([...lengths.values()].sort(), [2, 3]);
+});
+
+test('the newsroom finishes the waiting work, and publishes and alerts nothing twice', async () => {
+  await runNewsroom(context);
+  const now = await context.db.select().from(stories);
+  const isOld = ({ id }) => before('stories').some((row) => row.id === id);
+  const urlsOf = (list) => list.flatMap(({ sources }) => sources.map(({ url }) => url));
+
+  for (const row of before('stories')) {
+    const story = now.find(({ id }) => id === row.id);
+    assert.deepEqual(story.publishedAt, row.published_at);
+    if (/Portugal/.test(row.headline)) assert.deepEqual(story.withdrawnAt, row.withdrawn_at);
+    else if (!row.withdrawn_at) assert.deepEqual([story.withdrawnAt, story.facts], [null, row.facts]);
+  }
+  const added = now.filter((story) => !isOld(story));
+  assert.deepEqual(new Set(urlsOf(added)).intersection(new Set(urlsOf(before('stories')))), new Set());
+  const headlines = added.map(({ headline }) => headline).join('\n');
+  assert.match(headlines, /dengue/i);
+  assert.match(headlines, /charge/i);
+
+  context.setTime(RELEASED.dumpedAt.getTime() + 2 * 3600_000);
+  await ask('/alerts/check', RELEASED.alertedDevice, 'POST');
+  assert.equal(await context.db.$count(alerts), 1);
 });

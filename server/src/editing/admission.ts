@@ -13,6 +13,8 @@ import type { StoryRecord } from '../storage/schema/storyRecords.ts';
 export const PLACES_PER_DAY = 30;
 /** Once the places are taken, each further story must rank this much higher than the last. */
 const RANKS_PER_EXTRA_STORY = 2;
+/** However full the day, its leading stories get in. */
+const SURE_RANKS = 3;
 const LEAST_CONSEQUENCE = 2;
 /** An event that so many newsrooms report, and most of those that could, gets in whatever its rank. */
 const WIDELY_REPORTED = { newsrooms: 6, coverage: 0.7 };
@@ -46,7 +48,8 @@ export function hasRoom(significance: number, rivals: Rival[]): boolean {
   const rank = rivals.filter(
     (rival) => rival.state !== 'refused' && rival.significance >= significance
   ).length;
-  return rank + RANKS_PER_EXTRA_STORY * Math.max(0, taken - PLACES_PER_DAY) < PLACES_PER_DAY;
+  const extra = Math.max(0, taken - PLACES_PER_DAY);
+  return rank < Math.max(SURE_RANKS, PLACES_PER_DAY - RANKS_PER_EXTRA_STORY * extra);
 }
 
 /** Why the story stays out, or undefined if it gets in. */

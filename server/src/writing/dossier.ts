@@ -88,9 +88,11 @@ export async function assignmentFor(db: Database, dossier: Dossier): Promise<Ass
     .orderBy(desc(stories.publishedAt), stories.id)
     .limit(1);
   const soFar = story && record.state === 'published' ? cardOf(story) : undefined;
-  const isNew = ({ turn, revision, searchedRevision }: StoryReport): boolean => {
+  const isNew = ({ turn, revision, url }: StoryReport): boolean => {
     if (!soFar) return turn === record.turn;
-    return record.toldTurn < record.turn ? turn > record.toldTurn : searchedRevision < revision;
+    if (record.toldTurn < record.turn) return turn > record.toldTurn;
+    // The card is being filled out, or mended after an edit.
+    return revision > 1 || !quotedUrls(soFar).has(url);
   };
   return {
     maxStories: 1,
