@@ -36,6 +36,17 @@ function sentencesOf({ sentences }: PromptReport): Copied[] {
   }));
 }
 
+/** "Teachers walked out. Their union…" gives "Teachers’ union…", which can stand alone. */
+function withOwner(sentence: Copied, at: number, body: Copied[]): Copied {
+  const previous = body[at - 1];
+  const owners = previous?.text.match(/^\p{Lu}\p{Ll}+s(?= \p{Ll})/u)?.[0];
+  if (!previous || !owners || !sentence.text.startsWith('Their ')) return sentence;
+  return {
+    text: sentence.text.replace('Their', `${owners}’`),
+    cites: [...sentence.cites, ...previous.cites],
+  };
+}
+
 function draftEvent(
   oldestFirst: PromptReport[],
   { soFar, event, refused = [], recent = [] }: PromptAssignment
@@ -68,7 +79,7 @@ function draftEvent(
       (other) => overlap(termsOf(text), termsOf(other.text)) < SAME_FACT
     );
   // Each report gives its first sentence before any gives its second.
-  const bodies = reports.map((report) => sentencesOf(report).slice(1).filter(isFit));
+  const bodies = reports.map((report) => sentencesOf(report).slice(1).map(withOwner).filter(isFit));
   for (let at = 0; bodies.some((body) => at < body.length); at += 1) {
     for (const sentence of bodies.flatMap((body) => body[at] ?? []))
       if (isNews(sentence)) fresh.push(sentence);

@@ -123,8 +123,11 @@ export function editNews({ groups, stories, countries }: EditorData): EditorAnsw
   for (const { items, before } of parts) {
     const isLike = (text: string): boolean => items.some((item) => overlaps(wordingOf(item), text));
     const story =
-      stories.findLast((each) => before.includes(each.id) && items.some((item) => overlaps(wordingOf(item), storyWording(each), 0))) ??
-      stories.findLast((each) => isLike(storyWording(each)));
+      stories.findLast(
+        (each) =>
+          before.includes(each.id) &&
+          items.some((item) => overlaps(wordingOf(item), storyWording(each), 0))
+      ) ?? stories.findLast((each) => isLike(storyWording(each)));
     const known = events.find((event) =>
       story ? event.story === story : event.items.some((item) => isLike(wordingOf(item)))
     );

@@ -4,11 +4,11 @@ import { makeBriefsJob } from '@evenbrief/server/briefs/makeBriefsJob';
 import { pollFeedsJob } from '@evenbrief/server/feeds/pollFeedsJob';
 import { hasWork } from '@evenbrief/server/jobs/job';
 import { PIPELINE } from '@evenbrief/server/pipeline';
+import { NEWSROOM } from '@evenbrief/server/publishing/newsroom';
 import { articles, UNCLUSTERED } from '@evenbrief/server/storage/schema/articles';
 import { briefs } from '@evenbrief/server/storage/schema/briefs';
 import { clusters } from '@evenbrief/server/storage/schema/clusters';
 import { stories } from '@evenbrief/server/storage/schema/stories';
-import { NEWSROOM } from '@evenbrief/server/publishing/newsroom';
 import { isNotNull } from 'drizzle-orm';
 
 import type { Context } from '@evenbrief/server/services';

@@ -2,9 +2,9 @@ import { SetupError } from '@evenbrief/server/setupError';
 import { articles } from '@evenbrief/server/storage/schema/articles';
 import { briefs } from '@evenbrief/server/storage/schema/briefs';
 import { clusters } from '@evenbrief/server/storage/schema/clusters';
-import { storyHistory, storyRecords } from '@evenbrief/server/storage/schema/storyRecords';
 import { feeds, listings } from '@evenbrief/server/storage/schema/feeds';
 import { stories } from '@evenbrief/server/storage/schema/stories';
+import { storyHistory, storyRecords } from '@evenbrief/server/storage/schema/storyRecords';
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import type { News } from '../publishers/standInFeed.ts';

@@ -1,9 +1,9 @@
 import { after, beforeEach } from 'node:test';
 
 import { createLog } from '@evenbrief/server/log';
+import { NEWSROOM } from '@evenbrief/server/publishing/newsroom';
 import { articles } from '@evenbrief/server/storage/schema/articles';
 import { stories } from '@evenbrief/server/storage/schema/stories';
-import { NEWSROOM } from '@evenbrief/server/publishing/newsroom';
 import { eq, sql } from 'drizzle-orm';
 
 import { standInEmbedder } from '../localModels/standInEmbedder.ts';

@@ -5,8 +5,8 @@ import { DEVICE_ID_HEADER } from '@evenbrief/core/contract/protocol';
 import { storySchema, threadSchema } from '@evenbrief/core/contract/story';
 import { createApi } from '@evenbrief/server/createApi';
 import { alerts } from '@evenbrief/server/storage/schema/alerts';
-import { stories } from '@evenbrief/server/storage/schema/stories';
 import { profiles } from '@evenbrief/server/storage/schema/profiles';
+import { stories } from '@evenbrief/server/storage/schema/stories';
 
 import { standInModel } from '../../modelService/standInModel.ts';
 import { runNewsroom } from '../testNewsroom.ts';
@@ -123,10 +123,14 @@ test('the newsroom finishes the waiting work, and publishes and alerts nothing t
     const story = now.find(({ id }) => id === row.id);
     assert.deepEqual(story.publishedAt, row.published_at);
     if (/Portugal/.test(row.headline)) assert.deepEqual(story.withdrawnAt, row.withdrawn_at);
-    else if (!row.withdrawn_at) assert.deepEqual([story.withdrawnAt, story.facts], [null, row.facts]);
+    else if (!row.withdrawn_at)
+      assert.deepEqual([story.withdrawnAt, story.facts], [null, row.facts]);
   }
   const added = now.filter((story) => !isOld(story));
-  assert.deepEqual(new Set(urlsOf(added)).intersection(new Set(urlsOf(before('stories')))), new Set());
+  assert.deepEqual(
+    new Set(urlsOf(added)).intersection(new Set(urlsOf(before('stories')))),
+    new Set()
+  );
   const headlines = added.map(({ headline }) => headline).join('\n');
   assert.match(headlines, /dengue/i);
   assert.match(headlines, /charge/i);

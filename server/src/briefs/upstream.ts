@@ -3,8 +3,8 @@ import { and, gt, inArray } from 'drizzle-orm';
 
 import { catalogFeeds } from '../catalog/catalog.ts';
 import { hasWork } from '../jobs/job.ts';
-import { feeds } from '../storage/schema/feeds.ts';
 import { NEWSROOM } from '../publishing/newsroom.ts';
+import { feeds } from '../storage/schema/feeds.ts';
 
 import type { Context } from '../services.ts';
 

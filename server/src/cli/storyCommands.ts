@@ -1,9 +1,9 @@
 import { desc } from 'drizzle-orm';
 
-import { SetupError } from '../setupError.ts';
-import { modelOutages, modelUsage } from '../storage/schema/modelState.ts';
 import { explainStories } from '../publishing/explainStory.ts';
 import { withdrawStory } from '../publishing/withdrawStory.ts';
+import { SetupError } from '../setupError.ts';
+import { modelOutages, modelUsage } from '../storage/schema/modelState.ts';
 import { withAdminContext } from './adminContext.ts';
 
 import type { AdminContext } from './adminContext.ts';

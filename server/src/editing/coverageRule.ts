@@ -84,8 +84,7 @@ export async function applyCoverageRule(
 
       // With no editor to tell a turn from a retelling, a close cluster is taken for the same event.
       const direction = directionOf(vector);
-      const storyId =
-        links[0]?.storyId ?? nearest(stories, direction, CLOSE)[0]?.item.id;
+      const storyId = links[0]?.storyId ?? nearest(stories, direction, CLOSE)[0]?.item.id;
       const [record] = await db
         .select()
         .from(storyRecords)
@@ -93,7 +92,11 @@ export async function applyCoverageRule(
       if (record) await addReports(desk, record, unlinked);
       else if (unlinked.length >= CONFIRMING_NEWSROOMS) {
         const labels = labelsByCoverage(unlinked, covered);
-        const begun = await beginStory(desk, { ...labels, ...NO_THREAD, isUnedited: true }, unlinked);
+        const begun = await beginStory(
+          desk,
+          { ...labels, ...NO_THREAD, isUnedited: true },
+          unlinked
+        );
         stories.push({ id: begun, threadTitle: null, direction });
       }
     }

@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { HOUR_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
 import { ModelError } from '@evenbrief/core/model/modelClient';
-import { ferry, otherNews } from '@evenbrief/dev/testing/sampleNews';
 import { atHour, sampleArticle } from '@evenbrief/dev/testing/sampleArticle';
+import { ferry, otherNews } from '@evenbrief/dev/testing/sampleNews';
 import { useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
 
 import { articles } from '../storage/schema/articles.ts';

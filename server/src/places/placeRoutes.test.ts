@@ -7,10 +7,10 @@ import { createTestContext } from '@evenbrief/dev/testing/testContext';
 import { createTestDevice } from '@evenbrief/dev/testing/testDevice';
 import * as fc from 'fast-check';
 
+import { clusterArticlesJob } from '../clusters/clusterArticlesJob.ts';
 import { createApi } from '../createApi.ts';
 import { createLog } from '../log.ts';
 import { articles } from '../storage/schema/articles.ts';
-import { clusterArticlesJob } from '../clusters/clusterArticlesJob.ts';
 
 import type { Headline, Place } from '@evenbrief/core/contract/places';
 import type { ArticleFields } from '@evenbrief/dev/testing/insertArticles';

@@ -20,7 +20,11 @@ const readThread = async (id) =>
 
 test('a thread gives its stories oldest first, without the withdrawn and the muted', async () => {
   let rows;
-  for (const [day, detail] of ['Divers entered the wreck', 'Lawyers filed a claim', 'Relatives held a vigil'].entries()) {
+  for (const [day, detail] of [
+    'Divers entered the wreck',
+    'Lawyers filed a claim',
+    'Relatives held a vigil',
+  ].entries()) {
     const dead = 10 * (day + 1);
     rows = await receive(
       sampleArticle(

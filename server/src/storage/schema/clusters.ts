@@ -52,7 +52,12 @@ export const clusterArticles = pgTable(
     /** Null until the editor has judged the article, and again once a story's source is edited. */
     verdict: text().$type<Verdict>(),
   },
-  (table) => [index().on(table.clusterId), index('cluster_articles_waiting_index').on(table.clusterId).where(sql`verdict = 'wait'`)]
+  (table) => [
+    index().on(table.clusterId),
+    index('cluster_articles_waiting_index')
+      .on(table.clusterId)
+      .where(sql`verdict = 'wait'`),
+  ]
 );
 
 export type ClusterRow = typeof clusters.$inferSelect;
