@@ -12,7 +12,11 @@ import reference from './entailment.json' with { type: 'json' };
 // `npm test` leaves it out.
 
 /** Our weights are rounded to integers, so the answers are close and never equal. */
-const MOST_DIFFERENCE = 0.05;
+const MOST_DIFFERENCE = 0.3;
+
+/** Chances near 0 and 1 would hide a difference. Logarithms, less their mean, show it. */
+const centred = (logs: number[]): number[] =>
+  logs.map((value) => value - logs.reduce((sum, other) => sum + other) / logs.length);
 
 const thread = createModelThread(resolve(process.env.MODELS_DIR || 'data/models'));
 after(thread.close);
@@ -23,12 +27,12 @@ test('the reference values come from the pinned model', () => {
 
 for (const { passage, claim, logits } of reference.pairs) {
   test(claim, async (t) => {
-    const total = logits.reduce((sum, logit) => sum + Math.exp(logit), 0);
     const chances = await thread.run<number[]>(ENTAILMENT, { passage, claim });
+    const ours = centred(chances.map(Math.log));
     const difference = Math.max(
-      ...logits.map((logit, at) => Math.abs(Math.exp(logit) / total - (chances[at] ?? NaN)))
+      ...centred(logits).map((value, at) => Math.abs(value - (ours[at] ?? NaN)))
     );
-    t.diagnostic(`Chances differ by up to ${difference.toFixed(4)}`);
+    t.diagnostic(`Logits differ by up to ${difference.toFixed(3)}`);
     assert.ok(difference <= MOST_DIFFERENCE);
   });
 }

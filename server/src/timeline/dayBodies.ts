@@ -6,17 +6,19 @@ import { applyMutes } from '@evenbrief/core/filtering/mutes';
 import { LRUCache } from 'lru-cache';
 
 import { createMutesLookup } from '../http/readers.ts';
+import { gzipParts, toPiece } from './gzipPieces.ts';
 
 import type { Reader } from '../http/readers.ts';
 import type { Database } from '../storage/database.ts';
 import type { CachedDay } from './dayPages.ts';
-import type { StoriesPage, Story } from '@evenbrief/core/contract/story';
+import type { Piece } from './gzipPieces.ts';
+import type { Story } from '@evenbrief/core/contract/story';
 
-const BYTES_KEPT = 16 * 1024 * 1024;
-const MUTE_LISTS_KEPT = 20_000;
-const OUTCOMES_KEPT = 2000;
-// A third of the default level's work, for a fifth more bytes. One chunk holds a usual day.
-const QUICK_GZIP = { level: 1, chunkSize: 32 * 1024 };
+const PIECE_BYTES_KEPT = 32 * 1024 * 1024;
+const MUTE_LISTS_KEPT = 5000;
+
+const OPENING = toPiece('{"stories":[');
+const COMMA = toPiece(',');
 
 const compress = promisify(gzip);
 
@@ -27,66 +29,69 @@ interface Body {
   bytes: Buffer;
 }
 
-const storyBytes = new WeakMap<Story, Buffer>();
-const COMMA = Buffer.from(',');
+type NamedPiece = Piece & { digest: string };
 
-/** The same bytes as `JSON.stringify`, with each story serialised only once for all readers. */
-function serialise({ stories, ...rest }: StoriesPage): Buffer {
-  const parts = stories.flatMap((story) => {
-    const bytes = storyBytes.get(story) ?? Buffer.from(JSON.stringify(story));
-    storyBytes.set(story, bytes);
-    return [COMMA, bytes];
-  });
-  const ending = `],${JSON.stringify(rest).slice(1)}`;
-  return Buffer.concat([Buffer.from('{"stories":['), ...parts.slice(1), Buffer.from(ending)]);
-}
+const etagOf = ({ tag }: CachedDay, storiesShown: string | null): string =>
+  `W/"${storiesShown === null ? tag : hash('sha1', tag + storiesShown, 'base64url')}"`;
 
 /**
- * Turns an cachedDay into the bytes for one reader. Compressing costs far more than filtering, so
- * readers whose mutes leave the same stories and sources share one body.
+ * Turns a day into the bytes for one reader. Readers with no mutes share one body. Compressing a
+ * whole day for each of the others would cost far more than all the rest of a request, so each story
+ * is compressed once and their bodies are joined from those pieces.
  */
 export function createBodyCache(
   db: Database
-): (
-  cachedDay: CachedDay,
-  reader: Reader,
-  encoding: Encoding,
-  keepsSources: boolean
-) => Promise<Body> {
+): (day: CachedDay, reader: Reader, encoding: Encoding) => Promise<Body> {
   const mutesOf = createMutesLookup(db);
-  const etags = new LRUCache<string, string>({ max: MUTE_LISTS_KEPT });
-  const askedFor = new LRUCache<string, true>({ max: OUTCOMES_KEPT });
-  const bodies = new LRUCache<string, Buffer, () => Promise<Buffer>>({
-    maxSize: BYTES_KEPT,
-    sizeCalculation: (bytes) => bytes.buffer.byteLength,
-    ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: encode }) => encode(),
+  const wholeDays = new WeakMap<CachedDay, Promise<Buffer>>();
+  const storyPieces = new WeakMap<Story, NamedPiece>();
+  const partsByMutes = new LRUCache<string, { etag: string; parts: Buffer[] }>({
+    max: MUTE_LISTS_KEPT,
+  });
+  const piecesByDigest = new LRUCache<string, NamedPiece>({
+    maxSize: PIECE_BYTES_KEPT,
+    sizeCalculation: ({ plain, deflated }) => plain.length + deflated.buffer.byteLength,
   });
 
-  return async (cachedDay, reader, encoding, keepsSources) => {
-    const knownEtag = etags.get(`${cachedDay.tag} ${reader.mutesKey} ${keepsSources}`);
-    const knownBytes = knownEtag && bodies.get(knownEtag + encoding);
-    if (knownBytes) return { etag: knownEtag, bytes: knownBytes };
+  function pieceOf(json: string): NamedPiece {
+    const digest = hash('sha1', json, 'base64url');
+    const piece = piecesByDigest.get(digest) ?? { ...toPiece(json), digest };
+    piecesByDigest.set(digest, piece);
+    return piece;
+  }
+
+  function pieceOfStory(story: Story): NamedPiece {
+    const piece = storyPieces.get(story) ?? pieceOf(JSON.stringify(story));
+    storyPieces.set(story, piece);
+    return piece;
+  }
+
+  async function joinFor(day: CachedDay, reader: Reader, encoding: Encoding): Promise<Body> {
+    const known = partsByMutes.get(`${day.tag} ${encoding} ${reader.mutesKey}`);
+    if (known) return { etag: known.etag, bytes: Buffer.concat(known.parts) };
 
     const mutes = await mutesOf(reader);
-    const stories = keepsSources
-      ? cachedDay.page.stories.filter((story) => mutes.filter.apply(story))
-      : applyMutes(cachedDay.page.stories, mutes.filter);
-    const whole = new Set(cachedDay.page.stories);
-    const outcome = stories.map((story) =>
-      whole.has(story) ? story.id : [story.id, story.sources.map(({ publisher }) => publisher)]
-    );
-    const etag = `W/"${hash('sha1', cachedDay.tag + JSON.stringify(outcome), 'base64url')}"`;
-    etags.set(`${cachedDay.tag} ${mutes.key} ${keepsSources}`, etag);
+    const { stories, ...otherFields } = day.page;
+    const shown = applyMutes(stories, mutes.filter);
+    const list = shown.map(pieceOfStory);
+    const pieces = [
+      OPENING,
+      ...list.flatMap((piece) => [COMMA, piece]).slice(1),
+      pieceOf(`],${JSON.stringify(otherFields).slice(1)}`),
+    ];
+    const parts = encoding === 'gzip' ? gzipParts(pieces) : pieces.map(({ plain }) => plain);
+    const etag = etagOf(day, mutes.key && list.map(({ digest }) => digest).join());
 
-    const encode = async (): Promise<Buffer> => {
-      const json = serialise({ ...cachedDay.page, stories });
-      return encoding === 'gzip' ? compress(json, mutes.key ? QUICK_GZIP : {}) : json;
-    };
-    // Bodies that only one reader wants would push out those that many share.
-    const isShared = !mutes.key || askedFor.has(etag);
-    askedFor.set(etag, true);
-    if (!isShared) return { etag, bytes: await encode() };
-    return { etag, bytes: await bodies.forceFetch(etag + encoding, { context: encode }) };
+    // A story that lost a source may be this reader's alone, and keeping those would have no bound.
+    if (shown.every((story) => stories.includes(story)))
+      partsByMutes.set(`${day.tag} ${encoding} ${mutes.key}`, { etag, parts });
+    return { etag, bytes: Buffer.concat(parts) };
+  }
+
+  return async (day, reader, encoding) => {
+    if (reader.mutesKey || encoding !== 'gzip') return joinFor(day, reader, encoding);
+    const bytes = wholeDays.get(day) ?? compress(JSON.stringify(day.page));
+    wholeDays.set(day, bytes);
+    return { etag: etagOf(day, null), bytes: await bytes };
   };
 }

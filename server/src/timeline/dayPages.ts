@@ -13,7 +13,7 @@ import type { Database } from '../storage/database.ts';
 import type { StoriesPage } from '@evenbrief/core/contract/story';
 import type { Coverage } from '@evenbrief/core/filtering/scope';
 
-const STORIES_KEPT = 6000;
+const STORIES_KEPT = 3000;
 const LOOK_BACK_ROWS = 500;
 
 export interface DayChoice extends Coverage {
