@@ -2,7 +2,6 @@ import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
-import { applyMutes } from '@evenbrief/core/filtering/mutes';
 import { LRUCache } from 'lru-cache';
 
 import { createMutesLookup } from '../http/readers.ts';
@@ -29,7 +28,14 @@ interface Body {
   bytes: Buffer;
 }
 
-type NamedPiece = Piece & { digest: string };
+type BodyFor = (
+  day: CachedDay,
+  reader: Reader,
+  encoding: Encoding,
+  keepsSources: boolean
+) => Promise<Body>;
+
+type NamedPiece = Piece & { name: string };
 
 const etagOf = ({ tag }: CachedDay, storiesShown: string | null): string =>
   `W/"${storiesShown === null ? tag : hash('sha1', tag + storiesShown, 'base64url')}"`;
@@ -39,57 +45,64 @@ const etagOf = ({ tag }: CachedDay, storiesShown: string | null): string =>
  * whole day for each of the others would cost far more than all the rest of a request, so each story
  * is compressed once and their bodies are joined from those pieces.
  */
-export function createBodyCache(
-  db: Database
-): (day: CachedDay, reader: Reader, encoding: Encoding) => Promise<Body> {
+export function createBodyCache(db: Database): BodyFor {
   const mutesOf = createMutesLookup(db);
   const wholeDays = new WeakMap<CachedDay, Promise<Buffer>>();
-  const storyPieces = new WeakMap<Story, NamedPiece>();
+  const digests = new WeakMap<Story, string>();
   const partsByMutes = new LRUCache<string, { etag: string; parts: Buffer[] }>({
     max: MUTE_LISTS_KEPT,
   });
-  const piecesByDigest = new LRUCache<string, NamedPiece>({
+  const pieces = new LRUCache<string, NamedPiece>({
     maxSize: PIECE_BYTES_KEPT,
     sizeCalculation: ({ plain, deflated }) => plain.length + deflated.buffer.byteLength,
   });
 
-  function pieceOf(json: string): NamedPiece {
-    const digest = hash('sha1', json, 'base64url');
-    const piece = piecesByDigest.get(digest) ?? { ...toPiece(json), digest };
-    piecesByDigest.set(digest, piece);
+  /** Equal names must mean equal text. */
+  function pieceNamed(name: string, text: () => string): NamedPiece {
+    const piece = pieces.get(name) ?? { ...toPiece(text()), name };
+    pieces.set(name, piece);
     return piece;
   }
 
-  function pieceOfStory(story: Story): NamedPiece {
-    const piece = storyPieces.get(story) ?? pieceOf(JSON.stringify(story));
-    storyPieces.set(story, piece);
-    return piece;
+  function pieceOf(story: Story, shown: Story): NamedPiece {
+    const digest = digests.get(story) ?? hash('sha1', JSON.stringify(story), 'base64url');
+    digests.set(story, digest);
+    // What publisher mutes make of a story depends only on which of its sources they leave.
+    const left =
+      shown === story
+        ? ''
+        : story.sources.map((source) => Number(shown.sources.includes(source))).join('');
+    return pieceNamed(digest + left, () => JSON.stringify(shown));
   }
 
-  async function joinFor(day: CachedDay, reader: Reader, encoding: Encoding): Promise<Body> {
-    const known = partsByMutes.get(`${day.tag} ${encoding} ${reader.mutesKey}`);
+  const joinFor: BodyFor = async (day, reader, encoding, keepsSources) => {
+    const request = `${day.tag} ${encoding} ${keepsSources}`;
+    const known = partsByMutes.get(`${request} ${reader.mutesKey}`);
     if (known) return { etag: known.etag, bytes: Buffer.concat(known.parts) };
 
     const mutes = await mutesOf(reader);
     const { stories, ...otherFields } = day.page;
-    const shown = applyMutes(stories, mutes.filter);
-    const list = shown.map(pieceOfStory);
-    const pieces = [
+    const shown = stories.flatMap((story) => {
+      const filtered = mutes.filter.apply(story);
+      return filtered ? { story, as: keepsSources ? story : filtered } : [];
+    });
+    const list = shown.map(({ story, as }) => pieceOf(story, as));
+    const whole = [
       OPENING,
       ...list.flatMap((piece) => [COMMA, piece]).slice(1),
-      pieceOf(`],${JSON.stringify(otherFields).slice(1)}`),
+      pieceNamed(day.tag, () => `],${JSON.stringify(otherFields).slice(1)}`),
     ];
-    const parts = encoding === 'gzip' ? gzipParts(pieces) : pieces.map(({ plain }) => plain);
-    const etag = etagOf(day, mutes.key && list.map(({ digest }) => digest).join());
+    const parts = encoding === 'gzip' ? gzipParts(whole) : whole.map(({ plain }) => plain);
+    const etag = etagOf(day, mutes.key && list.map(({ name }) => name).join());
 
     // A story that lost a source may be this reader's alone, and keeping those would have no bound.
-    if (shown.every((story) => stories.includes(story)))
-      partsByMutes.set(`${day.tag} ${encoding} ${mutes.key}`, { etag, parts });
+    if (shown.every(({ story, as }) => as === story))
+      partsByMutes.set(`${request} ${mutes.key}`, { etag, parts });
     return { etag, bytes: Buffer.concat(parts) };
-  }
+  };
 
-  return async (day, reader, encoding) => {
-    if (reader.mutesKey || encoding !== 'gzip') return joinFor(day, reader, encoding);
+  return async (day, reader, encoding, keepsSources) => {
+    if (reader.mutesKey || encoding !== 'gzip') return joinFor(day, reader, encoding, keepsSources);
     const bytes = wholeDays.get(day) ?? compress(JSON.stringify(day.page));
     wholeDays.set(day, bytes);
     return { etag: etagOf(day, null), bytes: await bytes };

@@ -10,7 +10,7 @@ import { openDeberta } from './deberta/session.ts';
 
 export interface EntailmentInput {
   passage: string;
-  claim?: string;
+  claim: string;
 }
 
 const { repository } = DEBERTA_TOKENIZER;
@@ -20,14 +20,11 @@ const loadModel = loadOnce(async () => ({
   deberta: await openDeberta(join(MODELS_DIR, repository), { intraOpNumThreads: MODEL_CORES }),
 }));
 
-/**
- * The chances that the passage entails the claim, is neutral to it and contradicts it. With no
- * claim, the passage's hidden state.
- */
+/** The chances that the passage entails the claim, is neutral to it and contradicts it. */
 export default async function readPair({ passage, claim }: EntailmentInput): Promise<number[]> {
   const { tokenizer, deberta } = await loadModel();
   const tokens = tokenizer.encode(passage, { text_pair: claim });
   // An overlong pair loses the start of its passage, never the end of its claim.
   tokens.splice(1, tokens.length - MAX_TOKENS);
-  return claim === undefined ? deberta.state(tokens) : softmax(await deberta.logits(tokens));
+  return softmax(await deberta.logits(tokens));
 }

@@ -29,7 +29,7 @@ function quantise({ shape: [outputs = 0, inputs = 0], values }: HalfTensor): {
 
 /**
  * Writes one half of DeBERTa-v3 with a classification head (He et al., arXiv:2111.09543) for one
- * unpadded sequence. The lower turns `tokens` into `hidden` and its mean, `state`. The upper turns
+ * unpadded sequence. The lower turns `tokens` into `hidden`. The upper turns
  * `hidden` into `logits`. Both take the `buckets` and `distances` of `relativePositions`.
  */
 export function writeDebertaGraph(
@@ -128,8 +128,7 @@ export function writeDebertaGraph(
       'deberta.embeddings.LayerNorm',
       apply('CastLike', [embedded, scoreScale])
     );
-    const hidden = throughLayers(0, start);
-    return graph.encode({ hidden, state: apply('ReduceMean', [hidden], { axes: [0] }) });
+    return graph.encode({ hidden: throughLayers(0, start) });
   }
 
   const hidden = throughLayers(layers / 2, graph.input('hidden', 'FLOAT'));
