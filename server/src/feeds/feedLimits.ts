@@ -11,7 +11,6 @@ export const FEED_LIMITS = {
   readSeconds: 30,
   readerHeapMegabytes: 192,
   items: 5000,
-  urlLength: 2000,
   titleLength: 500,
   textLength: 4000,
   /** How much of an item's markup is looked at. */

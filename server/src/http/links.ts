@@ -1,4 +1,4 @@
-import { FEED_LIMITS } from '../feeds/feedLimits.ts';
+const MAX_URL_LENGTH = 2000;
 
 const TRACKING_NAME =
   /^(amp;)?((utm|at|ns|mc|mtm|pk|itm|hsa|oly|vero|wt|sc|guce|_hs|dicbo)[_.].*|(fb|g|d|ms|tw|y|tt)cl(k)?id|[gw]braid|_ga|_gl|_hsenc|_hsmi|igshid|mkt_tok|(int)?cmp(id)?|campaign(_?id)?|[ino]cid|s_cid|ito|xtor|smid|smtyp|emc|partner|ftag|mbid|sr_share|srnd|taid|traffic_source|guccounter|feed(type|name)|rss)$/i;
@@ -28,7 +28,7 @@ export function readerAddress(link: string, base?: string): string | null {
     .filter((pair) => pair && !isTracking(pair))
     .join('&');
   if (!/^#[!/]/.test(url.hash)) url.hash = '';
-  return url.href.length <= FEED_LIMITS.urlLength ? url.href : null;
+  return url.href.length <= MAX_URL_LENGTH ? url.href : null;
 }
 
 /** Equal for the spellings under which feeds list one page. */

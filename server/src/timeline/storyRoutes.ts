@@ -20,7 +20,7 @@ import { createDayCache } from './dayPages.ts';
 import type { Api } from '../http/route.ts';
 import type { Context } from '../services.ts';
 
-const sourcesQuerySchema = z.object({
+export const sourcesQuerySchema = z.object({
   sources: z
     .enum(['unmuted', 'all'])
     .default('unmuted')

@@ -7,6 +7,7 @@ import { createMutesLookup } from '../http/readers.ts';
 import { idParamsSchema } from '../http/route.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyFromRow } from '../storage/storyRows.ts';
+import { sourcesQuerySchema } from './storyRoutes.ts';
 
 import type { Api } from '../http/route.ts';
 import type { Context } from '../services.ts';
@@ -23,10 +24,11 @@ export function registerThreadRoutes(api: Api, { db, now }: Context): void {
         summary:
           'The stories of one running subject, oldest first, without what the reader has muted',
         params: idParamsSchema,
+        querystring: sourcesQuerySchema,
         response: { 200: threadSchema },
       },
     },
-    async ({ params, reader }) => {
+    async ({ params, query, reader }) => {
       const rows = await db
         .select()
         .from(stories)
@@ -36,7 +38,12 @@ export function registerThreadRoutes(api: Api, { db, now }: Context): void {
       const told = rows.toReversed().map((row) => storyFromRow(row, now()));
       const thread = told[0]?.thread;
       if (!thread) throw new ApiError(404, 'There is no such thread.');
-      return { ...thread, stories: applyMutes(told, (await mutesOf(reader)).filter) };
+      const { filter } = await mutesOf(reader);
+      const unmuted =
+        query.sources === 'all'
+          ? told.filter((story) => filter.apply(story))
+          : applyMutes(told, filter);
+      return { ...thread, stories: unmuted };
     }
   );
 }
