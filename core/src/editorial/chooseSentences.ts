@@ -1,6 +1,7 @@
 import { newsroomOf } from '../filtering/newsrooms.ts';
-import { newestFirst, readReport } from './readReport.ts';
-import { contentTerms, countShared, coverage } from './text/terms.ts';
+import { leansBack, newestFirst, readReport } from './readReport.ts';
+import { contentTerms, coverage } from './text/terms.ts';
+import { isTeaser } from './wording/teasers.ts';
 
 import type { SourceSentence } from './readReport.ts';
 import type { Assignment, Report } from './types.ts';
@@ -13,7 +14,10 @@ const REPORT_HEADING = 80;
 const SENTENCES_READ = 12;
 /** A sentence with less than this share of new words only retells what is shown. */
 const LEAST_NEW_SHARE = 0.3;
+const MOST_VOTES = 6;
 const NEW_REPORT_WEIGHT = 2;
+/** An explainer or a trailer for a video, which a teasing title gives away, seldom has the news. */
+const TEASER_WEIGHT = 0.5;
 
 const lengthOf = (sentences: SourceSentence[]): number =>
   sentences.reduce((sum, { text }) => sum + text.length, 0);
@@ -51,16 +55,14 @@ function termWeights(reports: Report[]): (term: string) => number {
       users.set(term, (users.get(term) ?? new Set()).add(newsroomOf(report)));
     }
   }
-  return (term) => Math.sqrt(users.get(term)?.size ?? 0) * (term.startsWith('#') ? 2 : 1);
+  return (term) =>
+    Math.min(users.get(term)?.size ?? 0, MOST_VOTES) * (term.startsWith('#') ? 2 : 1);
 }
 
 /** With its title and the sentence before it, which say who "he" or "the firm" is. */
 function withContext(sentence: SourceSentence): SourceSentence[] {
   const { sentences, title } = readReport(sentence.report);
-  const leansBack = /^["“]|^(?:He|She|It|They|His|Her|Its|Their|This|That|These)\b/.test(
-    sentence.text
-  );
-  const before = leansBack ? sentences[sentence.position - 1] : undefined;
+  const before = leansBack(sentence.text) ? sentences[sentence.position - 1] : undefined;
   return [title, before, sentence].filter((each) => each !== undefined);
 }
 
@@ -69,28 +71,40 @@ function mostTelling({ reports, soFar }: Assignment): SourceSentence[] {
   const weightOf = termWeights(reports);
   const told = new Set(soFar ? [soFar.headline, ...soFar.facts].flatMap(contentTerms) : []);
   const chosen = new Set<SourceSentence>();
-  const shownReports = new Map<Report, number>();
+  const shownReports = new Set<Report>();
+  const teasers = new Set(reports.filter(({ title }) => isTeaser(title)));
   let spent = 0;
 
+  function costOf(sentences: SourceSentence[]): number {
+    const isHeaded = sentences.every(({ report }) => shownReports.has(report));
+    return (
+      lengthOf(sentences.filter((each) => !chosen.has(each))) + (isHeaded ? 0 : REPORT_HEADING)
+    );
+  }
+
   function take(sentences: SourceSentence[]): void {
-    for (const sentence of sentences.filter((each) => !chosen.has(each))) {
-      const shown = shownReports.get(sentence.report) ?? 0;
-      spent += sentence.text.length + (shown === 0 ? REPORT_HEADING : 0);
-      shownReports.set(sentence.report, shown + 1);
+    spent += costOf(sentences);
+    for (const sentence of sentences) {
       chosen.add(sentence);
+      shownReports.add(sentence.report);
       sentence.terms.forEach((term) => told.add(term));
     }
   }
 
-  function worthOf({ terms, report, position }: SourceSentence): number {
+  function worthOf(sentence: SourceSentence): number {
+    const { terms, report, position } = sentence;
     const fresh = [...terms].filter((term) => !told.has(term));
     const hasNewFigure = fresh.some((term) => term.startsWith('#'));
     if (!hasNewFigure && fresh.length < LEAST_NEW_SHARE * terms.size) return 0;
-    const gain = fresh.reduce((sum, term) => sum + weightOf(term), 0) / Math.sqrt(terms.size + 1);
-    // Reporters put the news first, and a sentence far from the event shares few words with it.
-    const relevance = 1 + countShared(terms, told) / (terms.size + 1);
-    const weight = (report.isNew ? NEW_REPORT_WEIGHT : 1) * (report.newsroom ? 0.9 : 1);
-    return (gain * relevance * weight) / Math.sqrt(Math.max(position, 1));
+    const gain = fresh.reduce((sum, term) => sum + weightOf(term), 0);
+    const weight =
+      (report.isNew ? NEW_REPORT_WEIGHT : 1) * (teasers.has(report) ? TEASER_WEIGHT : 1);
+    // Reporters put the news first, so a later sentence has to add more.
+    return (
+      (gain * weight) /
+      (costOf(withContext(sentence)) + REPORT_HEADING) /
+      Math.max(position, 1) ** 0.25
+    );
   }
 
   // The latest word is always shown: "reopens" adds little to "closes", and changes everything.
@@ -99,9 +113,12 @@ function mostTelling({ reports, soFar }: Assignment): SourceSentence[] {
   for (const report of earlier.filter(({ isNew }) => isNew).slice(0, 2))
     take(showable(report).slice(0, 1));
 
-  const candidates = reports.flatMap(showable);
+  // Of two equal sentences the first is taken, so reprints come last.
+  const candidates = [...reports]
+    .sort((a, b) => Number(Boolean(a.newsroom)) - Number(Boolean(b.newsroom)))
+    .flatMap(showable);
   // A short event is shown whole, since choosing would save next to nothing.
-  if (lengthOf(candidates) <= REPORT_ALLOWANCE) take(candidates);
+  if (lengthOf(candidates) <= REPORT_ALLOWANCE) reports.map(showable).forEach(take);
   while (spent < EVENT_ALLOWANCE) {
     const [best] = candidates
       .filter((sentence) => !chosen.has(sentence))

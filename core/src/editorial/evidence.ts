@@ -87,22 +87,20 @@ function* attempts(
   all: Report[],
   cited: SourceSentence[],
   checking: Checking
-): Generator<Match[]> {
+): Generator<{ matches: Match[]; isCited: boolean }> {
   const reports = all.filter((report) => !publisher || report.publisher === publisher);
   const options = { ...checking, isCredited: publisher !== undefined };
-  yield matchTogether(
-    claim,
-    cited.filter(({ report }) => reports.includes(report)),
-    options
-  );
+  const own = cited.filter(({ report }) => reports.includes(report));
+  yield { matches: matchTogether(claim, own, options), isCited: true };
 
   const lenders = reports
     .flatMap((report) => readReport(report).sentences)
     .filter(({ terms }) => countShared(claim.terms, terms) >= LENDER_TERMS);
   const matches = reports.map((report) => matchReport(claim, report, options));
+  if (reports.length > 1) matches.push(...matchTogether(claim, lenders, options));
   // Among twenty reports, one is always loose enough not to contradict a turned claim.
-  if (isDeniedByClosest(claim, lenders)) return yield matches.filter(({ fault }) => fault);
-  yield [...matches, ...(reports.length > 1 ? matchTogether(claim, lenders, options) : [])];
+  const isDenied = isDeniedByClosest(claim, lenders);
+  yield { matches: matches.filter(({ fault }) => fault || !isDenied), isCited: false };
 }
 
 export async function isEntailed(
@@ -123,10 +121,10 @@ async function findSupport(
 ): Promise<Match | string> {
   const read = new Set<string>();
   let reason: string | undefined;
-  for (const matches of attempts(assertion, reports, cited, checking)) {
+  for (const { matches, isCited } of attempts(assertion, reports, cited, checking)) {
     for (const match of bestFirst(matches.filter(({ fault }) => !fault))) {
       if (match.isCertain || !checking.meaning) return match;
-      const passage = asText(inContext(match));
+      const passage = asText(inContext(match, isCited));
       if (read.has(passage) || read.size === READINGS_PER_LINE) continue;
       read.add(passage);
       if (await isEntailed(match.claim, passage, checking.meaning)) return match;

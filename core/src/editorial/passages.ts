@@ -11,7 +11,7 @@ import { actorFault, nameFault } from './checks/names.ts';
 import { negationFault } from './checks/negation.ts';
 import { concessionFault, oldDateFault, testimonyFault } from './checks/omissions.ts';
 import { GRAVE_TERMS, outcomeFault } from './checks/outcomes.ts';
-import { readReport } from './readReport.ts';
+import { leansBack, readReport } from './readReport.ts';
 import { replaceRelativeDays } from './text/days.ts';
 import { inNamesOf, inWordsOf } from './text/nearMeanings.ts';
 import { shorten } from './text/shorten.ts';
@@ -84,13 +84,13 @@ export function closestFirst<Each extends Sentence>(
 
 const isKey = ({ kind, term }: Token): boolean => kind !== 'word' || GRAVE_TERMS.has(term);
 
-/** Adds the sentences that supply what `first` lacks. Of equals, the earlier candidate is taken. */
+/** Adds the sentences that supply at least `leastWords` of what `first` lacks. */
 function complete(
   first: SourceSentence,
   claim: Sentence,
-  candidates: SourceSentence[]
+  candidates: SourceSentence[],
+  leastWords: number
 ): SourceSentence[] {
-  const leastWords = coverage(claim.terms, first.terms) < ENOUGH_ALONE ? 1 : 2;
   const chosen = [first];
   while (chosen.length < MAX_SENTENCES) {
     const missing = claim.tokens.filter(
@@ -190,7 +190,9 @@ export function matchReport(written: Sentence, report: Report, options: MatchOpt
     if (isCopyOf(claim, opening)) {
       return { claim: written, sentences: [opening], coverage: 1, fault: null, isCertain: true };
     }
-    const sentences = complete(opening, inWordsOf(opening.terms, claim), candidates);
+    const retelling = inWordsOf(opening.terms, claim);
+    const isEnough = !options.opening && coverage(retelling.terms, opening.terms) >= ENOUGH_ALONE;
+    const sentences = complete(opening, retelling, candidates, isEnough ? 2 : 1);
     const reportTerms = allTerms(
       [...new Set(sentences.map((each) => each.report))].flatMap(
         (each) => readReport(each).sentences
@@ -238,15 +240,22 @@ export function asText(sentences: SourceSentence[]): string {
     .join(' ');
 }
 
-/** The passage with the sentences of its report that say who "he" or "the firm" is. */
-export function inContext({ claim, sentences }: Match): SourceSentence[] {
+/**
+ * The passage with the sentences of its report that say who "he" or "the firm" is. Reading time
+ * grows with length, so a `cited` passage gets only the sentence that its pronoun points to.
+ */
+export function inContext({ claim, sentences }: Match, isCited: boolean): SourceSentence[] {
   const [closest] = sentences;
   if (!closest) return [];
   const all = readReport(closest.report).sentences;
   const related = closestFirst(all, ({ terms }) => countShared(claim.terms, terms) - 1);
   const chosen = [...sentences];
   let length = sentences.reduce((sum, { text }) => sum + text.length, 0);
-  for (const sentence of [all[closest.position - 1], all[0], ...related]) {
+  const before = all[closest.position - 1];
+  const wanted = isCited
+    ? [leansBack(closest.text) ? before : undefined]
+    : [before, all[0], ...related];
+  for (const sentence of wanted) {
     if (!sentence || length + sentence.text.length > CONTEXT_LENGTH) continue;
     if (
       chosen.some(

@@ -6,7 +6,7 @@ import { linesOf } from './cards.ts';
 import { listOf, strictObject } from './jsonSchema.ts';
 import { closestFirst } from './passages.ts';
 import { readJson } from './readJson.ts';
-import { newestFirst, readReport } from './readReport.ts';
+import { leansBack, newestFirst, readReport } from './readReport.ts';
 import { stampOf, withWeekdays } from './text/days.ts';
 import { shorten } from './text/shorten.ts';
 import { contentTerms, countShared } from './text/terms.ts';
@@ -102,10 +102,7 @@ function contextOf({ text, evidence }: Line, sources: (Source | Report)[]): stri
   const sentences = sources
     .filter(({ url }) => evidence.some((passage) => passage.url === url))
     .flatMap((source) => readReport('text' in source ? source : { ...source, text: '' }).sentences);
-  const opensWithPronoun = /^\W*(?:He|She|It|They|His|Her|Its|Their|This)\b/.test(
-    evidence[0]?.quote ?? ''
-  );
-  const before = opensWithPronoun
+  const before = leansBack(evidence[0]?.quote ?? '')
     ? sentences[sentences.findIndex((each) => each.text === evidence[0]?.quote) - 1]
     : undefined;
   const [supplier] = closestFirst(sentences, ({ terms }) => countShared(missing, terms));

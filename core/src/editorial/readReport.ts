@@ -56,3 +56,7 @@ export const newestFirst = (
   a: Pick<Report, 'publishedAt'>,
   b: Pick<Report, 'publishedAt'>
 ): number => Date.parse(b.publishedAt) - Date.parse(a.publishedAt) || 0;
+
+/** Whether a sentence opens with a pronoun or a quotation, whose owner an earlier one names. */
+export const leansBack = (text: string): boolean =>
+  /^(?:["“]|(?:He|She|It|They|His|Her|Its|Their|This|That|These)\b)/.test(text);

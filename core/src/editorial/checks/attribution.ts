@@ -136,6 +136,10 @@ export function attributionFault(claim: Sentence, passage: Passage): string | nu
   if (namesSource && HEADLINE_SOURCE.test(closest.text) && !closest.tokens.some(isSaying))
     return null;
 
+  const opensWithSpeaker = given.speaker.some(({ term }) => term === termsIn(claim.tokens)[0]);
+  const [verb] = claim.tokens.filter(({ term }) => term && !termsIn(given.speaker).includes(term));
+  if (opensWithSpeaker && verb && isAttributed({ ...claim, text: '', tokens: [verb] })) return null;
+
   const narrated = narratedTerms(closest.text);
   const stated = new Set(termsIn(given.content).filter((term) => !narrated.includes(term)));
   // A verb of the statement itself, as in "a body was found, police said", attributes nothing.

@@ -5,6 +5,7 @@ const ABOUT_THE_TEXT = anyPhrase(
   'this (?:developing |breaking )?(?:report|story|article|post|page|content|newsletter|episode|blog)',
   'the (?:provided |given )?(?:article|passage|text|summary|sources?) (?:does|do|discusses|describes|mentions?|provides?)',
   'as an ai|no (?:further|other|additional) (?:facts|information) (?:is|are)',
+  '^(?:image|photo(?:graph)?|illustration|picture|graphic)s?(?=:| by | credit)',
   'appeared first on|(?:contributed|additional) reporting|all rights reserved|^copyright \\d+',
   '(?:only |exclusively )(?:available )?(?:to|for) (?:paid |paying )?subscribers'
 );

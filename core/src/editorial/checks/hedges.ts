@@ -1,6 +1,6 @@
 import { coverage, termsIn } from '../text/terms.ts';
 import { restOfClause, takeUntil } from '../text/tokens.ts';
-import { ARTICLES, AUXILIARIES, termOf } from '../text/vocabulary.ts';
+import { ARTICLES, AUXILIARIES, IRREGULAR_VERB_FORMS, termOf } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
 import { hasSameSpeaker, isSaying } from './attribution.ts';
 import { mainSentences } from './check.ts';
@@ -73,7 +73,7 @@ function isHeadlineFuture({ text, tokens }: Sentence, at: number): boolean {
   if (at === 0 || at > HEADLINE_SUBJECT_WORDS || text.endsWith('.')) return false;
   const isVerb = ({ word, kind }: Token): boolean =>
     AUXILIARIES.has(word) ||
-    (kind === 'word' && /(?:ed|s|^paid|^sent|^sold|^taken|^given|^brought)$/.test(word));
+    (kind === 'word' && (/(?:ed|s)$/.test(word) || IRREGULAR_VERB_FORMS.has(word)));
   const next = tokens[at + 1];
   return !tokens.slice(1, at).some(isVerb) && Boolean(next?.term) && !next?.figure;
 }

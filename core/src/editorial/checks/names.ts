@@ -45,7 +45,10 @@ function actsIn({ tokens }: Sentence): Act[] {
     );
     const name = takeUntil(before.slice(gap.length), ({ kind }) => kind !== 'capitalised');
     const lead = before.slice(gap.length + name.length).find(({ word }) => word !== 'the');
-    const isObject = PREPOSITIONS.has(lead?.word ?? '') && lead?.word !== 'after';
+    // In "sent a note to Reyl saying", the name before the participle is not who acts.
+    const isObject =
+      (PREPOSITIONS.has(lead?.word ?? '') && lead?.word !== 'after') ||
+      (gap.length === 0 && verb.word.endsWith('ing'));
     const isPassive =
       tokens[at + 1]?.word === 'by' ||
       (gap.length === 0 && PARTICIPLES.has(verb.word)) ||

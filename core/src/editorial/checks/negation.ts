@@ -10,6 +10,7 @@ import type { Passage } from './check.ts';
 
 const NEGATORS = wordSet('not no never without nobody none nothing neither nor');
 const NEGATING_VERBS = termSet('deny refuse reject unable');
+const LOSSES = termSet('lose lack cut');
 const NEGATING_PAIR = /^(?:(?:fail|declin)\w* to|yet to|rul\w+ out)$/;
 const NOT_A_DENIAL = /^(?:not (?:only|just)|no (?:more|fewer|less))$/;
 /** Words that deny without "not", and may be retold with one: "unhurt", "lacks", "cleared". */
@@ -54,7 +55,11 @@ function contested(deniers: Sentence[], own: Sentence[], others: Sentence[]): To
 export function negationFault(claim: Sentence, passage: Passage): string | null {
   const retold = mainSentences(claim, passage);
   const dropped = contested(retold, passage.sentences, [claim]);
-  if (dropped) return `The source negates "${dropped.written}".`;
+  // "Lost power" keeps the denial of "without power".
+  const isLost = claim.tokens.some(
+    ({ term }, at) => LOSSES.has(term) && claim.tokens[at + 1]?.term === dropped?.term
+  );
+  if (dropped && !isLost) return `The source negates "${dropped.written}".`;
   const added =
     contested([claim], [claim], retold) ?? contested([claim], [claim], passage.sentences);
   if (added) return `The source does not negate "${added.written}".`;

@@ -36,7 +36,10 @@ const SPELLINGS: [RegExp, string][] = [
   [/\bEuropean Union\b/g, 'EU'],
   [/(^|[^\d\s]\s)PM\b/g, '$1prime minister'],
   [/\bCEO\b/g, 'chief executive'],
-  [/\bclaim(?:s|ed|ing)? (?=(?:\S+ ){0,4}(?:win|victory|title|gold|lives)\b)/g, 'took '],
+  [
+    /\bclaim(?:s|ed|ing)? (?=(?:\S+ ){0,4}(?:win|victory|title|gold|lives|life|victims?)\b)/g,
+    'took ',
+  ],
   [/\bstep(?:s|ped|ping)? down\b/g, 'resign'],
   [/\barrest (warrant)|(warrant.{0,80} for (?:\S+ ){0,3})arrest\b/gi, '$1$2'],
   [/ [-–]+ /g, ' — '],

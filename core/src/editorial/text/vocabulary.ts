@@ -21,7 +21,7 @@ const OTHER_STOP_WORDS = wordSet(`a an the this that these those and or but nor 
   another own same not no will would shall should can could may might must more most less least
   many much several all one people person mr mrs ms dr according nobody none nothing`);
 
-const IRREGULAR_FORMS = `say said says, tell told, take took taken, give gave given, make made,
+const IRREGULAR_VERBS = `say said says, tell told, take took taken, give gave given, make made,
   go went gone goes, come came, get got, find found, hold held, leave left, lead led, meet met,
   pay paid, sell sold, buy bought, send sent, spend spent, build built, bring brought, seek sought,
   catch caught, fight fought, shoot shot, strike struck, break broke broken, speak spoke spoken,
@@ -29,7 +29,14 @@ const IRREGULAR_FORMS = `say said says, tell told, take took taken, give gave gi
   flee fled, see saw seen, show shown, know knew known, throw threw thrown, run ran, sink sank sunk,
   withdraw withdrew withdrawn, overthrow overthrew overthrown, uphold upheld, swear swore sworn,
   freeze froze frozen, keep kept, think thought, stand stood, win won, lose lost loss, beat beaten,
-  man men, woman women, child children kid kids, wife wives, life lives, try tried tries, sue sued`;
+  try tried tries, sue sued`;
+
+const IRREGULAR_NOUNS = 'man men, woman women, child children kid kids, wife wives, life lives';
+
+/** "Made" and "taken", but not "make" and "take". */
+export const IRREGULAR_VERB_FORMS: ReadonlySet<string> = new Set(
+  [...wordGroups(IRREGULAR_VERBS)].filter(([form, base]) => form !== base).map(([form]) => form)
+);
 
 const SAME_MEANING = `kill die died dies dying dead death deadly fatal fatally fatality,
   injure injury hurt wound, rise rose risen increase climb grow grew grown growth,
@@ -61,10 +68,9 @@ const stem = (word: string): string =>
   stemmer(word.replace(/(...)is(e|ed|es|ing|ation)$/, '$1iz$2'));
 
 const SHARED_STEMS = new Map(
-  [...wordGroups([IRREGULAR_FORMS, SAME_MEANING, PEOPLES].join())].map(([word, first]) => [
-    stem(word),
-    stem(first),
-  ])
+  [...wordGroups([IRREGULAR_VERBS, IRREGULAR_NOUNS, SAME_MEANING, PEOPLES].join())].map(
+    ([word, first]) => [stem(word), stem(first)]
+  )
 );
 
 /** About the vocabulary of a fortnight's news. */
