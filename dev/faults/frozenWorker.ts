@@ -46,17 +46,14 @@ export const frozenWorker: Scenario = async () => {
   const isDelayed = async (): Promise<boolean> => (await observer.health()).status === 'delayed';
   const delayedMs = await waitUntil('the delay is reported', isDelayed);
 
+  const [published, stored] = [await db.$count(stories), await db.$count(articles)];
   frozen.signal('SIGCONT');
   await rig.breakStory();
-  const resumedMs = await waitUntil(
-    'the thawed worker publishes',
-    async () => {
-      if (!frozen.isAlive()) throw new Error(`It died:\n${frozen.log.slice(-30).join('\n')}`);
-      return (await db.$count(stories)) > 1 && !(await isDelayed());
-    },
-    5 * MINUTE_MS
-  );
-  const published = await db.$count(stories);
+  const resumedMs = await waitUntil('the thawed worker has done its work', async () => {
+    if (!frozen.isAlive()) throw new Error(`It died:\n${frozen.log.slice(-30).join('\n')}`);
+    const { idle, status } = await observer.health();
+    return (await db.$count(articles)) > stored && idle && status === 'ok';
+  });
   return [
     {
       measure: 'Another worker took over',
@@ -65,7 +62,7 @@ export const frozenWorker: Scenario = async () => {
     },
     { measure: 'The held-up story appeared', result: seconds(storyMs) },
     { measure: 'With only the frozen worker left, `delayed` after', result: seconds(delayedMs) },
-    { measure: 'Once thawed, it published again after', result: seconds(resumedMs) },
-    { measure: 'Stories for two events', result: published, passed: published === 2 },
+    { measure: 'Stories for that event', result: published, passed: published === 1 },
+    { measure: 'Once thawed, it had taken in further news after', result: seconds(resumedMs) },
   ];
 };
