@@ -56,7 +56,7 @@ test('a story opens by its id, shows its passages and leads to what came before'
     '“Crews worked for <b>14 months</b>.”Meridian Wire'
   );
 
-  await page.getByTestId('earlier-developments').getByRole('button').click();
+  await page.getByTestId('developments').getByRole('button').click();
   await expect(page.getByRole('heading', { name: 'Bridge closes' })).toBeVisible();
   await goBack(page);
   await expect(page.getByTestId('passage')).toBeVisible();
@@ -80,7 +80,7 @@ test('a read mark survives an added source, and new facts and a correction show 
   await card(page, headline).click();
   await goBack(page);
   await revise({});
-  await expect(card(page, headline)).toContainText(/3 sources\s*Read/);
+  await expect(card(page, headline)).toContainText(/Read.*3 sources/);
 
   const corrected = 'The repairs took 16 months.';
   await revise({
@@ -90,14 +90,66 @@ test('a read mark survives an added source, and new facts and a correction show 
       { correctedAt: publishedAt, previous: REPAIRS, current: corrected },
     ],
   });
+  await expect(page.getByTestId('correction')).toHaveText(`Was${REPAIRS}Now${corrected}`);
+  await expect(page.getByTestId('cell-update').getByTestId('bullet')).toHaveText([
+    'Tolls resume in June.',
+  ]);
   await card(page, 'Corrected').click();
-  await expect(page.getByTestId('correction')).toContainText(REPAIRS);
+  await expect(page.getByTestId('story-screen').getByTestId('correction')).toContainText(REPAIRS);
   await expect(page.getByTestId('new-fact')).toHaveCount(2);
 
   await page.reload();
   await expect(page.getByTestId('fact')).toHaveCount(3);
   await expect(page.getByTestId('correction')).toHaveCount(0);
   await expect(page.getByTestId('new-fact')).toHaveCount(0);
+});
+
+test('thirty sources start as a short list, and every one can be opened', async ({
+  page,
+  backend,
+}) => {
+  const publishers = Array.from({ length: 30 }, (_, index) => `Paper ${index + 1}`);
+  await backend.publish({ publishers });
+  await page.route('**/publishers', async (route) => {
+    const answer = await (await route.fetch()).json();
+    const owned = { ...answer.publishers[0], name: 'Paper 30', ownership: 'state' };
+    await route.fulfill({ json: { ...answer, publishers: [owned] } });
+  });
+  await page.goto('/story/bridge');
+  await expect(page.getByTestId('source-link')).toHaveCount(4);
+  await expect(page.getByTestId('more-sources')).toContainText(publishers.slice(4).join(', '));
+  await page.getByRole('button', { name: 'Show 26 more sources' }).click();
+  await expect(page.getByTestId('source-link')).toHaveCount(30);
+  await expect(page.getByTestId('source').filter({ hasText: 'State-owned' })).toHaveText([
+    /Paper 30/,
+  ]);
+});
+
+test.describe('offline', () => {
+  test.use({ expectedConsole: FAILED_REQUEST });
+
+  test('a report of a mistake in a fact waits through a restart, and is then sent', async ({
+    page,
+    backend,
+    setOffline,
+  }) => {
+    const { headline } = await backend.publish();
+    await page.goto('/');
+    await card(page, headline).click();
+    await setOffline(true);
+    await page.getByRole('button', { name: REPAIRS }).click();
+    await page.getByRole('button', { name: 'Report a mistake in this fact' }).click();
+    await expect(page.getByRole('button', { name: 'Send report' })).toBeDisabled();
+    await page.getByRole('radio', { name: /out of date/ }).check();
+    await page.getByRole('button', { name: 'Send report' }).click();
+    await expect(page.getByTestId('toast')).toContainText('will be sent later');
+
+    await page.reload();
+    await expect(page.getByTestId('story-headline')).toBeVisible();
+    const sent = page.waitForRequest(/\/stories\/bridge\/reports$/);
+    await setOffline(false);
+    expect((await sent).postDataJSON()).toEqual({ reason: 'outdated', fact: 1, factText: REPAIRS });
+  });
 });
 
 test.describe('a story that is gone', () => {
@@ -116,12 +168,12 @@ test.describe('a story that is gone', () => {
     await backend.db.execute('update stories set withdrawn_at = now()');
     await refresh(page);
     await expect(card(page, 'Whale')).toHaveCount(0);
+    await expect(page.getByTestId('withdrawal-note')).toContainText('Whale seen in canal');
+    await page.getByRole('button', { name: /^Got it/ }).click();
+    await expect(page.getByTestId('since-heading')).toHaveCount(0);
     await expect
       .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
       .not.toMatch(/Whale|Calder/);
-    await expect(page.getByTestId('withdrawal-note')).toContainText(
-      'that you read has been withdrawn'
-    );
 
     await page.goto('/story/hoax');
     await expect(page.getByText('This story was withdrawn')).toBeVisible();

@@ -1,3 +1,6 @@
+import { DAY_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
+
+import { publishBriefs } from './support/briefs.ts';
 import { expect, FULL_PIPELINE, test } from './support/fixtures.ts';
 import { goBack } from './support/taps.ts';
 import { beforeNoon, card, NOON, publishDays, refresh, scrollTo } from './support/timeline.ts';
@@ -89,7 +92,7 @@ test.describe('at noon', () => {
     await expect(page.getByText('Needs your key').first()).toBeVisible();
   });
 
-  test('new arrivals, a longer story above and a visit to a source move no row', async ({
+  test('new arrivals, a longer or weightier story and a visit to a source move no row', async ({
     page,
     backend,
     context,
@@ -109,6 +112,7 @@ test.describe('at noon', () => {
     await backend.db.execute(
       `update stories set headline = repeat('Longer ', 20) where id = 'd0-r5'`
     );
+    await backend.db.execute(`update stories set significance = 95 where id = 'd0-r12'`);
     await refresh(page);
     await expect(page.getByRole('button', { name: '1 new story' })).toBeVisible();
     expect(await reading.boundingBox()).toEqual(place);
@@ -121,6 +125,7 @@ test.describe('at noon', () => {
     await expect.poll(() => reading.boundingBox()).toEqual(place);
 
     await page.getByRole('button', { name: '1 new story' }).click();
+    await expect(page.getByTestId('lead')).toContainText('Day 0 report 12.');
     await expect(card(page, 'Ferry service resumes')).toBeInViewport();
   });
 
@@ -140,6 +145,55 @@ test.describe('at noon', () => {
     );
   });
 
+  test('a day leads with what mattered most, and "Headlines only" drops the facts', async ({
+    page,
+    backend,
+  }) => {
+    await publishDays(backend, [0], 8);
+    await backend.publish({
+      id: 'fall',
+      headline: 'Government falls',
+      significance: 90,
+      publishedAt: beforeNoon(0, 600),
+    });
+    await page.setViewportSize({ width: 390, height: 2600 });
+    await page.goto('/');
+    await expect(page.getByTestId('lead')).toContainText('Government falls');
+    await expect(page.getByTestId('cell-top')).toHaveCount(6);
+    await expect(page.getByTestId('cell-rest')).toHaveCount(2);
+
+    await page.getByTestId('open-settings').click();
+    await page.getByRole('switch', { name: 'Headlines only' }).click();
+    await page.reload();
+    await expect(page.getByTestId('story-row')).toHaveCount(8);
+    await expect(page.getByTestId('lead')).toContainText('Government falls');
+    await expect(page.getByTestId('bullet')).toHaveCount(0);
+  });
+
+  test('three days away are caught up on in ten rows, and a restart keeps them', async ({
+    page,
+    backend,
+  }) => {
+    await publishDays(backend, [3], 1);
+    await page.clock.setSystemTime(beforeNoon(3));
+    await page.goto('/');
+    await expect(page.getByTestId('caught-up')).toContainText('You’re caught up');
+    await expect(page.getByTestId('since-heading')).toHaveCount(0);
+
+    await publishDays(backend, [0, 1, 2], 5);
+    await backend.db.execute(`update stories set significance = 90 where id = 'd2-r5'`);
+    await page.setViewportSize({ width: 390, height: 1800 });
+    await page.clock.setSystemTime(NOON);
+    for (let launch = 0; launch < 2; launch++) {
+      await page.reload();
+      await expect(page.getByTestId('end-of-missed')).toContainText('You’re caught up');
+      await expect(page.getByTestId('cell-missed')).toHaveCount(10);
+      await expect(page.getByTestId('story-row').filter({ hasText: 'Day 2' })).toHaveText([
+        /report 5/,
+      ]);
+    }
+  });
+
   test('says when news was last updated, and an outage does not look like a quiet day', async ({
     page,
     backend,
@@ -156,6 +210,43 @@ test.describe('at noon', () => {
     await expect(page.getByTestId('update-status')).toHaveText('Updates delayed');
     await expect(page.getByTestId('delay-note')).toContainText('11:55');
     await expect(page.getByTestId('caught-up')).toContainText('There may be more');
+  });
+});
+
+test.describe('six days down the list', () => {
+  const timeZone = 'America/New_York';
+  test.use({ timezoneId: timeZone });
+
+  test('midnight moves no row, though the oldest brief runs out', async ({ page, backend }) => {
+    await publishBriefs(backend, 8);
+    const lastMinutes = await page.evaluate(() => new Date().setHours(23, 50, 0, 0));
+    await page.clock.install({ time: lastMinutes });
+    await page.goto('/');
+    const sixDaysAgo = new Date(lastMinutes - 6.5 * DAY_MS).toLocaleDateString('en-US', {
+      month: 'long',
+      day: 'numeric',
+      timeZone,
+    });
+    const heading = page.getByTestId('day-heading').filter({ hasText: sixDaysAgo });
+    await scrollTo(page, heading);
+    await heading.evaluate((row) => row.scrollIntoView({ block: 'center' }));
+    await expect(page.getByTestId('lead').filter({ visible: true }).last()).toBeAttached();
+    const rowsInView = () =>
+      page.getByTestId(/^cell-/).evaluateAll((cells) =>
+        cells
+          .map((cell) => Math.round(cell.getBoundingClientRect().y))
+          .filter((y) => y > 100 && y < 700)
+          .sort((a, b) => a - b)
+      );
+    const before = await rowsInView();
+    expect(before.length).toBeGreaterThan(3);
+
+    const newDay = page.waitForResponse(/\/stories\?/);
+    await page.clock.fastForward(11 * MINUTE_MS);
+    await newDay;
+    await expect(page.getByText('brief is no longer kept')).toBeInViewport();
+    await expect(heading).toBeInViewport();
+    await expect.poll(rowsInView).toEqual(before);
   });
 });
 
