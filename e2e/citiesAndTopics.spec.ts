@@ -1,23 +1,13 @@
+import { DAY_MS } from '@evenbrief/core/contract/time';
 import { TEST_KEYS } from '@evenbrief/dev/modelService/testKeys';
 import { insertArticles } from '@evenbrief/dev/testing/insertArticles';
 
 import { expect, FAILED_REQUEST, test } from './support/fixtures.ts';
+import { HIVES, LIBRARY, storeLocalNews } from './support/localNews.ts';
 import { addCity, addTopic, feedRow, openSetting, saveKey, submitKey } from './support/personal.ts';
 import { tap } from './support/taps.ts';
 
 import type { Page } from '@playwright/test';
-
-const LIBRARY = {
-  title: 'Leeds opens a library in Armley',
-  text: 'A public library opened in Leeds on Monday. The building holds 40,000 books and cost £6 million.',
-  publisher: 'Aire Valley Post',
-  publisherCountry: 'GB',
-  url: 'https://aire.example/library',
-};
-const HIVES = {
-  title: 'Beekeeping course doubles its intake',
-  text: 'Alder College enrolled 84 students in its beekeeping course. The college bought 30 hives in March.',
-};
 
 function recordHeadlineRequests(page: Page): string[] {
   const urls: string[] = [];
@@ -27,11 +17,7 @@ function recordHeadlineRequests(page: Page): string[] {
 
 test.use({ expectedConsole: FAILED_REQUEST });
 
-test.beforeEach(async ({ backend }) => {
-  await backend.db.execute('delete from articles');
-  await insertArticles(backend.db, [LIBRARY, HIVES]);
-  await backend.publish();
-});
+test.beforeEach(({ backend }) => storeLocalNews(backend));
 
 test('check 7: without a key, Cities asks for one, and global news still loads', async ({
   page,
@@ -54,10 +40,12 @@ test('check 8: an invalid key shows as invalid, and no local stories are fetched
   await page.getByRole('button', { name: 'Set up key' }).click();
 
   const callsBefore = backend.modelService.calls.length;
-  for (const key of [TEST_KEYS.unauthorized, TEST_KEYS.forbidden, TEST_KEYS.badKeyBody]) {
+  for (const key of [TEST_KEYS.unauthorized, TEST_KEYS.badKeyBody, TEST_KEYS.forbidden]) {
     await submitKey(page, key);
     await expect(page.getByText('The service refused this key.')).toBeVisible();
-    await expect(page.getByTestId('key-status')).toContainText(/This key is invalid.*Reason: \w/);
+    await expect(page.getByTestId('key-status')).toContainText(
+      new RegExp(`ending in ${key.slice(-4)}This key is invalid.*Reason: \\w`)
+    );
   }
 
   await page.goto('/');
@@ -98,114 +86,6 @@ test('check 9: with a valid key, a city’s stories carry its tag and link to th
   const opened = context.waitForEvent('page');
   await page.getByTestId('source-link').click();
   await expect(await opened).toHaveURL(LIBRARY.url);
-});
-
-test('the key goes to the model service alone, and into no log, error or ordinary storage', async ({
-  page,
-  context,
-  backend,
-}) => {
-  const key = 'private-7f3a91c2d8';
-  const requests: { url: string; whole: string }[] = [];
-  const elsewhere: string[] = [];
-  context.on('console', (message) => elsewhere.push(message.text()));
-  context.on('request', (request) => {
-    const parts = { url: request.url(), body: request.postData(), headers: request.headers() };
-    requests.push({ url: request.url(), whole: JSON.stringify(parts) });
-  });
-
-  backend.modelService.behaveAs(key, TEST_KEYS.valid);
-  await page.goto('/key-setup');
-  await saveKey(page, key);
-  await page.getByRole('button', { name: 'Follow a topic' }).click();
-  await addTopic(page, 'beekeeping');
-  await expect(feedRow(page, 'beekeeping')).toContainText('1 story');
-
-  // Some services quote the key in their refusal.
-  await context.route(`${backend.modelUrl}/**`, (route) =>
-    route.fulfill({ status: 401, json: { error: { message: `Revoked key: ${key}` } } })
-  );
-  await page.goto('/cities');
-  await addCity(page, 'Leeds');
-  await page.getByTestId('back').click();
-  await page.getByRole('button', { name: 'Fix key' }).click();
-  await expect(page.getByTestId('key-status')).toContainText('Revoked key');
-
-  const storage = await page.evaluate(() =>
-    JSON.stringify([localStorage, sessionStorage, document.cookie])
-  );
-  expect(storage).toContain('Revoked key');
-  expect([...elsewhere, storage, await page.content()].join()).not.toContain(key);
-  const carriers = requests.filter(({ whole }) => whole.includes(key));
-  expect(new Set(carriers.map(({ url }) => url))).toEqual(
-    new Set([`${backend.modelUrl}/chat/completions`])
-  );
-
-  const withKeychain = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
-  expect(await withKeychain()).toContain(key);
-  await page.getByRole('button', { name: 'Remove key' }).click();
-  await page.getByRole('button', { name: 'Remove', exact: true }).click();
-  await expect(page.getByTestId('key-status')).toContainText('No key yet');
-  await expect.poll(withKeychain).not.toContain(key);
-});
-
-test('another service gets only a key that the reader pastes for it', async ({ page, context }) => {
-  const received: (string | undefined)[] = [];
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  await context.route('https://other.example/**', (route) => {
-    received.push(route.request().headers().authorization);
-    return route.fulfill({
-      json: { choices: [{ finish_reason: 'stop', message: { content: 'OK' } }] },
-    });
-  });
-  await page.goto('/key-setup');
-  await saveKey(page);
-  await tap(page, 'Change key or service', 'Use another service');
-  await page.getByLabel('Service address').fill('https://other.example/v1/');
-  await page.getByLabel('Model').fill('large');
-  await tap(page, 'Validate');
-  await expect(page.getByRole('alert')).toContainText('Paste a key for this address');
-
-  await page.evaluate(() => navigator.clipboard.writeText(' second-key\n'));
-  await tap(page, 'Paste');
-  await expect(page.getByLabel('Your key', { exact: true })).toHaveValue('second-key');
-  await tap(page, 'Validate');
-  await expect(page.getByText('sent only to other.example')).toBeVisible();
-  expect(received).toEqual(['Bearer second-key']);
-});
-
-test('Validate tells a timeout, a fault and a spent quota from a bad key', async ({
-  page,
-  backend,
-}) => {
-  const status = page.getByTestId('key-status');
-  await page.clock.install();
-  await page.goto('/key-setup');
-
-  await submitKey(page, TEST_KEYS.timeout);
-  await expect(status).toContainText('Checking your key');
-  await expect.poll(() => backend.modelService.calls.at(-1)?.key).toBe(TEST_KEYS.timeout);
-  await page.clock.fastForward('00:15');
-  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
-  await expect(status).toContainText('No key yet');
-
-  await submitKey(page, TEST_KEYS.errorInside200);
-  await expect(page.getByText('The service could not be reached.')).toBeVisible();
-  await expect(status).toContainText('No key yet');
-
-  await submitKey(page, TEST_KEYS.minuteQuota);
-  await expect(status).toContainText('Quota exceeded');
-  await expect(page.getByText('Global and national news are not affected')).toBeVisible();
-  await page.clock.fastForward('02:00');
-  await expect(status).toContainText('Your key is valid');
-
-  await page.getByRole('button', { name: 'Change key or service' }).click();
-  await submitKey(page, TEST_KEYS.dayQuota);
-  await expect(status).toContainText('Quota exceeded');
-  await page.clock.fastForward('30:00');
-  await expect(status).toContainText('Quota exceeded');
-  await page.clock.fastForward('24:00:00');
-  await expect(status).toContainText('Your key is valid');
 });
 
 test('cut or invalid JSON fails a feed and shows no story, and fenced JSON is read', async ({
@@ -270,4 +150,98 @@ test('Topics refuses a bad, repeated or 21st topic, and needs no key to mute a c
   await page.getByTestId('back').click();
   await expect(page.getByTestId('update-status')).toBeVisible();
   await expect(page.getByTestId('story-card')).toHaveCount(0);
+});
+
+test('a city’s page has its stories and other headlines, and says when mutes hide them', async ({
+  page,
+  context,
+  backend,
+}) => {
+  const tram = { ...LIBRARY, title: 'Tram works begin in Leeds', text: '' };
+  const url = 'https://aire.example/tram';
+  await insertArticles(backend.db, [{ ...tram, url }]);
+  await context.route(url, (route) => route.fulfill({ body: 'The article' }));
+  await page.goto('/key-setup');
+  await saveKey(page);
+  await tap(page, 'Add a city');
+  await addCity(page, 'Leeds, UK');
+  await expect(feedRow(page, 'Leeds')).toContainText('1 story');
+
+  await tap(page, 'Remove Leeds', 'Undo');
+  await expect(feedRow(page, 'Leeds')).toContainText('1 story');
+  await page.getByTestId('open-feed').click();
+  await expect(page.getByTestId('feed-summary')).toContainText('1 story · Updated');
+  await expect(page.getByTestId('feed').getByTestId('row-headline')).toHaveText([LIBRARY.title]);
+  await expect(page.getByText('the publishers’ own words')).toBeVisible();
+  await expect(page.getByTestId('other-headline')).toHaveText([new RegExp(tram.title)]);
+  const opened = context.waitForEvent('page');
+  await page.getByTestId('other-headline').click();
+  await expect(await opened).toHaveURL(url);
+
+  const address = page.url();
+  await page.goto('/mutes');
+  await page.getByRole('textbox').fill('Leeds');
+  await page.getByRole('textbox').press('Enter');
+  await expect(page.getByRole('textbox')).toHaveValue('');
+  await page.goto(address);
+  await expect(page.getByText('your mutes hide all of it')).toBeVisible();
+  await expect(page.getByTestId('feed-summary')).toContainText('Hidden by your mutes');
+});
+
+test('a page says when its city has no publisher, and a list is several topics', async ({
+  page,
+}) => {
+  await page.goto('/cities');
+  await addCity(page, 'Ft.Worth');
+  await page.getByTestId('open-feed').click();
+  await expect(page.getByText('No publisher in Fort Worth is covered')).toBeVisible();
+  await expect(page.getByText('Nothing this week')).toBeVisible();
+
+  await page.goto('/topics');
+  await page.getByRole('textbox', { name: 'Follow a topic' }).fill('chess, beekeeping');
+  await page.keyboard.press('Enter');
+  await expect(page.getByTestId('feed-row')).toHaveText([/^beekeeping/, /^chess/]);
+  await page.getByTestId('open-feed').first().click();
+  await expect(page.getByTestId('other-headline')).toHaveText([new RegExp(HIVES.title)]);
+});
+
+test('city search never shows an earlier query’s places, and says when it is offline', async ({
+  page,
+  setOffline,
+}) => {
+  const [search, results] = [page.getByLabel('Search for a city'), page.getByTestId('city-result')];
+  await page.goto('/cities');
+  await search.fill('Leeds');
+  await expect(results.first()).toContainText('Leeds');
+  const slow = Promise.withResolvers<undefined>();
+  await page.route('**/cities?q=York', (route) => slow.promise.then(() => route.continue()));
+  const asked = page.waitForRequest('**/cities?q=York');
+  await search.fill('York');
+  await asked;
+  await expect(results).toHaveCount(0);
+  slow.resolve(undefined);
+  await expect(results.first()).toContainText('York');
+
+  await setOffline(true);
+  await search.fill('Bath');
+  await expect(page.getByText('Searching for a city needs a connection.')).toBeVisible();
+});
+
+test('a city’s only story is under Local when it is nearly a week old', async ({
+  page,
+  backend,
+}) => {
+  const daysAgo = (days: number) => new Date(Date.now() - days * DAY_MS);
+  await backend.db.execute('delete from articles');
+  await insertArticles(backend.db, [{ ...LIBRARY, publishedAt: daysAgo(6.99) }]);
+  for (let day = 1; day <= 8; day++)
+    await backend.publish({ id: `day-${day}`, publishedAt: daysAgo(day).toISOString() });
+  await page.goto('/key-setup');
+  await saveKey(page);
+  await tap(page, 'Add a city');
+  await addCity(page, 'Leeds, UK');
+  await expect(feedRow(page, 'Leeds')).toContainText('1 story');
+  await page.goto('/');
+  await page.getByTestId('chip-local').click();
+  await expect(page.getByText(LIBRARY.title)).toBeVisible();
 });

@@ -23,7 +23,12 @@ const headlineSchema = z.object({
   publishedAt: timestampSchema,
 });
 
-export const headlinesSchema = z.object({ headlines: z.array(headlineSchema) });
+export const headlinesSchema = z.object({
+  headlines: z.array(headlineSchema),
+  /** How many more there would have been but for the reader's mutes. */
+  mutedCount: z.int().default(0),
+});
 
 export type Place = z.infer<typeof placeSchema>;
+export type Headlines = z.infer<typeof headlinesSchema>;
 export type Headline = z.infer<typeof headlineSchema>;

@@ -1,29 +1,42 @@
-import { spacedWords } from './phrases.ts';
+import { remembering } from '../editorial/text/remembering.ts';
+import { hasWord, readTypedWords, readWording } from './phrases.ts';
 
 import type { Story } from '../contract/story.ts';
+import type { Word, Wording } from './phrases.ts';
 
-const FILLER = new Set(['a', 'an', 'and', 'for', 'in', 'of', 'on', 'the', '&', ',', "'", 's']);
+const FILLER = new Set(['a', 'an', 'and', 'for', 'in', 'of', 'on', 'the']);
 
-/** Two words are one noun when these lists overlap, as for "bus" and "buses". */
-const withPlurals = (word: string): string[] => [
-  word,
-  word.replace(/([^aeiou])y$/, '$1ie').replace(/(ch|sh|..s|x)$/, '$1e') + 's',
-];
+type StoryText = Pick<Story, 'headline' | 'facts' | 'category'>;
 
-function topicWords(text: string): string[] {
-  const words = spacedWords(text.replaceAll('.', '')).trim().split(' ');
-  return words.filter((word) => word !== '' && !FILLER.has(word));
+/** The words that a text on the topic must have. */
+export const topicWords = remembering(1000, (label): Word[] => {
+  const words = readTypedWords(label);
+  // "A" is a word of its own in "vitamin A".
+  return words.filter(
+    ({ text, isAbbreviation }, index) =>
+      !FILLER.has(text) || (index > 0 && isAbbreviation && text.length === 1)
+  );
+});
+
+/** Whether a text has each of the label's words, in any order, plural or not. */
+export function namesTopic(wording: Wording, label: string): boolean {
+  const wanted = topicWords(label);
+  return wanted.length > 0 && wanted.every((word) => hasWord(wording, word));
 }
 
-/** A story is on a topic when it holds each of the label's words, in any order, plural or not. */
-export function matchesTopic(
-  story: Pick<Story, 'headline' | 'facts' | 'category'>,
-  label: string
-): boolean {
-  const wanted = topicWords(label);
-  const text = [story.category, story.headline, ...story.facts].join(' ');
-  const present = new Set(topicWords(text).flatMap(withPlurals));
-  return (
-    wanted.length > 0 && wanted.every((word) => withPlurals(word).some((form) => present.has(form)))
-  );
+const wordings = new WeakMap<StoryText, Wording>();
+
+export function matchesTopic(story: StoryText, label: string): boolean {
+  const wording =
+    wordings.get(story) ?? readWording([story.category, story.headline, ...story.facts]);
+  wordings.set(story, wording);
+  return namesTopic(wording, label);
+}
+
+/** The topics in what a reader typed, which may be a list. A comma in a figure divides nothing. */
+export function splitTopics(typed: string): string[] {
+  return typed
+    .split(/(?<!\d),|,(?!\d)|[;，、]/)
+    .map((label) => label.trim())
+    .filter(Boolean);
 }

@@ -1,5 +1,5 @@
 import { citiesSchema } from '@evenbrief/core/contract/places';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 
 import { request } from '@/services/api';
 
@@ -11,7 +11,6 @@ const TYPING_PAUSE_MS = 200;
 export function useCitySearch(q: string): UseQueryResult<Place[]> {
   return useQuery({
     queryKey: ['cities', q],
-    placeholderData: keepPreviousData,
     async queryFn({ signal }) {
       // The next keystroke aborts the signal, so only a pause in the typing reaches the server.
       await new Promise((resolve) => setTimeout(resolve, TYPING_PAUSE_MS));

@@ -12,13 +12,13 @@ import { useKeyState } from '@/stores/keyState';
 import { hideToast, showToast } from '@/stores/toast';
 
 import type { SavedKey } from '@/services/personal/key/savedKey';
-import type { ModelError } from '@evenbrief/core/model/modelClient';
+import type { FailedCheck } from '@/services/personal/key/validateKey';
 import type { UseFormReturn } from 'react-hook-form';
 
 export interface KeyForm {
   form: UseFormReturn<SavedKey>;
-  /** Why the last check gave no verdict. */
-  problem: string | undefined;
+  /** The last check, if it left the saved key as it was. */
+  failedCheck: FailedCheck | undefined;
   validate(): Promise<void>;
   /** Forgets what was typed, which leaves the saved key and its service. */
   clear(): void;
@@ -26,18 +26,19 @@ export interface KeyForm {
 
 function savedValues(): SavedKey {
   const { service } = useKeyState.getState();
-  return { key: '', ...(service?.isCustom ? service : { isCustom: false, url: '', model: '' }) };
+  if (service?.isCustom) return { key: '', isCustom: true, url: service.url, model: service.model };
+  return { key: '', isCustom: false, url: '', model: service?.isModelChosen ? service.model : '' };
 }
 
 /** `onChecked` hears whether the reader still has something to correct. */
 export function useKeyForm(onChecked: (needsCorrection: boolean) => void): KeyForm {
   const [resolver] = useState(() => zodResolver(keyFormSchema(getServices().config.keyService)));
   const form = useForm({ resolver, defaultValues: savedValues() });
-  const [problem, setProblem] = useState<string>();
+  const [failedCheck, setFailedCheck] = useState<FailedCheck>();
 
   function clear(): void {
     form.reset(savedValues());
-    setProblem(undefined);
+    setFailedCheck(undefined);
   }
 
   function refuse(message: string): void {
@@ -45,8 +46,9 @@ export function useKeyForm(onChecked: (needsCorrection: boolean) => void): KeyFo
     onChecked(true);
   }
 
-  function offerRetry({ kind, message }: ModelError): void {
-    setProblem(message);
+  function report(check: FailedCheck): void {
+    const { kind } = check.error;
+    setFailedCheck(check);
     if (kind !== 'timeout' && kind !== 'unavailable') return;
     showToast({
       message: t(`personal.toasts.${kind}`),
@@ -55,15 +57,16 @@ export function useKeyForm(onChecked: (needsCorrection: boolean) => void): KeyFo
   }
 
   async function submit(values: SavedKey): Promise<void> {
-    setProblem(undefined);
+    setFailedCheck(undefined);
     hideToast();
     const result = await validateKey(values);
-    const { service } = useKeyState.getState();
+    const { service, obstacle } = useKeyState.getState();
     switch (result.outcome) {
       case 'cancelled':
         return;
       case 'undecided':
-        return offerRetry(result.error);
+      case 'not-taken':
+        return report(result);
       case 'invalid':
         return refuse(t('personal.key.errors.refused'));
       case 'not-saved':
@@ -77,8 +80,8 @@ export function useKeyForm(onChecked: (needsCorrection: boolean) => void): KeyFo
       default:
         clear();
         onChecked(false);
-        if (result.outcome === 'quota') showToast({ message: t('personal.toasts.quota') });
-        else void refreshFeeds('retry');
+        if (result.outcome === 'valid') void refreshFeeds('retry');
+        else if (!obstacle) showToast({ message: t('personal.toasts.quota') });
     }
   }
 
@@ -86,5 +89,5 @@ export function useKeyForm(onChecked: (needsCorrection: boolean) => void): KeyFo
     return form.handleSubmit(submit)();
   }
 
-  return { form, problem, validate, clear };
+  return { form, failedCheck, validate, clear };
 }

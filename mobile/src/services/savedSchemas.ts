@@ -34,12 +34,19 @@ export const feedRecordSchema = z.object({
   refreshedAt: z.number().nullable(),
   /** The `articleMark` of each headline that has been dealt with, oldest first. */
   seen: z.array(z.string()),
+  /** Those among `seen` that the AI service's moderation refused. */
+  withheld: z.array(z.string()).optional(),
+  /** Headlines that were not drafted because a story of the server's told of them. */
+  leftToServer: z.array(z.string()),
+  /** At the latest refresh, there were headlines and the reader's mutes hid them all. */
+  allMuted: z.boolean().optional(),
+  /** The reader's scope and country at the latest refresh, which decide the server's stories. */
+  coverage: z.string().optional(),
   /** Why the latest refresh did not finish. */
   setback: setbackSchema.nullable(),
 });
 
-/** Each quote with its source's position, which takes far less room than its address. */
-export const quotesSchema = z.array(z.tuple([z.int(), z.string()]));
+const quotesSchema = z.array(z.tuple([z.int(), z.string(), z.int().optional()]));
 
 export const builtStorySchema = storySchema
   .pick({ id: true, headline: true, facts: true, category: true, sources: true })
@@ -49,6 +56,11 @@ export const builtStorySchema = storySchema
     feedId: z.string(),
     kind: z.enum(['local', 'topic']),
     builtAt: z.number(),
+    alsoFor: z.array(z.string()).optional(),
+    twinId: z.string().optional(),
+    publishedAt: timestampSchema.optional(),
+    updatedAt: timestampSchema.optional(),
+    corrections: storySchema.shape.corrections.optional(),
   });
 
 export const bookmarkSchema = z.object({

@@ -34,6 +34,9 @@ const newEntry = (): { id: string; addedAt: string } => ({
 export const isSamePlace = (a: Place, b: Place): boolean =>
   a.name === b.name && a.region === b.region && a.country === b.country;
 
+export const isSameTopic = (a: { label: string }, b: { label: string }): boolean =>
+  foldText(a.label) === foldText(b.label);
+
 export function addCity(place: Place): FollowResult {
   const { cities } = useFollows.getState();
   if (cities.some((city) => isSamePlace(city, place))) return 'duplicate';
@@ -42,10 +45,18 @@ export function addCity(place: Place): FollowResult {
   return 'added';
 }
 
-export function addTopic(label: string): FollowResult {
-  const { topics } = useFollows.getState();
-  if (topics.some((topic) => foldText(topic.label) === foldText(label))) return 'duplicate';
-  if (topics.length >= LIMITS.topics) return 'limit';
-  useFollows.setState({ topics: [...topics, { label, ...newEntry() }] });
+/** Follows those of the labels that are new, or none if there is no room for them all. */
+export function addTopics(labels: string[]): FollowResult {
+  const before = useFollows.getState().topics;
+  const topics = [...before];
+  for (const label of labels) {
+    if (!topics.some((topic) => isSameTopic(topic, { label })))
+      topics.push({ label, ...newEntry() });
+  }
+  if (topics.length === before.length) return 'duplicate';
+  if (topics.length > LIMITS.topics) return 'limit';
+  useFollows.setState({ topics });
   return 'added';
 }
+
+export const addTopic = (label: string): FollowResult => addTopics([label]);

@@ -1,4 +1,5 @@
 import { timestampSchema } from '@evenbrief/core/contract/fields';
+import { OBSTACLES } from '@evenbrief/core/model/modelClient';
 import { z } from 'zod';
 import { create } from 'zustand';
 
@@ -8,11 +9,20 @@ const keyStateSchema = z.object({
   status: z.enum(['none', 'valid', 'invalid', 'quota']),
   /** The service's own words for `invalid` or `quota`. */
   reason: z.string(),
+  /** What the reader must see to before the key can be used. */
+  obstacle: z.enum(OBSTACLES).nullable(),
   checkedAt: timestampSchema.nullable(),
-  /** When `quota` clears. */
+  /** When a key with the status `quota` is tried again. */
   waitUntil: z.number(),
   /** For display. Calls go to the address that is stored with the key. */
-  service: z.object({ url: z.string(), model: z.string(), isCustom: z.boolean() }).nullable(),
+  service: z
+    .object({
+      url: z.string(),
+      model: z.string(),
+      isCustom: z.boolean(),
+      isModelChosen: z.boolean().optional(),
+    })
+    .nullable(),
   /** When the latest calls were made, oldest first. */
   recentCalls: z.array(z.number()),
   /** The service has refused calls that came close together. */
@@ -25,6 +35,7 @@ type KeyStatus = KeyState['status'] | 'checking';
 export const NO_KEY: KeyState = {
   status: 'none',
   reason: '',
+  obstacle: null,
   checkedAt: null,
   waitUntil: 0,
   service: null,

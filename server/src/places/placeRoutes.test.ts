@@ -64,7 +64,11 @@ describe('GET /cities', () => {
     'Tokyo/Tokyo/JP': ['東京', 'toky'],
     'New York City/New York/US': ['new yo', 'NYC', 'newyork'],
     'Chicago/Illinois/US': ['Chicgo', 'Chciago', 'Chicagoo', 'Xhicago'],
-    'St. Louis/Missouri/US': ['saint louis', 'st louis'],
+    'St. Louis/Missouri/US': ['saint louis', 'st louis', 'St.Louis', 'ST.LOUIS,MO'],
+    'Fort Worth/Texas/US': ['Ft.Worth', 'ft. worth'],
+    'Saint Paul/Minnesota/US': ['St.Paul', 'st. paul'],
+    'Shanghai/Shanghai/CN': ['s', 'sh'],
+    'San Antonio/Texas/US': ['s, texas'],
     'Paris/Île-de-France/FR': ['paris', 'Paris, France', 'paris,fr', 'Paris,'],
     'Paris/Texas/US': ['Paris, Texas', 'paris tx', 'Paris, Tex', 'Paris, Texas, USA'],
     'London/Ontario/CA': ['London, Canada', 'london, on'],
@@ -130,6 +134,40 @@ describe('GET /headlines', () => {
     assert.deepEqual(await titles('Stoke on Trent', '', 'GB'), ['Kiln relit in Stoke-on-Trent']);
   });
 
+  test('a topic means its own words, however much news shares their stem', async () => {
+    await store(
+      ...Array.from({ length: 160 }, (_, bill) => ({ title: `Bill ${bill} heads to House` })),
+      { title: 'City approves housing plan', publishedAt: daysAgo(3) },
+      { title: 'Rhinos and other animals counted' },
+      { title: 'Animation studio opens' },
+      { title: 'Trains delayed by snow' },
+      { title: 'Nurses get more training' }
+    );
+    assert.deepEqual(await titles('housing'), ['City approves housing plan']);
+    assert.deepEqual(await titles('animation'), ['Animation studio opens']);
+    assert.deepEqual(await titles('training'), ['Nurses get more training']);
+  });
+
+  test('an abbreviation is found, and the pronoun of the same letters is not', async () => {
+    await store(
+      { title: 'WHO approves a vaccine' },
+      { title: 'Hospital IT fails' },
+      { title: 'Man who found a vaccine vial says it was empty', text: 'A WHOLE UNIT was lost.' }
+    );
+    for (const topic of ['WHO', 'who', 'WHO vaccines'])
+      assert.deepEqual(await titles(topic), ['WHO approves a vaccine'], topic);
+    assert.deepEqual(await titles('IT'), ['Hospital IT fails']);
+  });
+
+  test('news of the place comes before newer news that only names it', async () => {
+    await store(
+      { title: 'Paris Wildcats player grades', ...LAMAR },
+      { title: 'Late goal lifts Paris', url: 'https://paper.example/sports/1', ...LAMAR },
+      { title: 'Paris council raises its tax', publishedAt: daysAgo(2), ...LAMAR }
+    );
+    assert.equal((await titles('Paris', 'Texas', 'US'))[0], 'Paris council raises its tax');
+  });
+
   test('keeps the symbols of a topic', async () => {
     await store({ title: 'Committee adopts new C++ standard' }, { title: 'Vitamin C trial ends' });
     assert.deepEqual(await titles('c++'), ['Committee adopts new C++ standard']);
@@ -164,7 +202,8 @@ describe('GET /headlines', () => {
     );
     const reader = createTestDevice(api);
     await reader.saveProfile({ mutes: [{ kind: 'publisher', value: 'Bay Times' }] });
-    const found: Headline[] = (await reader.request('/headlines?q=chess')).json().headlines;
+    const { headlines: found, mutedCount } = (await reader.request('/headlines?q=chess')).json();
+    assert.equal(mutedCount, 1);
     assert.deepEqual(
       found.map(({ publisher }) => publisher),
       ['Meridian Wire']

@@ -95,14 +95,14 @@ export async function registerPlaceRoutes(api: Api, context: Context): Promise<v
       },
     },
     async ({ query: { q, region, country }, reader }) => {
-      if (!q) return { headlines: [] };
+      if (!q) return { headlines: [], mutedCount: 0 };
       const ofCity =
         region || country
           ? await (await loadPlaces()).cityNews({ name: q, region, country })
           : undefined;
       const candidates = ofCity ?? (await newsOn(q));
       const { filter } = await mutesOf(reader);
-      return { headlines: chooseHeadlines(candidates, filter, context.now()) };
+      return chooseHeadlines(candidates, filter, context.now());
     }
   );
 }

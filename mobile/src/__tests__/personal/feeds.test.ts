@@ -7,14 +7,16 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { useRefreshAfterAdding } from '@/hooks/useRefreshAfterAdding';
 import { resetPersonal, startPersonalFeeds } from '@/services/personal';
-import { followedFeeds, keepStories, recordOf, unfollow } from '@/services/personal/feeds/ledger';
+import { followedFeeds, keepStories, recordOf } from '@/services/personal/feeds/ledger';
+import { unfollow } from '@/services/personal/feeds/unfollow';
 import { refreshFeeds } from '@/services/personal/feeds/refresh';
+import { validateKey } from '@/services/personal/key/validateKey';
 import { queryClient } from '@/services/queryClient';
 import { prefetchTimeline } from '@/services/timeline';
 import { useBuiltStories, useFeedRecords } from '@/stores/feeds';
 import { addTopic } from '@/stores/follows';
 import { useKeyState } from '@/stores/keyState';
-import { addMute, removeMute } from '@/stores/preferences';
+import { addMute, removeMute, updatePreferences } from '@/stores/preferences';
 import { resetSavedStores } from '@/stores/savedStore';
 import { useToast } from '@/stores/toast';
 
@@ -28,6 +30,7 @@ import {
   model,
   refresh,
   serveHeadlines,
+  SERVICE,
   tagsShown,
   timeline,
 } from './newsroom';
@@ -45,7 +48,9 @@ const remove = (label: string) =>
 const setbacks = () => followedFeeds().map((feed) => recordOf(feed).setback?.kind);
 const titlesSent = () =>
   model.calls.map(({ assignments }) =>
-    assignments.flatMap(({ reports }) => reports.map(({ title }) => title))
+    assignments.flatMap(({ reports }) =>
+      reports.map(({ sentences }) => Object.values(sentences)[0])
+    )
   );
 const stored = async () =>
   JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
@@ -125,14 +130,15 @@ describe('thrift', () => {
     followCity('Leeds');
     serveHeadlines((q) => Array.from({ length: 20 }, (_, index) => headline(q, index)));
     await refresh();
+    expect([timeline().length, model.calls.length]).toEqual([20, 2]);
     await pass(31 * MINUTE_MS);
     await refresh();
-    expect(model.calls).toHaveLength(1);
+    expect(model.calls).toHaveLength(2);
 
     serveHeadlines((q) => [headline(q, 19), headline(q, 20)]);
     await pass(31 * MINUTE_MS);
     await refresh();
-    expect(titlesSent()[1]).toEqual([headline('Leeds', 20).title]);
+    expect(titlesSent()[2]).toEqual([headline('Leeds', 20).title]);
   });
 
   test('plain reports go to the model before teasers', async () => {
@@ -157,12 +163,12 @@ describe('thrift', () => {
     expect(await fetchesAfter(1, 'opening')).toBe(3);
   });
 
-  test('refreshes that overlap, and a headline in two feeds, are paid for once', async () => {
+  test('refreshes that overlap, and a headline in two feeds, cost one call and give one story', async () => {
     serveHeadlines(() => [headline('Leeds')]);
     followCity('Leeds');
     addTopic('Construction');
     await Promise.all([refresh(), refresh(), refresh('opening')]);
-    expect(titlesSent()).toEqual([[headline('Leeds').title]]);
+    expect(model.calls).toHaveLength(1);
     expect(tagsShown()).toEqual(['Leeds+Construction']);
   });
 });
@@ -258,8 +264,63 @@ describe('stories', () => {
     expect(await stored()).not.toContain('clinic');
   });
 
+  test('come back with their city after Undo, at no cost', async () => {
+    serveHeadlines((q) => [headline(q), headline(q, 1)]);
+    followCity('Leeds');
+    await pass(1);
+    followCity('York');
+    await refresh();
+    const [feeds, stories] = [followedFeeds(), timeline()];
+    const undo = remove('Leeds');
+    expect(tagsShown()).toEqual(['York', 'York']);
+    undo();
+    await refresh();
+    expect(followedFeeds()).toEqual(feeds);
+    expect(timeline()).toHaveLength(4);
+    expect(timeline()).toEqual(expect.arrayContaining(stories));
+    expect(model.calls).toHaveLength(1);
+  });
+
+  test('a topic whose only story was national news gets its own when the reader goes Global', async () => {
+    const source = headline('Chess');
+    updatePreferences({ scope: 'both', country: 'US' });
+    await publish(
+      sampleStory({ headline: source.title, scope: 'national', country: 'US', sources: [source] })
+    );
+    addTopic('Chess');
+    const close = startPersonalFeeds();
+    await pass(MINUTE_MS);
+    expect([model.calls.length, ...tagsShown()]).toEqual([0, 'Chess']);
+
+    await publish();
+    updatePreferences({ scope: 'global' });
+    await pass(MINUTE_MS);
+    close();
+    expect(timeline()).toMatchObject([{ scope: 'topic', tags: [{ label: 'Chess' }] }]);
+  });
+
+  test('one that gave way to the server’s is shown again when that one leaves the phone', async () => {
+    const { title, excerpt } = headline('Leeds');
+    await publish(sampleStory({ headline: title, facts: excerpt.split(/(?<=\.) /) }));
+    followCity('Leeds');
+    await refresh();
+    expect(timeline()).toMatchObject([{ scope: 'global' }]);
+    await publish();
+    expect(timeline()).toMatchObject([{ scope: 'local' }]);
+  });
+
+  test('a topic does not get the server’s story merely because a source mentions it', async () => {
+    const story = sampleStory();
+    await publish(story);
+    serveHeadlines(() => [headline('Chess', 0, { url: story.sources[0]?.url })]);
+    model.answer = () => '{"stories":[]}';
+    addTopic('Chess');
+    await refresh();
+    expect(tagsShown()).toEqual(['']);
+  });
+
   test.each([
-    ['removing the city', async () => remove('Leeds')],
+    ['removing the city', async () => void remove('Leeds')],
     ['a reset', () => Promise.all([resetSavedStores(), resetPersonal()])],
   ])('an answer that arrives after %s leaves nothing behind', async (_, interrupt) => {
     const release = model.hold();
@@ -318,6 +379,29 @@ describe('failures', () => {
     expect(tagsShown()).toEqual(['Leeds']);
   });
 
+  test('a key without credit is not tried again and again, and the reader is sent to mend it', async () => {
+    model.failWith('quota', 'Add credit', 9000, { obstacle: 'no-credit' });
+    const close = startPersonalFeeds();
+    await pass(3 * HOUR_MS);
+    close();
+    expect(model.calls).toHaveLength(1);
+    expect(useToast.getState().toast).toMatchObject({
+      message: expect.stringMatching(/waiting will not/),
+      action: { label: 'Fix key' },
+    });
+  });
+
+  test('a retired model does not blame the key, and another model clears it', async () => {
+    model.failWith('refused', 'Gone', undefined, { obstacle: 'unknown-model' });
+    await refresh();
+    expect(useKeyState.getState()).toMatchObject({ status: 'valid', obstacle: 'unknown-model' });
+    model.answer = faithfulAnswer;
+    await validateKey({ ...SERVICE, key: '', model: 'newer' });
+    await refresh();
+    expect(model.calls.at(-1)?.connection.model).toBe('newer');
+    expect([useKeyState.getState().obstacle, ...tagsShown()]).toEqual([null, 'Leeds']);
+  });
+
   test('a timeout leaves the status alone, and its Retry loses no headline', async () => {
     model.failWith('timeout', 'No answer');
     await refresh();
@@ -342,7 +426,7 @@ describe('failures', () => {
         : faithfulAnswer(call);
     serveBusyNews();
     await refresh();
-    expect(model.calls).toHaveLength(2);
+    expect(model.calls.filter(({ tokens }) => tokens > 5000)).toHaveLength(1);
     expect(tagsShown()).toContain('Leeds');
   });
 

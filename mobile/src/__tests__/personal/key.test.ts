@@ -1,9 +1,21 @@
+import { MINUTE_MS } from '@evenbrief/core/contract/time';
+
+import { startPersonalFeeds } from '@/services/personal';
 import { keyFormSchema } from '@/services/personal/key/keyForm';
 import { clearLeftoverKey, removeKey } from '@/services/personal/key/savedKey';
 import { validateKey } from '@/services/personal/key/validateKey';
 import { useIsCheckingKey, useKeyState } from '@/stores/keyState';
 
-import { followCity, installApp, installWithKey, KEY, model, refresh, SERVICE } from './newsroom';
+import {
+  faithfulAnswer,
+  followCity,
+  installApp,
+  installWithKey,
+  KEY,
+  model,
+  refresh,
+  SERVICE,
+} from './newsroom';
 
 const OTHER = { url: 'https://other.example/v1', model: 'large', isCustom: true };
 
@@ -71,6 +83,60 @@ test('a check that times out leaves the saved key and its status alone', async (
   expect(await validateKey({ ...OTHER, key: 'another' })).toMatchObject({ outcome: 'undecided' });
   expect(useKeyState.getState()).toMatchObject({ status: 'valid', service: SERVICE });
   expect(await secrets.read()).toContain(KEY);
+});
+
+test.each([
+  ['invalid-key', undefined],
+  ['quota', undefined],
+  ['quota', 'no-credit'],
+] as const)('a working key is kept when another fails with %s (%s)', async (kind, obstacle) => {
+  const { secrets } = await installWithKey();
+  model.failWith(kind, 'No', undefined, { obstacle });
+  expect(await validateKey({ ...SERVICE, key: 'mistyped-key-9x2f' })).toMatchObject({
+    outcome: 'not-taken',
+    ending: '9x2f',
+    isSavedKey: false,
+  });
+  expect(useKeyState.getState().status).toBe('valid');
+  expect(await secrets.read()).toContain(KEY);
+});
+
+test('a key that is only waiting for its quota, or for the reader to come home, is kept too', async () => {
+  for (const [kind, obstacle] of [['quota'], ['invalid-key', 'region']] as const) {
+    const { secrets } = await installWithKey();
+    model.failWith(kind, 'No', undefined, { obstacle });
+    await validateKey({ ...SERVICE, key: '' });
+    model.failWith('invalid-key', 'Unknown key');
+    await validateKey({ ...SERVICE, key: 'mistyped' });
+    expect(await secrets.read()).toContain(KEY);
+  }
+});
+
+test('a key over its quota becomes valid only when a later call succeeds', async () => {
+  await installApp();
+  model.failWith('quota', 'Slow down', MINUTE_MS);
+  await validateKey({ ...SERVICE, key: KEY });
+  const close = startPersonalFeeds();
+  await jest.advanceTimersByTimeAsync(1.5 * MINUTE_MS);
+  expect([useKeyState.getState().status, model.calls.length]).toEqual(['quota', 2]);
+
+  model.failWith('unavailable', 'Down');
+  await jest.advanceTimersByTimeAsync(10 * MINUTE_MS);
+  expect([useKeyState.getState().status, model.calls.length]).toEqual(['quota', 3]);
+
+  model.answer = faithfulAnswer;
+  await refresh('opening');
+  close();
+  expect([useKeyState.getState().status, model.calls.length]).toEqual(['valid', 4]);
+});
+
+test('an app update does not change a model that the reader chose', async () => {
+  const { config } = await installWithKey();
+  await validateKey({ ...SERVICE, key: '', model: 'chosen' });
+  config.keyService.model = 'newer';
+  followCity('Leeds');
+  await refresh();
+  expect(model.calls.at(-1)?.connection.model).toBe('chosen');
 });
 
 test('a check that ends after a removal or reset saves nothing', async () => {

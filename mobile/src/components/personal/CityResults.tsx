@@ -63,7 +63,7 @@ interface CityResultsProps {
 }
 
 export function CityResults({ query, onChoose }: CityResultsProps): ReactNode {
-  const { data: places, isPaused, isError, isPlaceholderData, refetch } = useCitySearch(query);
+  const { data: places, isPaused, isError, refetch } = useCitySearch(query);
 
   if (isPaused)
     return <Notice icon={WifiOff} tone="warning" message={t('personal.cities.offline')} />;
@@ -78,7 +78,7 @@ export function CityResults({ query, onChoose }: CityResultsProps): ReactNode {
       />
     );
   }
-  if (!places || (isPlaceholderData && places.length === 0)) {
+  if (!places) {
     return (
       <Skeleton>
         <Card style={styles.skeleton}>

@@ -25,10 +25,11 @@ const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, enterKeyHint: 'ne
 interface KeyGuideProps extends Pick<KeyForm, 'form' | 'validate'> {
   /** Shown beside the Validate button. */
   notice: ReactNode;
+  onListModels(): void;
 }
 
 /** The three steps to a working key, at the app's service or at one of the reader's own. */
-export function KeyGuide({ form, validate, notice }: KeyGuideProps): ReactNode {
+export function KeyGuide({ form, validate, notice, onListModels }: KeyGuideProps): ReactNode {
   const { config, system } = getServices();
   const { name, keyPage, url } = config.keyService;
   const isCustom = useWatch({ control: form.control, name: 'isCustom' });
@@ -42,6 +43,7 @@ export function KeyGuide({ form, validate, notice }: KeyGuideProps): ReactNode {
 
   function switchService(): void {
     form.setValue('isCustom', !isCustom);
+    form.setValue('model', '');
     form.clearErrors();
   }
 
@@ -99,6 +101,14 @@ export function KeyGuide({ form, validate, notice }: KeyGuideProps): ReactNode {
               label={t('personal.key.custom.model')}
               hint={t('personal.key.custom.modelHint')}
               onSubmitEditing={() => form.setFocus('key')}
+              trailing={
+                <Button
+                  compact
+                  variant="plain"
+                  label={t('personal.key.models.list')}
+                  onPress={onListModels}
+                />
+              }
             />
           </>
         )}

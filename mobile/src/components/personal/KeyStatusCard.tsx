@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -7,11 +8,10 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import KeyRound from 'lucide-react-native/icons/key-round';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useToday } from '@/hooks/useToday';
+import { useKeyAdvice } from '@/hooks/useKeyAdvice';
 import { t } from '@/i18n';
 import { useKeyState, useKeyStatus } from '@/stores/keyState';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
-import { formatMoment } from '@/utils/formatTime';
 
 import { Card } from '../Card';
 import { IconDisc } from '../IconDisc';
@@ -25,28 +25,42 @@ const LOOKS = {
   valid: { icon: CircleCheck, tone: 'success' },
   invalid: { icon: CircleX, tone: 'danger' },
   quota: { icon: Hourglass, tone: 'warning' },
+  blocked: { icon: CircleAlert, tone: 'warning' },
 } as const;
 
-export function KeyStatusCard(): ReactNode {
+/** The state of the saved key, which `ending` names. */
+export function KeyStatusCard({ ending }: { ending: string | undefined }): ReactNode {
   const styles = useStyles();
   const status = useKeyStatus();
-  const { reason, waitUntil } = useKeyState();
-  const today = useToday();
-  const title = t(`personal.key.states.${status}`);
+  const { reason, obstacle } = useKeyState();
+  const saved = useKeyAdvice();
+  const { title, advice } =
+    status === 'checking'
+      ? {
+          title: t('personal.key.states.checking'),
+          advice: t('personal.key.explanations.checking'),
+        }
+      : saved;
+  const isBlocked = !!obstacle && (status === 'valid' || status === 'quota');
   useAnnouncement(title);
 
   return (
     <Card testID="key-status" style={styles.card}>
       <View style={styles.head}>
-        <IconDisc size={40} {...LOOKS[status]} />
-        <Text heading variant="heading" style={styles.title}>
-          {title}
-        </Text>
+        <IconDisc size={40} {...LOOKS[isBlocked ? 'blocked' : status]} />
+        <View style={styles.title}>
+          {!!ending && status !== 'checking' && (
+            <Text variant="meta" tone="secondary">
+              {t('personal.key.savedEnding', { ending })}
+            </Text>
+          )}
+          <Text heading variant="heading">
+            {title}
+          </Text>
+        </View>
       </View>
       <Text variant="note" tone="secondary">
-        {status === 'quota'
-          ? t('personal.key.explanations.quota', { time: formatMoment(waitUntil, today) })
-          : t(`personal.key.explanations.${status}`)}
+        {advice}
       </Text>
       {!!reason && status !== 'checking' && (
         <View style={styles.reason}>

@@ -12,7 +12,7 @@ import { Skeleton, SkeletonCard } from '../Skeleton';
 import { failureAmong } from './FeedList';
 import { useKeyPrompt } from './KeyPrompt';
 
-import type { FeedKind } from '@/services/personal/feeds/feed';
+import type { FeedKind } from '@evenbrief/core/following/types';
 import type { ReactNode } from 'react';
 
 const KINDS = {
@@ -51,6 +51,16 @@ export function PersonalEmptyState({ kind }: { kind: FeedKind }): ReactNode {
     );
   }
   if (failure) return <EmptyState icon={CircleAlert} {...failure} />;
+  if (states.includes('muted')) {
+    return (
+      <EmptyState
+        icon={icon}
+        title={t(`personal.${screen}.quietTitle`)}
+        message={t('personal.page.allMuted')}
+        action={{ label: t('personal.page.seeMutes'), onPress: () => router.navigate('/mutes') }}
+      />
+    );
+  }
   return (
     <EmptyState
       icon={icon}

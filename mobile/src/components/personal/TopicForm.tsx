@@ -1,25 +1,36 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { topicLabelSchema } from '@evenbrief/core/contract/profile';
+import { splitTopics } from '@evenbrief/core/filtering/topics';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { t } from '@/i18n';
-import { addTopic } from '@/stores/follows';
+import { addTopics } from '@/stores/follows';
 
 import { FormField } from '../FormField';
 import { IconButton } from '../IconButton';
 
 import type { ReactNode } from 'react';
 
+const labelSchema = topicLabelSchema.regex(/[\p{L}\p{N}]/u, t('personal.topics.noWords'));
+
 const resolver = zodResolver(
-  z.object({ label: topicLabelSchema.regex(/[\p{L}\p{N}]/u, t('personal.topics.noWords')) }),
-  {
-    error: () =>
-      t('personal.topics.length', { min: LIMITS.topicMinLength, max: LIMITS.topicMaxLength }),
-  }
+  z.object({
+    label: z.string().superRefine((typed, context) => {
+      const labels = splitTopics(typed);
+      const [issue] = (labels.length > 0 ? labels : [typed]).flatMap(
+        (label) => labelSchema.safeParse(label, { error: lengthMessage }).error?.issues ?? []
+      );
+      if (issue) context.addIssue(issue.message);
+    }),
+  })
 );
+
+function lengthMessage(): string {
+  return t('personal.topics.length', { min: LIMITS.topicMinLength, max: LIMITS.topicMaxLength });
+}
 
 export function TopicForm(): ReactNode {
   const { control, handleSubmit, setError, reset } = useForm({
@@ -30,7 +41,7 @@ export function TopicForm(): ReactNode {
   async function submit(): Promise<void> {
     let wasAdded = false;
     await handleSubmit(({ label }) => {
-      const result = addTopic(label);
+      const result = addTopics(splitTopics(label).map((each) => labelSchema.parse(each)));
       if (result === 'added') wasAdded = true;
       else
         setError('label', {

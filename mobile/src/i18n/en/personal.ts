@@ -22,7 +22,51 @@ export const personal = {
       valid: 'Your cities and topics update when you open the app.',
       invalid: 'Check that you copied all of it, or create a new one.',
       quota:
-        'Your key is fine, but its allowance is used up for now. Updates resume by themselves after %{time}.',
+        'The service says that this key’s allowance is used up for now. Evenbrief tries it again after %{time}.',
+      quotaOver:
+        'The service last said that this key’s allowance was used up. Evenbrief tries it again at the next update.',
+    },
+    obstacles: {
+      'no-credit': {
+        title: 'No allowance for this model',
+        advice:
+          'Waiting will not help. Add credit or turn on the free plan at the service and check again, or choose a model that your plan includes.',
+      },
+      region: {
+        title: 'Not offered where you are',
+        advice:
+          'The service does not serve your region, so copying the key again will not help. Turn off any VPN, or use another service.',
+      },
+      'no-permission': {
+        title: 'This key is not allowed to do this',
+        advice:
+          'The service does not let this key use this model. Check the key’s permissions there, choose another model, or turn off any VPN.',
+      },
+      'unknown-model': {
+        title: 'This model is not offered',
+        advice: 'The service has retired it or does not have it. Choose another from its list.',
+      },
+    },
+    savedEnding: 'Saved key ending in %{ending}',
+    failedCheck: {
+      undecided: 'The key ending in %{ending} could not be checked',
+      invalid: 'The key ending in %{ending} is invalid',
+      quota: 'The key ending in %{ending} is over its quota',
+      blocked: 'The key ending in %{ending} cannot be used yet',
+      tryLater: 'Try it again in a while.',
+      offline: 'You are offline. Try again when you have a connection.',
+      savedKept: 'Your saved key is unchanged.',
+      savedModelKept: 'Your saved key and model are unchanged.',
+    },
+    models: {
+      choose: 'Choose a model',
+      list: 'List',
+      search: 'Search the models',
+      title: 'Offered by %{host}',
+      advice: 'A small, fast text model is enough. Your choice is tried with one test call.',
+      more: 'Showing %{shown} of %{total}. Search to find the others.',
+      noMatch: 'No model has that name.',
+      failed: 'The models could not be listed',
     },
     reason: 'Reason: %{reason}',
     unreadable: 'The key is no longer in this phone’s secure storage.',
@@ -50,6 +94,7 @@ export const personal = {
     custom: {
       useAnother: 'Use another service',
       useStandard: 'Use %{service}',
+      own: 'Your own service',
       address: 'Service address',
       addressHint: 'Such as https://api.example.com/v1',
       model: 'Model',
@@ -73,7 +118,6 @@ export const personal = {
       notSaved: 'The key could not be saved in secure storage. Try again.',
       address: 'Enter an address that starts with https://, with no “?” or “@” in it.',
       model: 'Enter the model’s name.',
-      undecided: 'The key could not be checked',
       noBrowser: 'No browser could open the key page.',
       notRemoved: 'The key is switched off, and will be erased when the app next starts.',
     },
@@ -114,7 +158,7 @@ export const personal = {
     title: 'Topics',
     field: 'Follow a topic',
     placeholder: 'Heat pumps',
-    hint: 'Use the words that a report on it would use.',
+    hint: 'Use the words that a report would use. A comma starts another topic.',
     follow: 'Follow',
     list: 'Your topics · %{used} of %{limit}',
     length: 'Use %{min} to %{max} characters.',
@@ -134,6 +178,8 @@ export const personal = {
     },
     quiet: 'No recent coverage · Checked %{time}',
     thin: 'No story to show · Checked %{time}',
+    muted: 'Hidden by your mutes · Checked %{time}',
+    blocked: 'Paused until you fix your key',
     updating: 'Updating…',
     queued: 'Updates shortly',
     offline: 'Waiting for a connection',
@@ -150,7 +196,31 @@ export const personal = {
     whenOnline: 'They will be written when you are back online.',
     nothingYet: 'Stories appear here as soon as publishers report enough facts.',
   },
+  page: {
+    hint: 'Opens its stories and headlines',
+    topic: 'A topic that you follow',
+    stories: 'Stories',
+    otherHeadlines: 'Other headlines',
+    ownWords: 'These are the publishers’ own words. Evenbrief has not checked them.',
+    opensArticle: 'Opens the publisher’s page',
+    notOpened: 'The article could not be opened.',
+    noPublisher:
+      'No publisher in %{name} is covered, so this page has only the wider news that names it.',
+    allMuted: 'There is news, but your mutes hide all of it.',
+    someMuted: {
+      one: 'Your mutes hide 1 more item.',
+      other: 'Your mutes hide %{count} more items.',
+    },
+    seeMutes: 'See your mutes',
+    withheld: 'The AI service’s moderation refused this one',
+    quietTitle: 'Nothing this week',
+    quiet: 'None of the publishers that Evenbrief reads has reported on it in the last 7 days.',
+    offline: 'The other headlines need a connection.',
+    goneTitle: 'Not followed',
+    gone: 'You no longer follow this city or topic.',
+  },
   toasts: {
+    noCredit: 'Your key has no allowance left, and waiting will not bring it back.',
     quota: 'Your key’s quota is used up for now. Global and national news are not affected.',
     keyRefused: 'Your AI key no longer works.',
     updateFailed: 'Your cities and topics could not be updated.',

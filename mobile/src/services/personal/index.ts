@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { useKeyState } from '@/stores/keyState';
+import { usePreferences } from '@/stores/preferences';
 
 import { onForeground } from '../network';
 import { refreshFeeds } from './feeds/refresh';
@@ -18,7 +19,8 @@ export function startPersonalFeeds(): () => void {
 
   function resumeAfterQuota({ status, waitUntil }: KeyState): void {
     clearTimeout(quotaTimer);
-    if (status === 'quota')
+    // Once the wait is over, a try that fails for another reason must not be repeated at once.
+    if (status === 'quota' && waitUntil + TIMER_SLACK_MS > Date.now())
       quotaTimer = setTimeout(refreshStale, waitUntil - Date.now() + TIMER_SLACK_MS);
   }
 
@@ -26,6 +28,9 @@ export function startPersonalFeeds(): () => void {
     onForeground(refreshStale),
     onlineManager.subscribe((isOnline) => isOnline && refreshStale()),
     useKeyState.subscribe(resumeAfterQuota),
+    usePreferences.subscribe(({ scope, country }, before) => {
+      if (scope !== before.scope || country !== before.country) refreshStale();
+    }),
     () => clearTimeout(quotaTimer),
   ];
   resumeAfterQuota(useKeyState.getState());

@@ -1,12 +1,11 @@
-import { independentNewsrooms } from '@evenbrief/core/filtering/newsrooms';
-import { foldText } from '@evenbrief/core/filtering/phrases';
 import { matchesTopic } from '@evenbrief/core/filtering/topics';
+import { asStory, belongsTo } from '@evenbrief/core/following/builtStory';
 
 import { articleMark } from './feeds/feed';
 
-import type { Feed } from './feeds/feed';
-import type { BuiltStory, FeedRecords, Quotes } from '@/stores/feeds';
-import type { Evidence, Story } from '@evenbrief/core/contract/story';
+import type { FeedRecords } from '@/stores/feeds';
+import type { Story } from '@evenbrief/core/contract/story';
+import type { BuiltStory, Feed } from '@evenbrief/core/following/types';
 
 type StoryTag = Pick<Feed, 'kind' | 'id' | 'label'>;
 
@@ -17,8 +16,10 @@ export interface TaggedStory extends Story {
 export interface PersonalStories {
   /** The stories that this phone wrote. */
   stories: TaggedStory[];
-  /** Adds the cities and topics that a story belongs to. The same story if there are none. */
+  /** Adds the cities and topics that a server's story belongs to. The same story if there are none. */
   tag(story: Story): TaggedStory;
+  /** The phone's stories of the same event as one of the server's. */
+  twinsOf(story: Story): TaggedStory[];
 }
 
 /** Caches by object, so that a story that has not changed costs nothing and redraws no card. */
@@ -30,99 +31,76 @@ function once<Key extends object, Value>(compute: (key: Key) => Value): (key: Ke
   };
 }
 
+const storyOf = once(asStory);
+
 const notesOn = once((story: Story) => ({
   marks: story.sources.map(articleMark),
-  topics: new Map<string, boolean>(),
+  /** Whether each feed has the story, by the feed's id and label. */
+  verdicts: new Map<string, boolean>(),
   tagged: story as TaggedStory,
 }));
 
-const textOf = once((story: Story) =>
-  foldText([story.category, story.headline, ...story.facts].join(' ')).replaceAll('.', '')
-);
-
-/** The start of the label's longest word: a story without it needs no closer look. */
-const clueTo = once(({ label }: Feed) => {
-  const [longest = ''] = (foldText(label).match(/[\p{L}\p{N}]{4,}/gu) ?? ['']).sort(
-    (a, b) => b.length - a.length
-  );
-  return longest.replace(/(i?es|s|y)$/, '');
-});
-
-function isOnTopic(story: Story, topic: Feed): boolean {
-  const { topics } = notesOn(story);
-  const matches =
-    topics.get(topic.label) ??
-    (textOf(story).includes(clueTo(topic)) && matchesTopic(story, topic.label));
-  topics.set(topic.label, matches);
-  return matches;
+function remembered(story: Story, { id, label }: Feed, judge: () => boolean): boolean {
+  const { verdicts } = notesOn(story);
+  const verdict = verdicts.get(id + label) ?? judge();
+  verdicts.set(id + label, verdict);
+  return verdict;
 }
 
-const asStory = once((built: BuiltStory): Story => {
-  const { feedId, kind, builtAt, headlineQuotes, factQuotes, ...story } = built;
-  const passages = (quotes: Quotes): Evidence[] =>
-    quotes.flatMap(([at, quote]) =>
-      story.sources[at] ? { url: story.sources[at].url, quote } : []
-    );
-  const newest = Math.max(...story.sources.map((source) => Date.parse(source.publishedAt)));
-  const publishedAt = new Date(Math.min(newest, builtAt)).toISOString();
-  return {
-    ...story,
-    headlineEvidence: passages(headlineQuotes),
-    evidence: factQuotes.map(passages),
-    scope: kind,
-    country: null,
-    cityId: kind === 'local' ? feedId : null,
-    topicId: kind === 'topic' ? feedId : null,
-    publishedAt,
-    updatedAt: publishedAt,
-    developing: false,
-    significance: 0,
-    independentSources: independentNewsrooms(story.sources).length,
-    thread: null,
-    follows: null,
-    corrections: [],
-  };
-});
+function withTags(story: Story, feeds: Feed[]): TaggedStory {
+  if (feeds.length === 0) return story;
+  const tags = feeds.map(({ kind, id, label }) => ({ kind, id, label }));
+  const notes = notesOn(story);
+  if (JSON.stringify(tags) !== JSON.stringify(notes.tagged.tags)) notes.tagged = { ...story, tags };
+  return notes.tagged;
+}
 
 export function gatherPersonalStories(
   feeds: Feed[],
   records: FeedRecords,
   built: BuiltStory[]
 ): PersonalStories {
-  const seenBy = new Map(feeds.map((feed) => [feed.id, new Set(records[feed.id]?.seen)]));
+  const leftToServer = new Map(feeds.map(({ id }) => [id, new Set(records[id]?.leftToServer)]));
+  /** The phone's stories, by the address of each source and by the id of the server's twin. */
+  const twins = new Map<string, TaggedStory[]>();
+  const stories = built
+    .filter(({ feedId }) => leftToServer.has(feedId))
+    .map((saved) => {
+      const story = storyOf(saved);
+      const tagged = withTags(
+        story,
+        feeds.filter((feed) => remembered(story, feed, () => belongsTo(saved, feed)))
+      );
+      for (const link of [saved.twinId, ...saved.sources.map(({ url }) => url)]) {
+        if (link) twins.set(link, [...(twins.get(link) ?? []), tagged]);
+      }
+      return tagged;
+    });
+
+  const twinsOf = ({ id, sources }: Story): TaggedStory[] =>
+    [id, ...sources.map(({ url }) => url)].flatMap((link) => twins.get(link) ?? []);
 
   function tag(story: Story): TaggedStory {
     if (feeds.length === 0) return story;
-    const notes = notesOn(story);
-    const tags = feeds
-      .filter(
-        (feed) =>
-          feed.id === (story.cityId ?? story.topicId) ||
-          notes.marks.some((mark) => seenBy.get(feed.id)?.has(mark)) ||
-          (feed.kind === 'topic' && isOnTopic(story, feed))
-      )
-      .map(({ kind, id, label }) => ({ kind, id, label }));
-    if (tags.length === 0) return story;
-    if (JSON.stringify(tags) !== JSON.stringify(notes.tagged.tags))
-      notes.tagged = { ...story, tags };
-    return notes.tagged;
+    const inherited = twinsOf(story).flatMap(({ tags = [] }) => tags.map(({ id }) => id));
+    const hasStory = (feed: Feed): boolean =>
+      inherited.includes(feed.id) ||
+      (feed.kind === 'topic'
+        ? remembered(story, feed, () => matchesTopic(story, feed.label))
+        : notesOn(story).marks.some((mark) => leftToServer.get(feed.id)?.has(mark)));
+    return withTags(story, feeds.filter(hasStory));
   }
 
-  return {
-    tag,
-    stories: built.filter(({ feedId }) => seenBy.has(feedId)).map((story) => tag(asStory(story))),
-  };
+  return { stories, tag, twinsOf };
 }
 
-/** The whole timeline, newest first. Where both tell of one article, the server's story stands. */
+/** The whole timeline, newest first. Where both tell of one event, the server's story stands. */
 export function mergePersonalStories(
   published: readonly Story[],
   personal: PersonalStories
 ): TaggedStory[] {
-  const covered = new Set(published.flatMap((story) => story.sources.map(({ url }) => url)));
-  const own = personal.stories.filter(
-    (story) => !story.sources.some(({ url }) => covered.has(url))
-  );
+  const hidden = new Set(published.flatMap(personal.twinsOf));
+  const own = personal.stories.filter((story) => !hidden.has(story));
   return [...published.map(personal.tag), ...own].sort(
     (a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt)
   );

@@ -3,14 +3,15 @@ import { createPackedIndex, createSortedIndex, packNames } from './nameIndex.ts'
 import { nameKey, nameKeys, newsName } from './placeNames.ts';
 
 import type { Town } from './geonames.ts';
-import type { PackedIndex, SortedIndex } from './nameIndex.ts';
+import type { NameIndex } from './nameIndex.ts';
 
 export interface Gazetteer {
+  /** Largest first, so that a search can stop once it has enough. */
   towns: Town[];
   /** Each town's own name and its name in the news. Ids are positions in `towns`. */
-  mainNames: SortedIndex;
+  mainNames: NameIndex;
   /** Local, foreign and former names. */
-  otherNames: PackedIndex;
+  otherNames: NameIndex;
   /** Of every country and region. */
   areaKeys: Set<string>;
 }
@@ -23,19 +24,19 @@ export interface Address {
 }
 
 async function readGazetteer(): Promise<Gazetteer> {
-  const towns: Town[] = [];
-  const otherNames: Buffer[] = [];
-  for await (const entry of readTowns()) {
-    towns.push(entry.town);
-    otherNames.push(packNames(nameKeys(entry.otherNames)));
-  }
+  const entries = await Array.fromAsync(readTowns(), ({ town, otherNames }) => ({
+    town,
+    packed: packNames(nameKeys(otherNames)),
+  }));
+  entries.sort((a, b) => b.town.population - a.town.population);
+  const towns = entries.map(({ town }) => town);
   const areas = new Set(towns.flatMap((town) => [town.nation, town.region]));
   return {
     towns,
     mainNames: createSortedIndex(
       towns.map((town) => [...new Set([town.name, newsName(town)])].map(nameKey))
     ),
-    otherNames: createPackedIndex(otherNames),
+    otherNames: createPackedIndex(entries.map(({ packed }) => packed)),
     areaKeys: new Set([...areas].flatMap((area) => area.keys)),
   };
 }
@@ -51,8 +52,8 @@ export function loadGazetteer(): Promise<Gazetteer> {
   return reading;
 }
 
-function largestFirst({ towns }: Gazetteer, ids: number[]): Town[] {
-  return ids.flatMap((id) => towns[id] ?? []).sort((a, b) => b.population - a.population);
+function largestFirst({ towns }: Gazetteer, ids: Iterable<number>): Town[] {
+  return [...ids].flatMap((id) => towns[id] ?? []);
 }
 
 /** The towns that are usually called by this name, largest first. */
@@ -67,7 +68,7 @@ export function findTown(
 ): Town | undefined {
   const candidates = [
     ...townsCalled(gazetteer, name),
-    ...largestFirst(gazetteer, gazetteer.otherNames(nameKey(name)).named),
+    ...largestFirst(gazetteer, gazetteer.otherNames.named(nameKey(name))),
   ].filter((town) => !country || town.country === country);
   const [likeliest] = candidates;
   if (!region || !likeliest) return likeliest;

@@ -1,10 +1,8 @@
-/** Finds what bears a name. Ids are positions in the list that the index was made from. */
-export interface SortedIndex {
-  named(key: string): number[];
-  startingWith(key: string): number[];
+/** Finds what bears a name. Ids are positions in the list that it was made from, lowest first. */
+export interface NameIndex {
+  named(key: string): Iterable<number>;
+  startingWith(key: string): Iterable<number>;
 }
-
-export type PackedIndex = (key: string) => { named: number[]; startingWith: number[] };
 
 /** The number of leading items for which `isBefore` holds. */
 function countBefore<T>(sorted: T[], isBefore: (item: T) => boolean): number {
@@ -18,16 +16,16 @@ function countBefore<T>(sorted: T[], isBefore: (item: T) => boolean): number {
 }
 
 /** Fast enough to look up each of the hundreds of names that a typo could stand for. */
-export function createSortedIndex(keysById: string[][]): SortedIndex {
+export function createSortedIndex(keysById: string[][]): NameIndex {
   const entries = keysById
     .flatMap((keys, id) => keys.map((key) => ({ key, id })))
     .sort((a, b) => (a.key < b.key ? -1 : 1));
 
-  function from(first: string, belongs: (key: string) => boolean): number[] {
+  function from(first: string, belongs: (key: string) => boolean): Iterable<number> {
     const ids = [];
     for (let at = countBefore(entries, ({ key }) => key < first); ; at++) {
       const entry = entries[at];
-      if (!entry || !belongs(entry.key)) return ids;
+      if (!entry || !belongs(entry.key)) return ids.length > 1 ? Int32Array.from(ids).sort() : ids;
       ids.push(entry.id);
     }
   }
@@ -44,7 +42,7 @@ export const packNames = (commaSeparatedKeys: string): Buffer =>
   Buffer.from(`,${commaSeparatedKeys},`);
 
 /** One buffer, so that half a million names take 10 MB and no time to sort. */
-export function createPackedIndex(packedById: Buffer[]): PackedIndex {
+export function createPackedIndex(packedById: Buffer[]): NameIndex {
   const bytes = Buffer.concat(packedById);
   let length = 0;
   const ends = packedById.map((packed) => (length += packed.length));
@@ -53,16 +51,30 @@ export function createPackedIndex(packedById: Buffer[]): PackedIndex {
     if (bytes[at - 1] === COMMA) (startsByFirstByte[byte] ??= []).push(at);
   });
 
-  return (key) => {
-    const wanted = Buffer.from(key);
-    const found: ReturnType<PackedIndex> = { named: [], startingWith: [] };
-    for (const at of startsByFirstByte[wanted[0] ?? 0] ?? []) {
+  function* find(key: string, isWhole: boolean): Generator<number> {
+    const wanted = Buffer.from(isWhole ? `${key},` : key);
+    const starts = startsByFirstByte[wanted[0] ?? 0] ?? [];
+    let id = 0;
+    for (let next = nextMatch(wanted, starts, 0); next >= 0;) {
+      const at = starts[next] ?? 0;
+      while ((ends[id] ?? Infinity) <= at) id++;
+      yield id;
+      // One hit is enough for each id.
+      while ((starts[next] ?? Infinity) < (ends[id] ?? 0)) next++;
+      next = nextMatch(wanted, starts, next);
+    }
+  }
+
+  /** The position in `starts`, from `from` on, of the next name that begins with `wanted`. */
+  function nextMatch(wanted: Buffer, starts: number[], from: number): number {
+    for (let index = from; index < starts.length; index++) {
+      const at = starts[index] ?? 0;
       let same = 1;
       while (same < wanted.length && bytes[at + same] === wanted[same]) same++;
-      if (same < wanted.length) continue;
-      const list = bytes[at + same] === COMMA ? found.named : found.startingWith;
-      list.push(countBefore(ends, (end) => end <= at));
+      if (same === wanted.length) return index;
     }
-    return found;
-  };
+    return -1;
+  }
+
+  return { named: (key) => find(key, true), startingWith: (key) => find(key, false) };
 }

@@ -56,12 +56,16 @@ const OTHER_AREA_NAMES = new Map([
 
 /** `nameKey` for a comma-separated list, all at once. */
 export function nameKeys(names: string): string {
-  return foldText(names)
-    .replace(/['.]/g, '')
-    .replace(/[^,\p{L}\p{M}\p{N}]+/gu, ' ')
-    .replace(/ ?, | ,/g, ',')
-    .trim()
-    .replace(/\b(ste?|ft|mt)(?= )/g, (word) => LONG_FORMS[word] ?? word);
+  return (
+    foldText(names)
+      // The stop in "St.Louis" ends a word, and those in "D.C." do not.
+      .replace(/(?<=\p{L}{2})\./gu, ' ')
+      .replace(/['.]/g, '')
+      .replace(/[^,\p{L}\p{M}\p{N}]+/gu, ' ')
+      .replace(/ ?, | ,/g, ',')
+      .trim()
+      .replace(/\b(ste?|ft|mt)(?= )/g, (word) => LONG_FORMS[word] ?? word)
+  );
 }
 
 /** The form in which "St. John's", "Saint Johns" and "st john’s" are one name. */

@@ -1,7 +1,7 @@
 import { nameKeys } from './placeNames.ts';
 
 import type { Gazetteer } from './gazetteer.ts';
-import type { Town } from './geonames.ts';
+import type { Area, Town } from './geonames.ts';
 
 /** Added to log10(population): one point makes up for being ten times smaller. */
 const POINTS = {
@@ -15,6 +15,8 @@ const POINTS = {
 const WIDEST_GAP = 3.5;
 const SLIP_LENGTHS = { min: 4, max: 40 };
 const MAX_AREA_WORDS = 3;
+/** Only the largest towns of each kind of match can rank, so one letter costs no more than a name. */
+const MOST_PER_KIND = 40;
 
 interface Match {
   town: Town;
@@ -42,25 +44,46 @@ function* slips(key: string): Generator<string> {
   }
 }
 
-function isIn(town: Town, areas: string[], matches: AreaTest): boolean {
-  return areas.every((typed) =>
-    [town.nation, town.region, town.county].some(({ keys }) =>
-      keys.some((key) => matches(key, typed))
-    )
-  );
+/** Makes the test of whether a town lies in each typed area. Thousands of towns share each area. */
+function createAreaFilter(typedAreas: string[], matches: AreaTest): (town: Town) => boolean {
+  const tests = typedAreas.map((typed) => {
+    const verdicts = new Map<Area, boolean>();
+    return (area: Area): boolean => {
+      let verdict = verdicts.get(area);
+      if (verdict === undefined) {
+        verdict = area.keys.some((key) => matches(key, typed));
+        verdicts.set(area, verdict);
+      }
+      return verdict;
+    };
+  });
+  return ({ nation, region, county }) =>
+    tests.every((isTyped) => isTyped(nation) || isTyped(region) || isTyped(county));
 }
 
-function findMatches({ towns, mainNames, otherNames }: Gazetteer, key: string): Match[] {
-  const matches = (kind: Match['kind'], ids: number[]): Match[] =>
-    ids.flatMap((id) => (towns[id] ? { town: towns[id], kind } : []));
-  const others = otherNames(key);
+function findMatches(
+  { towns, mainNames, otherNames }: Gazetteer,
+  key: string,
+  isWanted: (town: Town) => boolean
+): Match[] {
+  function matches(kind: Match['kind'], ids: Iterable<number>): Match[] {
+    const found: Match[] = [];
+    for (const id of ids) {
+      const town = towns[id];
+      if (town && isWanted(town) && found.push({ town, kind }) === MOST_PER_KIND) break;
+    }
+    return found;
+  }
   const maySlip = key.length >= SLIP_LENGTHS.min && key.length <= SLIP_LENGTHS.max;
+  const slipped = maySlip ? [...slips(key)].flatMap((slip) => [...mainNames.named(slip)]) : [];
+  // One or two Latin letters start some foreign name of almost every town.
+  const isTelling = !/^[a-z]{1,2}$/.test(key);
   return [
     matches('mainName', mainNames.named(key)),
-    matches('otherName', others.named),
+    matches('otherName', otherNames.named(key)),
     matches('mainPrefix', mainNames.startingWith(key)),
-    matches('otherPrefix', others.startingWith),
-    matches('slip', maySlip ? [...slips(key)].flatMap(mainNames.named) : []),
+    matches('otherPrefix', isTelling ? otherNames.startingWith(key) : []),
+    matches('slip', new Set(slipped.sort((a, b) => a - b))),
   ].flat();
 }
 
@@ -94,13 +117,13 @@ function* readings(
   if (known.length < areas.length) yield [name, known];
 }
 
-/** Every town that a reader's typing could mean, best first. */
+/** The towns that a reader's typing most likely means, best first. */
 export function searchTowns(gazetteer: Gazetteer, query: string): Town[] {
   for (const [name, areas] of readings(gazetteer, query)) {
-    const matches = findMatches(gazetteer, name);
     for (const test of AREA_TESTS) {
-      const inArea = matches.filter(({ town }) => isIn(town, areas, test));
-      if (inArea.length > 0) return bestFirst(inArea);
+      const matches = findMatches(gazetteer, name, createAreaFilter(areas, test));
+      if (matches.length > 0) return bestFirst(matches);
+      if (areas.length === 0) break;
     }
   }
   return [];

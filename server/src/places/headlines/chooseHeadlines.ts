@@ -4,7 +4,7 @@ import { countShared } from '@evenbrief/core/editorial/text/terms';
 import { foldedWords } from '@evenbrief/core/filtering/phrases';
 
 import type { Candidate } from './recentNews.ts';
-import type { Headline } from '@evenbrief/core/contract/places';
+import type { Headline, Headlines } from '@evenbrief/core/contract/places';
 import type { MuteFilter } from '@evenbrief/core/filtering/mutes';
 
 const MAX_HEADLINES = 20;
@@ -48,16 +48,20 @@ function isCopy(a: Fingerprint, b: Fingerprint): boolean {
 }
 
 /** The best few by relevance and age, each report once, without what the reader has muted. */
-export function chooseHeadlines(candidates: Candidate[], mutes: MuteFilter, now: Date): Headline[] {
+export function chooseHeadlines(candidates: Candidate[], mutes: MuteFilter, now: Date): Headlines {
   const score = ({ relevance, publishedAt }: Candidate): number =>
     relevance * 0.5 ** ((now.getTime() - publishedAt.getTime()) / HALF_LIFE_MS);
   const headlines: Headline[] = [];
   const chosen: Fingerprint[] = [];
+  let mutedCount = 0;
 
   for (const { publisher, title, text, url, publishedAt } of candidates.toSorted(
     (a, b) => score(b) - score(a)
   )) {
-    if (mutes.mutesPublisher(publisher) || mutes.mutesText(title)) continue;
+    if (mutes.mutesPublisher(publisher) || mutes.mutesText(title)) {
+      mutedCount++;
+      continue;
+    }
     const print = {
       publisher,
       title: wordPairs(title.replace(publisher, '')),
@@ -74,5 +78,5 @@ export function chooseHeadlines(candidates: Candidate[], mutes: MuteFilter, now:
     });
     if (headlines.length === MAX_HEADLINES) break;
   }
-  return headlines;
+  return { headlines, mutedCount };
 }

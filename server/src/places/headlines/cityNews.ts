@@ -6,7 +6,7 @@ import { bareAreaName, nameKey, newsName } from '../cities/placeNames.ts';
 import { findMention, namePattern, plainLetters } from './mentions.ts';
 import { createNamesakeTest } from './namesakes.ts';
 import { carriedElsewhere, newsFrom, newsWithAnyName } from './recentNews.ts';
-import { createWiderNewsTest } from './widerNews.ts';
+import { createWiderNewsTest, desksOf } from './widerNews.ts';
 
 import type { Context } from '../../services.ts';
 import type { Address, Gazetteer } from '../cities/gazetteer.ts';
@@ -23,7 +23,19 @@ const EVERYDAY_NAMES = wordSet(
   Tyler Van Victoria Warren Ankara Beijing Brussels Kyiv Moscow Pyongyang Tehran Washington`
 );
 
-const RELEVANCE = { localAndNamed: 1, local: 0.7, inTitle: 0.6, inText: 0.25 };
+/**
+ * News of the place comes before news that only names it. These go by how an article uses the name:
+ * as a place, on its own, or as part of another name, such as a team's.
+ */
+const RELEVANCE = {
+  local: { place: 1, name: 0.8, unnamed: 0.7, none: 0.3 },
+  inTitle: { place: 0.6, name: 0.3, none: 0 },
+  inText: { place: 0.2, name: 0.08, none: 0 },
+};
+/** Sports pages use a city's name for its teams. */
+const SPORTS_WEIGHT = 0.15;
+const SPORTS_DESK =
+  /^(sports?|football|soccer|cricket|rugby(-\w+)?|basketball|baseball|hockey|nfl|nba|mlb|nhl|afl|nrl)$/i;
 
 interface City {
   address: Address;
@@ -33,6 +45,11 @@ interface City {
 }
 
 const textOf = ({ title, text }: Candidate): string => plainLetters(`${title}\n${text}`);
+
+function ranked(article: Candidate, relevance: number): Candidate {
+  const isSport = desksOf(article).some((desk) => SPORTS_DESK.test(desk));
+  return { ...article, relevance: isSport ? relevance * SPORTS_WEIGHT : relevance };
+}
 
 /** The city in "Paris, Texas", or in a bare name that has a local feed and no better-known meaning. */
 export function cityMeantBy(
@@ -60,15 +77,15 @@ export function createCityNews(
 
   async function fromLocalFeeds({ feeds, names }: City): Promise<Candidate[]> {
     if (feeds.length === 0) return [];
-    const pattern = namePattern(names);
+    const pattern = namePattern(names, 'g');
     const named: Candidate[] = [];
     const unnamed: Candidate[] = [];
     for (const article of await newsFrom(context, feeds)) {
       // "… appeared first on Leeds Mercury" does not make an item local.
       const text = textOf(article).replaceAll(plainLetters(article.publisher), '');
-      if (pattern.test(text)) named.push({ ...article, relevance: RELEVANCE.localAndNamed });
-      else if (!isWiderNews(article, text))
-        unnamed.push({ ...article, relevance: RELEVANCE.local });
+      if (text.search(pattern) >= 0)
+        named.push(ranked(article, RELEVANCE.local[findMention(text, pattern)]));
+      else if (!isWiderNews(article, text)) unnamed.push(ranked(article, RELEVANCE.local.unnamed));
     }
     const shared = await carriedElsewhere(
       context,
@@ -100,11 +117,11 @@ export function createCityNews(
       return isPlace && meansTown(article, text);
     }
 
-    return (await newsWithAnyName(context, names)).filter(isAboutCity).map((article) => ({
-      ...article,
-      relevance:
-        plainLetters(article.title).search(pattern) >= 0 ? RELEVANCE.inTitle : RELEVANCE.inText,
-    }));
+    return (await newsWithAnyName(context, names)).filter(isAboutCity).map((article) => {
+      const isInTitle = plainLetters(article.title).search(pattern) >= 0;
+      const mention = findMention(textOf(article), pattern);
+      return ranked(article, RELEVANCE[isInTitle ? 'inTitle' : 'inText'][mention]);
+    });
   }
 
   return async (address) => {

@@ -14,6 +14,8 @@ import type { SQL } from 'drizzle-orm';
 /** Only the newest matches are ranked, so a common word costs no more than a rare one. */
 const MAX_MATCHES = 150;
 const MAX_LOCAL_ITEMS = 60;
+/** How many of the newest articles are read for a word that the index leaves out. */
+const MAX_SCANNED = 20_000;
 /** A little more than an excerpt, so that we can tell whether its last sentence is whole. */
 const TEXT_LENGTH = 700;
 
@@ -32,6 +34,8 @@ const COLUMNS = {
   publishedAt,
   text: sql<string>`left(${articles.text}, ${TEXT_LENGTH})`,
 };
+
+const UNRANKED = { ...COLUMNS, relevance: sql<number>`0` };
 
 export interface Candidate extends Pick<Article, keyof typeof COLUMNS> {
   /** From 0 to 1. */
@@ -63,7 +67,7 @@ function spansBetween(since: Date, now: Date): string[] {
  * range from it. As a condition of its own, a span lets the index skip all that lies outside it.
  * A query of stop words alone has no nodes, and would match the whole span.
  */
-function matching(context: Context, query: SQL): Promise<Candidate[]> {
+function matching(context: Context, query: SQL, condition = sql`true`): Promise<Candidate[]> {
   const since = oldestWanted(context);
   const newestIds = sql`
     select found.id
@@ -71,12 +75,12 @@ function matching(context: Context, query: SQL): Promise<Candidate[]> {
       with ordinality as spans (span, turn),
     lateral (
       select id, published_at from ${articles}
-      where kind = 'news' and search @@ (${query}) and search @@ span offset 0
+      where kind = 'news' and search @@ (${query}) and search @@ span and ${condition} offset 0
     ) found
     where numnode(${query}) > 0 and found.published_at > ${since}
     order by turn, found.published_at desc limit ${MAX_MATCHES}`;
   return context.db
-    .select({ ...COLUMNS, relevance: sql<number>`ts_rank(${articles.search}, ${query})` })
+    .select(UNRANKED)
     .from(articles)
     .where(sql`${id} = any(array(${newestIds}))`)
     .orderBy(id);
@@ -85,9 +89,42 @@ function matching(context: Context, query: SQL): Promise<Candidate[]> {
 /** PostgreSQL reads "heat-pump" as a word of its own, which "heat pump" would not match. */
 const unhyphenated = (text: string): string => text.replace(/(?<=\p{L})-(?=\p{L})/gu, ' ');
 
-/** News that holds every word of `text`. No character in it has a special meaning. */
-export function newsWithWords(context: Context, text: string): Promise<Candidate[]> {
-  return matching(context, sql`plainto_tsquery('news_english', ${unhyphenated(text)})`);
+const OPENING = sql`(title || ' ' || left(text, ${TEXT_LENGTH}))`;
+
+const queryFor = (text: string): SQL => sql`plainto_tsquery('news_english', ${unhyphenated(text)})`;
+
+/**
+ * News with a form of every word of `text`, in which no character has a special meaning. `starts`
+ * are letters that it must hold too, lest other words of the same stem fill the list.
+ */
+export function newsWithWords(
+  context: Context,
+  text: string,
+  starts: string[]
+): Promise<Candidate[]> {
+  const patterns = sql.param(starts.map((start) => `%${start}%`));
+  const condition = sql`lower(unaccent(${OPENING})) like all(${patterns}::text[])`;
+  return matching(context, queryFor(text), starts.length > 0 ? condition : undefined);
+}
+
+/** For a `text` that the index leaves out whole, as it takes "WHO" and "IT" for pronouns. */
+export function newsWithAbbreviation(
+  context: Context,
+  text: string,
+  capitals: string
+): Promise<Candidate[]> {
+  const ids = sql`
+    select id from (
+      select id, title, text from ${articles}
+      where numnode(${queryFor(text)}) = 0 and kind = 'news' and published_at > ${oldestWanted(context)}
+      order by published_at desc limit ${MAX_SCANNED}
+    ) newest
+    where strpos(title, ${capitals}) > 0 or strpos(left(text, ${TEXT_LENGTH}), ${capitals}) > 0
+    limit ${MAX_MATCHES}`;
+  return context.db
+    .select(UNRANKED)
+    .from(articles)
+    .where(sql`${id} = any(array(${ids}))`);
 }
 
 export function newsWithAnyName(context: Context, names: string[]): Promise<Candidate[]> {
@@ -109,7 +146,7 @@ export function newsFrom(context: Context, places: FeedPlace[]): Promise<Candida
     )
   );
   return context.db
-    .select({ ...COLUMNS, relevance: sql<number>`0` })
+    .select(UNRANKED)
     .from(articles)
     .where(
       and(

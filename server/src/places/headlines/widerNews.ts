@@ -32,6 +32,11 @@ const NATIONAL_BODIES = new RegExp(
 /** Countries that are also people's names or states. */
 const AMBIGUOUS_COUNTRIES = new Set(['Chad', 'Georgia', 'Jersey', 'Jordan', 'Mexico']);
 
+/** The sections that an article is filed under, by its feed and by its address. */
+export function desksOf({ section, url }: Candidate): string[] {
+  return [section ?? '', ...url.split('/').slice(3, -1)];
+}
+
 /**
  * Makes the test of whether a local feed's item, which does not name the town, is national or
  * world news. `text` is its title and text in plain letters.
@@ -42,9 +47,9 @@ export function createWiderNewsTest(
   const countries = new Set(gazetteer.towns.map((town) => town.nation.name));
   const countryPattern = namePattern([...countries.difference(AMBIGUOUS_COUNTRIES)]);
 
-  return ({ url, section, byline }, text) =>
-    [section ?? '', ...url.split('/').slice(3, -1)].some((desk) => WIDER_DESK.test(desk)) ||
-    AGENCY_BYLINE.test(byline ?? '') ||
+  return (article, text) =>
+    desksOf(article).some((desk) => WIDER_DESK.test(desk)) ||
+    AGENCY_BYLINE.test(article.byline ?? '') ||
     [AGENCY_DATELINE, NATIONAL_WORDING, NATIONAL_BODIES, countryPattern].some((sign) =>
       sign.test(text)
     );

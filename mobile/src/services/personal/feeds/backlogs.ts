@@ -1,42 +1,45 @@
 import { headlinesSchema } from '@evenbrief/core/contract/places';
-import { isTeaser } from '@evenbrief/core/editorial/wording/teasers';
-import { readsAsOpinion } from '@evenbrief/core/editorial/wording/wording';
+import { plainFirst } from '@evenbrief/core/following/batches';
 
 import { t } from '@/i18n';
 import { request } from '@/services/api';
-import { cachedStories } from '@/services/timeline';
-import { useBuiltStories } from '@/stores/feeds';
 import { currentMuteFilter } from '@/stores/preferences';
 
-import { articleMark } from './feed';
-import { isFollowed, recordOf, recordRefresh, recordSetback } from './ledger';
+import { articleMark, headlineParams, whereIs } from './feed';
+import { recordAllMuted, recordOf, recordSetback } from './ledger';
 
-import type { Backlog } from './batches';
-import type { Feed } from './feed';
+import type { Headlines } from '@evenbrief/core/contract/places';
+import type { MuteFilter } from '@evenbrief/core/filtering/mutes';
+import type { Backlog, Feed } from '@evenbrief/core/following/types';
 
 const PARALLEL_REQUESTS = 5;
 
-async function fetchBacklog(feed: Feed, signal: AbortSignal): Promise<Backlog> {
-  const { label, city } = feed;
-  const params = city ? { q: city.name, region: city.region, country: city.country } : { q: label };
-  const { headlines } = await request({
-    path: '/headlines',
-    params,
-    schema: headlinesSchema,
-    signal,
-  });
+export function fetchHeadlines(feed: Feed, signal: AbortSignal): Promise<Headlines> {
+  const params = headlineParams(feed);
+  return request({ path: '/headlines', params, schema: headlinesSchema, signal });
+}
 
-  // A muted headline is not marked as seen, so it is drafted if the mute is lifted.
-  const mutes = currentMuteFilter();
-  const wanted = headlines.filter(
+/** The server applies mutes too, but may not have the latest. */
+export function withoutMuted({ headlines, mutedCount }: Headlines, mutes: MuteFilter): Headlines {
+  const kept = headlines.filter(
     ({ publisher, title }) => !mutes.mutesPublisher(publisher) && !mutes.mutesText(title)
   );
+  return { headlines: kept, mutedCount: mutedCount + headlines.length - kept.length };
+}
+
+async function fetchBacklog(feed: Feed, signal: AbortSignal): Promise<Backlog> {
+  // A muted headline is not marked as seen, so it is drafted if the mute is lifted.
+  const { headlines, mutedCount } = withoutMuted(
+    await fetchHeadlines(feed, signal),
+    currentMuteFilter()
+  );
+  recordAllMuted(feed, headlines.length === 0 && mutedCount > 0);
   const seen = new Set(recordOf(feed).seen);
-  const unseen = wanted.filter((headline) => !seen.has(articleMark(headline)));
-  // A call has room for a few, and these seldom survive the checks.
-  const doubtful = unseen.filter(({ title }) => isTeaser(title) || readsAsOpinion(title));
-  const plain = unseen.filter((headline) => !doubtful.includes(headline));
-  return { feed, unseen: [...plain, ...doubtful], marks: wanted.map(articleMark) };
+  return {
+    feed,
+    subject: feed.city ? `${feed.city.name}, ${whereIs(feed.city)}` : feed.label,
+    waiting: plainFirst(headlines.filter((headline) => !seen.has(articleMark(headline)))),
+  };
 }
 
 /** Asks our server for each feed's headlines. A feed that gets none is marked as failed. */
@@ -56,18 +59,4 @@ export async function fetchBacklogs(feeds: Feed[], signal: AbortSignal): Promise
   const failed = feeds.filter((feed) => !backlogs.some((backlog) => backlog.feed === feed));
   recordSetback(failed, 'failed', t('personal.feed.noHeadlines'));
   return backlogs;
-}
-
-/** Finishes the feeds whose news is all in the timeline already, and returns the others. */
-export function stillToDraft(queue: Backlog[]): Backlog[] {
-  const told = [...cachedStories(), ...useBuiltStories.getState().stories];
-  const covered = new Set(told.flatMap(({ sources }) => sources.map(({ url }) => url)));
-  const remaining = queue
-    .filter(({ feed }) => isFollowed(feed))
-    .map((backlog) => ({
-      ...backlog,
-      unseen: backlog.unseen.filter(({ url }) => !covered.has(url)),
-    }));
-  recordRefresh(remaining.filter(({ unseen }) => unseen.length === 0));
-  return remaining.filter(({ unseen }) => unseen.length > 0);
 }

@@ -3,16 +3,7 @@ import { shortHash } from '@/utils/shortHash';
 
 import type { Follows } from '@/stores/follows';
 import type { Place } from '@evenbrief/core/contract/places';
-
-export type FeedKind = 'local' | 'topic';
-
-/** A followed city or topic. */
-export interface Feed {
-  id: string;
-  kind: FeedKind;
-  label: string;
-  city?: Place;
-}
+import type { Feed } from '@evenbrief/core/following/types';
 
 export function feedsOf({ cities, topics }: Follows): Feed[] {
   return [
@@ -28,6 +19,11 @@ export function feedsOf({ cities, topics }: Follows): Feed[] {
 /** "Texas, United States" */
 export function whereIs({ region, country }: Place): string {
   return [region, countryName(country)].filter(Boolean).join(', ');
+}
+
+/** What `GET /headlines` is asked for a feed. */
+export function headlineParams({ label, city }: Feed): Record<string, string> {
+  return city ? { q: city.name, region: city.region, country: city.country } : { q: label };
 }
 
 export const articleMark = ({ url }: { url: string }): string => shortHash(url);

@@ -1,17 +1,20 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { DAY_MS } from '@evenbrief/core/contract/time';
+import { isSameEvent } from '@evenbrief/core/following/sameEvent';
 
 import { NEW_FEED, useBuiltStories, useFeedRecords, useUpdatingFeeds } from '@/stores/feeds';
 import { useFollows } from '@/stores/follows';
 
 import { articleMark, feedsOf } from './feed';
-import { isSameEvent } from './sameEvent';
+import { currentCoverage } from './schedule';
 
-import type { Feed } from './feed';
-import type { BuiltStory, FeedRecord, Setback } from '@/stores/feeds';
+import type { FeedRecord, Setback } from '@/stores/feeds';
+import type { Headline } from '@evenbrief/core/contract/places';
 import type { Story } from '@evenbrief/core/contract/story';
+import type { Progress } from '@evenbrief/core/following/draftFeeds';
+import type { BuiltStory, Feed } from '@evenbrief/core/following/types';
 
-const SEEN_PER_FEED = 400;
+const MARKS_PER_LIST = 400;
 /** Android cannot read back a stored value of 2 MB. */
 const STORIES_MAX_BYTES = 1_400_000;
 
@@ -22,35 +25,50 @@ export const isFollowed = ({ id }: Feed): boolean => followedFeeds().some((feed)
 export const recordOf = ({ id }: Feed): FeedRecord =>
   useFeedRecords.getState().records[id] ?? NEW_FEED;
 
-/** Ends the feeds' updates. One that the reader has removed meanwhile gets no record. */
-function settle(changes: [Feed, Partial<FeedRecord>][]): void {
+/** A feed that the reader has removed meanwhile gets no record. */
+function changeRecords(changes: [Feed, Partial<FeedRecord>][]): void {
   const records = { ...useFeedRecords.getState().records };
   const kept = changes.filter(([feed]) => isFollowed(feed));
   for (const [feed, change] of kept) records[feed.id] = { ...recordOf(feed), ...change };
   if (kept.length > 0) useFeedRecords.setState({ records });
+}
+
+function endUpdates(feeds: Feed[]): void {
   useUpdatingFeeds.setState(({ ids }) => ({
-    ids: ids.filter((id) => !changes.some(([feed]) => feed.id === id)),
+    ids: ids.filter((id) => !feeds.some((feed) => feed.id === id)),
   }));
 }
 
-export function recordRefresh(refreshed: { feed: Feed; marks: string[] }[]): void {
-  settle(
-    refreshed.map(({ feed, marks }) => {
-      const earlier = recordOf(feed).seen.filter((mark) => !marks.includes(mark));
+function withMarks(marks: string[] = [], ...added: (Headline[] | undefined)[]): string[] {
+  const newMarks = added.flatMap((headlines = []) => headlines.map(articleMark));
+  return [...new Set([...marks, ...newMarks])].slice(-MARKS_PER_LIST);
+}
+
+export function recordProgress(progress: Progress[]): void {
+  changeRecords(
+    progress.map(({ feed, handled, withheld, leftToServer, isServed }) => {
+      const record = recordOf(feed);
       return [
         feed,
         {
-          refreshedAt: Date.now(),
-          setback: null,
-          seen: [...earlier, ...marks].slice(-SEEN_PER_FEED),
+          seen: withMarks(record.seen, handled, withheld),
+          withheld: withMarks(record.withheld, withheld),
+          leftToServer: withMarks(record.leftToServer, leftToServer),
+          ...(isServed && { refreshedAt: Date.now(), setback: null, coverage: currentCoverage() }),
         },
       ];
     })
   );
+  endUpdates(progress.filter(({ isServed }) => isServed).map(({ feed }) => feed));
+}
+
+export function recordAllMuted(feed: Feed, allMuted: boolean): void {
+  if (allMuted !== !!recordOf(feed).allMuted) changeRecords([[feed, { allMuted }]]);
 }
 
 export function recordSetback(feeds: Feed[], kind: Setback['kind'], reason: string): void {
-  settle(feeds.map((feed) => [feed, { setback: { kind, reason, at: Date.now() } }]));
+  changeRecords(feeds.map((feed) => [feed, { setback: { kind, reason, at: Date.now() } }]));
+  endUpdates(feeds);
 }
 
 // In UTF-8, which takes at most three bytes for what a string counts as one character.
@@ -77,39 +95,14 @@ export function dropExpiredStories(): void {
   if (stories.some(isExpired)) keepStories(stories);
 }
 
-/** Drops the last day's stories that the server has told since, and hands their tags to its own. */
-export function yieldToPublished(published: Story[]): void {
+/** Links the last day's stories to those in which the server has told the same since. */
+export function findTwins(published: Story[]): void {
   const recent = published.filter((story) => Date.now() - Date.parse(story.updatedAt) < 2 * DAY_MS);
   const { stories } = useBuiltStories.getState();
-  const records = { ...useFeedRecords.getState().records };
-  const kept = stories.filter((story) => {
-    const record = records[story.feedId];
-    const twin =
-      Date.now() - story.builtAt < DAY_MS && recent.find((other) => isSameEvent(story, other));
-    if (!twin || !record) return true;
-    records[story.feedId] = { ...record, seen: [...record.seen, ...twin.sources.map(articleMark)] };
-    return false;
+  const linked = stories.map((story) => {
+    const mayHaveTwin = !story.twinId && Date.now() - story.builtAt < DAY_MS;
+    const twin = mayHaveTwin && recent.find((other) => isSameEvent(story, other));
+    return twin ? { ...story, twinId: twin.id } : story;
   });
-  if (kept.length === stories.length) return;
-  useFeedRecords.setState({ records });
-  keepStories(kept);
-}
-
-/** Removes a city or topic with its stories, except those that another one found too. */
-export function unfollow(id: string): void {
-  useFollows.setState(({ cities, topics }) => ({
-    cities: cities.filter((city) => city.id !== id),
-    topics: topics.filter((topic) => topic.id !== id),
-  }));
-  useFeedRecords.setState(({ records: { [id]: removed, ...records } }) => ({ records }));
-
-  const others = followedFeeds();
-  keepStories(
-    useBuiltStories.getState().stories.flatMap((story) => {
-      if (story.feedId !== id) return story;
-      const marks = story.sources.map(articleMark);
-      const heir = others.find((feed) => marks.some((mark) => recordOf(feed).seen.includes(mark)));
-      return heir ? { ...story, feedId: heir.id, kind: heir.kind } : [];
-    })
-  );
+  if (linked.some((story, index) => story !== stories[index])) keepStories(linked);
 }

@@ -1,111 +1,74 @@
+import { availableCoverage, isInScope } from '@evenbrief/core/filtering/scope';
+import { draftFeeds } from '@evenbrief/core/following/draftFeeds';
+import { checkKey } from '@evenbrief/core/model/checkKey';
 import { ModelError } from '@evenbrief/core/model/modelClient';
-import { router } from 'expo-router';
+import { randomUUID } from 'expo-crypto';
 
 import { t } from '@/i18n';
 import { isOnline } from '@/services/network';
+import { queryClient } from '@/services/queryClient';
+import { publishersQuery } from '@/services/serverStatus';
 import { cachedStories, prefetchTimeline } from '@/services/timeline';
 import { useBuiltStories, useFeedRecords, useUpdatingFeeds } from '@/stores/feeds';
 import { useFollows } from '@/stores/follows';
 import { useKeyState } from '@/stores/keyState';
-import { showToast } from '@/stores/toast';
+import { usePreferences } from '@/stores/preferences';
 
-import { clearQuotaIfOver, countCall, learnPace, verdictOn, waitForTurn } from '../key/allowance';
+import {
+  countCall,
+  callsWithin,
+  isWaitingForQuota,
+  noteSuccess,
+  verdictOn,
+  waitForTurn,
+} from '../key/allowance';
 import { keySignal, readerModel } from '../key/savedKey';
-import { fetchBacklogs, stillToDraft } from './backlogs';
-import { nextBatch } from './batches';
-import { draftBatch } from './draftBatch';
+import { fetchBacklogs } from './backlogs';
 import {
   dropExpiredStories,
+  findTwins,
   followedFeeds,
+  isFollowed,
+  keepStories,
   recordOf,
-  recordRefresh,
-  recordSetback,
-  yieldToPublished,
+  recordProgress,
 } from './ledger';
-import { isDue, TRIGGERS } from './schedule';
+import { isDue, LEAST_GAP_MS, TRIGGERS } from './schedule';
+import { reportFailure, sendToKeySetup, waitForQuota } from './setbacks';
 
-import type { Backlog } from './batches';
-import type { Feed } from './feed';
 import type { Trigger } from './schedule';
-import type { KeyState } from '@/stores/keyState';
+import type { Story } from '@evenbrief/core/contract/story';
+import type { FeedDesk } from '@evenbrief/core/following/draftFeeds';
+import type { Feed } from '@evenbrief/core/following/types';
 import type { ModelClient } from '@evenbrief/core/model/modelClient';
 
-const SMALLEST_SCALE = 0.25;
-
-/** How far calls have had to shrink to fit each service. */
-const scales = new WeakMap<ModelClient, number>();
-
-function askForKey(verdict: Partial<KeyState>): void {
-  useKeyState.setState(verdict);
-  showToast({
-    message: t('personal.toasts.keyRefused'),
-    tone: 'danger',
-    action: { label: t('personal.prompt.fix'), onPress: () => router.navigate('/key-setup') },
-  });
+/** Days that were saved under an earlier choice of coverage can still hold other stories. */
+function storiesInScope(): Story[] {
+  const chosen = usePreferences.getState();
+  const countries = queryClient.getQueryData<{ countries: string[] }>(
+    publishersQuery.queryKey
+  )?.countries;
+  const coverage = countries ? availableCoverage(chosen, countries) : chosen;
+  return cachedStories().filter((story) => isInScope(story, coverage));
 }
 
-function waitForQuota(feeds: Feed[], trigger: Trigger): void {
-  const isNews = feeds.every((feed) => recordOf(feed).setback?.kind !== 'quota');
-  recordSetback(feeds, 'quota', '');
-  if (isNews || trigger !== 'opening') showToast({ message: t('personal.toasts.quota') });
-}
-
-/** The first `batchSize` of `feeds` were in the call that failed. */
-function giveUp(error: ModelError, feeds: Feed[], batchSize: number, trigger: Trigger): void {
-  const verdict = verdictOn(error);
-  if (verdict?.status === 'invalid') return askForKey(verdict);
-  if (verdict) {
-    learnPace(error);
-    useKeyState.setState(verdict);
-    return waitForQuota(feeds, trigger);
-  }
-  const paidFor = error.kind === 'bad-answer' || error.kind === 'too-large' ? batchSize : 0;
-  const reason = error.kind === 'bad-answer' ? t('personal.feed.unreadable') : error.message;
-  recordSetback(feeds.slice(0, paidFor), 'unusable', reason);
-  recordSetback(feeds.slice(paidFor), 'failed', reason);
-  showToast({
-    message: t('personal.toasts.updateFailed'),
-    action: { label: t('common.retry'), onPress: () => void refreshFeeds('retry') },
-  });
-}
-
-async function draftAll(
-  backlogs: Backlog[],
-  model: ModelClient,
-  trigger: Trigger,
-  signal: AbortSignal
-): Promise<void> {
-  for (let queue = stillToDraft(backlogs); queue.length > 0; queue = stillToDraft(queue)) {
-    await waitForTurn(signal);
-    if (signal.aborted) return;
-    // The reader may have removed feeds during the wait.
-    queue = stillToDraft(queue);
-    if (queue.length === 0) return;
-
-    const scale = scales.get(model) ?? 1;
-    const batch = nextBatch(queue, scale);
-    countCall();
-    const error = await draftBatch(batch, model, signal).catch((thrown: unknown) =>
-      // Any other error's text is not known to be free of the key.
-      thrown instanceof ModelError ? thrown : new ModelError('bad-answer', '')
-    );
-    if (signal.aborted) return;
-
-    if (!error || error.flaggedInput) {
-      // Headlines that the service's moderation objects to would be refused every time.
-      if (error) recordRefresh(batch);
-      queue = queue.slice(batch.length);
-    } else if (error.kind === 'too-large' && scale > SMALLEST_SCALE) {
-      scales.set(model, scale / 2);
-    } else {
-      return giveUp(
-        error,
-        queue.map(({ feed }) => feed),
-        batch.length,
-        trigger
-      );
-    }
-  }
+function phoneDesk(model: ModelClient, signal: AbortSignal): FeedDesk {
+  return {
+    model,
+    signal,
+    isFollowed,
+    shelf: () => ({ published: storiesInScope(), built: useBuiltStories.getState().stories }),
+    keepStories(stories) {
+      keepStories(stories);
+      noteSuccess();
+    },
+    record: recordProgress,
+    waitForTurn: () => waitForTurn(signal),
+    countCall,
+    callsMade: () => callsWithin(LEAST_GAP_MS).length,
+    newId: randomUUID,
+    now: () => Date.now(),
+  };
 }
 
 /** Longest without news first, so that a quota that runs out starves no feed twice. */
@@ -119,33 +82,59 @@ function dueFeeds(trigger: Trigger): Feed[] {
     .sort((a, b) => lastServed(a) - lastServed(b));
 }
 
-async function sweep(trigger: Trigger): Promise<void> {
-  await Promise.all(
-    [useKeyState, useFollows, useFeedRecords, useBuiltStories].map((store) => store.load())
-  );
-  dropExpiredStories();
-  clearQuotaIfOver();
-
-  const signal = keySignal();
-  const { status } = useKeyState.getState();
-  const feeds = dueFeeds(trigger);
-  if (feeds.length === 0 || !isOnline() || status === 'none' || status === 'invalid') return;
-  if (status === 'quota') return waitForQuota(feeds, trigger);
-
-  const model = await readerModel();
-  if (signal.aborted) return;
-  if (!model) return askForKey({ status: 'invalid', reason: t('personal.key.unreadable') });
-
+/** False if a call failed. */
+async function update(feeds: Feed[], desk: FeedDesk, trigger: Trigger): Promise<boolean> {
   useUpdatingFeeds.setState({ ids: feeds.map(({ id }) => id) });
   try {
     // The timeline comes first, so that the key never pays for a story that the server has told.
-    const [backlogs] = await Promise.all([fetchBacklogs(feeds, signal), prefetchTimeline()]);
-    if (signal.aborted) return;
-    yieldToPublished(cachedStories());
-    await draftAll(backlogs, model, trigger, signal);
+    const [backlogs] = await Promise.all([fetchBacklogs(feeds, desk.signal), prefetchTimeline()]);
+    if (desk.signal.aborted) return false;
+    findTwins(cachedStories());
+    const failure = await draftFeeds(backlogs, desk);
+    if (failure) reportFailure(failure, trigger, () => void refreshFeeds('retry'));
+    return !failure;
   } finally {
     useUpdatingFeeds.setState({ ids: [] });
   }
+}
+
+/** When the wait for a quota is over and there is nothing to write, a test call tells if it is back. */
+async function tryKeyAgain({ model, signal }: FeedDesk): Promise<void> {
+  const error = await checkKey(model, signal).catch((thrown: unknown) => thrown ?? true);
+  if (signal.aborted) return;
+  if (!error) noteSuccess();
+  else if (error instanceof ModelError) useKeyState.setState(verdictOn(error) ?? {});
+}
+
+async function sweep(trigger: Trigger): Promise<void> {
+  await Promise.all(
+    [useKeyState, useFollows, useFeedRecords, useBuiltStories, usePreferences].map((store) =>
+      store.load()
+    )
+  );
+  dropExpiredStories();
+
+  const signal = keySignal();
+  const status = (): string => useKeyState.getState().status;
+  const feeds = dueFeeds(trigger);
+  if (!isOnline() || status() === 'none' || status() === 'invalid') return;
+  if (isWaitingForQuota()) return feeds.length > 0 ? waitForQuota(feeds, trigger) : undefined;
+  if (feeds.length === 0 && status() === 'valid') return;
+
+  const model = await readerModel();
+  if (signal.aborted) return;
+  if (!model) {
+    useKeyState.setState({
+      status: 'invalid',
+      obstacle: null,
+      reason: t('personal.key.unreadable'),
+    });
+    return sendToKeySetup(t('personal.toasts.keyRefused'));
+  }
+
+  const desk = phoneDesk(model, signal);
+  const wentWell = feeds.length === 0 || (await update(feeds, desk, trigger));
+  if (wentWell && !signal.aborted && status() === 'quota') await tryKeyAgain(desk);
 }
 
 const requested = new Set<Trigger>();

@@ -26,7 +26,7 @@ const tidyAddress = (typed: string): string =>
     .replace(/^https:\/\/[^/]+/i, (origin) => origin.toLowerCase())
     .replace(/(\/chat\/completions)?\/*$/, '');
 
-/** The rules of Key Setup's form. An empty key stands for the saved one. */
+/** The rules of Key Setup's form. An empty key means the saved one, an empty model the app's. */
 export function keyFormSchema(standard: AppConfig['keyService']): z.ZodType<SavedKey, SavedKey> {
   const key = z
     .string()
@@ -39,7 +39,7 @@ export function keyFormSchema(standard: AppConfig['keyService']): z.ZodType<Save
       isCustom: z.literal(false),
       key,
       url: z.string().overwrite(() => standard.url),
-      model: z.string().overwrite(() => standard.model),
+      model: z.string().overwrite((chosen) => chosen || standard.model),
     }),
     z.object({
       isCustom: z.literal(true),

@@ -10,10 +10,14 @@ const savedKeySchema = z.object({
   url: z.string(),
   model: z.string(),
   isCustom: z.boolean(),
+  /** The reader picked the model, so an app update does not change it. */
+  isModelChosen: z.boolean().optional(),
 });
 
 /** A key is stored with its address, so neither a setting nor an app update can send it elsewhere. */
 export type SavedKey = z.infer<typeof savedKeySchema>;
+
+const ENDING_LENGTH = 4;
 
 let keyWork = new AbortController();
 /** Kept because a client learns, at the cost of calls, which dialect its service speaks. */
@@ -58,18 +62,22 @@ export function readKey(): Promise<SavedKey | null> {
   );
 }
 
+/** Models retire, so an app update may name a new one at the same address. */
+export function modelInUse({ url, model, isCustom, isModelChosen }: Omit<SavedKey, 'key'>): string {
+  const standard = getServices().config.keyService;
+  return !isCustom && !isModelChosen && url === standard.url ? standard.model : model;
+}
+
+/** Enough of a key to tell it from another, and too little to use. */
+export const endingOf = (key: string): string =>
+  key.slice(-Math.min(ENDING_LENGTH, Math.ceil(key.length / 3)));
+
 export async function readerModel(): Promise<ModelClient | undefined> {
   const signal = keySignal();
   const saved = client ? null : await readKey();
   if (saved && !signal.aborted) {
-    const { config, createModelClient } = getServices();
-    // Models retire, so an app update may name a new one at the same address.
-    const followsApp = !saved.isCustom && saved.url === config.keyService.url;
-    client = createModelClient({
-      url: saved.url,
-      key: saved.key,
-      model: followsApp ? config.keyService.model : saved.model,
-    });
+    const { url, key } = saved;
+    client = getServices().createModelClient({ url, key, model: modelInUse(saved) });
   }
   return client;
 }

@@ -1,10 +1,10 @@
-import { DAY_MS } from '@evenbrief/core/contract/time';
-import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
-import { findNames } from '@evenbrief/core/editorial/text/names';
-import { contentTerms, coverage } from '@evenbrief/core/editorial/text/terms';
-import { foldText } from '@evenbrief/core/filtering/phrases';
+import { DAY_MS } from '../contract/time.ts';
+import { compareFacts } from '../editorial/compareFacts.ts';
+import { findNames } from '../editorial/text/names.ts';
+import { contentTerms, coverage } from '../editorial/text/terms.ts';
+import { foldText } from '../filtering/phrases.ts';
 
-import type { Story } from '@evenbrief/core/contract/story';
+import type { Story } from '../contract/story.ts';
 
 const SAME_SHARE = 0.6;
 const WIDEST_GAP_MS = 3 * DAY_MS;
