@@ -15,8 +15,8 @@ import { useKeyState } from '@/stores/keyState';
 import { usePreferences } from '@/stores/preferences';
 
 import {
-  countCall,
   callsWithin,
+  countCall,
   isWaitingForQuota,
   noteSuccess,
   verdictOn,
