@@ -91,9 +91,10 @@ test("the full player follows the chapters, and jumps a muted publisher's fact",
   await tap(page, 'Pause');
   await tap(page, /^Open the player/);
   await moveAudio(page, 0);
+  // Sport comes last, after the story that is less significant.
   await tap(page, 'Speed: 1×', 'Next story', 'Next story');
   const current = page.getByTestId('current-chapter');
-  await expect(current).toContainText('A crowd of 61,000');
+  await expect(current).toContainText(/Seven of nine.*Meridian Wire/);
 
   await current.getByTestId('chapter-story').click();
   await page
@@ -102,16 +103,34 @@ test("the full player follows the chapters, and jumps a muted publisher's fact",
     .getByTestId('mute-publisher')
     .click();
   await goBack(page);
-  await expect(current).not.toContainText(/A crowd of 61,000|Meridian Wire/);
+  await expect(current).not.toContainText(/Seven of nine|Meridian Wire/);
 
-  const [, , mutedFact, credit] = chapters[1].lines;
+  const mutedFact = chapters[1].lines.find(({ text }) => text.startsWith('Seven of nine'));
   await moveAudio(page, mutedFact.startSec - 0.5);
   await pressMediaKey(page, 'play');
-  await expect(current).toContainText('Borrowing costs');
+  await expect(current).toContainText('Eastvale lift');
   const { heard, playbackRate } = await readAudio(page);
-  const middle = (mutedFact.startSec + credit.endSec) / 2;
+  const middle = (mutedFact.startSec + mutedFact.endSec) / 2;
   expect(heard.filter(({ startSec, endSec }) => startSec < middle && middle < endSec)).toEqual([]);
   expect(playbackRate).toBe(1.25);
+});
+
+test('the brief can be paused and played from a story and from Search', async ({
+  page,
+  backend,
+}) => {
+  await publishBriefs(backend, 1);
+  await startListening(page);
+  const toggle = page.getByTestId('mini-player').getByTestId('player-toggle');
+  await tap(page, /^Open the player/);
+  await expect(toggle).toHaveCount(0);
+  await page.getByTestId('chapter-story').first().click();
+  await toggle.click();
+  await expect.poll(async () => (await readAudio(page)).paused).toBe(true);
+
+  await page.goto('/search');
+  await toggle.click();
+  await expect.poll(async () => (await readAudio(page)).paused).toBe(false);
 });
 
 test.describe('on a poor connection', () => {

@@ -15,9 +15,16 @@ export const browserAudioFiles: AudioFiles = {
     return response ? URL.createObjectURL(await response.blob()) : null;
   },
 
-  async download(briefId, url, bytes) {
-    const response = await fetch(url, { cache: 'no-store' });
-    const audio = await response.blob();
+  async download(briefId, { url, bytes, signal, onProgress }) {
+    const response = await fetch(url, { cache: 'no-store', signal });
+    const counter = new TransformStream({
+      transform(chunk, stream): void {
+        onProgress();
+        stream.enqueue(chunk);
+      },
+    });
+    const { body, headers } = response;
+    const audio = await new Response(body?.pipeThrough(counter), { headers }).blob();
     if (!response.ok || audio.size !== bytes) throw new Error('The download is incomplete.');
     await (await openCache()).put(keyOf(briefId), new Response(audio));
   },

@@ -24,9 +24,13 @@ export const audioFiles: AudioFiles = {
     return file.exists ? file.uri : null;
   },
 
-  async download(briefId, url, bytes) {
+  async download(briefId, { url, bytes, signal, onProgress }) {
     try {
-      const part = await File.downloadFileAsync(url, partOf(briefId), { idempotent: true });
+      const part = await File.downloadFileAsync(url, partOf(briefId), {
+        idempotent: true,
+        signal,
+        onProgress,
+      });
       if (part.size !== bytes) throw new Error('The download is incomplete.');
       folder().create({ idempotent: true });
       await part.move(fileOf(briefId), { overwrite: true });

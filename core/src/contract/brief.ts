@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { daySchema, timestampSchema } from './fields.ts';
+import { threadNameSchema } from './story.ts';
 
 // Version 1.0 of the app reads these answers, and phones keep briefs that version 1.0 of the server
 // made. So `kind` takes no new value, and every later field is optional.
@@ -27,7 +28,7 @@ const lineSchema = spanSchema.extend({
 
 const chapterSchema = spanSchema.extend({
   storyId: z.string(),
-  threadId: z.string().optional(),
+  thread: threadNameSchema.optional(),
   headline: z.string(),
   headlinePublishers: z.array(z.string()),
   headlineSupport: z.array(z.array(z.string())).optional(),

@@ -28,7 +28,7 @@ const correctionSchema = z.object({
   current: z.string().nullable(),
 });
 
-const threadNameSchema = z.object({ id: z.string(), title: z.string() });
+export const threadNameSchema = z.object({ id: z.string(), title: z.string() });
 
 export const storySchema = z.object({
   id: z.string(),

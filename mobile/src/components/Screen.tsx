@@ -4,6 +4,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '@/i18n';
+import { useMiniPlayerClearance } from '@/stores/dock';
 import { COLUMN, MAX_TITLE_SCALE, SPACE, themedStyles } from '@/theme';
 import { goBack } from '@/utils/goBack';
 
@@ -18,9 +19,9 @@ interface ScreenPadding {
   paddingBottom: number;
 }
 
-/** Padding that lets a list's last row scroll clear of the home bar. */
+/** Padding that lets a list's last row scroll clear of the home bar and the mini player. */
 export function useScreenPadding(): ScreenPadding {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useMiniPlayerClearance();
   return { paddingTop: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: bottom + SPACE.xxl };
 }
 

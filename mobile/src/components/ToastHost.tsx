@@ -4,11 +4,10 @@ import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { usePathname } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { t } from '@/i18n';
-import { useDockClearance } from '@/stores/dock';
+import { useDockClearance, useMiniPlayerClearance } from '@/stores/dock';
 import { useSettingsSheet } from '@/stores/settingsSheet';
 import { hideToast, useToast } from '@/stores/toast';
 import { COLUMN, NATIVE_DRIVER, RADIUS, SPACE, ThemeContext, themedStyles, THEMES } from '@/theme';
@@ -76,7 +75,7 @@ function ToastCard({ toast }: { toast: Toast }): ReactNode {
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const toast = useToast((state) => state.toast);
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useMiniPlayerClearance();
   const dockClearance = useDockClearance();
   const isSheetOpen = useSettingsSheet((sheet) => sheet.isOpen);
   const hasPlayer = SCREENS_WITH_PLAYER.includes(usePathname()) && !isSheetOpen;

@@ -8,17 +8,18 @@ import {
   briefDays,
   briefsQuery,
   dropWithdrawnBriefs,
-  editionOf,
   refreshBriefs,
   restoreBriefs,
+  wantedCountry,
 } from '@/services/briefs';
-import { useBriefList } from '@/stores/briefs';
+import { briefOn, useBriefList } from '@/stores/briefs';
 import { useCalendar } from '@/stores/calendar';
 import { usePreferences } from '@/stores/preferences';
 import { useWithdrawnStories } from '@/stores/withdrawnStories';
 
 import { useToday } from './useToday';
 
+import type { Brief } from '@evenbrief/core/contract/brief';
 import type { StoreApi } from 'zustand';
 
 const CHECK_WHILE_MISSING_MS = 30 * SECOND_MS;
@@ -33,10 +34,18 @@ function refreshWhenChanged<State>(
   });
 }
 
+/** The reader's brief for the first of these days that has one. */
+export function useBriefOn(...days: string[]): Brief | undefined {
+  const country = usePreferences(wantedCountry);
+  return useBriefList((list) => days.map((day) => briefOn(list, day, country)).find(Boolean));
+}
+
 /** Keeps the briefs current, and gives the days that get a card, newest first. Today always does. */
 export function useBriefs(): string[] {
   const today = useToday();
   const briefs = useBriefList((list) => list.briefs);
+  const others = useBriefList((list) => list.others);
+  const country = usePreferences(wantedCountry);
 
   useQuery({
     ...briefsQuery,
@@ -46,7 +55,7 @@ export function useBriefs(): string[] {
   useEffect(() => {
     void restoreBriefs();
     const subscriptions = [
-      refreshWhenChanged(usePreferences, editionOf),
+      refreshWhenChanged(usePreferences, wantedCountry),
       refreshWhenChanged(useCalendar, (calendar) => calendar.today),
       useWithdrawnStories.subscribe(dropWithdrawnBriefs),
       refreshWhenChanged(useWithdrawnStories, ({ ids }) => ids.join()),
@@ -56,7 +65,7 @@ export function useBriefs(): string[] {
 
   return useMemo(
     () =>
-      briefDays(today).filter((day) => day === today || briefs.some(({ date }) => date === day)),
-    [briefs, today]
+      briefDays(today).filter((day) => day === today || briefOn({ briefs, others }, day, country)),
+    [briefs, others, country, today]
   );
 }

@@ -6,7 +6,7 @@ import { Transcript } from '@/components/player/Transcript';
 import { Screen } from '@/components/Screen';
 import { useMuteFilter } from '@/hooks/useMuteFilter';
 import { t } from '@/i18n';
-import { audibleParts } from '@/services/player';
+import { audibleParts } from '@/services/player/audibleParts';
 import { usePlayback } from '@/stores/playback';
 import { goBack } from '@/utils/goBack';
 
@@ -17,7 +17,7 @@ function FullPlayer({ brief }: { brief: Brief }): ReactNode {
   const { chapters } = audibleParts(brief, useMuteFilter());
   return (
     <>
-      <Transcript brief={brief} chapters={chapters} />
+      <Transcript brief={brief} />
       <PlayerControls brief={brief} chapters={chapters} />
     </>
   );

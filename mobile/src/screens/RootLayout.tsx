@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { IsRestoringProvider, QueryClientProvider } from '@tanstack/react-query';
 
 import { AlertsHost } from '@/components/alerts/AlertsHost';
+import { MiniPlayer } from '@/components/player/MiniPlayer';
 import { ScreenStack } from '@/components/ScreenStack';
 import { ToastHost } from '@/components/ToastHost';
 import { startUpkeep } from '@/services/launch';
@@ -18,6 +19,7 @@ function Screens(): ReactNode {
   return (
     <>
       <ScreenStack />
+      <MiniPlayer />
       <AlertsHost />
       <ToastHost />
     </>

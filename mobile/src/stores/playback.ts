@@ -40,10 +40,14 @@ export const useListening = createSavedStore({
 export const isRunning = (status: PlaybackStatus): boolean =>
   status === 'playing' || status === 'loading';
 
-type Edition = Pick<Brief, 'country' | 'date'>;
+type Slot = Pick<Brief, 'country' | 'date'>;
 
-export const isSameEdition = (a: Edition, b: Edition): boolean =>
+/** A brief that is made again gets a new id, but keeps its country and date. */
+export const isSameSlot = (a: Slot, b: Slot): boolean =>
   a.country === b.country && a.date === b.date;
+
+export const bookmarkOf = (bookmarks: Bookmark[], brief: Brief): Bookmark | undefined =>
+  bookmarks.find((bookmark) => isSameSlot(bookmark, brief));
 
 export function saveBookmark(brief: Brief, positionSec: number, isFinished = false): void {
   const { id: briefId, country, date, chapters } = brief;
@@ -52,13 +56,13 @@ export function saveBookmark(brief: Brief, positionSec: number, isFinished = fal
     isDocked: !isFinished,
     bookmarks: [
       { briefId, country, date, positionSec, storyId, isFinished },
-      ...bookmarks.filter((bookmark) => !isSameEdition(bookmark, brief)),
+      ...bookmarks.filter((bookmark) => !isSameSlot(bookmark, brief)),
     ].slice(0, BOOKMARKS_KEPT),
   }));
 }
 
 export function bookmarkedPosition(brief: Brief): number {
-  const bookmark = useListening.getState().bookmarks.find((each) => isSameEdition(each, brief));
+  const bookmark = bookmarkOf(useListening.getState().bookmarks, brief);
   if (!bookmark || bookmark.isFinished) return 0;
   if (bookmark.briefId === brief.id) return bookmark.positionSec;
   return brief.chapters.find((chapter) => chapter.storyId === bookmark.storyId)?.startSec ?? 0;

@@ -24,6 +24,20 @@ export function audibleBefore(skipped: Span[], positionSec: number): number {
   return span ? audibleBefore(skipped, positionSec - (span.endSec - span.startSec)) : positionSec;
 }
 
+/** How much has been heard on reaching a position in the file. */
+export const heardTime = (skipped: Span[], positionSec: number): number =>
+  skipped.reduce(
+    (heard, { startSec, endSec }) => heard - Math.max(0, Math.min(positionSec, endSec) - startSec),
+    positionSec
+  );
+
+/** The position in the file at which this much has been heard. */
+export const positionOfHeard = (skipped: Span[], heardSec: number): number =>
+  skipped.reduce(
+    (position, { startSec, endSec }) => position + (position > startSec ? endSec - startSec : 0),
+    heardSec
+  );
+
 /** "4:05". */
 export function formatPosition(seconds: number): string {
   const whole = Math.max(0, Math.floor(seconds));

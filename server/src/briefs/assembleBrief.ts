@@ -30,7 +30,7 @@ function chapterOf(story: Story, placed: ChapterLine[]): Chapter {
   const { publishers, support } = supportOf(story, story.headlineEvidence);
   return {
     storyId: story.id,
-    threadId: story.thread?.id,
+    thread: story.thread ?? undefined,
     startSec: own[0]?.startSec ?? 0,
     endSec: own.at(-1)?.endSec ?? 0,
     headline: story.headline,

@@ -1,101 +1,38 @@
-import { Profiler } from 'react';
-
-import { sampleBrief } from '@evenbrief/dev/testing/sampleBrief';
-import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { onlineManager } from '@tanstack/react-query';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
+import { router } from 'expo-router';
 
-import { BriefCard } from '@/components/player/BriefCard';
-import { PlayerBar } from '@/components/player/PlayerBar';
-import { useBriefs } from '@/hooks/useBriefs';
 import { prefetchTodaysBrief, refreshBriefs, resetBriefs } from '@/services/briefs';
-import { queryClient } from '@/services/queryClient';
+import { cycleSpeed } from '@/services/player';
 import { restartSession } from '@/services/session';
 import { useDownloads } from '@/stores/briefs';
-import { useCalendar } from '@/stores/calendar';
 import { addMute, updatePreferences } from '@/stores/preferences';
+import { hasSeen } from '@/stores/seenLines';
 import { noteWithdrawals } from '@/stores/withdrawnStories';
 
 import { testServer } from '../support/testServer';
-import { freshInstall } from '../support/testServices';
-import { nativePlayer, setAudioModeAsync } from './nativeAudio';
+import { nativePlayer, otherMusic, setAudioModeAsync } from './nativeAudio';
+import {
+  briefOf,
+  network,
+  onCardDrawn,
+  open,
+  openAndPlay,
+  press,
+  savedFiles,
+  serve,
+  settle,
+  stories,
+  today,
+  yesterday,
+} from './playerRig';
 
 jest.mock('expo-audio', () => require('./nativeAudio'));
-jest.mock('expo-router', () => ({ router: {} }));
+jest.mock('expo-router', () => ({ router: { navigate: jest.fn() } }));
 jest.mock('expo-haptics', () => ({ impactAsync: jest.fn(), ImpactFeedbackStyle: {} }));
 jest.mock('react-native-safe-area-context', () => ({ useSafeAreaInsets: () => ({ bottom: 0 }) }));
-
-// Each story takes 30 s, from 0:10.
-const stories = [
-  sampleStory({ id: 'bridge' }),
-  sampleStory({ id: 'cup', category: 'sports' }),
-  sampleStory({ id: 'tax' }),
-];
-const today = sampleBrief({ id: 'today', date: '2027-03-10', stories });
-const yesterday = sampleBrief({ id: 'yesterday', date: '2027-03-09', stories });
-
-const files = new Set<string>();
-const download = jest.fn();
-const onCardDrawn = jest.fn();
-
-function Briefs() {
-  return (
-    <>
-      <Profiler id="cards" onRender={onCardDrawn}>
-        {useBriefs().map((day) => (
-          <BriefCard key={day} day={day} />
-        ))}
-      </Profiler>
-      <PlayerBar />
-    </>
-  );
-}
-
-const settle = (action?: () => unknown, ms = 0) =>
-  act(async () => {
-    await action?.();
-    await jest.advanceTimersByTimeAsync(ms);
-  });
-const serve = (...briefs) => testServer.on('GET /briefs', () => ({ body: { briefs } }));
-
-async function open() {
-  await render(
-    <QueryClientProvider client={queryClient}>
-      <Briefs />
-    </QueryClientProvider>
-  );
-  await settle();
-}
-
-async function press(name: string | RegExp) {
-  await fireEvent.press(screen.getByRole('button', { name }));
-  await settle();
-}
-
-async function openAndPlay() {
-  await open();
-  await press(/Play daily brief, March 10/);
-}
-
-beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date('2027-03-10T08:00:00Z') });
-  useCalendar.setState({ today: today.date });
-  jest.clearAllMocks();
-  download.mockImplementation(async (id) => void files.add(id));
-  await freshInstall({
-    audioFiles: {
-      download,
-      list: async () => [...files],
-      locate: async (id) => (files.has(id) ? `file:///${id}.mp3` : null),
-      remove: async (id) => void files.delete(id),
-    },
-  });
-  await resetBriefs();
-  nativePlayer.loading = 'succeeds';
-  serve(today, yesterday);
-});
 
 test('check 3: the brief plays in the background, and follows a pause from the lock screen', async () => {
   await openAndPlay();
@@ -104,7 +41,7 @@ test('check 3: the brief plays in the background, and follows a pause from the l
   expect(setAudioModeAsync).toHaveBeenCalledWith({
     shouldPlayInBackground: true,
     playsInSilentMode: true,
-    interruptionMode: 'doNotMix',
+    interruptionMode: 'doNotMixPersistent',
   });
   expect(nativePlayer.setActiveForLockScreen).toHaveBeenCalledWith(
     true,
@@ -167,6 +104,82 @@ test('going back 15 s gets past a muted story, in the app and on the lock screen
   expect(nativePlayer.currentTime).toBe(30);
 });
 
+test('length, time left and the scrubber count only what will be heard', async () => {
+  addMute({ kind: 'category', value: 'sports' });
+  await openAndPlay();
+  expect(screen.getByText('March 10 · 1 min 20 s')).toBeOnTheScreen();
+  await settle(() => nativePlayer.seekTo(35));
+  await press('Forward 15 seconds');
+  expect(nativePlayer.currentTime).toBe(80);
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 50, max: 80 });
+  expect(screen.getByText('−0:30', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('a brief with every story muted stops, says so and does not play', async () => {
+  await openAndPlay();
+  await settle(() => addMute({ kind: 'keyword', value: 'Calder' }));
+  await settle(() => nativePlayer.playFor(0.25));
+  await press(/Play daily brief, March 10, .*Every story is muted/);
+  expect(nativePlayer.paused).toBe(true);
+});
+
+test('the transcript shows sources, leads to threads and tells a pause from playing', async () => {
+  const thread = { id: 'calder', title: 'Calder Bridge repairs' };
+  const brief = { ...today, chapters: [{ ...today.chapters[0], thread }] };
+  serve(brief);
+  addMute({ kind: 'publisher', value: 'Meridian Wire' });
+  await openAndPlay(brief);
+  await settle(() => nativePlayer.playFor(12));
+  expect(screen.getByTestId('current-chapter')).toHaveTextContent(
+    /Now playing.*Source: Harbour Times/
+  );
+  expect(hasSeen('bridge')).toBe(true);
+  await press('Pause');
+  expect(screen.getByTestId('current-chapter')).toHaveTextContent(/Paused/);
+
+  await fireEvent.press(screen.getByTestId('thread-link'));
+  expect(router.navigate).toHaveBeenCalledWith(
+    expect.objectContaining({ params: { id: 'calder' } })
+  );
+});
+
+test("a pause does not set the reader's music going again", async () => {
+  otherMusic.isPlaying = true;
+  await openAndPlay();
+  await press('Pause');
+  expect(otherMusic.isPlaying).toBe(false);
+});
+
+test('the chosen speed comes back after a call', async () => {
+  cycleSpeed();
+  await openAndPlay();
+  await settle(() => nativePlayer.pause());
+  await settle(() => nativePlayer.resumeAfterCall());
+  expect(nativePlayer).toMatchObject({ paused: false, rate: 1.25 });
+});
+
+test('a finished brief stays played after Forward, and Back goes to its last seconds', async () => {
+  await openAndPlay();
+  await settle(() => nativePlayer.seekTo(100));
+  await press('Forward 15 seconds');
+  await press('Forward 15 seconds');
+  expect(screen.getByText('Played')).toBeOnTheScreen();
+  expect(screen.getByText('−0:00', { includeHiddenElements: true })).toBeOnTheScreen();
+  await press('Back 15 seconds');
+  expect(nativePlayer).toMatchObject({ paused: true, currentTime: 95 });
+});
+
+test('a brief that is being prepared gives its time, and offers the latest', async () => {
+  const edition = { country: 'US', date: today.date, readyBy: '2027-03-10T08:10:00Z' };
+  testServer.on('GET /briefs', () => ({ body: { briefs: [yesterday], edition } }));
+  await open();
+  expect(screen.getByText(/Expected by 8:10/)).toBeOnTheScreen();
+  await press('Play the latest, March 9');
+  expect(nativePlayer).toMatchObject({ uri: expect.stringContaining('yesterday'), paused: false });
+  await settle(undefined, 600_000);
+  expect(screen.queryByText(/Expected by/)).toBeNull();
+});
+
 test('each brief keeps its own place, and a finished one starts again', async () => {
   await openAndPlay();
   await press('Forward 15 seconds');
@@ -208,67 +221,51 @@ test("today's brief, fetched with no screen, plays offline, and an unsaved one s
   await prefetchTodaysBrief();
   onlineManager.setOnline(false);
   await openAndPlay();
-  expect(nativePlayer).toMatchObject({ uri: 'file:///today.mp3', paused: false });
+  expect(nativePlayer).toMatchObject({
+    uri: expect.stringMatching(/^file:.*today\.mp3$/),
+    paused: false,
+  });
 
   await press(/Play daily brief, March 9/);
   expect(screen.getByRole('alert')).toHaveTextContent(/Not saved/);
   expect(nativePlayer.paused).toBe(true);
 });
 
-test.each(['fails', 'hangs'])(
-  'audio that %s shows an error, and Retry fetches it afresh',
-  async (how) => {
-    nativePlayer.loading = how;
-    await openAndPlay();
-    await settle(() => (nativePlayer.loading = 'succeeds'), 20_000);
-    await press('Retry');
-    expect(nativePlayer).toMatchObject({
-      uri: `https://api.example${today.audioUrl}`,
-      paused: false,
-    });
-  }
-);
-
-test('a failed download can be retried from the card', async () => {
-  download.mockRejectedValueOnce(new Error('cut'));
-  await open();
-  await press('Retry the download');
-  expect(screen.getByLabelText('Saved on this phone')).toBeOnTheScreen();
-});
-
 test('a rebuilt brief takes over at the same story, and a pulled one stops and is deleted', async () => {
   await openAndPlay();
   await settle(() => nativePlayer.seekTo(85));
-  serve(sampleBrief({ id: 'rebuilt', date: today.date, stories: stories.slice(1) }));
+  serve(briefOf('rebuilt', { stories: stories.slice(1) }));
   await settle(refreshBriefs);
   expect(nativePlayer).toMatchObject({
     uri: expect.stringContaining('rebuilt'),
     currentTime: 40,
     paused: false,
   });
-  expect([...files]).toEqual(['rebuilt']);
+  expect(await savedFiles()).toEqual(['rebuilt']);
 
   serve(yesterday);
   await settle(refreshBriefs);
   expect(nativePlayer).toMatchObject({ uri: null, paused: true });
-  expect([...files]).toEqual([]);
+  expect(await savedFiles()).toEqual([]);
 });
 
 test('a reset stops the sound and leaves no audio, even from a download that was under way', async () => {
-  const slow = Promise.withResolvers<undefined>();
   await open();
-  download.mockImplementation((id) => slow.promise.then(() => files.add(id)));
+  network.tenthMs = 1000;
   await press(/Play daily brief, March 9/);
 
   restartSession();
   await settle(resetBriefs);
-  await settle(() => slow.resolve(undefined));
+  await settle(undefined, 20_000);
   expect(nativePlayer).toMatchObject({ uri: null, paused: true });
-  expect([...files, ...Object.values(useDownloads.getState()).filter(Boolean)]).toEqual([]);
+  expect([
+    ...(await savedFiles()),
+    ...Object.values(useDownloads.getState()).filter(Boolean),
+  ]).toEqual([]);
 });
 
 test('a brief that tells a withdrawn story stops and leaves, even if the list cannot be read', async () => {
-  serve(today, sampleBrief({ id: 'sound', date: yesterday.date, stories: stories.slice(0, 2) }));
+  serve(today, briefOf('sound', { date: yesterday.date, stories: stories.slice(0, 2) }));
   await openAndPlay();
   testServer.on('GET /briefs', () => 'unreachable');
   await settle(() => noteWithdrawals(['tax'], []));

@@ -1,13 +1,17 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { useBriefOn } from '@/hooks/useBriefs';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useMuteFilter } from '@/hooks/useMuteFilter';
+import { useToday } from '@/hooks/useToday';
 import { t } from '@/i18n';
-import { audibleParts } from '@/services/player';
-import { useBriefList, useDownloads } from '@/stores/briefs';
-import { isRunning, isSameEdition, useListening, usePlayback } from '@/stores/playback';
+import { audibleParts } from '@/services/player/audibleParts';
+import { useBriefListCheck, useDownloads } from '@/stores/briefs';
+import { bookmarkOf, isRunning, useListening, usePlayback } from '@/stores/playback';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
-import { formatLength } from '@/utils/briefTime';
+import { formatLength, heardTime } from '@/utils/briefTime';
+import { editionName } from '@/utils/editionName';
 import { formatDate } from '@/utils/formatTime';
 
 import { Card } from '../Card';
@@ -17,43 +21,59 @@ import { DownloadControl } from './DownloadControl';
 import { MissingBrief } from './MissingBrief';
 import { PlayDisc, togglePlayback } from './PlayButton';
 
+import type { AudibleParts } from '@/services/player/audibleParts';
 import type { Bookmark } from '@/stores/playback';
 import type { Brief } from '@evenbrief/core/contract/brief';
 import type { ReactNode } from 'react';
 
-function describeProgress(brief: Brief, bookmarks: Bookmark[]): string | undefined {
-  const bookmark = bookmarks.find((each) => isSameEdition(each, brief));
+function describeProgress(
+  brief: Brief,
+  parts: AudibleParts,
+  bookmarks: Bookmark[]
+): string | undefined {
+  const bookmark = bookmarkOf(bookmarks, brief);
   if (bookmark?.isFinished) return t('player.card.played');
   if (bookmark?.briefId !== brief.id || bookmark.positionSec === 0) return undefined;
-  const minutes = Math.max(1, Math.round((brief.durationSec - bookmark.positionSec) / 60));
+  const leftSec = parts.lengthSec - heardTime(parts.skipped, bookmark.positionSec);
+  const minutes = Math.max(1, Math.round(leftSec / 60));
   return t('player.card.left', { minutes });
 }
 
 function ReadyBrief({ brief }: { brief: Brief }): ReactNode {
   const styles = useStyles();
   const status = usePlayback((now) => (now.brief?.id === brief.id ? now.status : 'idle'));
+  const parts = audibleParts(brief, useMuteFilter());
   // The same text for as long as the brief plays, so that no tick redraws the card.
   const progress = useListening(({ bookmarks }) =>
-    isRunning(status) ? t('player.card.playing') : describeProgress(brief, bookmarks)
+    isRunning(status)
+      ? t(status === 'loading' ? 'player.card.loading' : 'player.card.playing')
+      : describeProgress(brief, parts, bookmarks)
   );
   const download = useDownloads((downloads) => downloads[brief.id]);
-  const count = audibleParts(brief, useMuteFilter()).chapters.length;
-  const stories = count > 0 ? t('player.stories', { count }) : t('player.card.allMuted');
-  const summary = `${formatDate(brief.date)} · ${formatLength(brief.durationSec)}`;
-  const detail = download === 'failed' ? t('player.download.failed') : (progress ?? stories);
+  const count = parts.chapters.length;
+  const [date, edition] = [formatDate(brief.date), editionName(brief)];
+  const summary = count > 0 ? `${date} · ${formatLength(parts.lengthSec)}` : date;
+  const state =
+    download === 'failed' && !isRunning(status) ? t('player.download.failed') : progress;
+  const detail = count > 0 ? (state ?? t('player.stories', { count })) : t('player.allMuted.title');
 
   return (
     <Card testID="brief-card" style={[styles.card, styles.ready]}>
       <Touchable
         testID="brief-play"
         feedback="fade"
-        label={t(isRunning(status) ? 'player.card.pause' : 'player.card.play', { summary, detail })}
+        label={t(isRunning(status) ? 'player.card.pause' : 'player.card.play', {
+          summary,
+          edition,
+          detail,
+        })}
         onPress={() => togglePlayback(brief, status)}
         style={styles.main}
       >
         <PlayDisc status={status} size={56} />
         <View style={styles.words}>
           <Text variant="heading">{t('player.title')}</Text>
+          <Text variant="meta">{edition}</Text>
           <Text variant="meta">{summary}</Text>
           <Text variant="tag" tone="action">
             {detail}
@@ -68,17 +88,20 @@ function ReadyBrief({ brief }: { brief: Brief }): ReactNode {
 /** Every state has the same height, so the stories below stay put when the brief arrives. */
 export const BriefCard = memo(function BriefCard({ day }: { day: string }): ReactNode {
   const styles = useStyles();
-  const brief = useBriefList(({ briefs }) => briefs.find(({ date }) => date === day));
-  if (brief) return <ReadyBrief brief={brief} />;
+  const brief = useBriefOn(day);
+  const isNotFound = useBriefListCheck((check) => check === 'notFound');
+  const [isOnline, today] = [useIsOnline(), useToday()];
+  // After a 404, a saved copy of today's brief is offered as the latest.
+  if (brief && !(isNotFound && isOnline && day === today)) return <ReadyBrief brief={brief} />;
   return (
     <Card testID="brief-missing" style={[styles.card, styles.missing]}>
-      <MissingBrief />
+      <MissingBrief day={day} />
     </Card>
   );
 });
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', minHeight: 96 },
+  card: { flexDirection: 'row', alignItems: 'center', minHeight: 114 },
   ready: {
     padding: 0,
     paddingRight: SPACE.sm,

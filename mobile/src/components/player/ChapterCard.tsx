@@ -1,20 +1,24 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { chapterSources } from '@evenbrief/core/filtering/briefMutes';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Play from 'lucide-react-native/icons/play';
 
+import { useMuteFilter } from '@/hooks/useMuteFilter';
 import { t } from '@/i18n';
 import { play, seekTo } from '@/services/player';
-import { usePosition } from '@/stores/playback';
+import { audibleParts } from '@/services/player/audibleParts';
+import { isRunning, usePlayback, usePosition } from '@/stores/playback';
 import { RADIUS, SPACE, themedStyles } from '@/theme';
-import { entryOf, formatPosition, spanAt } from '@/utils/briefTime';
+import { entryOf, formatPosition, heardTime, spanAt } from '@/utils/briefTime';
 import { tapFeedback } from '@/utils/haptics';
 import { openStory } from '@/utils/storyLinks';
 
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { ThreadLink } from '../timeline/ThreadLink';
 import { Touchable } from '../Touchable';
 import { SoundBars } from './SoundBars';
 
@@ -33,10 +37,13 @@ export const ChapterCard = memo(function ChapterCard({
   isCurrent,
 }: ChapterCardProps): ReactNode {
   const styles = useStyles();
-  const { headline, lines } = chapter;
+  const { headline, lines, thread } = chapter;
+  const mutes = useMuteFilter();
   const spoken = usePosition((positionSec) => spanAt(lines, positionSec));
-  const time = formatPosition(entryOf(chapter));
-  const cue = isCurrent ? t('player.transcript.current', { time }) : time;
+  const state = usePlayback(({ status }) => (isRunning(status) ? 'playing' : 'paused'));
+  const time = formatPosition(heardTime(audibleParts(brief, mutes).skipped, entryOf(chapter)));
+  const cue = isCurrent ? t(`player.transcript.${state}`, { time }) : time;
+  const sources = chapterSources(chapter, mutes);
 
   function playFromHere(): void {
     tapFeedback();
@@ -74,17 +81,17 @@ export const ChapterCard = memo(function ChapterCard({
           <Icon as={ChevronRight} tone="secondary" />
         </View>
         {lines
-          .filter((line) => line.kind !== 'headline' && line.text !== headline)
+          .filter((line) => line.kind === 'fact' && line.text !== headline)
           .map((line) => (
-            <Text
-              key={line.startSec}
-              variant={line.kind === 'credit' ? 'meta' : 'body'}
-              tone={line === spoken ? 'text' : 'secondary'}
-            >
+            <Text key={line.startSec} variant="body" tone={line === spoken ? 'text' : 'secondary'}>
               {line.text}
             </Text>
           ))}
+        <Text variant="meta" tone="secondary">
+          {t('player.transcript.sources', { count: sources.length, names: sources.join(', ') })}
+        </Text>
       </Touchable>
+      {thread && <ThreadLink thread={thread} style={styles.thread} />}
     </Card>
   );
 });
@@ -102,6 +109,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   cueText: { flex: 1 },
   story: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  thread: { borderTopWidth: 1, borderTopColor: colors.line },
   headline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   headlineText: { flex: 1 },
 }));

@@ -1,12 +1,15 @@
 import { ActivityIndicator, View } from 'react-native';
 
+import { router } from 'expo-router';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 
 import { t } from '@/i18n';
 import { refreshBriefs } from '@/services/briefs';
 import { pause, play } from '@/services/player';
+import { isAllMuted } from '@/services/player/audibleParts';
 import { isRunning, usePlayback } from '@/stores/playback';
+import { showToast } from '@/stores/toast';
 import { RADIUS, themedStyles, useTheme } from '@/theme';
 import { tapFeedback } from '@/utils/haptics';
 
@@ -17,9 +20,15 @@ import type { PlaybackStatus } from '@/stores/playback';
 import type { Brief } from '@evenbrief/core/contract/brief';
 import type { ReactNode } from 'react';
 
+export const openMutes = (): void => router.navigate('/mutes');
+
 export function togglePlayback(brief: Brief, status: PlaybackStatus): void {
   tapFeedback();
   if (isRunning(status)) return pause();
+  if (isAllMuted(brief)) {
+    const action = { label: t('player.allMuted.action'), onPress: openMutes };
+    return showToast({ message: t('player.allMuted.message'), action });
+  }
   // The audio may have failed because the server has replaced it.
   if (status === 'error') void refreshBriefs();
   play(brief);

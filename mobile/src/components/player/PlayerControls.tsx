@@ -4,7 +4,7 @@ import SkipForward from 'lucide-react-native/icons/skip-forward';
 
 import { t } from '@/i18n';
 import { cycleSpeed, seekTo } from '@/services/player';
-import { useListening, usePosition } from '@/stores/playback';
+import { useListening, usePlayback, usePosition } from '@/stores/playback';
 import { RADIUS, SPACE } from '@/theme';
 import { entryOf } from '@/utils/briefTime';
 import { tapFeedback } from '@/utils/haptics';
@@ -27,6 +27,7 @@ interface PlayerControlsProps {
 }
 
 export function PlayerControls({ brief, chapters }: PlayerControlsProps): ReactNode {
+  const hasEnded = usePlayback((playback) => playback.status === 'ended');
   const speed = useListening((listening) => listening.speed);
   const next = usePosition((positionSec) =>
     chapters.find(({ startSec }) => startSec > positionSec)
@@ -55,7 +56,7 @@ export function PlayerControls({ brief, chapters }: PlayerControlsProps): ReactN
             icon={SkipForward}
             variant="plain"
             label={t('player.controls.next')}
-            disabled={!next}
+            disabled={!next || hasEnded}
             onPress={() => {
               tapFeedback();
               if (next) seekTo(entryOf(next));

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 
 import { useMuteFilter } from '@/hooks/useMuteFilter';
 import { t } from '@/i18n';
-import { audibleParts, seekTo, skipBack, skipForward } from '@/services/player';
-import { usePosition } from '@/stores/playback';
+import { seekToHeard, skipBack, skipForward } from '@/services/player';
+import { audibleParts } from '@/services/player/audibleParts';
+import { usePlayback, usePosition } from '@/stores/playback';
 import { RADIUS, SPACE, themedStyles, TOUCH_TARGET } from '@/theme';
-import { formatPosition, speakLength } from '@/utils/briefTime';
+import { formatPosition, heardTime, speakLength } from '@/utils/briefTime';
 
 import { Text } from '../Text';
 
@@ -26,21 +27,24 @@ const STEPS: Partial<Record<string, () => void>> = {
   ArrowDown: skipBack,
 };
 
+/** Its times count only what the reader will hear. */
 export function Scrubber({ brief }: { brief: Brief }): ReactNode {
   const styles = useStyles();
-  const { durationSec } = brief;
-  const { skipped } = audibleParts(brief, useMuteFilter());
-  const playedSec = usePosition(Math.floor);
+  const { skipped, lengthSec } = audibleParts(brief, useMuteFilter());
+  const hasEnded = usePlayback((playback) => playback.status === 'ended');
+  const playedSec = usePosition((positionSec) =>
+    hasEnded ? lengthSec : Math.floor(heardTime(skipped, positionSec))
+  );
   const [draggedSec, setDraggedSec] = useState<number>();
   const track = useRef({ left: 0, width: 1 });
 
-  const shownSec = Math.min(draggedSec ?? playedSec, durationSec);
+  const shownSec = Math.min(draggedSec ?? playedSec, lengthSec);
   const isDragged = draggedSec !== undefined;
-  const share = (seconds: number): `${number}%` => `${(100 * seconds) / durationSec}%`;
+  const share = (seconds: number): `${number}%` => `${(100 * seconds) / lengthSec}%`;
 
   function secondsAt({ nativeEvent }: GestureResponderEvent): number {
     const along = (nativeEvent.pageX - track.current.left) / track.current.width;
-    return Math.round(Math.min(Math.max(along, 0), 1) * durationSec);
+    return Math.round(Math.min(Math.max(along, 0), 1) * lengthSec);
   }
 
   return (
@@ -55,11 +59,11 @@ export function Scrubber({ brief }: { brief: Brief }): ReactNode {
         accessibilityRole="adjustable"
         aria-label={t('player.controls.position')}
         aria-valuemin={0}
-        aria-valuemax={durationSec}
+        aria-valuemax={lengthSec}
         aria-valuenow={shownSec}
         aria-valuetext={t('player.controls.positionValue', {
           position: speakLength(shownSec),
-          length: speakLength(durationSec),
+          length: speakLength(lengthSec),
         })}
         accessibilityActions={ADJUSTMENTS}
         onAccessibilityAction={({ nativeEvent }) => STEPS[nativeEvent.actionName]?.()}
@@ -74,7 +78,7 @@ export function Scrubber({ brief }: { brief: Brief }): ReactNode {
         }}
         onResponderMove={(event) => setDraggedSec(secondsAt(event))}
         onResponderRelease={(event) => {
-          seekTo(secondsAt(event));
+          seekToHeard(secondsAt(event));
           setDraggedSec(undefined);
         }}
         onResponderTerminate={() => setDraggedSec(undefined)}
@@ -82,17 +86,11 @@ export function Scrubber({ brief }: { brief: Brief }): ReactNode {
       >
         <View style={[styles.track, isDragged && styles.draggedTrack]}>
           <View style={[styles.played, { width: share(shownSec) }]} />
-          {skipped.map(({ startSec, endSec }) => (
-            <View
-              key={startSec}
-              style={[styles.skipped, { left: share(startSec), width: share(endSec - startSec) }]}
-            />
-          ))}
         </View>
         <View style={[styles.thumb, isDragged && styles.draggedThumb, { left: share(shownSec) }]} />
       </View>
       <Text aria-hidden variant="meta" tone="secondary" style={styles.time}>
-        −{formatPosition(durationSec - shownSec)}
+        −{formatPosition(lengthSec - shownSec)}
       </Text>
     </View>
   );
@@ -105,7 +103,6 @@ const useStyles = themedStyles(({ colors }) => ({
   track: { height: 4, borderRadius: RADIUS.pill, overflow: 'hidden', backgroundColor: colors.line },
   draggedTrack: { height: 6 },
   played: { height: '100%', backgroundColor: colors.action },
-  skipped: { position: 'absolute', height: '100%', opacity: 0.7, backgroundColor: colors.card },
   thumb: {
     position: 'absolute',
     width: 12,

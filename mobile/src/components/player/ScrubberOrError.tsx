@@ -2,14 +2,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { useMuteFilter } from '@/hooks/useMuteFilter';
 import { t } from '@/i18n';
+import { isAllMuted } from '@/services/player/audibleParts';
 import { useDownloads } from '@/stores/briefs';
 import { usePlayback } from '@/stores/playback';
 import { SPACE } from '@/theme';
 
 import { Button } from '../Button';
 import { Text } from '../Text';
-import { togglePlayback } from './PlayButton';
+import { openMutes, togglePlayback } from './PlayButton';
 import { Scrubber } from './Scrubber';
 
 import type { Brief } from '@evenbrief/core/contract/brief';
@@ -34,10 +36,36 @@ function PlaybackError({ brief }: { brief: Brief }): ReactNode {
   );
 }
 
-/** The scrubber, or in its place the reason that the brief stopped. */
-export function ScrubberOrError({ brief }: { brief: Brief }): ReactNode {
+function AllMuted(): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Text variant="meta" tone="secondary" style={styles.message}>
+        {t('player.allMuted.title')}
+      </Text>
+      <Button compact variant="plain" label={t('player.allMuted.action')} onPress={openMutes} />
+    </View>
+  );
+}
+
+interface TroubleProps {
+  brief: Brief;
+  /** Shown when nothing is wrong. */
+  children?: ReactNode;
+}
+
+/** Why the brief cannot be heard, if it cannot. */
+export function PlaybackTrouble({ brief, children }: TroubleProps): ReactNode {
   const hasFailed = usePlayback((playback) => playback.status === 'error');
-  return hasFailed ? <PlaybackError brief={brief} /> : <Scrubber brief={brief} />;
+  if (isAllMuted(brief, useMuteFilter())) return <AllMuted />;
+  return hasFailed ? <PlaybackError brief={brief} /> : children;
+}
+
+export function ScrubberOrError({ brief }: { brief: Brief }): ReactNode {
+  return (
+    <PlaybackTrouble brief={brief}>
+      <Scrubber brief={brief} />
+    </PlaybackTrouble>
+  );
 }
 
 const styles = StyleSheet.create({

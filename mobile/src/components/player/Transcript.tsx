@@ -5,30 +5,28 @@ import { SECOND_MS } from '@evenbrief/core/contract/time';
 import VolumeOff from 'lucide-react-native/icons/volume-off';
 
 import { useIsMotionReduced } from '@/hooks/useIsMotionReduced';
+import { useMuteFilter } from '@/hooks/useMuteFilter';
 import { t } from '@/i18n';
+import { audibleParts } from '@/services/player/audibleParts';
 import { usePosition } from '@/stores/playback';
 import { SPACE } from '@/theme';
 import { formatLength, spanAt } from '@/utils/briefTime';
+import { editionName } from '@/utils/editionName';
 import { formatDate } from '@/utils/formatTime';
 
 import { Notice } from '../Notice';
 import { Text } from '../Text';
 import { ChapterCard } from './ChapterCard';
 
-import type { Brief, Chapter } from '@evenbrief/core/contract/brief';
+import type { Brief } from '@evenbrief/core/contract/brief';
 import type { ReactNode } from 'react';
 import type { ScrollViewInstance } from 'react-native';
 
 /** For this long after the reader scrolls, the transcript stays where they put it. */
 const READING_AHEAD_MS = 15 * SECOND_MS;
 
-interface TranscriptProps {
-  brief: Brief;
-  /** Those that are not muted. */
-  chapters: Chapter[];
-}
-
-export function Transcript({ brief, chapters }: TranscriptProps): ReactNode {
+export function Transcript({ brief }: { brief: Brief }): ReactNode {
+  const { chapters, lengthSec } = audibleParts(brief, useMuteFilter());
   const scroller = useRef<ScrollViewInstance>(null);
   const touchedAt = useRef(0);
   const [tops, setTops] = useState<Partial<Record<string, number>>>({});
@@ -49,15 +47,26 @@ export function Transcript({ brief, chapters }: TranscriptProps): ReactNode {
       onScrollBeginDrag={() => (touchedAt.current = Date.now())}
       contentContainerStyle={styles.content}
     >
-      <Text variant="label" tone="secondary">
-        {[
-          formatDate(brief.date),
-          formatLength(brief.durationSec),
-          t('player.stories', { count: chapters.length }),
-        ].join(' · ')}
-      </Text>
+      <View>
+        <Text variant="label">{editionName(brief)}</Text>
+        <Text variant="note" tone="secondary">
+          {[
+            formatDate(brief.date),
+            ...(chapters.length > 0
+              ? [formatLength(lengthSec), t('player.stories', { count: chapters.length })]
+              : []),
+          ].join(' · ')}
+        </Text>
+      </View>
       {mutedCount > 0 && (
-        <Notice icon={VolumeOff} message={t('player.transcript.muted', { count: mutedCount })} />
+        <Notice
+          icon={VolumeOff}
+          message={
+            chapters.length > 0
+              ? t('player.transcript.muted', { count: mutedCount })
+              : t('player.allMuted.message')
+          }
+        />
       )}
       {chapters.map((chapter) => (
         <View

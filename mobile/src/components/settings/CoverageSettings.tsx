@@ -14,10 +14,10 @@ import { SegmentedControl } from '../SegmentedControl';
 
 import type { ReactNode } from 'react';
 
-function coverageNote(country: string, covered: string[] | undefined): string | undefined {
+function coverageNote(country: string, covered: string[] | undefined): string {
   if (country === WORLD) return t('settings.coverage.noCountry');
-  if (!covered || covered.includes(country)) return undefined;
-  return t('settings.coverage.uncovered', { country: countryName(country) });
+  const note = !covered || covered.includes(country) ? 'brief' : 'uncovered';
+  return t(`settings.coverage.${note}`, { country: countryName(country) });
 }
 
 export function CoverageSettings(): ReactNode {

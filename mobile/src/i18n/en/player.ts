@@ -1,7 +1,19 @@
 export const player = {
   title: 'Daily brief',
   nowPlayingTitle: 'Daily brief – %{date}',
-  nowPlayingArtist: 'Evenbrief',
+  nowPlayingArtist: 'Evenbrief · %{edition}',
+  edition: {
+    country: '%{country} edition',
+    world: 'World edition',
+    asia: 'World edition: Asia-Pacific',
+    europe: 'World edition: Europe, Africa',
+    americas: 'World edition: Americas',
+  },
+  allMuted: {
+    title: 'Every story is muted',
+    message: 'Your mutes cover all of this brief, so there is nothing to play.',
+    action: 'Review mutes',
+  },
   length: '%{minutes}\u00a0min\u00a0%{seconds}\u00a0s',
   minutes: { one: '1 minute', other: '%{count} minutes' },
   seconds: { one: '1 second', other: '%{count} seconds' },
@@ -9,15 +21,19 @@ export const player = {
   updated: 'This brief was just updated.',
   pulled: 'This brief is being corrected. It will be back shortly.',
   card: {
-    play: 'Play daily brief, %{summary}, %{detail}',
-    pause: 'Pause daily brief, %{summary}, %{detail}',
+    play: 'Play daily brief, %{summary}, %{edition}, %{detail}',
+    pause: 'Pause daily brief, %{summary}, %{edition}, %{detail}',
     playing: 'Playing',
+    loading: 'Loading',
     played: 'Played',
     left: '%{minutes} min left',
-    allMuted: 'Every story is muted',
   },
   missing: {
     answered: "Today's brief is being prepared",
+    expected: 'Expected by %{time}',
+    whenReady: 'It will appear here when it is ready.',
+    playLatest: 'Play the latest, %{date}',
+    pauseLatest: 'Pause the latest, %{date}',
     failed: "Couldn't load today's brief",
     offline: "Today's brief will load when you're online",
   },
@@ -37,7 +53,7 @@ export const player = {
     speed: 'Speed: %{speed}×',
     position: 'Position in the brief',
     positionValue: '%{position} of %{length}',
-    open: 'Open the player: daily brief, %{date}',
+    open: 'Open the player: daily brief, %{date}, %{edition}',
     close: 'Close the player',
   },
   error: {
@@ -45,7 +61,9 @@ export const player = {
     offline: 'Not saved. Connect to play it.',
   },
   transcript: {
-    current: '%{time} · Now playing',
+    playing: '%{time} · Now playing',
+    paused: '%{time} · Paused',
+    sources: { one: 'Source: %{names}', other: 'Sources: %{names}' },
     playFrom: 'Play from %{cue}: %{headline}',
     opensStory: 'Opens the story and its sources',
     muted: {

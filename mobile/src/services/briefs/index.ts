@@ -5,7 +5,7 @@ import { addDays } from '@evenbrief/core/contract/time';
 
 import { t } from '@/i18n';
 import { useBriefList, useBriefListCheck } from '@/stores/briefs';
-import { isRunning, isSameEdition, useListening, usePlayback } from '@/stores/playback';
+import { isRunning, isSameSlot, useListening, usePlayback } from '@/stores/playback';
 import { usePreferences } from '@/stores/preferences';
 import { showToast } from '@/stores/toast';
 import { useWithdrawnStories } from '@/stores/withdrawnStories';
@@ -15,14 +15,14 @@ import { ApiError, revalidate } from '../api';
 import { isOnline } from '../network';
 import { closePlayer, dock, play } from '../player';
 import { queryClient } from '../queryClient';
-import { downloadAudio, keepOnlyAudioOf } from './downloads';
+import { briefsWithAudio, downloadAudio, keepOnlyAudio } from './downloads';
 
 import type { Preferences } from '@/stores/preferences';
-import type { Brief } from '@evenbrief/core/contract/brief';
+import type { Brief, BriefList, Edition } from '@evenbrief/core/contract/brief';
 
 const NOT_FOUND = 404;
 
-export const editionOf = ({ scope, country }: Preferences): string =>
+export const wantedCountry = ({ scope, country }: Preferences): string =>
   scope === 'global' ? WORLD : country;
 
 /** Today and the six days before it. */
@@ -34,11 +34,45 @@ const loadStores = (): Promise<unknown> =>
     [usePreferences, useBriefList, useListening, useWithdrawnStories].map((store) => store.load())
   );
 
-function tidyAudio(): Promise<void> {
-  const { brief: docked } = usePlayback.getState();
-  const kept = [...useBriefList.getState().briefs, ...(docked ? [docked] : [])];
+function knownBriefs(): Brief[] {
+  const { briefs, others } = useBriefList.getState();
+  return [...briefs, ...others];
+}
+
+async function tidyAudio(): Promise<void> {
+  // An unread list says nothing about which files are wanted.
+  if (useBriefList.isUnread() && knownBriefs().length === 0) return;
+  const isWanted = (id: string): boolean =>
+    [...knownBriefs(), usePlayback.getState().brief].some((brief) => brief?.id === id);
   // Files that cannot be read or deleted now are tried again at the next refresh.
-  return keepOnlyAudioOf(kept.map((brief) => brief.id)).catch(() => undefined);
+  await keepOnlyAudio(isWanted).catch(() => undefined);
+}
+
+/** Whether a list of this edition would have the brief, unless the server has pulled it. */
+const belongsIn = (listed: Edition, { country, morning, date }: Brief): boolean =>
+  country === listed.country &&
+  (!morning || !listed.morning || morning === listed.morning) &&
+  briefDays(currentDay()).includes(date);
+
+/** Takes in a new list. Saved briefs that it says nothing about stay for the rest of their week. */
+async function adoptList(
+  list: BriefList,
+  etag: string | null,
+  asked: string,
+  signal: AbortSignal
+): Promise<void> {
+  const withAudio = await briefsWithAudio().catch(() => knownBriefs().map(({ id }) => id));
+  if (signal.aborted) return;
+  const listed = list.edition ?? list.briefs[0] ?? { country: asked };
+  const oldest = addDays(currentDay(), 1 - LIMITS.briefDays);
+  const others = knownBriefs().filter(
+    (brief) =>
+      withAudio.includes(brief.id) &&
+      brief.date >= oldest &&
+      !belongsIn(listed, brief) &&
+      !list.briefs.some(({ id }) => id === brief.id)
+  );
+  useBriefList.setState({ briefs: list.briefs, edition: list.edition, etag, others });
 }
 
 async function downloadTodaysBrief(): Promise<void> {
@@ -47,18 +81,19 @@ async function downloadTodaysBrief(): Promise<void> {
 }
 
 /** A brief that the server has pulled may hold a fact that is no longer true, so it stops at once. */
-function followListInPlayer(edition: string): void {
-  const { briefs } = useBriefList.getState();
+function followListInPlayer(asked: string): void {
+  const { briefs, edition = briefs[0] ?? { country: asked } } = useBriefList.getState();
   const { brief, status } = usePlayback.getState();
-  if (!brief || briefs.some(({ id }) => id === brief.id)) return;
+  if (!brief) return;
+  // The list's copy may have a newer link to a thread.
+  const listed = briefs.find(({ id }) => id === brief.id);
+  if (listed) return usePlayback.setState({ brief: listed });
 
-  const wasPulled =
-    (briefs[0]?.country ?? edition) === brief.country &&
-    briefDays(currentDay()).includes(brief.date);
+  const wasPulled = belongsIn(edition, brief);
   // Otherwise it has expired or the reader chose other coverage, and they may hear it out.
-  if (!wasPulled && isRunning(status)) return;
+  if (!wasPulled && (isRunning(status) || knownBriefs().some(({ id }) => id === brief.id))) return;
 
-  const replacement = briefs.find((each) => isSameEdition(each, brief));
+  const replacement = briefs.find((each) => isSameSlot(each, brief));
   if (!replacement) closePlayer();
   else (isRunning(status) ? play : dock)(replacement);
   if (isRunning(status))
@@ -69,8 +104,13 @@ function followListInPlayer(edition: string): void {
 export function dropWithdrawnBriefs(): void {
   const { ids } = useWithdrawnStories.getState();
   const isSound = ({ storyIds }: Brief): boolean => !storyIds.some((id) => ids.includes(id));
-  const { briefs } = useBriefList.getState();
-  if (!briefs.every(isSound)) useBriefList.setState({ briefs: briefs.filter(isSound), etag: null });
+  if (!knownBriefs().every(isSound)) {
+    useBriefList.setState(({ briefs, others }) => ({
+      briefs: briefs.filter(isSound),
+      others: others.filter(isSound),
+      etag: null,
+    }));
+  }
 
   const { brief, status } = usePlayback.getState();
   if (!brief || isSound(brief)) return;
@@ -80,21 +120,22 @@ export function dropWithdrawnBriefs(): void {
 
 async function fetchList({ signal }: { signal: AbortSignal }): Promise<null> {
   await loadStores();
-  const country = editionOf(usePreferences.getState());
+  const country = wantedCountry(usePreferences.getState());
   try {
     const answer = await revalidate(
       { path: '/briefs', schema: briefsSchema, params: { country, tz: currentTimeZone() }, signal },
       useBriefList.getState().etag
     );
-    if (answer) useBriefList.setState({ ...answer.data, etag: answer.etag });
+    if (answer) await adoptList(answer.data, answer.etag, country, signal);
   } catch (error) {
-    if (!(error instanceof ApiError) || error.status !== NOT_FOUND) {
-      if (!signal.aborted) useBriefListCheck.setState('failed');
-      throw error;
-    }
-    const briefs = useBriefList.getState().briefs.filter(({ date }) => date !== currentDay());
-    useBriefList.setState({ briefs, etag: null });
+    if (signal.aborted) throw error;
+    const isNotFound = error instanceof ApiError && error.status === NOT_FOUND;
+    useBriefListCheck.setState(isNotFound ? 'notFound' : 'failed');
+    // A 404 does not say that any brief was pulled, so all that is saved or playing stays.
+    if (isNotFound) return null;
+    throw error;
   }
+  if (signal.aborted) return null;
   useBriefListCheck.setState('answered');
   followListInPlayer(country);
   await tidyAudio();
@@ -114,7 +155,7 @@ export async function restoreBriefs(): Promise<void> {
     isDocked,
   } = useListening.getState();
   if (last && isDocked && briefDays(currentDay()).includes(last.date)) {
-    const brief = useBriefList.getState().briefs.find((each) => isSameEdition(each, last));
+    const brief = knownBriefs().find((each) => isSameSlot(each, last));
     if (brief && !usePlayback.getState().brief) dock(brief);
   }
   await tidyAudio();
@@ -136,5 +177,5 @@ export async function prefetchTodaysBrief(): Promise<void> {
 export async function resetBriefs(): Promise<void> {
   closePlayer();
   useBriefListCheck.setState('pending');
-  await keepOnlyAudioOf([]);
+  await keepOnlyAudio(() => false);
 }

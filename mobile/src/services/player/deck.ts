@@ -21,6 +21,8 @@ export interface Deck {
   pause(): void;
   seek(positionSec: number): Promise<void>;
   setSpeed(speed: number): void;
+  /** Stops and ignores the audio, but keeps the lock screen's controls for the next `open`. */
+  release(): void;
   close(): void;
 }
 
@@ -28,8 +30,9 @@ export function allowBackgroundPlay(): Promise<void> {
   return setAudioModeAsync({
     shouldPlayInBackground: true,
     playsInSilentMode: true,
-    // Audio that mixes with other apps gets no lock-screen controls.
-    interruptionMode: 'doNotMix',
+    // Audio that mixes with other apps gets no lock-screen controls. Plain `doNotMix` only borrows
+    // the speaker, so every pause would set the reader's music going again.
+    interruptionMode: 'doNotMixPersistent',
   });
 }
 
@@ -37,11 +40,16 @@ export function createDeck(listener: DeckListener): Deck {
   const player = createAudioPlayer(null, { updateInterval: TICK_MS });
   let isOpen = false;
   let finishOpening: (() => void) | undefined;
-  let seeksUnderWay = 0;
+  let speed = 1;
+  // Emptied with each new source, since a seek in a dead stream may never finish.
+  const seeksUnderWay = new Set<Promise<void>>();
+  const applySpeed = (): void => player.setPlaybackRate(speed, 'high');
 
   // An event can be older than the last command, so a change is confirmed with the player itself.
   function report(status: AudioStatus): void {
     if (status.didJustFinish) return listener.onState('ended');
+    // After a call, iOS resumes at normal speed.
+    if (status.playing && !status.isBuffering && status.playbackRate !== speed) applySpeed();
     if (status.playing) listener.onState(status.isBuffering ? 'loading' : 'playing');
     else if (player.isBuffering) listener.onState('loading');
     else if (player.paused) listener.onState('paused');
@@ -52,12 +60,13 @@ export function createDeck(listener: DeckListener): Deck {
     if (!isOpen && !finishOpening) return;
     if (status.error) listener.onState('error');
     else if (!isOpen && player.isLoaded) finishOpening?.();
-    else if (isOpen && seeksUnderWay === 0) report(status);
+    else if (isOpen && seeksUnderWay.size === 0) report(status);
   });
 
   function unload(): void {
     isOpen = false;
     finishOpening = undefined;
+    seeksUnderWay.clear();
     player.pause();
   }
 
@@ -81,11 +90,16 @@ export function createDeck(listener: DeckListener): Deck {
     play: () => player.play(),
     pause: () => player.pause(),
     async seek(positionSec) {
-      seeksUnderWay += 1;
       // With no tolerance given, iOS may land anywhere nearby, a muted line included.
-      await player.seekTo(positionSec, 0, 0).finally(() => (seeksUnderWay -= 1));
+      const seeking = player.seekTo(positionSec, 0, 0);
+      seeksUnderWay.add(seeking);
+      await seeking.finally(() => seeksUnderWay.delete(seeking));
     },
-    setSpeed: (speed) => player.setPlaybackRate(speed, 'high'),
+    setSpeed(chosen) {
+      speed = chosen;
+      applySpeed();
+    },
+    release: unload,
     close() {
       unload();
       player.clearLockScreenControls();

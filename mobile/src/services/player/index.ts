@@ -1,179 +1,242 @@
 import { SECOND_MS } from '@evenbrief/core/contract/time';
-import { filterBrief } from '@evenbrief/core/filtering/briefMutes';
 
 import { t } from '@/i18n';
+import { isSaved } from '@/stores/briefs';
 import {
   bookmarkedPosition,
+  bookmarkOf,
   isRunning,
   saveBookmark,
   useListening,
   usePlayback,
   usePosition,
 } from '@/stores/playback';
-import { currentMuteFilter } from '@/stores/preferences';
-import { audibleBefore, audibleFrom } from '@/utils/briefTime';
+import { audibleBefore, audibleFrom, heardTime, positionOfHeard } from '@/utils/briefTime';
+import { editionName } from '@/utils/editionName';
 import { formatDate } from '@/utils/formatTime';
 
 import { apiAddress } from '../api';
-import { discardAudio, downloadAudio } from '../briefs/downloads';
+import { downloadAudio, downloadAudioAgain } from '../briefs/downloads';
 import { isOnline } from '../network';
 import { getServices } from '../services';
+import { audibleParts, isAllMuted } from './audibleParts';
 import { allowBackgroundPlay, createDeck, SKIP_SEC } from './deck';
+import { noteLineAt } from './linesHeard';
 
 import type { Deck, DeckListener } from './deck';
 import type { PlaybackStatus } from '@/stores/playback';
 import type { Brief } from '@evenbrief/core/contract/brief';
-import type { FilteredBrief } from '@evenbrief/core/filtering/briefMutes';
-import type { MuteFilter } from '@evenbrief/core/filtering/mutes';
 
 const SPEEDS = [1, 1.25, 1.5, 2, 0.75];
 const BOOKMARK_EVERY_SEC = 2;
 const LONGEST_WAIT_MS = 20 * SECOND_MS;
 
+/** Where the deck's audio comes from, and whether it has finished opening. */
+interface Source {
+  from: 'file' | 'stream';
+  isOpen: boolean;
+}
+
 let deck: Deck | undefined;
-let openBriefId: string | undefined;
+let source: Source | undefined;
+/** The brief whose saved file last failed to play. */
+let failedFileId: string | undefined;
+/** The saved file has failed twice, so it is passed over until the reader next presses Play. */
+let avoidsFile = false;
 /** Rises with every command that supersedes a start still under way. */
 let turn = 0;
 let giveUpTimer: ReturnType<typeof setTimeout> | undefined;
 
-const filtered = new WeakMap<Brief, { filter: MuteFilter; result: FilteredBrief }>();
-
-/** The brief without what is muted. Asked for at every tick, so kept until the mutes change. */
-export function audibleParts(brief: Brief, filter = currentMuteFilter()): FilteredBrief {
-  const known = filtered.get(brief);
-  const result = known?.filter === filter ? known.result : filterBrief(brief, filter);
-  filtered.set(brief, { filter, result });
-  return result;
-}
-
 function setStatus(status: PlaybackStatus): void {
-  if (status === usePlayback.getState().status) return;
   clearTimeout(giveUpTimer);
-  if (status === 'loading') giveUpTimer = setTimeout(() => unload('error'), LONGEST_WAIT_MS);
-  usePlayback.setState({ status });
+  if (status === 'loading') giveUpTimer = setTimeout(recoverOrFail, LONGEST_WAIT_MS);
+  if (status !== usePlayback.getState().status) usePlayback.setState({ status });
 }
 
 function unload(status: PlaybackStatus): void {
   turn += 1;
-  openBriefId = undefined;
+  source = undefined;
   deck?.close();
   setStatus(status);
 }
 
+const canLeaveStream = (brief: Brief): boolean =>
+  source?.from === 'stream' && isSaved(brief.id) && !avoidsFile;
+
+/** Once the file is saved, a stream gives way to it at the first break: a seek, a stall or an error. */
+function leaveStreamIfSaved(): boolean {
+  const { brief } = usePlayback.getState();
+  if (!brief || !canLeaveStream(brief)) return false;
+  start(brief, { reopen: true });
+  return true;
+}
+
+/** A saved file is never deleted for failing, since it may be the only copy within reach. */
+function recoverOrFail(): void {
+  const { brief, status } = usePlayback.getState();
+  if (leaveStreamIfSaved()) return;
+  if (brief && source?.from === 'file') {
+    const hasFailedBefore = failedFileId === brief.id;
+    failedFileId = brief.id;
+    if (hasFailedBefore && isRunning(status) && isOnline()) {
+      avoidsFile = true;
+      return start(brief, { reopen: true });
+    }
+  }
+  unload('error');
+}
+
 async function moveDeck(positionSec: number): Promise<void> {
   usePosition.setState(positionSec);
-  if (openBriefId) await deck?.seek(positionSec).catch(() => unload('error'));
+  const moved = source;
+  if (!moved?.isOpen || leaveStreamIfSaved()) return;
+  await deck?.seek(positionSec).catch(() => source === moved && recoverOrFail());
+}
+
+function halt(status: 'paused' | 'ended'): void {
+  if (!source?.isOpen) return unload(status);
+  turn += 1;
+  deck?.pause();
+  setStatus(status);
+}
+
+function finish(brief: Brief): void {
+  halt('ended');
+  // Play on the lock screen then starts from the top.
+  void moveDeck(0);
+  saveBookmark(brief, 0, true);
 }
 
 const listener: DeckListener = {
   onState(state) {
     const { brief, status } = usePlayback.getState();
-    if (state === 'error') return unload('error');
+    if (state === 'error') return recoverOrFail();
     // Of what happens while stopped, only a play from the lock screen is news.
-    if (!brief || (!isRunning(status) && state !== 'playing')) return;
+    if (!brief || state === status || (!isRunning(status) && state !== 'playing')) return;
+    if (state === 'ended') return finish(brief);
     setStatus(state);
+    if (state === 'loading') leaveStreamIfSaved();
     if (state === 'paused') saveBookmark(brief, usePosition.getState());
-    if (state !== 'ended') return;
-    deck?.pause();
-    void moveDeck(0);
-    saveBookmark(brief, 0, true);
   },
 
   onPosition(positionSec) {
     const { brief, status } = usePlayback.getState();
-    if (!brief || status === 'ended') return;
+    if (!brief || !source?.isOpen || status === 'ended') return;
+    if (isAllMuted(brief)) return isRunning(status) ? pause() : undefined;
     const before = usePosition.getState();
-    const { skipped } = audibleParts(brief);
+    const { skipped, chapters } = audibleParts(brief);
     // A jump back that the app did not ask for came from the lock screen.
     const audible = (positionSec < before - 1 ? audibleBefore : audibleFrom)(skipped, positionSec);
     if (audible !== positionSec) return seekTo(audible);
 
     usePosition.setState(positionSec);
+    if (status === 'playing') noteLineAt(chapters, positionSec);
     const stepOf = (seconds: number): number => Math.floor(seconds / BOOKMARK_EVERY_SEC);
     if (stepOf(positionSec) !== stepOf(before)) saveBookmark(brief, positionSec);
   },
 };
 
-async function locateAudio(brief: Brief, hasJustFailed: boolean): Promise<string> {
-  // The saved copy may be what failed, but without a connection it is the only one.
-  if (hasJustFailed && isOnline()) await discardAudio(brief.id);
-  const saved = await getServices().audioFiles.locate(brief.id);
-  if (saved) return saved;
-  if (!isOnline()) throw new Error('The brief is not saved on this phone.');
-  void downloadAudio(brief);
-  return apiAddress(brief.audioUrl);
+async function openAudio(brief: Brief, isCurrent: () => boolean): Promise<void> {
+  const [file] = await Promise.all([
+    avoidsFile ? null : getServices().audioFiles.locate(brief.id),
+    allowBackgroundPlay(),
+  ]);
+  if (!isCurrent()) return;
+  if (!file) {
+    if (!isOnline()) throw new Error('The brief is not saved on this phone.');
+    // A file that is marked as saved and cannot be found must not be switched back to.
+    avoidsFile ||= isSaved(brief.id);
+    void (avoidsFile ? downloadAudioAgain : downloadAudio)(brief).then(() => {
+      if (usePlayback.getState().status === 'loading') leaveStreamIfSaved();
+    });
+  }
+
+  const opening: Source = { from: file ? 'file' : 'stream', isOpen: false };
+  source = opening;
+  await (deck ??= createDeck(listener)).open(file ?? apiAddress(brief.audioUrl), {
+    title: t('player.nowPlayingTitle', { date: formatDate(brief.date) }),
+    artist: t('player.nowPlayingArtist', { edition: editionName(brief) }),
+  });
+  opening.isOpen = true;
 }
 
-async function start(
-  brief: Brief,
-  hasJustFailed: boolean,
-  isCurrent: () => boolean
-): Promise<void> {
-  deck ??= createDeck(listener);
-  if (openBriefId !== brief.id) {
-    const [uri] = await Promise.all([locateAudio(brief, hasJustFailed), allowBackgroundPlay()]);
-    if (!isCurrent()) return;
-    const title = t('player.nowPlayingTitle', { date: formatDate(brief.date) });
-    await deck.open(uri, { title, artist: t('player.nowPlayingArtist') });
-    if (!isCurrent()) return;
-    openBriefId = brief.id;
+/** Opens the audio if need be, goes to the reader's place, and plays if they expect to hear it. */
+function start(brief: Brief, { reopen }: { reopen: boolean }): void {
+  const ownTurn = ++turn;
+  const isCurrent = (): boolean => turn === ownTurn;
+  const isWanted = (): boolean => isRunning(usePlayback.getState().status);
+  if (isWanted()) setStatus('loading');
+  if (reopen) {
+    source = undefined;
+    deck?.release();
   }
-  await moveDeck(audibleFrom(audibleParts(brief).skipped, usePosition.getState()));
-  if (!isCurrent()) return;
-  deck.setSpeed(useListening.getState().speed);
-  deck.play();
+
+  async function run(): Promise<void> {
+    if (!source) await openAudio(brief, isCurrent);
+    if (!isCurrent()) return;
+    await moveDeck(audibleFrom(audibleParts(brief).skipped, usePosition.getState()));
+    if (!isCurrent() || !isWanted()) return;
+    deck?.setSpeed(useListening.getState().speed);
+    deck?.play();
+  }
+  run().catch(() => isCurrent() && unload('error'));
 }
 
 /** Puts a brief in the player bar, silent, at the place where the reader left it. */
 export function dock(brief: Brief): void {
   if (usePlayback.getState().brief?.id === brief.id) return;
-  unload('idle');
+  unload(bookmarkOf(useListening.getState().bookmarks, brief)?.isFinished ? 'ended' : 'idle');
   usePlayback.setState({ brief });
   usePosition.setState(bookmarkedPosition(brief));
 }
 
 export function play(brief: Brief): void {
   dock(brief);
-  const { status } = usePlayback.getState();
-  if (isRunning(status)) return;
+  if (isRunning(usePlayback.getState().status) || isAllMuted(brief)) return;
+  avoidsFile = false;
   setStatus('loading');
   saveBookmark(brief, usePosition.getState());
-
-  const ownTurn = ++turn;
-  const isCurrent = (): boolean => turn === ownTurn;
-  start(brief, status === 'error', isCurrent).catch(() => isCurrent() && unload('error'));
+  start(brief, { reopen: !source?.isOpen });
 }
 
 export function pause(): void {
-  if (!openBriefId) return unload('paused');
-  turn += 1;
-  deck?.pause();
-  listener.onState('paused');
+  const { brief } = usePlayback.getState();
+  halt('paused');
+  if (brief) saveBookmark(brief, usePosition.getState());
 }
 
 export function seekTo(positionSec: number): void {
   const { brief, status } = usePlayback.getState();
   if (!brief) return;
-  const within = Math.min(Math.max(positionSec, 0), brief.durationSec);
-  const audible = audibleFrom(audibleParts(brief).skipped, within);
+  const audible = audibleFrom(audibleParts(brief).skipped, Math.max(positionSec, 0));
+  if (audible >= brief.durationSec) return finish(brief);
   if (status === 'ended') setStatus('paused');
   saveBookmark(brief, audible);
   void moveDeck(audible);
 }
 
-export function skipForward(): void {
-  seekTo(usePosition.getState() + SKIP_SEC);
+/** Goes to a time on the scrubber, which counts only what is heard. */
+export function seekToHeard(seconds: number): void {
+  const { brief } = usePlayback.getState();
+  if (!brief) return;
+  const { skipped, lengthSec } = audibleParts(brief);
+  seekTo(seconds >= lengthSec ? brief.durationSec : positionOfHeard(skipped, seconds));
 }
 
-export function skipBack(): void {
-  const { brief } = usePlayback.getState();
-  if (brief) seekTo(audibleBefore(audibleParts(brief).skipped, usePosition.getState() - SKIP_SEC));
+function skip(seconds: number): void {
+  const { brief, status } = usePlayback.getState();
+  if (!brief) return;
+  const positionSec = status === 'ended' ? brief.durationSec : usePosition.getState();
+  seekToHeard(heardTime(audibleParts(brief).skipped, positionSec) + seconds);
 }
+
+export const skipForward = (): void => skip(SKIP_SEC);
+export const skipBack = (): void => skip(-SKIP_SEC);
 
 export function cycleSpeed(): void {
   const speed = SPEEDS[SPEEDS.indexOf(useListening.getState().speed) + 1] ?? 1;
   useListening.setState({ speed });
-  if (openBriefId) deck?.setSpeed(speed);
+  if (source?.isOpen) deck?.setSpeed(speed);
 }
 
 /** Stops and hides the player. The place in the brief is kept. */
