@@ -122,15 +122,15 @@ describe('when the edition changes', () => {
     expect(screen.getByTestId('brief-card')).toHaveTextContent(/World edition: Americas/);
     expect(await savedFiles()).toEqual(['today', 'world', 'yesterday']);
 
-    onlineManager.setOnline(false);
+    await settle(() => onlineManager.setOnline(false));
     await settle(() => updatePreferences({ scope: 'both' }));
-    await press(/Play daily brief, March 9, .*United States edition/);
+    await press(/Play daily brief, March 9 .*United States edition/);
     expect(nativePlayer).toMatchObject(FROM_FILE);
   });
 
   test("offline, the old country's brief is labelled as such", async () => {
     await open();
-    onlineManager.setOnline(false);
+    await settle(() => onlineManager.setOnline(false));
     await settle(() => updatePreferences({ country: 'GB' }));
     expect(screen.getAllByTestId('brief-card')[0]).toHaveTextContent(/United States edition/);
   });

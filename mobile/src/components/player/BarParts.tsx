@@ -16,28 +16,28 @@ import { SoundBars } from './SoundBars';
 
 import type { Brief } from '@evenbrief/core/contract/brief';
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 interface BarTitleProps {
   brief: Brief;
-  style?: StyleProp<ViewStyle>;
+  /** Whether the bar has room to say "Daily brief", and which morning's. */
+  isRoomy?: boolean;
 }
 
 /** Names the brief that is in a bar, and opens the full player. */
-export function BarTitle({ brief, style }: BarTitleProps): ReactNode {
+export function BarTitle({ brief, isRoomy }: BarTitleProps): ReactNode {
   const [date, edition] = [formatDate(brief.date), editionName(brief)];
   return (
     <Touchable
       testID="open-player"
       label={t('player.controls.open', { date, edition })}
       onPress={() => router.navigate('/player')}
-      style={[styles.title, style]}
+      style={styles.title}
     >
       <SoundBars />
       <View style={styles.words}>
-        <Text variant="label">{date}</Text>
-        <Text variant="meta" tone="secondary" numberOfLines={1}>
-          {edition}
+        <Text variant="label">{isRoomy ? t('player.nowPlayingTitle', { date }) : date}</Text>
+        <Text variant="meta" tone="secondary">
+          {isRoomy ? edition : editionName({ country: brief.country })}
         </Text>
       </View>
     </Touchable>
@@ -59,11 +59,11 @@ export function CloseButton(): ReactNode {
 const styles = StyleSheet.create({
   title: {
     flexGrow: 1,
-    flexBasis: 110,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
     borderRadius: RADIUS.sm,
   },
-  words: { flex: 1 },
+  words: { flexShrink: 1 },
 });

@@ -27,7 +27,7 @@ function MiniBar({ brief }: { brief: Brief }): ReactNode {
         onLayout={({ nativeEvent }) => setMiniPlayerHeight(nativeEvent.layout.height)}
       >
         <View style={styles.row}>
-          <BarTitle brief={brief} style={styles.title} />
+          <BarTitle brief={brief} isRoomy />
           <PlayButton brief={brief} size={TOUCH_TARGET} />
           <CloseButton />
         </View>
@@ -52,5 +52,4 @@ const styles = StyleSheet.create({
     marginRight: -SPACE.md,
     paddingBottom: SPACE.sm,
   },
-  title: { flexShrink: 1 },
 });

@@ -48,10 +48,10 @@ const CURRENCIES = Object.fromEntries(
 );
 
 const MARKS_BY_SCALE = {
-  thousand: ['k', 'K'],
-  million: ['m', 'M', 'mn', 'mln', 'Million', 'MILLION'],
-  billion: ['b', 'B', 'bn', 'BN', 'bln', 'Billion', 'BILLION'],
-  trillion: ['T', 'tn', 'tr', 'trn', 'Trillion'],
+  thousand: ['k', 'K', 'Thousand'],
+  million: ['m', 'M', 'mn', 'mil', 'mln', 'Million', 'MILLION'],
+  billion: ['b', 'B', 'bn', 'BN', 'bil', 'bln', 'Billion', 'BILLION'],
+  trillion: ['T', 'tn', 'tr', 'trn', 'tril', 'Trillion', 'TRILLION'],
   lakh: ['lakhs', 'Lakh'],
   crore: ['cr', 'Cr', 'crores', 'Crore'],
   'lakh crore': [],

@@ -88,7 +88,7 @@ const ABOUT_WEATHER =
   /temperature|\b(?:heat|hot|warm|cold|cool|freez|highs?\b|lows?\b|mercury|climate)/i;
 
 const UNIT = anyKey(UNITS);
-const VOTE = 'vot(?:ed?|es|ing)|passed|won|lost|approved|rejected|margin of|majority of';
+const VOTE = 'vot(?:ed?|e of|es|ing)|passed|won|lost|approved|rejected|margin of|majority of';
 const JOINED = String.raw`(?<![\p{L}\d.,–-])`;
 const RANGE_END = String.raw`(?!\d|[.,]\d|[-–]\d)`;
 

@@ -25,6 +25,7 @@ it(
     'Shs40b and $5 T-shirts': '40 billion shillings and 5 dollars T-shirts',
     '£3.50, $2.05 and $0.25': '3 pounds 50, 2 dollars oh 5 and 25 cents',
     A$20k: '20 thousand Australian dollars',
+    '¥28 bil': '28 billion yen',
     'Rs 5,000 crore': '5,000 crore rupees',
     '$5m-$10m': '5 million to 10 million dollars',
     'N5bn for the N1 road': '5 billion naira for the N1 road',
