@@ -1,8 +1,8 @@
-import { isTitleCase } from './text/names.ts';
+import { foldedWords } from '../filtering/phrases.ts';
 import { newestFirst, readReport } from './readReport.ts';
+import { isTitleCase } from './text/names.ts';
 import { contentTerms, coverage } from './text/terms.ts';
 import { isPlainTitle } from './wording/wording.ts';
-import { foldedWords } from '../filtering/phrases.ts';
 
 import type { Source } from '../contract/story.ts';
 import type { Card, Line, Report } from './types.ts';

@@ -1,5 +1,6 @@
 import { LIMITS } from '../contract/limits.ts';
-import { isSameLine, linesOf, plainTitles } from './cards.ts';
+import { isSameLine, linesOf, plainTitles, quotedIn } from './cards.ts';
+import { isOneEvent } from './chooseSentences.ts';
 import { addsNothing } from './compareFacts.ts';
 import { withSecondPassage } from './secondPassage.ts';
 import { isRefusal, sift } from './sift.ts';
@@ -34,18 +35,18 @@ export interface DraftSetting extends Checking {
 export const isWhole = ({ headline, facts }: Checked): boolean =>
   headline !== undefined && facts.length >= LIMITS.minFacts;
 
-/** Titles for a failed headline. An update takes one from its new reports, since an old one may be stale. */
+/** The titles that could take the place of a failed headline, best first. */
 export function spareHeadlines(
   { draft, facts, reports }: Checked,
-  { soFar }: Assignment,
+  assignment: Assignment,
   struck: Refusal[]
 ): Line[] {
-  const fresh = reports.filter(({ isNew }) => isNew);
-  return plainTitles(
-    draft.headline.text,
-    facts,
-    soFar && fresh.length > 0 ? fresh : reports
-  ).filter(({ text }) => !struck.some((refusal) => isSameLine(refusal.text, text)));
+  // A city's reports are only guessed to be of one event, and an update's older titles may be stale.
+  const ofEvent = isOneEvent(assignment) ? reports : quotedIn(facts, reports);
+  const fresh = assignment.soFar ? ofEvent.filter(({ isNew }) => isNew) : [];
+  return plainTitles(draft.headline.text, facts, fresh.length > 0 ? fresh : ofEvent).filter(
+    ({ text }) => !struck.some((refusal) => isSameLine(refusal.text, text))
+  );
 }
 
 /** Drops each fact that fails, and lets a failed headline give way to a source's plain title. */
@@ -141,5 +142,3 @@ export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<C
   const [first, ...rest] = await Promise.all([headline, ...facts].map(seconded));
   return { ...result, headline: first, facts: rest };
 }
-
-export { toSource } from './cards.ts';

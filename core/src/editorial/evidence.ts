@@ -172,15 +172,3 @@ export async function weighClaim(
   const quoted = await weigh([{ claim: readSentence(text) }]);
   return quoted.fault ? verdict : quoted;
 }
-
-export const MAX_SOURCES = 8;
-
-export function findEvidence(
-  claims: string[],
-  reports: Report[],
-  meaning?: MeaningCheck
-): Promise<Evidence[][]> {
-  return Promise.all(
-    claims.map(async (claim) => (await weighClaim(claim, reports, { meaning })).evidence)
-  );
-}

@@ -109,3 +109,23 @@ test('its approval cannot publish what the exact checks refuse', async () => {
   };
   assert.deepEqual((await write(invented, verdicts([]))).stories[0]?.facts, [TUGS, OPEN]);
 });
+
+test('a line refused at the second reading takes the first version down too', async () => {
+  const result = await write(
+    PRESENT,
+    verdicts([[1, 'misleading']]),
+    PRESENT,
+    verdicts([[1, 'outdated']])
+  );
+  assert.deepEqual([result.stories, result.requests.length], [[], 4]);
+});
+
+test('a published headline that it finds stale is reported as replaced', async () => {
+  const soFar = (await write(STALE, verdicts([]))).stories[0];
+  const { stories } = await writeScripted(
+    { reports: [CLOSED, REOPENED], soFar },
+    [STALE, verdicts([[0, 'outdated']]), PRESENT, verdicts([])],
+    { meaning, repair: true, proofread: true }
+  );
+  assert.deepEqual(stories[0]?.replaced, [{ previous: CLOSED.title, current: REOPENED.title }]);
+});

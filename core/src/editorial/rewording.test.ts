@@ -31,7 +31,7 @@ test('a faithful rewording passes the exact checks', async () => {
     ['Ilves made decision to close the dam', 'Ilves decided to close the dam.'],
     ['Tour grossed an estimated $2m, Tixly says', 'Tixly estimated that the tour grossed $2m.'],
     ['Storm claims second victim as man is killed', 'A man was killed.'],
-    ['The storm left 900 homes without power.', '900 homes lost power in the storm.'],
+
     ['Walkers sought shelter in a barn.', 'Walkers sheltered in a barn.'],
     ['Anton Reyl and his son were arrested.', 'Anton Reyl was arrested.'],
     ['Ilves picks ally Anton Reyl as envoy', 'Ilves picked Anton Reyl as envoy.'],
@@ -107,4 +107,11 @@ test('one weighty word or an exchanged role is refused with no check of meaning'
   ] as const) {
     assert.match(await faultOf(source, claim), reason, claim);
   }
+});
+
+test('a loss keeps the denial of "without"', async () => {
+  const agrees: MeaningCheck = { supports: async (pairs) => pairs.map(() => true) };
+  const source = 'The storm left 900 homes without power.';
+  assert.equal(await faultOf(source, '900 homes lost power in the storm.', agrees), 'kept');
+  assert.match(await faultOf(source, '900 homes had power in the storm.', agrees), /negates/);
 });

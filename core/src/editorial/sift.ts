@@ -45,5 +45,3 @@ export async function sift(
   }
   return { text, reason: REWORDED };
 }
-
-export type { Line };

@@ -236,3 +236,19 @@ test('twenty retellings are shown once, and the one report with more to say is n
   assert.ok(requests[0].user.includes(BUILT));
   assert.equal(requests[0].user.split(FOUR).length - 1, 1);
 });
+
+test('a topic’s story never takes the title of a report that it does not quote', async () => {
+  const facts = [
+    'About 900 patients await evacuation from Tarn hospital.',
+    'Only 70 have left since May.',
+  ];
+  const reports = [
+    report('Post', ['Tarn hospital patients hurt in evacuation bus crash']),
+    report('Herald', ['Here’s why the Tarn hospital evacuation is slow', ...facts]),
+  ];
+  const draft = { headline: reports[1].title, facts, sourceIdx: [1] };
+  assert.deepEqual(
+    (await writeScripted({ reports, subject: 'Health', maxStories: 2 }, [draft])).stories,
+    []
+  );
+});

@@ -40,7 +40,7 @@ interface Job extends Assignment, AssignmentResult {
   /** The lines of a single event that passed, which a repair need not prove again. */
   sound: Line[];
   /** The lines that the proofreader refused. */
-  struck: Refusal[];
+  struck: Objection[];
 }
 
 const TOO_FEW = `A story needs a headline and ${LIMITS.minFacts} different facts that its sources support.`;
@@ -87,7 +87,7 @@ async function write(
         meaning,
         isProofread: proofread,
         passed: job.sound,
-        struck: job.struck,
+        struck: job.struck.map(toRefusal),
       };
       job.drafts = [];
       for (const { draft, reports = [] } of own) {
@@ -100,17 +100,15 @@ async function write(
   );
 }
 
+const toRefusal = ({ text, fault, reason }: Objection): Refusal => ({
+  text,
+  reason: `${fault}: ${reason}`,
+});
+
 function strike(checked: Checked, objections: Objection[], job: Job): void {
   const stands = ({ text }: Line): boolean => !objections.some((each) => each.text === text);
-  const refusals = objections.map(({ text, fault, reason }) => ({
-    text,
-    reason: `${fault}: ${reason}`,
-  }));
-  job.struck.push(...refusals);
-  checked.refusals.push(...refusals);
-  checked.outdated.push(
-    ...objections.filter(({ fault }) => fault === 'outdated').map(({ text }) => text)
-  );
+  job.struck.push(...objections);
+  checked.refusals.push(...objections.map(toRefusal));
   checked.facts = checked.facts.filter(stands);
   if (checked.headline && !stands(checked.headline)) checked.headline = undefined;
 }
@@ -124,18 +122,14 @@ async function proofread(
   for (const job of isLastReading ? jobs.filter(isOneEvent) : []) {
     // No call follows in which to mend a headline, so a version under a source's title is read too.
     const draft = job.drafts.find(isWhole);
-    const isInDoubt =
-      draft &&
-      !job.sound.some(({ text }) => text === draft.headline?.text) &&
-      job.struck.length > 0;
+    const isInDoubt = draft && job.struck.some(({ line }) => line === 0);
     const [title] = isInDoubt
       ? spareHeadlines(draft, job, [
           ...job.struck,
           { text: draft.headline?.text ?? '', reason: '' },
         ])
       : [];
-    if (draft && title)
-      job.drafts.push({ ...draft, headline: title, refusals: [], outdated: [...draft.outdated] });
+    if (draft && title) job.drafts.push({ ...draft, headline: title, refusals: [] });
   }
   const read = jobs.flatMap((job) =>
     job.drafts.flatMap((checked) =>
@@ -185,7 +179,12 @@ async function tolerating<Result>(
 
 /** Turns the job's whole drafts into stories. A single event's second try replaces its first. */
 function collect(job: Job): void {
-  if (isOneEvent(job) && job.drafts.some(isWhole)) job.stories = [];
+  const isStruck = (line: string): boolean => job.struck.some(({ text }) => text === line);
+  const isReplaced = isOneEvent(job) && job.drafts.some(isWhole);
+  job.stories = job.stories.filter(
+    ({ headline, facts }) => !isReplaced && ![headline, ...facts].some(isStruck)
+  );
+  const outdated = job.struck.filter(({ fault }) => fault === 'outdated').map(({ text }) => text);
   for (const checked of job.drafts) {
     job.refusals.push(...checked.refusals);
     if (isOneEvent(job)) job.sound.push(...checked.facts);
@@ -193,7 +192,11 @@ function collect(job: Job): void {
       job.refusals.push({ text: '', reason: TOO_FEW });
       continue;
     }
-    const story = toStory(checked, checked.headline, job);
+    const story = toStory(
+      { ...checked, outdated: [...checked.outdated, ...outdated] },
+      checked.headline,
+      job
+    );
     if (job.stories.length < job.maxStories && !job.stories.some((other) => retells(story, other)))
       job.stories.push(story);
   }

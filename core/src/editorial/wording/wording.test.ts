@@ -90,6 +90,7 @@ test('keeps plain and attributed statements', () => {
     'Watch maker Orla closed its Tarn shop.',
     'Ilves said "we will strike tomorrow".',
     'Tarn Today printed its last issue.',
+    'It will take years to clear the backlog, the hospital said.',
     'Great Britain won the relay.',
     'Savage River flooded two farms.',
     'A freight train went off the rails near Tarn.',

@@ -24,7 +24,7 @@ const ONLY_A_TIME = /^(?:Hours|Days|Weeks|Months|Years) (?:after|before) (?!.*, 
 /** A picture's caption, or a model's own preamble. */
 const ASIDE = /\((?:pictured|inset)\b|\bhere (?:is|are) (?:the|a)\b/i;
 const DANGLING_OPENER =
-  /^(?:He|She|They|His|Her|Their|Its|It(?! (?:is|was) (?:not |un)?(?:clear|known))|Th(?:is|at)(?! (?:year|month|week))|These|Those(?! (?:who|under|over|aged|with)\b)|Such|But|And|However|Yet|Instead|Also)\b(?! \p{Lu}\p{Ll}+ (?:said|has|was))/u;
+  /^(?:He|She|They|His|Her|Their|Its|It(?! (?:is|was) (?:not |un)?(?:clear|known)| (?:will take|takes|took) \S+ (?:\S+ )?to\b)|Th(?:is|at)(?! (?:year|month|week))|These|Those(?! (?:who|under|over|aged|with)\b)|Such|But|And|However|Yet|Instead|Also)\b(?! \p{Lu}\p{Ll}+ (?:said|has|was))/u;
 const PERSONAL =
   /\b(?:(?:we|our|ours|us|you|your|me|my)\b(?![.-]\w)|^(?:We|Our|You|Your|My|Let)\b)|(?:^|\b(?:\p{Ll}+|Later|Then|When),? )I(?:['’]| \p{Ll})/u;
 const SPECULATION =
@@ -39,11 +39,6 @@ export function readsAsOpinion(text: string): boolean {
 /** Whether a fact can be read with no line above it. "The probe was built…" leaves open which. */
 export function standsAlone(text: string): boolean {
   return !DANGLING_OPENER.test(text) && !/^The \p{Ll}/u.test(text);
-}
-
-/** The fact that takes the place of a failed headline: the first that can be read with nothing above it. */
-export function leadingFact<Fact extends { text: string }>(facts: Fact[]): Fact | undefined {
-  return facts.find(({ text }) => standsAlone(text));
 }
 
 /** Why a text cannot be a line of a story in this form, whatever its sources say. */

@@ -1,1 +1,0 @@
-export const isSequel = (fact: string): boolean => /^(?:He|She|It|They)\b/.test(fact);
