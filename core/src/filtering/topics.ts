@@ -32,11 +32,3 @@ export function matchesTopic(story: StoryText, label: string): boolean {
   wordings.set(story, wording);
   return namesTopic(wording, label);
 }
-
-/** The topics in what a reader typed, which may be a list. A comma in a figure divides nothing. */
-export function splitTopics(typed: string): string[] {
-  return typed
-    .split(/(?<!\d),|,(?!\d)|[;，、]/)
-    .map((label) => label.trim())
-    .filter(Boolean);
-}

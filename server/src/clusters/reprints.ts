@@ -59,11 +59,10 @@ function agencyOf({ byline, text }: Reprintable): string | undefined {
     ?.name;
 }
 
-/**
- * Credits each of an event's articles, given oldest first, to an agency that any copy of its text
- * names, or else to the publisher that ran the text first.
- */
-export function creditNewsrooms<Item extends Reprintable>(articles: Item[]): Credited<Item>[] {
+/** Copies of one text get the same `origin` object. */
+export function traceCopies<Item extends Reprintable>(
+  articles: Item[]
+): { article: Item; origin: { newsroom: string } }[] {
   interface Copy {
     origin: { newsroom: string };
     shingleCount: number;
@@ -71,7 +70,7 @@ export function creditNewsrooms<Item extends Reprintable>(articles: Item[]): Cre
   const byTitle = new Map<string, Copy>();
   const byShingle = new Map<number, Copy[]>();
 
-  const traced = articles.map((article) => {
+  return articles.map((article) => {
     const titleWords = foldedWords(article.title);
     const title = titleWords.join(' ');
     const shingles =
@@ -100,7 +99,14 @@ export function creditNewsrooms<Item extends Reprintable>(articles: Item[]): Cre
       byShingle.set(shingle, [...(byShingle.get(shingle) ?? []), copy]);
     return { article, origin };
   });
-  return traced.map(({ article, origin }) => ({ ...article, ...origin }));
+}
+
+/**
+ * Credits each of an event's articles, given oldest first, to an agency that any copy of its text
+ * names, or else to the publisher that ran the text first.
+ */
+export function creditNewsrooms<Item extends Reprintable>(articles: Item[]): Credited<Item>[] {
+  return traceCopies(articles).map(({ article, origin }) => ({ ...article, ...origin }));
 }
 
 /**

@@ -1,6 +1,6 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { topicLabelSchema } from '@evenbrief/core/contract/profile';
-import { splitTopics } from '@evenbrief/core/filtering/topics';
+import { splitKeywords } from '@evenbrief/core/filtering/keywords';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Plus from 'lucide-react-native/icons/plus';
 import { useForm } from 'react-hook-form';
@@ -19,7 +19,7 @@ const labelSchema = topicLabelSchema.regex(/[\p{L}\p{N}]/u, t('personal.topics.n
 const resolver = zodResolver(
   z.object({
     label: z.string().superRefine((typed, context) => {
-      const labels = splitTopics(typed);
+      const labels = splitKeywords(typed);
       const [issue] = (labels.length > 0 ? labels : [typed]).flatMap(
         (label) => labelSchema.safeParse(label, { error: lengthMessage }).error?.issues ?? []
       );
@@ -41,7 +41,7 @@ export function TopicForm(): ReactNode {
   async function submit(): Promise<void> {
     let wasAdded = false;
     await handleSubmit(({ label }) => {
-      const result = addTopics(splitTopics(label).map((each) => labelSchema.parse(each)));
+      const result = addTopics(splitKeywords(label).map((each) => labelSchema.parse(each)));
       if (result === 'added') wasAdded = true;
       else
         setError('label', {
