@@ -2,7 +2,7 @@ import { LIMITS } from '../contract/limits.ts';
 import { isSameLine, linesOf, plainTitles, quotedIn } from './cards.ts';
 import { isOneEvent } from './chooseSentences.ts';
 import { addsNothing } from './compareFacts.ts';
-import { withSecondPassage } from './secondPassage.ts';
+import { withSecondPassages } from './secondPassage.ts';
 import { isRefusal, sift } from './sift.ts';
 import { REPEATED, repeats, tollFault } from './wholeCard.ts';
 import { lineFault } from './wording/wording.ts';
@@ -137,8 +137,12 @@ export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<C
 
   const result = { ...checked, headline, facts };
   if (!headline || !isWhole(result)) return result;
-  const seconded = (line: Line): Promise<Line> | Line =>
-    known.includes(line) ? line : withSecondPassage(line, reports, reports, meaning);
-  const [first, ...rest] = await Promise.all([headline, ...facts].map(seconded));
+  const untried = (line: Line): Report[] => (known.includes(line) ? [] : reports);
+  const [first, ...rest] = await withSecondPassages(
+    [headline, ...facts],
+    reports,
+    untried,
+    meaning
+  );
   return { ...result, headline: first, facts: rest };
 }

@@ -3,7 +3,7 @@ import { supportsOf } from '../filtering/withoutPublishers.ts';
 import { linesOf, plainTitles, toCard } from './cards.ts';
 import { weighClaim } from './evidence.ts';
 import { readReport } from './readReport.ts';
-import { withSecondPassage } from './secondPassage.ts';
+import { withSecondPassages } from './secondPassage.ts';
 
 import type { Evidence } from '../contract/story.ts';
 import type { Card, Line, MeaningCheck, Report } from './types.ts';
@@ -25,22 +25,20 @@ function isStillThere({ url, quote }: Evidence, reports: Report[]): boolean {
     );
 }
 
+/** The line itself if nothing has changed, and undefined if nothing supports it any more. */
 async function renewLine(
-  { text, evidence }: Line,
+  line: Line,
   reports: Report[],
   meaning?: MeaningCheck
 ): Promise<Line | undefined> {
+  const { text, evidence } = line;
   const standing = supportsOf(evidence)
     .filter((support) => support.every((passage) => isStillThere(passage, reports)))
     .flat();
-  if (standing.length > 0) {
-    const untried =
-      standing.length < evidence.length ? reports : reports.filter(({ isNew }) => isNew !== false);
-    return withSecondPassage({ text, evidence: standing }, reports, untried, meaning);
-  }
+  if (standing.length > 0)
+    return standing.length === evidence.length ? line : { text, evidence: standing };
   const verdict = await weighClaim(text, reports, { meaning });
-  if (verdict.fault || verdict.originals) return undefined;
-  return withSecondPassage({ text, evidence: verdict.evidence }, reports, reports, meaning);
+  return verdict.fault || verdict.originals ? undefined : { text, evidence: verdict.evidence };
 }
 
 /**
@@ -56,8 +54,16 @@ export async function renewEvidence(
   const renewed = await Promise.all(lines.map((line) => renewLine(line, reports, meaning)));
   const facts = renewed.slice(1).filter((line) => line !== undefined);
   const headline = renewed[0] ?? plainTitles(card.headline, facts, reports)[0];
-  return {
-    card: headline && facts.length > 0 ? toCard(headline, facts) : null,
-    dropped: lines.filter((_, at) => !renewed[at]).map(({ text }) => text),
-  };
+  const dropped = lines.filter((_, at) => !renewed[at]).map(({ text }) => text);
+  if (!headline || facts.length === 0) return { card: null, dropped };
+
+  const untried = (line: Line): Report[] =>
+    lines.includes(line) ? reports.filter(({ isNew }) => isNew !== false) : reports;
+  const [first = headline, ...rest] = await withSecondPassages(
+    [headline, ...facts],
+    reports,
+    untried,
+    meaning
+  );
+  return { card: toCard(first, rest), dropped };
 }

@@ -1,9 +1,11 @@
+import { LIMITS } from '../contract/limits.ts';
 import { newsroomOf } from '../filtering/newsrooms.ts';
 import { foldText } from '../filtering/phrases.ts';
 import { supportsOf } from '../filtering/withoutPublishers.ts';
 import { bestFirst, isEntailed, toEvidence } from './evidence.ts';
 import { asText, matchReport } from './passages.ts';
 import { readSentence } from './text/terms.ts';
+import { isPlainTitle } from './wording/wording.ts';
 
 import type { Line, MeaningCheck, Report } from './types.ts';
 
@@ -11,27 +13,23 @@ import type { Line, MeaningCheck, Report } from './types.ts';
 const LEAST_COVERAGE = 0.7;
 const MAX_SENTENCES = 2;
 
-/**
- * Adds a passage from another newsroom, if the line has none, so that it outlives any one mute.
- * That passage is read with no context, since it must support the line as the reader sees it.
- */
-export async function withSecondPassage(
-  line: Line,
-  reports: Report[],
-  candidates: Report[],
-  meaning?: MeaningCheck
-): Promise<Line> {
-  const namesBehind = supportsOf(line.evidence).map((support) =>
+/** The publishers and newsrooms whose muting would take the line away. */
+function mutesThatHide({ evidence }: Line, reports: Report[]): string[] {
+  const [first = [], ...others] = supportsOf(evidence).map((support) =>
     reports
       .filter(({ url }) => support.some((passage) => passage.url === url))
       .flatMap((report) => [report.publisher, newsroomOf(report)])
   );
-  const needed = namesBehind.reduce(
-    (shared, names) => shared.filter((name) => names.includes(name)),
-    namesBehind[0] ?? []
-  );
-  if (needed.length === 0) return line;
+  return first.filter((name) => others.every((names) => names.includes(name)));
+}
 
+/** The passage is read with no context, since it must support the line as the reader sees it. */
+async function withSecondPassage(
+  line: Line,
+  needed: string[],
+  candidates: Report[],
+  meaning?: MeaningCheck
+): Promise<Line> {
   const claim = readSentence(line.text);
   const quotes = new Set(line.evidence.map(({ quote }) => foldText(quote)));
   const [best] = bestFirst(
@@ -54,4 +52,39 @@ export async function withSecondPassage(
   if (!isSupported) return line;
   const joint = Math.max(0, ...line.evidence.map((passage) => passage.joint ?? 0)) + 1;
   return { ...line, evidence: [...line.evidence, ...toEvidence([best], joint)] };
+}
+
+/**
+ * Adds a passage from another newsroom to each line that one mute would hide, the headline first.
+ * The slow check of meaning is spent only where the story needs the line: on the leading fact, and
+ * where a mute would leave too few facts or no plain title.
+ */
+export async function withSecondPassages(
+  lines: Line[],
+  reports: Report[],
+  candidatesFor: (line: Line) => Report[],
+  meaning?: MeaningCheck
+): Promise<Line[]> {
+  const result = [...lines];
+  const isLeftShort = (name: string): boolean =>
+    result.slice(1).filter((fact) => !mutesThatHide(fact, reports).includes(name)).length <
+    LIMITS.minFacts;
+  const isLeftUntitled = (name: string): boolean =>
+    !reports.some(
+      (report) =>
+        report.publisher !== name && newsroomOf(report) !== name && isPlainTitle(report.title)
+    );
+
+  for (const [at, line] of lines.entries()) {
+    const needed = mutesThatHide(line, reports);
+    if (needed.length === 0) continue;
+    const isWorthReading = at === 1 || needed.some(at === 0 ? isLeftUntitled : isLeftShort);
+    result[at] = await withSecondPassage(
+      line,
+      needed,
+      candidatesFor(line),
+      isWorthReading ? meaning : undefined
+    );
+  }
+  return result;
 }

@@ -27,6 +27,10 @@ describe('a line that would mislead is never published, whatever the models say'
     ['A youth stabbed a girl in anger, a court has heard.', 'A youth stabbed a girl in anger.'],
     ['The jury was told that Reyl forged the will.', 'Reyl forged the will.'],
     ['Troops shelled the town, state media reported.', 'Troops shelled the town.'],
+    [
+      'Troops held five men, who had attacked a convoy, the army said.',
+      'Five men had attacked a convoy.',
+    ],
     ['Reyl stabbed two men, police said.', 'Reyl stabbed two men.'],
     [
       'Velia will study a link between milk and gout, despite a consensus that there is none.',
@@ -67,6 +71,30 @@ test('our code adds no speaker to a line', async () => {
   assert.equal(await published(source, claim, SERVER), claim);
   assert.equal(await published(source, claim, PHONE), source);
   assert.equal(await published(source, claim, { meaning }), undefined);
+});
+
+test('a hedge, a speaker or an opposite in another clause does not refuse a true line', async () => {
+  for (const [source, line] of [
+    [
+      'Dockers have threatened to strike as they push for Marot to resign.',
+      'Dockers are pushing for Marot to resign.',
+    ],
+    [
+      'Party accused of fraud as opposition pushes for new vote',
+      'The opposition is pushing for a new vote.',
+    ],
+    [
+      'Two men are being sought over the fire, which injured one person.',
+      'The fire injured one person.',
+    ],
+    [
+      'Ilves believes Reyl, who vanished 12 years ago near Tarn, is alive.',
+      'Reyl vanished 12 years ago near Tarn.',
+    ],
+    ['Oduya wraps her world tour, two years after starting', 'Oduya ends her world tour.'],
+  ]) {
+    assert.equal(await published(source, line, SERVER), line);
+  }
 });
 
 test('a legal limit and a legal term are published', async () => {

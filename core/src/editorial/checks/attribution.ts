@@ -1,7 +1,8 @@
 import { contentTerms, countShared, termsIn } from '../text/terms.ts';
-import { endsClause, restOfClause, takeUntil } from '../text/tokens.ts';
+import { clausesOf, endsClause, restOfClause, takeUntil } from '../text/tokens.ts';
 import { AUXILIARIES, PREPOSITIONS, termOf, termSet } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
+import { isGrave } from './outcomes.ts';
 
 import type { Sentence } from '../text/terms.ts';
 import type { Token } from '../text/tokens.ts';
@@ -38,6 +39,7 @@ const PUBLIC_SERVICE = termSet(`police official authorities rescuer firefighter 
 const OBSERVER = termSet(
   'forecaster meteorologist seismologist researcher scientist survey family'
 );
+const BACKGROUND_OPENERS = wordSet('who which after as');
 const MISFORTUNES = termSet('kill injure missing arrest charge evacuate rescue close');
 
 /** Whether the sentence gives somebody's word for something. */
@@ -162,9 +164,21 @@ function blamesNobody({ tokens }: Sentence): boolean {
   return tokens.some(befalls) && !tokens.some(({ word }) => word === 'by');
 }
 
+/** "Reyl, who left in May, …, Ilves said": such a clause is mostly the reporter's own background. */
+function retellsBackground(claim: Sentence, { tokens }: Sentence): boolean {
+  const told = termsIn(claim.tokens.filter(({ kind }) => kind !== 'capitalised'));
+  return clausesOf(tokens).some(
+    (clause) =>
+      BACKGROUND_OPENERS.has(clause[0]?.word ?? '') &&
+      !clause.some(isSaying) &&
+      countShared(told, new Set(termsIn(clause))) > (2 / 3) * told.length
+  );
+}
+
 /** Whether the speaker that a claim left out is one whom reporters often leave out too. */
 export function dropsRoutineSpeaker(claim: Sentence, { sentences: [closest] }: Passage): boolean {
   if (!closest || isAttributed(claim)) return false;
+  if (retellsBackground(claim, closest) && !isGrave(claim)) return true;
   const speaker = termsIn(statementIn(closest)?.speaker ?? []);
   return (
     countShared(speaker, OBSERVER) > 0 ||

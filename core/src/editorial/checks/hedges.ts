@@ -1,6 +1,6 @@
 import { coverage, termsIn } from '../text/terms.ts';
-import { restOfClause, takeUntil } from '../text/tokens.ts';
-import { ARTICLES, AUXILIARIES, IRREGULAR_VERB_FORMS, termOf } from '../text/vocabulary.ts';
+import { isClauseWithAs, restOfClause, takeUntil } from '../text/tokens.ts';
+import { AUXILIARIES, IRREGULAR_VERB_FORMS, termOf } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
 import { hasSameSpeaker, isSaying } from './attribution.ts';
 import { mainSentences } from './check.ts';
@@ -58,7 +58,7 @@ const KEPT_BY: Record<Hedge, Hedge[]> = {
 const HEDGE_BY_CUE = new Map(CUES.flatMap(([hedge, cues]) => [...cues].map((cue) => [cue, hedge])));
 const NO_HEDGE =
   /^(?:could not|(?:concerned|worried) (?:about|at|by|over|with)|will (?:remain|continue|keep)|would (?:prefer|rather)|(?:seek\w*|sought) (?:shelter|refuge|cover))$/;
-const NO_HEDGE_AFTER = /^(?:as possible|a call)$/;
+const NO_HEDGE_AFTER = /^(?:as possible|a call|(?:being|is|are|was|were) (?:sought|wanted))$/;
 const DOUBTED_REPORTS =
   /^(?:(?:den(?:y|ie[sd])|dismiss\w*|reject\w*|false) reports \w+| reports that)$/;
 const CLAIMING = wordSet('claim claims claimed');
@@ -96,9 +96,8 @@ function hedgesIn(sentence: Sentence): { hedge: Hedge; cue: Token; scope: Token[
     const hedge = hedgeAt(sentence, at);
     if (!hedge) return [];
     const rest = restOfClause(sentence.tokens, at);
-    // "As a strike began" is another clause, and "as high as 400" is not.
     const opensClause = (token: Token): boolean =>
-      token.word === 'as' && ARTICLES.has(rest[rest.indexOf(token) + 1]?.word ?? '');
+      isClauseWithAs(sentence.tokens, sentence.tokens.indexOf(token));
     const clause = takeUntil(rest, opensClause).filter(({ term }) => term);
     const deeds = clause.filter(({ kind }) => kind === 'word' || kind === 'figure');
     return { hedge, cue, scope: deeds.length > 0 ? deeds : clause };

@@ -1,4 +1,5 @@
-import { allTerms, countShared } from '../text/terms.ts';
+import { countShared, termsIn } from '../text/terms.ts';
+import { clausesOf } from '../text/tokens.ts';
 import { termSet } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
 import { mainSentences } from './check.ts';
@@ -63,7 +64,13 @@ function isOnlyProceeding({ term, word }: Token, { sentences }: Passage): boolea
 }
 
 export function outcomeFault(claim: Sentence, passage: Passage): string | null {
-  const retold = allTerms(mainSentences(claim, passage));
+  // In "wraps her tour, a year after starting", the start is in a clause that the claim leaves out.
+  const retold = new Set(
+    mainSentences(claim, passage)
+      .flatMap(({ tokens }) => clausesOf(tokens).map(termsIn))
+      .filter((terms) => countShared(terms, claim.terms) > 0)
+      .flat()
+  );
   for (const token of claim.tokens) {
     const { term, written } = token;
     if (isOnlyProceeding(token, passage)) return `The source does not say "${written}".`;
@@ -87,6 +94,10 @@ export function isOwnOutcome(term: string, given: ReadonlySet<string>): boolean 
     OPPOSITES.some(({ side }) => side.has(term) && countShared(side, given) === 0)
   );
 }
+
+/** Whether a claim tells of a crime, a death or an act of force. */
+export const isGrave = ({ terms }: Sentence): boolean =>
+  countShared(terms, GRAVE_TERMS) + countShared(terms, WEIGHTY_TERMS) > 0;
 
 export function areOnSameSide(term: string, other: string): boolean {
   return OPPOSITES.some(({ side }) => side.has(term) && side.has(other));

@@ -1,3 +1,4 @@
+import { COMMON_NOUNS } from './nearMeanings.ts';
 import { splitSentences } from './sentences.ts';
 import { tokenise } from './tokens.ts';
 import { termSet } from './vocabulary.ts';
@@ -30,7 +31,7 @@ export function isTitleCase(tokens: Token[]): boolean {
 /** Every sentence opens with a capital, so the first word is a name only if it looks like one. */
 function isOrdinaryOpener({ written, word, term }: Token): boolean {
   if (/^.+\p{Lu}/u.test(written)) return false;
-  return ORDINARY_OPENERS.has(term) || ORDINARY_ENDING.test(word);
+  return ORDINARY_OPENERS.has(term) || COMMON_NOUNS.has(term) || ORDINARY_ENDING.test(word);
 }
 
 /** The runs of capitalised words in one sentence. */

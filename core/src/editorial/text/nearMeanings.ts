@@ -47,6 +47,7 @@ function byTerm(groups: string): ReadonlyMap<string, string[]> {
   return near;
 }
 
+export const COMMON_NOUNS = termSet(NOUNS.replace(/,/g, ' '));
 const NEAR_WORDS = byTerm([VERBS, NOUNS, QUALIFIERS].join());
 const NEAR_NAMES = byTerm(SHORT_FORMS);
 

@@ -1,7 +1,7 @@
 import { foldText } from '../../filtering/phrases.ts';
 import { mayStartFigure, readFigure } from './figures.ts';
 import { remembering } from './remembering.ts';
-import { CALENDAR_WORDS, REMEMBERED_WORDS, termOf } from './vocabulary.ts';
+import { ARTICLES, AUXILIARIES, CALENDAR_WORDS, REMEMBERED_WORDS, termOf } from './vocabulary.ts';
 import { wordSet } from './wordList.ts';
 
 import type { Figure } from './figures.ts';
@@ -40,12 +40,13 @@ const SPELLINGS: [RegExp, string][] = [
     /\bclaim(?:s|ed|ing)? (?=(?:\S+ ){0,4}(?:win|victory|title|gold|lives|life|victims?)\b)/g,
     'took ',
   ],
-  [/\bstep(?:s|ped|ping)? down\b/g, 'resign'],
+  [/\bstep(?:s|ped|ping)? down\b/gi, 'resign'],
   [/\barrest (warrant)|(warrant.{0,80} for (?:\S+ ){0,3})arrest\b/gi, '$1$2'],
   [/ [-–]+ /g, ' — '],
 ];
 const CLAUSE_ENDS = wordSet(`, ; : ( ) — and but while whereas although though after before because
   when which who despite`);
+const SUBJECT_PRONOUNS = wordSet('he she it they');
 const ALSO_VERBS = wordSet('may march');
 const REMEMBERED_TEXTS = 500;
 
@@ -97,6 +98,16 @@ export function endsClause(token: Token): boolean {
   return CLAUSE_ENDS.has(token.word);
 }
 
+/** "As a strike began" and "as they push" are clauses. "As high as 400" and "as envoy" are not. */
+export function isClauseWithAs(tokens: Token[], at: number): boolean {
+  const [joint, subject, ...rest] = tokens.slice(at, at + 5);
+  if (joint?.word !== 'as' || !subject || tokens[at - 1]?.word === 'such') return false;
+  if (ARTICLES.has(subject.word) || SUBJECT_PRONOUNS.has(subject.word)) return true;
+  return takeUntil(rest, ({ term, word }) => !term && !AUXILIARIES.has(word)).some(
+    ({ kind, word }) => kind === 'word' && (AUXILIARIES.has(word) || /[^s]s$|ed$/.test(word))
+  );
+}
+
 export function takeUntil(tokens: Token[], stops: (token: Token) => boolean): Token[] {
   const end = tokens.findIndex(stops);
   return end < 0 ? tokens : tokens.slice(0, end);
@@ -104,4 +115,14 @@ export function takeUntil(tokens: Token[], stops: (token: Token) => boolean): To
 
 export function restOfClause(tokens: Token[], after: number): Token[] {
   return takeUntil(tokens.slice(after + 1), endsClause);
+}
+
+/** The clauses of a sentence, each with the word or mark that opens it. */
+export function clausesOf(tokens: Token[]): Token[][] {
+  const clauses: Token[][] = [[]];
+  tokens.forEach((token, at) => {
+    if (endsClause(token) || isClauseWithAs(tokens, at)) clauses.push([]);
+    clauses.at(-1)?.push(token);
+  });
+  return clauses;
 }

@@ -44,7 +44,7 @@ const SAME_MEANING = `kill die died dies dying dead death deadly fatal fatally f
   fire blaze, earthquake quake, official authorities, resign resignation quit, arrest detain,
   former ex, worker employee staff, defence defense, labour labor, centre center, harbour harbor,
   programme program, offence offense, licence license, jail prison imprison, decide decision,
-  explode explosion blast, cut reduce reduction, film movie, lawyer attorney,
+  explode explosion blast, cut reduce reduction, film movie, christmas xmas, lawyer attorney,
   allege allegedly allegation accuse accusation`;
 
 const PEOPLES = `usa america american americans, uk britain british briton britons, france french,
