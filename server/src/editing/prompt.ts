@@ -44,8 +44,8 @@ Fields of new and update:
 - thread: the running subject, if it is likely to bring more news for days (a war, crisis, trial, election or manhunt), or null. Reuse a title from "threads" or "stories" exactly. Otherwise give a neutral title of 2 to 5 words that will still fit later events.
 - category: one of ${CATEGORIES.join(', ')}.
 - country: the two-letter code of the one country where it happened or that it chiefly concerns, or null.
-- scope: "global" if readers in other countries need to know, otherwise "national".
-- consequence, for the readers of that scope: 10 a war begins, a regime falls or a leader is killed. 8 or 9 worth interrupting someone for: a government falls, a national election's result, a ceasefire, hundreds dead. 6 or 7 leads the day. 4 or 5 solid news. 2 or 3 minor. 0 or 1 trivia.
+- scope: "global" for what matters beyond one country: war, disaster, a national crisis or change of government, international affairs, science, the world economy. A country's own politics, crime, courts and sport are "national", even when foreign papers carry them.
+- consequence, for the readers of that scope: 10 a war begins, a regime falls or a leader is killed. 8 or 9 worth interrupting someone for: a government falls, a national election's result, a ceasefire, hundreds dead. 6 or 7 leads the day. 4 or 5 solid news. 3 minor. 0 to 2 trivia.
 
 Answer in JSON on one line: {"new":[{"items":[n],"event":string,"story":id or null,"thread":string or null,"category":string,"country":string or null,"scope":string,"consequence":number}],"update":[the same fields],"same":[{"items":[n],"story":id}],"wait":[n],"skip":[n]}`;
 
