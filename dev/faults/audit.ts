@@ -5,9 +5,11 @@ import { briefsSchema } from '@evenbrief/core/contract/brief';
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { WORLD } from '@evenbrief/core/contract/protocol';
 import { frameLength } from '@evenbrief/server/briefs/audio/mp3';
+import { LEAST_CONSEQUENCE } from '@evenbrief/server/editing/admission';
 import { articles } from '@evenbrief/server/storage/schema/articles';
 import { stories } from '@evenbrief/server/storage/schema/stories';
 
+import { labelsOf } from '../news/labels.ts';
 import { expectAll, expectNone } from './scenario.ts';
 
 import type { Posting } from '../publishers/standInFeed.ts';
@@ -21,18 +23,23 @@ const EDITION_ZONES = { US: 'America/New_York', GB: 'Europe/London', [WORLD]: 'P
 const repeated = (values: string[]): string[] =>
   values.filter((value, index) => values.indexOf(value) !== index);
 
-/** The fictional days are quiet enough that each world and national event earns a story. */
+/** The fictional days are quiet enough to have room for every event that is news. */
+function isNews({ title }: Posting): boolean {
+  const labels = labelsOf(title);
+  if (!labels) throw new Error(`No fictional report is titled "${title}".`);
+  return !labels.skip && labels.scope !== 'local' && labels.consequence >= LEAST_CONSEQUENCE;
+}
+
 export async function auditStories({ db }: Rig, published: Posting[]): Promise<Finding[]> {
   const eventsByLink = new Map(published.map(({ link, event = link }) => [link, event]));
   const linkOf = ({ url }: { url: string }): string => new URL(url).pathname;
   const eventsOf = (reports: { url: string }[]): Set<string> =>
     new Set(reports.flatMap((report) => eventsByLink.get(linkOf(report)) ?? []));
 
-  const stored = await db.select().from(articles);
-  const storedLinks = stored.map(linkOf);
+  const storedLinks = (await db.select().from(articles)).map(linkOf);
   const written = await db.select().from(stories);
   const told = written.flatMap(({ sources }) => [...eventsOf(sources)]);
-  const due = eventsOf(stored.filter(({ kind, reach }) => kind === 'news' && reach !== 'local'));
+  const due = new Set(published.filter(isNews).map(({ link, event = link }) => event));
   return [
     expectAll(
       'Articles stored',
@@ -40,9 +47,10 @@ export async function auditStories({ db }: Rig, published: Posting[]): Promise<F
       eventsByLink.size
     ),
     expectNone('Articles stored twice', repeated(storedLinks)),
-    expectAll('Stories, one for each world or national event', written.length, due.size),
+    expectAll('Stories, one for each event that is news', written.length, due.size),
     expectNone('Events with no story', [...due.difference(new Set(told))]),
     expectNone('Events with two stories', repeated(told)),
+    expectNone('Stories of what is not news', [...new Set(told).difference(due)]),
   ];
 }
 

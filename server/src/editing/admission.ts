@@ -16,7 +16,7 @@ const RANKS_PER_EXTRA_STORY = 2;
 /** However full the day, its leading stories get in. */
 const SURE_RANKS = 3;
 /** Anything less is trivia, which never fills a quiet day. */
-const LEAST_CONSEQUENCE = 3;
+export const LEAST_CONSEQUENCE = 3;
 /** An event that so many newsrooms report, and most of those that could, gets in whatever its rank. */
 const WIDELY_REPORTED = { newsrooms: 6, coverage: 0.7 };
 
