@@ -3,7 +3,7 @@ import { createServer } from '@evenbrief/server/createServer';
 import { createLog } from '@evenbrief/server/log';
 import { createDraftingModel } from '@evenbrief/server/models/draftingModel';
 import { createLocalModels } from '@evenbrief/server/models/localModels';
-import { createModelThread } from '@evenbrief/server/models/modelThread';
+import { createModelProcesses } from '@evenbrief/server/models/modelProcesses';
 import { openDatabase } from '@evenbrief/server/storage/database';
 
 import { standInEmbedder } from '../localModels/standInEmbedder.ts';
@@ -81,8 +81,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     addRoutes: (app) => app.post('/break', breakNext),
   });
   started.defer(standIns.stop);
-  const thread = createModelThread(given.MODELS_DIR);
-  started.defer(thread.close);
+  const processes = createModelProcesses(given.MODELS_DIR);
+  started.defer(processes.close);
 
   const settings = {
     ...given,
@@ -94,8 +94,12 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     catalog: catalog ?? standIns.newsstand.catalog(standIns.url),
     model: createDraftingModel(settings),
     ...(localModels
-      ? createLocalModels(thread)
-      : { embedder: standInEmbedder, meaning: standInMeaning, voice: createStandInVoice(thread) }),
+      ? createLocalModels(processes)
+      : {
+          embedder: standInEmbedder,
+          meaning: standInMeaning,
+          voice: createStandInVoice(processes),
+        }),
     log: createLog(settings.LOG_LEVEL),
     now,
     ...overrides,

@@ -3,7 +3,7 @@ import { resolve } from 'node:path';
 import { after, test } from 'node:test';
 
 import { ENTAILMENT } from '@evenbrief/server/models/meaning/entailmentModel';
-import { createModelThread } from '@evenbrief/server/models/modelThread';
+import { createModelProcesses } from '@evenbrief/server/models/modelProcesses';
 import { DEBERTA_CHECKPOINT } from '@evenbrief/server/models/pinnedModels';
 
 import reference from './entailment.json' with { type: 'json' };
@@ -18,8 +18,8 @@ const MOST_DIFFERENCE = 0.3;
 const centred = (logs: number[]): number[] =>
   logs.map((value) => value - logs.reduce((sum, other) => sum + other) / logs.length);
 
-const thread = createModelThread(resolve(process.env.MODELS_DIR || 'data/models'));
-after(thread.close);
+const processes = createModelProcesses(resolve(process.env.MODELS_DIR || 'data/models'));
+after(processes.close);
 
 test('the reference values come from the pinned model', () => {
   assert.equal(reference.revision, DEBERTA_CHECKPOINT.revision);
@@ -27,7 +27,7 @@ test('the reference values come from the pinned model', () => {
 
 for (const { passage, claim, logits } of reference.pairs) {
   test(claim, async (t) => {
-    const chances = await thread.run<number[]>(ENTAILMENT, { passage, claim });
+    const chances = await processes.run<number[]>(ENTAILMENT, { passage, claim });
     const ours = centred(chances.map(Math.log));
     const difference = Math.max(
       ...centred(logits).map((value, at) => Math.abs(value - (ours[at] ?? NaN)))

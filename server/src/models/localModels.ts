@@ -3,15 +3,15 @@ import { createSentenceEmbedder } from './sentenceEmbedder.ts';
 import { createKokoroVoice } from './voice/kokoroVoice.ts';
 
 import type { Services } from '../services.ts';
-import type { ModelThread } from './modelThread.ts';
+import type { ModelProcesses } from './modelProcesses.ts';
 
 export type LocalModels = Pick<Services, 'embedder' | 'meaning' | 'voice'>;
 
 /** The real local models. Each downloads on first use. */
-export function createLocalModels(thread: ModelThread): LocalModels {
+export function createLocalModels(processes: ModelProcesses): LocalModels {
   return {
-    embedder: createSentenceEmbedder(thread),
-    meaning: createMeaningCheck(thread),
-    voice: createKokoroVoice(thread),
+    embedder: createSentenceEmbedder(processes),
+    meaning: createMeaningCheck(processes),
+    voice: createKokoroVoice(processes),
   };
 }

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { AutoTokenizer, softmax } from '@huggingface/transformers';
 
 import { loadOnce, MODELS_DIR } from '../loadOnce.ts';
-import { MODEL_CORES } from '../modelThread.ts';
+import { MODEL_CORES } from '../modelProcesses.ts';
 import { DEBERTA_TOKENIZER } from '../pinnedModels.ts';
 import { MAX_TOKENS } from './deberta/positions.ts';
 import { openDeberta } from './deberta/session.ts';

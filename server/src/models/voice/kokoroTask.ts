@@ -4,7 +4,7 @@ import { AutoTokenizer, StyleTextToSpeech2Model } from '@huggingface/transformer
 import { KokoroTTS } from 'kokoro-js';
 
 import { loadOnce } from '../loadOnce.ts';
-import { MODEL_CORES } from '../modelThread.ts';
+import { MODEL_CORES } from '../modelProcesses.ts';
 import { KOKORO } from '../pinnedModels.ts';
 
 // The voice gets only the processor time that news leaves over. ONNX Runtime's threads inherit this.

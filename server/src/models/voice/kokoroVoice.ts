@@ -3,7 +3,7 @@ import { KOKORO } from '../pinnedModels.ts';
 import { splitIntoBreaths } from './breaths.ts';
 import { joinSamples, silence, trimSilence } from './samples.ts';
 
-import type { ModelTask, ModelThread } from '../modelThread.ts';
+import type { ModelProcesses, ModelTask } from '../modelProcesses.ts';
 import type { KokoroInput } from './kokoroTask.ts';
 import type { Voice } from './voice.ts';
 
@@ -17,14 +17,14 @@ const SAMPLE_RATE = 24000;
 const LONGEST_INPUT = 160;
 const BREATH_SEC = 0.12;
 
-export function createKokoroVoice(thread: ModelThread): Voice {
+export function createKokoroVoice(processes: ModelProcesses): Voice {
   return {
     name: `kokoro-1.0-${SPEAKER}`,
     async speak(sentence) {
       const parts: Float32Array[] = [];
       for (const text of splitIntoBreaths(sentence, LONGEST_INPUT)) {
         const input: KokoroInput = { text, speaker: SPEAKER };
-        const samples = await thread.run<Float32Array>(SPEAKING, input);
+        const samples = await processes.run<Float32Array>(SPEAKING, input);
         parts.push(trimSilence(samples, SAMPLE_RATE), silence(BREATH_SEC, SAMPLE_RATE));
       }
       return { samples: joinSamples(parts), sampleRate: SAMPLE_RATE };

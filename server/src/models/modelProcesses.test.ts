@@ -1,18 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createModelThread } from './modelThread.ts';
+import { createModelProcesses } from './modelProcesses.ts';
 
 const module = new URL(import.meta.resolve('@evenbrief/dev/testing/fickleTask'));
 
 test('a busy model holds up no other, and closing ends it', async () => {
-  const thread = createModelThread('');
+  const processes = createModelProcesses('');
   const voice = { module };
-  await thread.run(voice, 'loaded');
-  const stuck = Promise.allSettled([thread.run(voice, 'block'), thread.run(voice, 'waiting')]);
+  await processes.run(voice, 'loaded');
+  const stuck = Promise.allSettled([
+    processes.run(voice, 'block'),
+    processes.run(voice, 'waiting'),
+  ]);
 
-  assert.deepEqual(await thread.run({ module }, [Float32Array.of(1)]), [Float32Array.of(1)]);
-  await thread.close();
+  assert.deepEqual(await processes.run({ module }, [Float32Array.of(1)]), [Float32Array.of(1)]);
+  await processes.close();
   assert.deepEqual(
     (await stuck).map(({ status }) => status),
     ['rejected', 'rejected']
@@ -20,11 +23,11 @@ test('a busy model holds up no other, and closing ends it', async () => {
 });
 
 test('an error or a killed process fails one call, and those behind it are answered', async (t) => {
-  const thread = createModelThread('');
-  t.after(thread.close);
+  const processes = createModelProcesses('');
+  t.after(processes.close);
   const task = { module };
   const outcomes = ['fail', 'die', 'next'].map((input) =>
-    thread.run(task, input).catch((error) => error instanceof Error && error.message)
+    processes.run(task, input).catch((error) => error instanceof Error && error.message)
   );
   assert.deepEqual(await Promise.all(outcomes), [
     'The model failed.',
@@ -34,13 +37,13 @@ test('an error or a killed process fails one call, and those behind it are answe
 });
 
 test('calls share one download, which is tried again only if it failed', async (t) => {
-  const thread = createModelThread('');
-  t.after(thread.close);
+  const processes = createModelProcesses('');
+  t.after(processes.close);
   const prepare = t.mock.fn(() => Promise.resolve());
   prepare.mock.mockImplementationOnce(() => Promise.reject(new Error('offline')));
   const task = { module, prepare };
 
-  await Promise.all([1, 2].map((input) => assert.rejects(thread.run(task, input), /offline/)));
-  assert.deepEqual([await thread.run(task, 3), await thread.run(task, 4)], [3, 4]);
+  await Promise.all([1, 2].map((input) => assert.rejects(processes.run(task, input), /offline/)));
+  assert.deepEqual([await processes.run(task, 3), await processes.run(task, 4)], [3, 4]);
   assert.equal(prepare.mock.callCount(), 2);
 });

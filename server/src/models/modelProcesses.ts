@@ -11,14 +11,14 @@ export interface ModelTask {
   /** The module whose default export does the work. */
   module: URL;
   /** How many processes may share the work. One unless given. */
-  processes?: number;
+  mostProcesses?: number;
   /** Ends the process after each call, which gives its memory back. */
   isOneOff?: boolean;
   /** Gets the model's files. Runs before the first call, and again only if it failed. */
-  prepare?(options: DownloadOptions, thread: ModelThread): Promise<void>;
+  prepare?(options: DownloadOptions, processes: ModelProcesses): Promise<void>;
 }
 
-export interface ModelThread {
+export interface ModelProcesses {
   run<Output>(task: ModelTask, input: unknown): Promise<Output>;
   /** Ends downloads and calls that are under way, which then fail. */
   close(): Promise<void>;
@@ -35,27 +35,27 @@ interface TaskPool {
   close(): Promise<void>;
 }
 
-function openPool(task: ModelTask, options: DownloadOptions, thread: ModelThread): TaskPool {
-  const { module, processes = 1, isOneOff = false } = task;
+function openPool(task: ModelTask, options: DownloadOptions, processes: ModelProcesses): TaskPool {
+  const { module, mostProcesses = 1, isOneOff = false } = task;
   const pool = new Tinypool({
     runtime: 'child_process',
     serialization: 'advanced',
     execArgv: [],
     env: { ...process.env, MODELS_DIR: options.modelsDir, ORT_DISABLE_TELEMETRY: '1' },
     minThreads: 0,
-    maxThreads: processes,
+    maxThreads: mostProcesses,
     idleTimeout: IDLE_PROCESS_MS,
     isolateWorkers: isOneOff,
   });
   // The pool replaces a dead process only when it is handed a call. So calls wait here instead of
   // in its queue, and one that waits for a process that cannot start is failed.
-  const inTurn = pLimit(processes);
+  const inTurn = pLimit(mostProcesses);
   pool.on('error', () => pool.cancelPendingTasks());
 
   let preparing: Promise<void> | undefined;
   return {
     async run(input) {
-      await (preparing ??= task.prepare?.(options, thread).catch((error: unknown) => {
+      await (preparing ??= task.prepare?.(options, processes).catch((error: unknown) => {
         preparing = undefined;
         throw error;
       }));
@@ -75,18 +75,18 @@ function openPool(task: ModelTask, options: DownloadOptions, thread: ModelThread
  * Runs the local models in child processes, which start on first use. ONNX Runtime blocks the
  * thread that calls it, and crashes Node if two threads of one process load it.
  */
-export function createModelThread(
+export function createModelProcesses(
   modelsDir: string,
   report: DownloadOptions['report'] = (progress) => process.stderr.write(`${progress}\n`)
-): ModelThread {
+): ModelProcesses {
   const closing = new AbortController();
   const options = { modelsDir, hubUrl: HUB_URL, report, signal: closing.signal };
   const pools = new Map<ModelTask, TaskPool>();
 
-  const thread: ModelThread = {
+  const processes: ModelProcesses = {
     async run<Output>(task: ModelTask, input: unknown) {
       closing.signal.throwIfAborted();
-      const pool = pools.get(task) ?? openPool(task, options, thread);
+      const pool = pools.get(task) ?? openPool(task, options, processes);
       pools.set(task, pool);
       return (await pool.run(input)) as Output;
     },
@@ -95,5 +95,5 @@ export function createModelThread(
       await Promise.all(pools.values().map((pool) => pool.close()));
     },
   };
-  return thread;
+  return processes;
 }
