@@ -4,6 +4,8 @@ import { isSameWord, readTypedWords, readWords } from './phrases.ts';
 
 import type { Category } from '../contract/categories.ts';
 
+// The usual case, which the server meets up to 200 times in a request.
+const ONE_PLAIN_KEYWORD = /^[a-z\d]+(?: [a-z\d]+)*$/i;
 const QUOTED = /["“”„«»]([^"“”„«»]*)["“”„«»]/g;
 const BETWEEN_QUOTED = /(["”»])\s+(?=["“„«])/g;
 // The comma in "640,000" separates nothing.
@@ -12,6 +14,7 @@ const WRAPPING = /^[\s"“”„«»'‘’#*]+|[\s"“”„«»'‘’*]+$/g;
 
 /** The keywords in a typed list. Quotation marks keep a phrase with a comma together, and go. */
 export function splitKeywords(typed: string): string[] {
+  if (ONE_PLAIN_KEYWORD.test(typed)) return [typed];
   return typed
     .replace(BETWEEN_QUOTED, '$1,')
     .replace(QUOTED, (_quoted, phrase: string) => phrase.replace(SEPARATOR, ' '))

@@ -18,6 +18,8 @@ test('a word is found in either number, and however it is punctuated', () => {
     ['EARTHQUAKES', 'Earthquake'],
     ['TUNA', 'tuna'],
     ['cities', 'city'],
+    ['visas', 'visa'],
+    ['Democrats', 'Democrat'],
     ['bus', 'buses'],
     ['viruses', 'virus'],
     ['movie', 'movies'],
@@ -48,6 +50,8 @@ test('a word is not found in one that only looks like it', () => {
   for (const [typed, text] of [
     ['housing', 'The House voted'],
     ['universe', 'The university opened'],
+    ['hamas', 'Rebels enter Hama'],
+    ['Hama', 'Hamas names a leader'],
     ['new', 'News agency closes'],
     ['IT', 'It said that it would'],
     ['US', 'They told us'],

@@ -9,6 +9,7 @@ const UNFOLDABLE = /[^\u3200-\u33ff\ufdf0-\ufdff]+/g;
 
 /** Accents and invisible marks go, and a ligature or wide letter becomes ordinary letters. */
 function plainCharacters(text: string): string {
+  if (PLAIN_WORDS.test(text)) return text;
   return text
     .replace(UNFOLDABLE, (run) => run.normalize('NFKD'))
     .replace(/[\u0300-\u036f\p{Cf}]/gu, '')
@@ -50,6 +51,7 @@ export interface Word {
   singular: string;
   /** Short and in capitals, as "WHO" is, or written as initials. */
   isAbbreviation: boolean;
+  isCapitalised: boolean;
 }
 
 const FIGURE = String.raw`\d{1,3}(?:,\d{2,3})*,\d{3}(?!\d)(?:\.\d+)?|\d{1,3}(?: \d{3})+(?!\d)|\d+(?:\.\d+)?`;
@@ -75,16 +77,17 @@ const singularOf = remembering(20_000, (word): string => {
 function readWord(written: string): Word {
   if (/^\d/.test(written)) {
     const figure = written.replace(/[, ]/g, '');
-    return { text: figure, singular: figure, isAbbreviation: false };
+    return { text: figure, singular: figure, isAbbreviation: false, isCapitalised: false };
   }
   const letters = written === '&' ? 'and' : written.replace(/'s$|['.]/gi, '');
   const text = letters.toLowerCase();
-  const isCapitals = letters !== text && letters === letters.toUpperCase();
+  const isCapitalised = letters !== text;
+  const isCapitals = isCapitalised && letters === letters.toUpperCase();
   const isAbbreviation =
     written.includes('.') || (isCapitals && text.length <= ABBREVIATION_MAX_LENGTH);
   // "AIDS" is no plural of "aid".
   const singular = !isAbbreviation && MAY_BE_PLURAL.test(text) ? singularOf(text) : text;
-  return { text, singular, isAbbreviation };
+  return { text, singular, isAbbreviation, isCapitalised };
 }
 
 /** The words of a story's text, in order. */
@@ -109,7 +112,11 @@ export function readTypedWords(typed: string): Word[] {
 
 /** Whatever the case or number, except that "US" is not "us". */
 export function isSameWord(typed: Word, word: Word): boolean {
-  if (typed.singular !== word.singular && typed.text !== word.text) return false;
+  if (typed.text !== word.text) {
+    // A name in -as is seldom a plural: Hamas and Hama, Nicolas and Nicola, the Americas.
+    const isName = word.isCapitalised && word.singular.endsWith('a');
+    if (typed.singular !== word.singular || isName) return false;
+  }
   return word.isAbbreviation || !(typed.isAbbreviation && SMALL_WORDS.has(typed.text));
 }
 
