@@ -1,10 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FlashList } from '@shopify/flash-list';
 
-import { RADIUS, SPACE, themedStyles } from '@/theme';
+import { SPACE } from '@/theme';
 
-import { RowDivider } from './RowGroup';
+import { JoinedRow } from './JoinedRow';
 import { useScreenPadding } from './Screen';
 import { SectionTitle } from './Section';
 
@@ -40,7 +40,6 @@ interface GroupedListProps {
 
 /** Looks like a column of `RowGroup`s, but draws only the rows in view. */
 export function GroupedList({ search, groups, renderRow, empty }: GroupedListProps): ReactNode {
-  const styles = useStyles();
   const padding = useScreenPadding();
   const lines = groups.flatMap(linesOf);
   return (
@@ -62,10 +61,9 @@ export function GroupedList({ search, groups, renderRow, empty }: GroupedListPro
               <SectionTitle title={item.key} />
             </View>
           ) : (
-            <View style={[styles.row, item.first && styles.first, item.last && styles.last]}>
-              {!item.first && <RowDivider />}
+            <JoinedRow isFirst={item.first} isLast={item.last}>
               {renderRow(item.key)}
-            </View>
+            </JoinedRow>
           )
         }
       />
@@ -73,10 +71,7 @@ export function GroupedList({ search, groups, renderRow, empty }: GroupedListPro
   );
 }
 
-const useStyles = themedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   search: { paddingVertical: SPACE.sm, paddingHorizontal: SPACE.lg },
   title: { paddingTop: SPACE.lg, paddingBottom: SPACE.sm },
-  row: { overflow: 'hidden', backgroundColor: colors.card },
-  first: { borderTopLeftRadius: RADIUS.lg, borderTopRightRadius: RADIUS.lg },
-  last: { borderBottomLeftRadius: RADIUS.lg, borderBottomRightRadius: RADIUS.lg },
-}));
+});

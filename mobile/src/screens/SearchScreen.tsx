@@ -10,11 +10,11 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 
 import { EmptyState } from '@/components/EmptyState';
+import { JoinedRow } from '@/components/JoinedRow';
 import { Screen, useScreenPadding } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { Text } from '@/components/Text';
 import { CompactStoryRow } from '@/components/timeline/CompactStoryRow';
-import { JoinedRow } from '@/components/timeline/JoinedRow';
 import { useMuteFilter } from '@/hooks/useMuteFilter';
 import { useSavedStories } from '@/hooks/useSavedStories';
 import { useToday } from '@/hooks/useToday';

@@ -18,6 +18,7 @@ import { formatDate, formatDayName } from '@/utils/formatTime';
 import { bulletsFor } from '@/utils/timeline/frontPage';
 
 import { Card } from '../Card';
+import { JoinedRow } from '../JoinedRow';
 import { BriefCard } from '../player/BriefCard';
 import { Text } from '../Text';
 import { Bullets } from './Bullets';
@@ -25,7 +26,6 @@ import { CaughtUpLine } from './CaughtUpLine';
 import { CompactStoryRow } from './CompactStoryRow';
 import { CorrectionCard, WithdrawalCard } from './CorrectionCards';
 import { DayHeading, PageHeading, SectionHeading } from './Headings';
-import { JoinedRow } from './JoinedRow';
 import { StoryCard } from './StoryCard';
 import { TimelineNotes } from './TimelineNotes';
 

@@ -28,7 +28,7 @@ export const about = {
     title: 'What leaves your phone',
     server: {
       title: 'To our server',
-      text: 'A random identifier with your settings, mutes and time zone. City and topic names are sent to find headlines and are not stored. Your topics are kept only while they narrow your alerts.',
+      text: 'A random identifier with your settings, mutes and time zone. City and topic names are sent to find headlines and are not stored. Your topics are kept only while they narrow your alerts. A mistake that you report is stored without your identifier.',
     },
     model: {
       title: 'To your AI service',

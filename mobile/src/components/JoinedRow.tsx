@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { RADIUS, themedStyles } from '@/theme';
 
-import { RowDivider } from '../RowGroup';
+import { RowDivider } from './RowGroup';
 
 import type { ReactNode } from 'react';
 
