@@ -30,7 +30,6 @@ function chapterOf(story: Story, placed: ChapterLine[]): Chapter {
   const { publishers, support } = supportOf(story, story.headlineEvidence);
   return {
     storyId: story.id,
-    thread: story.thread ?? undefined,
     startSec: own[0]?.startSec ?? 0,
     endSec: own.at(-1)?.endSec ?? 0,
     headline: story.headline,

@@ -64,6 +64,15 @@ describe('GET /briefs', () => {
     });
   });
 
+  it('leads from a chapter to a thread that its story joined later, with the same audio', async () => {
+    const { request } = createTestDevice(api);
+    const headers = { 'if-none-match': (await request('/briefs?country=GB')).headers.etag };
+    await changeStory('world-0', { threadId: 'wall', threadTitle: 'The sea wall' });
+    await work();
+    const [{ id, chapters }] = (await request('/briefs?country=GB', { headers })).json().briefs;
+    assert.deepEqual([id, chapters[0].thread], [brief.id, { id: 'wall', title: 'The sea wall' }]);
+  });
+
   it('answers 304 until the list changes', async () => {
     const { request } = createTestDevice(api);
     const headers = { 'if-none-match': (await request('/briefs?country=GB')).headers.etag };

@@ -12,7 +12,7 @@ import { ApiError } from '../http/errors.ts';
 import { idParamsSchema, timeZoneSchema } from '../http/route.ts';
 import { briefs } from '../storage/schema/briefs.ts';
 import { audioName, mediaPath } from './audio/mediaFolder.ts';
-import { IS_ON_AIR } from './briefRows.ts';
+import { IS_ON_AIR, THREADS } from './briefRows.ts';
 import { describeEdition, editionsOf, worldEditionIn } from './editions.ts';
 import { dateIn, deadlineOf, oldestKeptDate, oldestListedDate } from './schedule.ts';
 
@@ -43,11 +43,15 @@ function registerListRoute(api: Api, { db, catalog, now }: Context): void {
         between(briefs.date, oldestListedDate(today), today),
         IS_ON_AIR
       );
-      const found = await db.select({ id: briefs.id }).from(briefs).where(listed);
-      const ids = found.map(({ id }) => id).sort();
+      const found = await db
+        .select({ id: briefs.id, threads: THREADS })
+        .from(briefs)
+        .where(listed)
+        .orderBy(briefs.date);
+      const ids = found.map(({ id }) => id);
 
-      // An id stands for a brief's whole content, so most requests end without reading any.
-      const etag = `W/"${hash('sha1', [edition, today, ...ids].join(), 'base64url')}"`;
+      // An id stands for all else in a brief, so most requests end without reading any.
+      const etag = `W/"${hash('sha1', JSON.stringify([edition, today, found]), 'base64url')}"`;
       reply.header('etag', etag);
       if (headers['if-none-match'] === etag) return reply.code(304).send(null);
 
@@ -56,10 +60,16 @@ function registerListRoute(api: Api, { db, catalog, now }: Context): void {
         .from(briefs)
         .where(and(eq(briefs.edition, edition), inArray(briefs.id, ids)))
         .orderBy(desc(briefs.date));
+      const threads = new Map(found.flatMap((each) => Object.entries(each.threads ?? {})));
       const named = describeEdition(edition);
       const readyBy = deadlineOf({ edition, date: today }).toISOString();
       return {
-        briefs: rows.map((row) => ({ ...row, ...named, audioUrl: `/briefs/${row.id}/audio.mp3` })),
+        briefs: rows.map((row) => ({
+          ...row,
+          ...named,
+          audioUrl: `/briefs/${row.id}/audio.mp3`,
+          chapters: row.chapters.map((each) => ({ ...each, thread: threads.get(each.storyId) })),
+        })),
         edition: { ...named, date: today, readyBy },
       };
     }

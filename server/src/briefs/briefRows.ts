@@ -4,6 +4,7 @@ import { briefOrders, briefs } from '../storage/schema/briefs.ts';
 
 import type { Database } from '../storage/database.ts';
 import type { Slot } from './schedule.ts';
+import type { ThreadName } from '@evenbrief/core/contract/story';
 import type { SQL } from 'drizzle-orm';
 
 // Drizzle leaves table names off the columns of a one-table select, so these spell them out.
@@ -31,6 +32,12 @@ export const IS_UP_TO_DATE = sql<boolean>`coalesce(briefs.relies_on <@ (
 
 /** A row with no story records that none was fit to tell, so that it is not tried again and again. */
 export const IS_ON_AIR = sql<boolean>`cardinality(briefs.story_ids) > 0 and ${IS_ACCURATE}`;
+
+/** By story id. Looked up when a brief is listed, since a story can join a thread days later. */
+export const THREADS = sql<Record<string, ThreadName> | null>`(
+  select jsonb_object_agg(stories.id, jsonb_build_object('id', stories.thread_id, 'title', stories.thread_title))
+  from stories
+  where stories.id = any(briefs.story_ids) and stories.thread_id is not null and stories.thread_title is not null)`;
 
 export const inSlot = (table: typeof briefs | typeof briefOrders, slot: Slot): SQL | undefined =>
   and(eq(table.edition, slot.edition), eq(table.date, slot.date));

@@ -1,10 +1,10 @@
 import { MORNINGS } from '@evenbrief/core/contract/brief';
 import { WORLD } from '@evenbrief/core/contract/protocol';
-import { rawTimeZones } from '@vvo/tzdb';
 import { LRUCache } from 'lru-cache';
 import { IANAZone } from 'luxon';
 
 import { coveredCountries } from '../catalog/catalog.ts';
+import { countryZone } from '../catalog/countryZone.ts';
 
 import type { Catalog } from '../catalog/catalog.ts';
 import type { Edition, Morning } from '@evenbrief/core/contract/brief';
@@ -22,34 +22,6 @@ const WORLD_MORNINGS: Record<Morning, { zone: string; lastZone: string; westHour
 };
 const MIDWINTERS = [Date.UTC(2026, 0), Date.UTC(2026, 6)];
 
-const PASSED_OVER = new Set([
-  // East of the rest of their country, with fewer than a million people.
-  'America/Blanc-Sablon',
-  'America/Danmarkshavn',
-  'America/Noronha',
-  'America/Punta_Arenas',
-  'America/St_Johns',
-  'Asia/Kamchatka',
-  'Asia/Sakhalin',
-  'Australia/Lord_Howe',
-  'Pacific/Bougainville',
-  'Pacific/Chatham',
-  'Pacific/Gambier',
-  'Pacific/Kanton',
-  'Pacific/Kiritimati',
-  'Pacific/Marquesas',
-  // Level with Sydney in winter, and an hour behind it in summer.
-  'Australia/Brisbane',
-]);
-
-// From west to east, so that a country's last entry stands.
-const zoneByCountry = new Map(
-  rawTimeZones
-    .filter((zone) => !PASSED_OVER.has(zone.name))
-    .toSorted((a, b) => a.rawOffsetInMinutes - b.rawOffsetInMinutes)
-    .map((zone) => [zone.countryCode, zone.name])
-);
-
 const worldEdition = (morning: Morning): string => `${WORLD}-${morning}`;
 
 const morningOf = (edition: string): Morning | undefined =>
@@ -66,10 +38,10 @@ export function describeEdition(edition: string): Edition {
   return morning ? { country: WORLD, morning } : { country: edition };
 }
 
-/** The easternmost populous zone of an edition or country, where its morning comes first. */
+/** The easternmost populous zone of an edition, where its morning comes first. */
 export function editionZone(edition: string): string {
   const morning = morningOf(edition);
-  return morning ? WORLD_MORNINGS[morning].zone : (zoneByCountry.get(edition) ?? 'UTC');
+  return morning ? WORLD_MORNINGS[morning].zone : countryZone(edition);
 }
 
 /** For a world edition, the populous zone where its day ends last. */

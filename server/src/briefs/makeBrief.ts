@@ -11,6 +11,7 @@ import { createStudio } from './audio/studio.ts';
 import { inSlot, STORY_LABELS, STORY_VERSION } from './briefRows.ts';
 import { needsRepair } from './owedBriefs.ts';
 import { recordRunningOrder, SHORTEST_SEC } from './runningOrder.ts';
+import { topStoryIds } from './storyPool.ts';
 
 import type { Context } from '../services.ts';
 import type { BriefRow } from '../storage/schema/briefs.ts';
@@ -56,6 +57,7 @@ async function recordBrief(context: Context, owed: OwedBrief): Promise<BriefRow 
     storyVersions: told.map(({ version }) => version),
     storyLabels: told.map(({ labels }) => labels),
     reliesOn: brief.chapters.map(takenFromStory),
+    topStoryIds: topStoryIds(pool),
     poolCharacters: pool.characters,
     poolFreshStories: pool.fresh.length,
     closesAt,

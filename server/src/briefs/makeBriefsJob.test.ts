@@ -181,7 +181,7 @@ describe('when a brief is made', () => {
     }
   });
 
-  it('takes in top news that breaks between its making and 06:00, and no other', async () => {
+  it('takes in top news of that morning that comes after its making, and no other', async () => {
     await restart(MORNING, 'GB');
     await publish('gb', 11, { ...EVENING_BEFORE, country: 'GB' });
     await work();
@@ -190,7 +190,7 @@ describe('when a brief is made', () => {
     await work('2027-01-20T05:10:00Z');
     assert.equal((await latest('GB')).id, id);
 
-    await publish('major', 1, { publishedAt: '2027-01-20T05:30:00Z', significance: 90 });
+    await publish('major', 1, { publishedAt: '2027-01-20T04:20:00Z', significance: 90 });
     await work('2027-01-20T05:40:00Z');
     assert.equal((await latest('GB')).storyIds[0], 'major-0');
   });
@@ -216,13 +216,13 @@ describe('when a brief is made', () => {
 
   it('publishes short and says so, then fills up when enough of that news has arrived', async () => {
     await restart('2027-01-20T09:00:00Z');
-    await publish('first', 2, EVENING_BEFORE);
+    await publish('first', 5, EVENING_BEFORE);
     await work();
     const short = await latest('ZZ');
-    assert.equal(short.chapters.length, 2);
+    assert.equal(short.chapters.length, 5);
     assert.deepEqual(await problemCodes(), ['brief_short']);
 
-    await publish('trickle', 1, EVENING_BEFORE);
+    await publish('trickle', 1, { ...EVENING_BEFORE, significance: 20 });
     await publish('tomorrow', 5, { publishedAt: '2027-01-20T10:45:00Z' });
     await work('2027-01-20T10:50:00Z');
     assert.equal((await latest('ZZ')).id, short.id);

@@ -1,4 +1,4 @@
-import { addDays, MINUTE_MS } from '@evenbrief/core/contract/time';
+import { addDays, HOUR_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
 import { isInScope } from '@evenbrief/core/filtering/scope';
 import { getTableColumns, sql } from 'drizzle-orm';
 
@@ -7,7 +7,7 @@ import { storyChanges } from '../storage/schema/storyChanges.ts';
 import { audioName, listAudio } from './audio/mediaFolder.ts';
 import { IS_ACCURATE, IS_RELABELLED, IS_UP_TO_DATE } from './briefRows.ts';
 import { describeEdition, editionsOf } from './editions.ts';
-import { SHORTEST_SEC, TOP_THREADS } from './runningOrder.ts';
+import { SHORTEST_SEC } from './runningOrder.ts';
 import {
   closingTime,
   deadlineOf,
@@ -16,7 +16,7 @@ import {
   startOf,
   todayOf,
 } from './schedule.ts';
-import { gatherPool, loadHeadings } from './storyPool.ts';
+import { gatherPool, loadHeadings, topStoryIds } from './storyPool.ts';
 
 import type { Context } from '../services.ts';
 import type { Database } from '../storage/database.ts';
@@ -28,6 +28,8 @@ const CHARACTERS_PER_SECOND = 12;
 // A new recording makes phones download again, so a few more seconds are not worth one.
 const WORTHWHILE_SEC = 45;
 const WORTHWHILE_STORIES = 3;
+/** A story from before a brief closed can still be in the newsroom for this long afterwards. */
+const LATE_NEWS_MS = 2 * HOUR_MS;
 
 export type PlanningContext = Pick<Context, 'db' | 'catalog' | 'settings' | 'now'>;
 
@@ -81,11 +83,12 @@ async function loadSummaries(db: Database, audioFiles: string[]): Promise<BriefS
   }));
 }
 
-/** Whether one of the morning's top threads has had a new story since the brief was made. */
-export const missesTopNews = (pool: StoryPool, madeAt: Date, now: Date): boolean =>
-  pool.fresh
-    .slice(0, TOP_THREADS)
-    .some(([newest]) => newest && newest.publishedAt > madeAt && newest.publishedAt <= now);
+/** Whether the morning's top threads have a story that the brief never had the chance to tell. */
+export const missesTopNews = (
+  brief: Pick<BriefRow, 'storyIds' | 'topStoryIds'>,
+  pool: StoryPool
+): boolean =>
+  topStoryIds(pool).some((id) => !brief.storyIds.includes(id) && !brief.topStoryIds.includes(id));
 
 function hasMuchMoreNews(brief: BriefSummary, pool: StoryPool): boolean {
   const missingSec = SHORTEST_SEC - brief.durationSec;
@@ -104,8 +107,8 @@ function isOwed(candidate: OwedBrief, isNewEdition: boolean, now: Date): boolean
   // A new edition does not stay silent until morning. Its first brief is made again at that hour.
   if (!current) return pool.characters > 0 && (isNewEdition || now >= start);
   const wasEarly = current.madeAt < start && now >= start;
-  // A brief that was made before its hour takes in the top news at that hour.
-  const isOvertaken = current.madeAt >= start && missesTopNews(pool, current.madeAt, now);
+  const isMorning = now >= start && now.getTime() < current.closesAt.getTime() + LATE_NEWS_MS;
+  const isOvertaken = isMorning && missesTopNews(current, pool);
   return needsRepair(current) || wasEarly || isOvertaken || hasMuchMoreNews(current, pool);
 }
 

@@ -118,7 +118,7 @@ describe('a thread', () => {
 
   it('is told by its newest story, after a far greater event of the same hours', async () => {
     assert.deepEqual((await briefOf([arrest, dam])).storyIds, ['dam', 'arrest']);
-    assert.deepEqual((await briefOf([{ ...arrest, significance: 85 }, dam])).storyIds, ['arrest']);
+    assert.deepEqual((await briefOf([{ ...arrest, significance: 88 }, dam])).storyIds, ['arrest']);
     const nextDay = { ...arrest, publishedAt: '2027-01-20T04:00:00.000Z' };
     assert.deepEqual((await briefOf([nextDay, dam])).storyIds, ['arrest']);
   });

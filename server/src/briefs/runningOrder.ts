@@ -4,6 +4,7 @@ import { secondsOf } from './audio/mp3.ts';
 import { describeEdition } from './editions.ts';
 import { closingSectionOf, threadItem } from './script/threadItem.ts';
 import { writeScript } from './script/writeScript.ts';
+import { TOP_THREADS } from './storyPool.ts';
 
 import type { Studio } from './audio/studio.ts';
 import type { Slot } from './schedule.ts';
@@ -15,8 +16,6 @@ export const SHORTEST_SEC = 240;
 const ENOUGH_SEC = 250;
 // A second short of the limit, since tools round the last frames differently.
 const LONGEST_SEC = 299;
-/** The most significant threads of a morning, which a brief tells whatever else it leaves out. */
-export const TOP_THREADS = 5;
 /** The share of the items that goes to world news, whose lines all editions have in common. */
 const WORLD_SHARE = 0.6;
 const MAJOR_SIGNIFICANCE = 70;
@@ -101,7 +100,7 @@ export async function recordRunningOrder(
   const top = items.slice(0, TOP_THREADS).map((item) => ({ ...item, factCount: LIMITS.minFacts }));
   while (!(await adoptIfItFits([...top]))) top.pop();
   for (const item of top) {
-    if (item.significance >= MAJOR_SIGNIFICANCE) await tell(item, FACTS_OF_MAJOR_STORY);
+    if (item.main.story.significance >= MAJOR_SIGNIFICANCE) await tell(item, FACTS_OF_MAJOR_STORY);
   }
 
   let waiting = keptFirst(items.slice(top.length));

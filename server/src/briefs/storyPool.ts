@@ -18,6 +18,7 @@ const HEADING = {
   follows: stories.follows,
   significance: stories.significance,
   publishedAt: stories.publishedAt,
+  developedAt: stories.developedAt,
   newsAt: stories.newsAt,
 };
 
@@ -37,6 +38,13 @@ export interface StoryPool {
   characters: number;
 }
 
+/** The most significant threads of a morning, which a brief tells whatever else it leaves out. */
+export const TOP_THREADS = 5;
+
+/** The newest story of each of those threads. */
+export const topStoryIds = (pool: StoryPool): string[] =>
+  pool.fresh.slice(0, TOP_THREADS).flatMap(([newest]) => newest?.id ?? []);
+
 /** The oldest brief's fresh news starts a day before its date, in a zone up to a day from UTC. */
 export const oldestNewsDate = (now: Date): string =>
   addDays(oldestKeptDate(now), -EARLIER_DAYS - 2);
@@ -48,7 +56,7 @@ export function loadHeadings(db: Database, now: Date): Promise<Heading[]> {
     .select({
       ...HEADING,
       characters: sql<number>`length(${stories.facts}::text)`,
-      threadKey: sql<string>`coalesce(${stories.follows}, ${stories.id})`,
+      threadKey: sql<string>`coalesce(${stories.threadId}, ${stories.follows}, ${stories.id})`,
     })
     .from(stories)
     .where(and(gte(stories.publishedAt, new Date(since)), isNull(stories.withdrawnAt)))
@@ -60,8 +68,8 @@ export function loadHeadings(db: Database, now: Date): Promise<Heading[]> {
     );
 }
 
-const latestNews = ({ publishedAt, newsAt }: Heading): number =>
-  Math.max(publishedAt.getTime(), newsAt?.getTime() ?? 0);
+const latestNews = ({ publishedAt, developedAt, newsAt }: Heading): number =>
+  Math.max(publishedAt.getTime(), developedAt?.getTime() ?? 0, newsAt?.getTime() ?? 0);
 
 /** `headings` are those of the slot's edition, the most significant first. */
 export function gatherPool(

@@ -34,7 +34,7 @@ import type { TimelineRow } from '@/utils/timeline/rows';
 import type { ReactNode } from 'react';
 
 /** That of a brief's card, whose room a brief that has run out keeps. */
-const BRIEF_HEIGHT = 96;
+const BRIEF_HEIGHT = 114;
 const ROW_GAP = 10;
 
 const SECTION_ICONS = {

@@ -1,3 +1,4 @@
+import { foldedWords } from '@evenbrief/core/filtering/phrases';
 import countries from 'world-countries/countries.json' with { type: 'json' };
 
 const SPOKEN_NAMES: Record<string, string> = {
@@ -25,6 +26,7 @@ const PLACES = new Map(
         name: TAKES_ARTICLE.test(spoken) ? `the ${spoken}` : spoken,
         // Asia is too wide for its stories to feel related.
         region: region === 'Asia' ? subregion : region,
+        words: new Set(names.flatMap(foldedWords)),
         mention: new RegExp(`\\b(?:${names.map(RegExp.escape).join('|')})s?\\b`),
       },
     ];
@@ -35,6 +37,10 @@ const PLACES = new Map(
 export const spokenName = (country: string): string | undefined => PLACES.get(country)?.name;
 
 export const regionOf = (country: string): string | undefined => PLACES.get(country)?.region;
+
+/** Whether a word, in lower case, is part of the country's name or its people's. */
+export const isCountryWord = (word: string, country: string): boolean =>
+  PLACES.get(country)?.words.has(word) ?? false;
 
 /** Whether the text has the country's name, or its people's. */
 export const namesCountry = (text: string, country: string): boolean =>

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 
-import { editionZone } from '../editions.ts';
+import { countryZone } from '../../catalog/countryZone.ts';
 import { deadlineOf } from '../schedule.ts';
 import { MONTHS, WEEKDAYS } from '../speech/datesAndTimes.ts';
 
@@ -56,7 +56,7 @@ export function judgeFreshness(
 ): Freshness {
   const cited = story.sources.filter(({ url }) => passages.some((each) => each.url === url));
   const writtenAt = cited.map((source) => source.publishedAt).sort()[0] ?? story.publishedAt;
-  const zone = editionZone(story.country ?? '');
+  const zone = countryZone(story.country ?? '');
   const written = DateTime.fromISO(writtenAt, { zone }).startOf('day');
 
   const cue =

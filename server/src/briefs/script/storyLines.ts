@@ -1,6 +1,7 @@
 import { findNames } from '@evenbrief/core/editorial/text/names';
 import { contentTerms, coverage } from '@evenbrief/core/editorial/text/terms';
 
+import { isCountryWord } from './places.ts';
 import { judgeFreshness } from './staleness.ts';
 
 import type { Slot } from '../schedule.ts';
@@ -8,8 +9,10 @@ import type { ChapterLine } from '@evenbrief/core/contract/brief';
 import type { Evidence, Story } from '@evenbrief/core/contract/story';
 
 // Shares of one line's words that another line has too.
-/** A fact with this much of its headline tells the same thing, so only one of them is read. */
+/** A fact with this much of its headline tells the same thing. */
 const RESTATES_HEADLINE = 0.5;
+/** With all of a headline's names and this much of its other words, a fact is read in its place. */
+const REPLACES_HEADLINE = 1 / 3;
 /** With the headline's names, this much shows that a fact says what it is about. */
 const SHARES_SUBJECT = 0.3;
 /** A line with this much in common with an earlier one, and no new name or figure, is a repeat. */
@@ -41,6 +44,14 @@ function namesSubject(fact: string, headline: string): boolean {
   const share = shareOf(headline, fact);
   if (names.size === 0) return share >= RESTATES_HEADLINE;
   return share >= SHARES_SUBJECT && coverage(names, termsOf(fact)) >= 0.5;
+}
+
+function replacesHeadline(fact: string, { headline, country }: Story): boolean {
+  // A signpost gives the country.
+  const names = findNames(headline).filter((name) => !country || !isCountryWord(name, country));
+  const hasNames = termsOf(names.join(' ')).isSubsetOf(termsOf(fact));
+  const otherWords = termsOf(headline).difference(namesOf(headline));
+  return hasNames && coverage(otherWords, termsOf(fact)) >= REPLACES_HEADLINE;
 }
 
 export function repeats(text: string, earlier: string): boolean {
@@ -118,9 +129,7 @@ export function storyLines(copy: Copy, options: LineOptions): ScriptLine[] {
   const headline = copy.headline && isWanted(copy.headline) ? copy.headline : undefined;
 
   const leading = facts.filter((fact) => !fact.needsLead);
-  const restating = leading.find(
-    (fact) => shareOf(copy.story.headline, fact.text) >= RESTATES_HEADLINE
-  );
+  const restating = leading.find((fact) => replacesHeadline(fact.text, copy.story));
   const lead = restating ?? (isInOpening ? (leading[0] ?? headline) : (headline ?? leading[0]));
   if (!lead) return [];
 

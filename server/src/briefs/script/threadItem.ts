@@ -11,15 +11,13 @@ import type { Story } from '@evenbrief/core/contract/story';
 /** A thread's stories that are closer together than this can be different events. */
 const SAME_SPELL_MS = 12 * HOUR_MS;
 /** How much more significant such an event must be than the newest to be told before it. */
-const OVERSHADOWS_BY = 15;
+const OVERSHADOWS_BY = 5;
 
 /** One thread's place in a brief. */
 export interface Item {
   main: Copy;
   /** The thread's newest story, when `main` is a greater event from just before it. */
   latest?: Copy;
-  /** That of the thread's most significant story since the last brief. */
-  significance: number;
   /** From before the last brief, which had no room for it. */
   isEarlier: boolean;
 }
@@ -51,7 +49,6 @@ export function threadItem(stories: Story[], slot: Slot, isEarlier: boolean): It
     .sort((a, b) => b.story.significance - a.story.significance);
   return {
     ...(greater ? { main: greater, latest: newest } : { main: newest }),
-    significance: Math.max(...stories.map((story) => story.significance)),
     isEarlier,
   };
 }

@@ -28,7 +28,9 @@ interface WrittenItem extends Item {
 /** Goes from the most significant down, so that a repeat is cut from the lesser story. */
 function writeItems(tellings: Telling[], unsayable: ReadonlySet<string>): WrittenItem[] {
   const ranked = tellings.toSorted(
-    (a, b) => Number(a.isEarlier) - Number(b.isEarlier) || b.significance - a.significance
+    (a, b) =>
+      Number(a.isEarlier) - Number(b.isEarlier) ||
+      b.main.story.significance - a.main.story.significance
   );
   const written: WrittenItem[] = [];
   const said: string[] = [];
@@ -63,7 +65,7 @@ const gather = <T>(members: T[], keyOf: (member: T) => unknown): T[][] => [
   ...Map.groupBy(members, keyOf).values(),
 ];
 
-/** The countries of the opening headlines come first, then the rest, with neighbours together. */
+/** The countries of the opening headlines come first, then home, then the rest by region. */
 function orderByPlace(ranked: WrittenItem[], home: string): WrittenItem[] {
   const countries = ranked.flatMap(({ main }) => main.story.country ?? []);
   // A story of several countries goes with those of a foreign one that its headline names.
@@ -74,9 +76,10 @@ function orderByPlace(ranked: WrittenItem[], home: string): WrittenItem[] {
   const groups = gather(ranked, placeOf);
   const leading = groups.filter((group, at) => at === 0 || group.some((item) => item.opening));
   const rest = groups.filter((group) => !leading.includes(group));
-  const areaOf = ([first]: WrittenItem[]): unknown =>
-    first && placeOf(first) !== home ? (regionOf(placeOf(first)) ?? first) : home;
-  return [...leading, ...gather(rest, areaOf).flat()].flat();
+  const atHome = rest.flat().filter((item) => placeOf(item) === home);
+  const abroad = rest.flat().filter((item) => placeOf(item) !== home);
+  const byRegion = gather(abroad, (item) => regionOf(placeOf(item)) ?? placeOf(item));
+  return [leading, atHome, byRegion].flat(2);
 }
 
 /** Gives each story, in turn, the signpost that it needs after the one before, if any. */
@@ -142,9 +145,11 @@ export function writeScript(
 
   const signpostFor = createSignposter(home);
   const tell = (item: WrittenItem): Cue[] =>
-    item.chapters.flatMap((chapter) => {
+    item.chapters.flatMap((chapter, place) => {
       const { story, lines } = chapter;
-      const signpost = signpostFor(story, lines[0]?.text ?? '', closingSectionOf(item));
+      // A thread's newest story runs on from its greater one.
+      const signpost =
+        place === 0 && signpostFor(story, lines[0]?.text ?? '', closingSectionOf(item));
       return [
         ...(signpost ? [signpostCue(signpost, chapter)] : []),
         ...lines.map((line, at) => {

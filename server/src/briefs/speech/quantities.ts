@@ -121,7 +121,7 @@ const RANGE_RULES: Rule[] = [
 const DEGREE_RULES: Rule[] = [[pattern`(?<![\p{L}\d.])${NO_LABEL}(${NUMBER})(?=[CF]\b)`, '$1°']];
 
 const MEASURE_RULES: Rule[] = [
-  [pattern`(?<=minus ${NUMBER})(?=[CF]\b)`, '°'],
+  [pattern`(?<=minus ${NUMBER}|${NO_LABEL}${WORD_START}\d+\.\d+)(?=[CF]\b)`, '°'],
   [pattern`(?<=\d ?(?:${UNIT}))(?<!\d ?km(?=/h\b))/(?=\p{L})`, ' per '],
   [pattern`${WORD_START}([Aa]n? )?(${NUMBER})([ -]?)(${UNIT})${WORD_END}`, sayMeasure],
   // A bare "m" is metres or millions. Where no word says which, it stays a letter.

@@ -79,6 +79,7 @@ it(
     'a Boeing 737-800': 'a Boeing 737 800',
     'two 737-800 jets': 'two 737 800 jets',
     '>50% and ~3km': 'more than 50 percent and about 3 kilometres',
+    'up by 1.5C': 'up by 1.5 degrees Celsius',
     '2m pensioners': '2 million pensioners',
     'a 2/3 majority': 'a two thirds majority',
     '5mg/kg at 80km/h': '5 milligrams per kg at 80 kilometres an hour',

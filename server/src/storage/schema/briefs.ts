@@ -22,6 +22,8 @@ export const briefs = pgTable(
     storyLabels: text().array().notNull().default([]),
     /** By chapter: the headline, the spoken facts and the publishers behind them. */
     reliesOn: jsonb().$type<string[][]>().notNull(),
+    /** The top news when it was made, whether or not it was fit to tell. */
+    topStoryIds: text().array().notNull().default([]),
     /** How much news there was to choose from, to tell when much more has arrived. */
     poolCharacters: integer().notNull(),
     poolFreshStories: integer().notNull(),

@@ -1,0 +1,1 @@
+ALTER TABLE "briefs" ADD COLUMN "top_story_ids" text[] DEFAULT '{}' NOT NULL;
