@@ -44,10 +44,16 @@ export function rivalsIn(
     );
 }
 
+/** Newsrooms share too little news to fill the day, so one newsroom's report may have a place. */
+export const isThinDay = (rivals: Rival[]): boolean =>
+  rivals.filter(({ newsrooms }) => newsrooms > 1).length < PLACES_PER_DAY / 2;
+
 export function hasRoom(significance: number, rivals: Rival[]): boolean {
   const taken = rivals.filter(({ state }) => holdsPlace(state)).length;
   const rank = rivals.filter(
-    (rival) => rival.state !== 'refused' && rival.significance >= significance
+    (rival) =>
+      rival.significance >= significance &&
+      (holdsPlace(rival.state) || (rival.state === 'candidate' && rival.newsrooms > 1))
   ).length;
   const extra = Math.max(0, taken - PLACES_PER_DAY);
   return rank < Math.max(SURE_RANKS, PLACES_PER_DAY - RANKS_PER_EXTRA_STORY * extra);
@@ -74,5 +80,6 @@ export async function objectionTo(
 
   const rivals = await rivalsIn(context, pool, record.happenedAt);
   const others = rivals.filter((rival) => rival.id !== id);
+  if (newsrooms === 1 && !isThinDay(others)) return 'No second newsroom reports it.';
   return hasRoom(significance, others) ? undefined : 'Its 24 hours hold enough that matters more.';
 }

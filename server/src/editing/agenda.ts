@@ -6,7 +6,7 @@ import { batchSizeAfter, CONFIRMING_NEWSROOMS } from '../clusters/dueWork.ts';
 import { isUndecided, loadMembers } from '../clusters/members.ts';
 import { directionOf, likeness, nearest } from '../models/vectors.ts';
 import { clusterArticles, clusters } from '../storage/schema/clusters.ts';
-import { PLACES_PER_DAY, rivalsIn } from './admission.ts';
+import { isThinDay, rivalsIn } from './admission.ts';
 
 import type { Member } from '../clusters/members.ts';
 import type { Direction } from '../models/vectors.ts';
@@ -64,8 +64,7 @@ function likelyPool({ reach, publisherCountry }: Member, covered: string[]): Poo
 
 /** How many single-newsroom reports a pool's day still needs. None, if newsrooms share enough. */
 async function roomForLoneReports(context: Context, pool: Pool, moment: Date): Promise<number> {
-  const rivals = await rivalsIn(context, pool, moment);
-  if (rivals.filter(({ newsrooms }) => newsrooms > 1).length >= PLACES_PER_DAY / 2) return 0;
+  if (!isThinDay(await rivalsIn(context, pool, moment))) return 0;
   const end = Math.min(context.now().getTime(), moment.getTime() + DAY_MS / 2);
   const thatDay = between(clusters.lastAt, new Date(end - DAY_MS), new Date(end));
   const shown = await context.db.$count(clusters, and(eq(clusters.shownAloneFor, pool), thatDay));

@@ -8,6 +8,7 @@ import { ferry, otherNews } from '@evenbrief/dev/testing/sampleNews';
 import { useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
 
 import { articles } from '../storage/schema/articles.ts';
+import { storyRecords } from '../storage/schema/storyRecords.ts';
 
 const newsroom = await useTestNewsroom();
 const { context } = newsroom;
@@ -244,6 +245,32 @@ test('under a tight token budget the most reported news goes first, and the rest
   assert.ok((await newsroom.delays()).includes('writer_behind'));
   context.model = working;
   assert.equal((await newsroom.wait(23 * HOUR_MS)).length, 4);
+});
+
+test('on a day with enough shared news, one newsroom’s report waits for a second', async () => {
+  const shared = {
+    state: 'candidate',
+    event: 'Other',
+    scope: 'global',
+    consequence: 2,
+    newsrooms: 2,
+  };
+  await context.db
+    .insert(storyRecords)
+    .values(
+      Array.from({ length: 14 }, (_, id) => ({ ...shared, id: `${id}`, happenedAt: atHour(7) }))
+    );
+  const [first, second] = ferry(8);
+  const { model } = context;
+  context.model = {
+    async complete(request) {
+      const last = { ...shared, id: 'last', happenedAt: atHour(7) };
+      await context.db.insert(storyRecords).values(last).onConflictDoNothing();
+      return model.complete(request);
+    },
+  };
+  assert.deepEqual(await newsroom.receive(first), []);
+  assert.equal((await newsroom.receive(second))[0].independentSources, 2);
 });
 
 test('a backlog is cleared from today backwards', async () => {

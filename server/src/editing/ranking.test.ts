@@ -46,7 +46,7 @@ test('a day has an end, in whatever order its news comes, and its best always ge
     const day = [];
     for (const significance of list) {
       const state = hasRoom(significance, day) ? 'admitted' : 'candidate';
-      day.push({ state, significance });
+      day.push({ state, significance, newsrooms: 2 });
     }
     const admitted = day.filter(({ state }) => state === 'admitted');
     assert.ok(admitted.length >= PLACES_PER_DAY && admitted.length <= 2 * PLACES_PER_DAY);
