@@ -10,8 +10,8 @@ import type { MuteFilter } from '@evenbrief/core/filtering/mutes';
 const MAX_HEADLINES = 20;
 const EXCERPT_LENGTH = 600;
 const HALF_LIFE_MS = 2 * DAY_MS;
-/** Enough to fill the list when two in three are reprints. */
-const MAX_COMPARED = 3 * MAX_HEADLINES;
+/** Enough to fill the list when half are reprints. */
+const MAX_COMPARED = 2 * MAX_HEADLINES;
 
 /** Whole sentences where possible, since half of one can say the opposite. */
 function excerptOf(text: string): string {

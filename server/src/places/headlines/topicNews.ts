@@ -9,6 +9,8 @@ import type { Word } from '@evenbrief/core/filtering/phrases';
 
 /** An article is most likely about what its title names, and least about scattered words. */
 const RELEVANCE = { inTitle: 1, asPhrase: 0.3, scattered: 0.1 };
+/** Reading texts is the costly part, so it stops when there are this many to choose from. */
+const ENOUGH = 40;
 
 /** What a word's singular and plural both start with, if that is enough to narrow a search. */
 function sharedStart({ text, singular }: Word): string[] {
@@ -25,13 +27,19 @@ export async function topicNews(context: Context, topic: string): Promise<Candid
     found = await newsWithAbbreviation(context, topic, abbreviation.text.toUpperCase());
   }
 
+  const kept = found
+    .filter(({ title }) => namesTopic(readWording([title]), topic))
+    .map((article) => ({ ...article, relevance: RELEVANCE.inTitle }));
   const phrase = readTypedWords(topic);
-  return found.flatMap((article) => {
-    if (namesTopic(readWording([article.title]), topic))
-      return { ...article, relevance: RELEVANCE.inTitle };
+  const others = found
+    .filter(({ id }) => !kept.some((article) => article.id === id))
+    .sort((a, b) => b.publishedAt.getTime() - a.publishedAt.getTime());
+  for (const article of others) {
+    if (kept.length >= ENOUGH) break;
     const wording = readWording([article.title, article.text]);
-    if (!namesTopic(wording, topic)) return [];
+    if (!namesTopic(wording, topic)) continue;
     const relevance = hasPhrase(wording, phrase) ? RELEVANCE.asPhrase : RELEVANCE.scattered;
-    return { ...article, relevance };
-  });
+    kept.push({ ...article, relevance });
+  }
+  return kept;
 }
