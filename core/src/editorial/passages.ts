@@ -159,7 +159,9 @@ function isCopyOf(claim: Sentence, { text, tokens }: Sentence): boolean {
   return (
     !isSpeech(text) &&
     tokens.length === claim.tokens.length &&
-    tokens.every(({ written }, at) => written === claim.tokens[at]?.written)
+    tokens.every(
+      ({ written }, at) => written.toLowerCase() === claim.tokens[at]?.written.toLowerCase()
+    )
   );
 }
 

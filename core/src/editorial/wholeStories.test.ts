@@ -97,6 +97,20 @@ test('a hedge, a speaker or an opposite in another clause does not refuse a true
   }
 });
 
+test('a title in Title Case, and two reports that each name one actor, support a line', async () => {
+  const title = 'Ilves Personally Granted Asylum to Marot, Aide Says';
+  assert.ok(await published(title, 'Ilves granted asylum to Marot, aide says', SERVER));
+  const reports = ['Velia pauses asylum claims', 'Norland has halted asylum claims'].map((each) =>
+    report(each, [each])
+  );
+  const line = {
+    text: 'Velia and Norland pause asylum claims',
+    kind: 'headline' as const,
+    cited: [],
+  };
+  assert.ok(!isRefusal(await sift(line, reports, SERVER)));
+});
+
 test('a legal limit and a legal term are published', async () => {
   for (const line of [
     'Former executives could face up to 10 years in prison.',

@@ -1,3 +1,4 @@
+import { isTitleCase } from '../text/names.ts';
 import { coverage, termsIn } from '../text/terms.ts';
 import { isClauseWithAs, restOfClause, takeUntil } from '../text/tokens.ts';
 import { AUXILIARIES, IRREGULAR_VERB_FORMS, termOf } from '../text/vocabulary.ts';
@@ -73,7 +74,9 @@ function isHeadlineFuture({ text, tokens }: Sentence, at: number): boolean {
   if (at === 0 || at > HEADLINE_SUBJECT_WORDS || text.endsWith('.')) return false;
   const isVerb = ({ word, kind }: Token): boolean =>
     AUXILIARIES.has(word) ||
-    (kind === 'word' && (/(?:ed|s)$/.test(word) || IRREGULAR_VERB_FORMS.has(word)));
+    (kind === 'word' && word.endsWith('s')) ||
+    ((kind === 'word' || isTitleCase(tokens)) &&
+      (word.endsWith('ed') || IRREGULAR_VERB_FORMS.has(word)));
   const next = tokens[at + 1];
   return !tokens.slice(1, at).some(isVerb) && Boolean(next?.term) && !next?.figure;
 }

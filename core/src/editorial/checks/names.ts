@@ -43,7 +43,12 @@ function actsIn({ tokens }: Sentence): Act[] {
       ({ word, kind }) =>
         kind !== 'date' && !BETWEEN_ACTOR_AND_VERB.has(word) && !PASSIVE_MARKS.has(word)
     );
-    const name = takeUntil(before.slice(gap.length), ({ kind }) => kind !== 'capitalised');
+    const name = takeUntil(
+      before.slice(gap.length),
+      ({ kind, word }, place, rest) =>
+        kind !== 'capitalised' &&
+        !(word === 'and' && place > 0 && rest[place + 1]?.kind === 'capitalised')
+    );
     const lead = before.slice(gap.length + name.length).find(({ word }) => word !== 'the');
     // In "sent a note to Reyl saying", the name before the participle is not who acts.
     const isObject =

@@ -15,7 +15,7 @@ const NEGATING_PAIR = /^(?:(?:fail|declin)\w* to|yet to|rul\w+ out)$/;
 const NOT_A_DENIAL = /^(?:not (?:only|just)|no (?:more|fewer|less))$/;
 /** Words that deny without "not", and may be retold with one: "unhurt", "lacks", "cleared". */
 const IMPLIED_DENIAL =
-  /\b(?:un(?!der|ion|it|til|iver)\w{3,}|non-?\w+|\w{3,}less|in(?:sufficient|eligible|valid|nocent)|il(?:legal)\w*|impossible|lack\w*|fail\w*|miss\w*|absen\w+|ban(?:s|ned)?|bar(?:s|red)|block\w*|stop\w*|end(?:s|ed)?|cancel\w*|clear(?:s|ed)|acquit\w*|avoid\w*|free|out|instead|rather|zero|only)\b/i;
+  /\b(?:un(?!der|ion|it|til|iver)\w{3,}|non-?\w+|\w{3,}less|in(?:sufficient|eligible|valid|nocent)|il(?:legal)\w*|impossible|lack\w*|fail\w*|miss\w*|absen\w+|ban(?:s|ned)?|bar(?:s|red)|block\w*|stop\w*|halt\w*|suspend\w*|ignor\w+|skip\w*|withh\w+|end(?:s|ed)?|cancel\w*|clear(?:s|ed)|acquit\w*|avoid\w*|free|out|instead|rather|zero|only)\b/i;
 
 function negates(tokens: Token[], at: number): boolean {
   const { word = '', term = '' } = tokens[at] ?? {};

@@ -108,7 +108,10 @@ export function isClauseWithAs(tokens: Token[], at: number): boolean {
   );
 }
 
-export function takeUntil(tokens: Token[], stops: (token: Token) => boolean): Token[] {
+export function takeUntil(
+  tokens: Token[],
+  stops: (token: Token, at: number, all: Token[]) => boolean
+): Token[] {
   const end = tokens.findIndex(stops);
   return end < 0 ? tokens : tokens.slice(0, end);
 }
