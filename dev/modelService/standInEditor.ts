@@ -122,11 +122,10 @@ export function editNews({ groups, stories, countries }: EditorData): EditorAnsw
   );
   for (const { items, before } of parts) {
     const isLike = (text: string): boolean => items.some((item) => overlaps(wordingOf(item), text));
+    const roots = wordRoots(items.map(wordingOf).join(' '));
     const story =
       stories.findLast(
-        (each) =>
-          before.includes(each.id) &&
-          items.some((item) => overlaps(wordingOf(item), storyWording(each), 0))
+        (each) => before.includes(each.id) && roots.intersection(wordRoots(each.event)).size > 1
       ) ?? stories.findLast((each) => isLike(storyWording(each)));
     const known = events.find((event) =>
       story ? event.story === story : event.items.some((item) => isLike(wordingOf(item)))
