@@ -1,8 +1,11 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { DAY_MS } from '@evenbrief/core/contract/time';
 import { TEST_KEYS } from '@evenbrief/dev/modelService/testKeys';
 
 import { publishBriefs } from './support/briefs.ts';
 import { expect, test } from './support/fixtures.ts';
+import { goBack } from './support/taps.ts';
+import { card } from './support/timeline.ts';
 import { tourApp } from './support/tour.ts';
 
 import type { Page, Request } from '@playwright/test';
@@ -66,6 +69,54 @@ function clippedAtDoubleSize(page: Page): Promise<string[]> {
   });
 }
 
+async function inspect(page: Page, stop: string): Promise<void> {
+  // A toast that is still fading in has less contrast than it will have.
+  await expect(page.locator('[data-testid=toast][style*="opacity: 0"]')).toHaveCount(0);
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await expect(page.locator('body')).toHaveCSS(
+      'background-color',
+      colorScheme === 'dark' ? 'rgb(10, 22, 40)' : 'rgb(232, 240, 250)'
+    );
+    expect.soft(await graveFindings(page), `${stop}, ${colorScheme}`).toEqual([]);
+  }
+  expect.soft(await smallControls(page), `${stop}, touch targets`).toEqual([]);
+  expect.soft(await clippedAtDoubleSize(page), `${stop}, 200% text`).toEqual([]);
+}
+
+const thread = { id: 'calder', title: 'Calder Bridge repairs' };
+const daysAgo = (days: number) => new Date(Date.now() - days * DAY_MS).toISOString();
+
+test('every part of "Since you last looked" and of a front page is accessible', async ({
+  page,
+  backend,
+}) => {
+  const publishedAt = daysAgo(2);
+  const { facts } = await backend.publish({ thread, publishedAt });
+  await backend.publish({ id: 'hoax', headline: 'Whale seen in canal', publishedAt });
+  await page.setViewportSize({ width: 320, height: 6000 });
+  await page.clock.install({ time: publishedAt });
+  await page.goto('/');
+  for (const headline of ['Whale', 'Calder Bridge reopens']) {
+    await card(page, headline).click();
+    await goBack(page);
+  }
+
+  await backend.db.execute(`update stories set withdrawn_at = now() where id = 'hoax'`);
+  await backend.db.execute(`delete from stories where id = 'bridge'`);
+  const corrections = [{ correctedAt: publishedAt, previous: facts[1] ?? '', current: null }];
+  await backend.publish({ thread, publishedAt, facts: ['Tolls resume.', 'Cars cross.'], corrections });
+  for (let count = 0; count < 9; count++) {
+    await backend.publish({ id: `later-${count}`, thread: count < 3 ? thread : null });
+  }
+  await page.clock.setSystemTime(Date.now());
+  await page.reload();
+  for (const kind of ['withdrawal', 'correction', 'update', 'missed', 'top', 'rest']) {
+    await expect(page.getByTestId(`cell-${kind}`).first()).toBeVisible();
+  }
+  await inspect(page, 'catch-up');
+});
+
 test('every screen is accessible, and talks only to our server and the model service', async ({
   page,
   context,
@@ -74,24 +125,12 @@ test('every screen is accessible, and talks only to our server and the model ser
 }) => {
   test.slow();
   await publishBriefs(backend, 1);
-  await backend.publish({ developing: true });
+  await backend.publish({ id: 'closed', thread, publishedAt: daysAgo(2) });
+  await backend.publish({ developing: true, significance: 90, thread });
   const requests: Request[] = [];
   context.on('request', (request) => requests.push(request));
 
-  await tourApp(page, async (stop) => {
-    // A toast that is still fading in has less contrast than it will have.
-    await expect(page.locator('[data-testid=toast][style*="opacity: 0"]')).toHaveCount(0);
-    for (const colorScheme of ['dark', 'light'] as const) {
-      await page.emulateMedia({ colorScheme });
-      await expect(page.locator('body')).toHaveCSS(
-        'background-color',
-        colorScheme === 'dark' ? 'rgb(10, 22, 40)' : 'rgb(232, 240, 250)'
-      );
-      expect.soft(await graveFindings(page), `${stop}, ${colorScheme}`).toEqual([]);
-    }
-    expect.soft(await smallControls(page), `${stop}, touch targets`).toEqual([]);
-    expect.soft(await clippedAtDoubleSize(page), `${stop}, 200% text`).toEqual([]);
-  });
+  await tourApp(page, (stop) => inspect(page, stop));
 
   const [app, api, model] = [webApp.url, backend.apiUrl, backend.modelUrl].map(
     (url) => new URL(url).origin

@@ -6,7 +6,7 @@ import { briefsSchema } from '@evenbrief/core/contract/brief';
 import { errorSchema } from '@evenbrief/core/contract/fields';
 import { citiesSchema, headlinesSchema } from '@evenbrief/core/contract/places';
 import { healthSchema, publishersSchema } from '@evenbrief/core/contract/status';
-import { storiesPageSchema, storySchema } from '@evenbrief/core/contract/story';
+import { storiesPageSchema, storySchema, threadSchema } from '@evenbrief/core/contract/story';
 
 import { createFixedApi } from './createFixedApi.ts';
 
@@ -26,6 +26,18 @@ test("pages back through every story in the reader's time zone", async () => {
     day = page.olderDay;
   }
   assert.deepEqual(days, ['2027-03-11', '2027-03-10', '2027-03-09', '2027-03-03']);
+});
+
+test('a thread runs oldest first, and a story takes reports', async () => {
+  const { stories } = threadSchema.parse(await get('/threads/tuna-talks'));
+  assert.deepEqual(
+    stories.map(({ id }) => id),
+    ['tuna-draft', 'tuna-treaty']
+  );
+  assert.equal((await api.inject('/threads/none')).statusCode, 404);
+  const report = async (id: string) =>
+    (await api.inject().post(`/stories/${id}/reports`).body({ reason: 'wrong' })).statusCode;
+  assert.deepEqual([await report('tuna-treaty'), await report('none')], [204, 404]);
 });
 
 test('the other routes keep to the contract', async () => {

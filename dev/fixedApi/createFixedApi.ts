@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { reportSchema } from '@evenbrief/core/contract/report';
 import { SECOND_MS } from '@evenbrief/core/contract/time';
 import { dateIn } from '@evenbrief/server/briefs/schedule';
 import { answerWithError, ApiError } from '@evenbrief/server/http/errors';
@@ -12,6 +13,7 @@ import { z } from 'zod';
 
 import { fixedAnswers } from './fixedAnswers.ts';
 
+import type { Story } from '@evenbrief/core/contract/story';
 import type { Api } from '@evenbrief/server/http/route';
 import type { FastifyReply } from 'fastify';
 import type { ZodTypeProvider } from 'fastify-type-provider-zod';
@@ -76,10 +78,20 @@ export async function createFixedApi(now: Date, firstScenario: Scenario): Promis
       olderDay: byDay.keys().find((each) => each < day) ?? null,
     };
   });
-  api.get('/stories/:id', { schema: byId }, ({ params }) => {
-    const story = answers.stories.find(({ id }) => id === params.id);
+  function findStory(storyId: string): Story {
+    const story = answers.stories.find(({ id }) => id === storyId);
     if (!story) throw new ApiError(404, 'There is no such story.');
     return story;
+  }
+  api.get('/stories/:id', { schema: byId }, ({ params }) => findStory(params.id));
+  api.post('/stories/:id/reports', { schema: { ...byId, body: reportSchema } }, (request, reply) => {
+    findStory(request.params.id);
+    return reply.code(204).send();
+  });
+  api.get('/threads/:id', { schema: byId }, ({ params }) => {
+    const stories = answers.stories.filter(({ thread }) => thread?.id === params.id).toReversed();
+    if (!stories[0]) throw new ApiError(404, 'There is no such thread.');
+    return { ...stories[0].thread, stories };
   });
 
   api.get('/briefs', { schema: inZone }, ({ query }) => {

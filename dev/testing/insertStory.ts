@@ -16,6 +16,8 @@ export async function insertStory(
     scope: story.scope === 'national' ? 'national' : 'global',
     publishedAt: new Date(story.publishedAt),
     updatedAt,
+    threadId: story.thread?.id,
+    threadTitle: story.thread?.title,
     newsAt: updatedAt,
     developedAt: story.developing ? updatedAt : null,
     ...columns,

@@ -51,10 +51,27 @@ async function tourNews(page: Page, look: Look): Promise<void> {
   await goBack(page);
 }
 
+async function tourThread(page: Page, look: Look): Promise<void> {
+  await shown(page, 'thread-link').click();
+  await shown(page, 'follow-thread').click();
+  await shown(page, 'development').waitFor();
+  await look('thread');
+  await shown(page, 'development').getByRole('button').click();
+  await shown(page, 'report-story').click();
+  await page.getByRole('radio', { name: /a repeat/ }).check();
+  await look('report');
+  for (let screen = 0; screen < 3; screen++) await goBack(page);
+}
+
 async function tourSettings(page: Page, look: Look): Promise<void> {
   await tap(page, /^Personalize your feed/);
   await page.getByRole('radio', { name: 'Both' }).click();
   await look('settings');
+
+  await tap(page, /^Followed threads/);
+  await shown(page, 'followed-threads-screen').waitFor();
+  await look('followed-threads');
+  await goBack(page);
 
   await tap(page, /^Country/);
   await said(page, 'Your country');
@@ -139,5 +156,5 @@ async function tourDeadEnds(page: Page, look: Look): Promise<void> {
 export async function tourApp(page: Page, look: Look): Promise<void> {
   await page.context().grantPermissions(['notifications']);
   await page.goto('/');
-  for (const part of [tourNews, tourSettings, tourOwnKey, tourDeadEnds]) await part(page, look);
+  for (const part of [tourNews, tourThread, tourSettings, tourOwnKey, tourDeadEnds]) await part(page, look);
 }

@@ -1,4 +1,4 @@
-import { CATEGORY_COLORS, COLORS } from '@/theme/palette';
+import { CATEGORY_COLORS, COLORS, LEAD_GROUND, LEAD_RING_OPACITY } from '@/theme/palette';
 import { TINTS } from '@/theme/themes';
 
 function luminance(hex: string): number {
@@ -37,6 +37,20 @@ describe.each(['light', 'dark'] as const)('the %s theme', (scheme) => {
       ['onDanger', 'danger'],
     ];
     expect(below(4.5, pairs)).toEqual([]);
+  });
+
+  test('keeps the lead card’s text at 4.5:1, even over its innermost ring', () => {
+    const share = 1 - (1 - LEAD_RING_OPACITY) ** 3;
+    const channel = (hex: string, at: number) => parseInt(hex.slice(at, at + 2), 16);
+    const ring = [1, 3, 5]
+      .map((at) => channel(COLORS.dark.action, at) * share + channel(LEAD_GROUND[scheme], at) * (1 - share))
+      .map((value) => Math.round(value).toString(16).padStart(2, '0'));
+    for (const ground of [LEAD_GROUND[scheme], `#${ring.join('')}`]) {
+      for (const ink of [COLORS.dark.text, COLORS.dark.secondary]) {
+        expect(contrast(ink, ground)).toBeGreaterThanOrEqual(4.5);
+      }
+    }
+    expect(contrast(COLORS.dark.action, LEAD_GROUND[scheme])).toBeGreaterThanOrEqual(4.5);
   });
 
   test('keeps the edges of controls at 3:1', () => {

@@ -43,6 +43,7 @@ function DismissibleCard({ name, onDismiss, testID, children }: DismissibleCardP
       <RowDivider />
       <Button
         compact
+        goesAway
         variant="plain"
         label={t('timeline.since.dismiss')}
         spokenLabel={t('timeline.since.dismissNamed', { headline: name })}
