@@ -8,7 +8,15 @@ test.use({ expectedConsole: FAILED_REQUEST });
 
 test.beforeEach(async ({ page, backend }) => {
   await page.clock.install({ time: NOON });
-  await backend.publish({ id: 'a', headline: 'Bridge closes', thread, publishedAt: beforeNoon(20) });
+  // It is outside the reader's coverage, so only the thread's own route brings it.
+  await backend.publish({
+    id: 'a',
+    scope: 'national',
+    country: 'GB',
+    headline: 'Bridge closes',
+    thread,
+    publishedAt: beforeNoon(20),
+  });
   await backend.publish({ id: 'b', headline: 'Repairs begin', thread, publishedAt: beforeNoon(1) });
   await backend.publish({
     id: 'c',

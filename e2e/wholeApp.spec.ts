@@ -105,7 +105,12 @@ test('every part of "Since you last looked" and of a front page is accessible', 
   await backend.db.execute(`update stories set withdrawn_at = now() where id = 'hoax'`);
   await backend.db.execute(`delete from stories where id = 'bridge'`);
   const corrections = [{ correctedAt: publishedAt, previous: facts[1] ?? '', current: null }];
-  await backend.publish({ thread, publishedAt, facts: ['Tolls resume.', 'Cars cross.'], corrections });
+  await backend.publish({
+    thread,
+    publishedAt,
+    facts: ['Tolls resume.', 'Cars cross.'],
+    corrections,
+  });
   for (let count = 0; count < 9; count++) {
     await backend.publish({ id: `later-${count}`, thread: count < 3 ? thread : null });
   }

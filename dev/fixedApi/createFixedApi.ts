@@ -84,10 +84,14 @@ export async function createFixedApi(now: Date, firstScenario: Scenario): Promis
     return story;
   }
   api.get('/stories/:id', { schema: byId }, ({ params }) => findStory(params.id));
-  api.post('/stories/:id/reports', { schema: { ...byId, body: reportSchema } }, (request, reply) => {
-    findStory(request.params.id);
-    return reply.code(204).send();
-  });
+  api.post(
+    '/stories/:id/reports',
+    { schema: { ...byId, body: reportSchema } },
+    (request, reply) => {
+      findStory(request.params.id);
+      return reply.code(204).send();
+    }
+  );
   api.get('/threads/:id', { schema: byId }, ({ params }) => {
     const stories = answers.stories.filter(({ thread }) => thread?.id === params.id).toReversed();
     if (!stories[0]) throw new ApiError(404, 'There is no such thread.');

@@ -156,5 +156,6 @@ async function tourDeadEnds(page: Page, look: Look): Promise<void> {
 export async function tourApp(page: Page, look: Look): Promise<void> {
   await page.context().grantPermissions(['notifications']);
   await page.goto('/');
-  for (const part of [tourNews, tourThread, tourSettings, tourOwnKey, tourDeadEnds]) await part(page, look);
+  for (const part of [tourNews, tourThread, tourSettings, tourOwnKey, tourDeadEnds])
+    await part(page, look);
 }

@@ -43,7 +43,10 @@ describe.each(['light', 'dark'] as const)('the %s theme', (scheme) => {
     const share = 1 - (1 - LEAD_RING_OPACITY) ** 3;
     const channel = (hex: string, at: number) => parseInt(hex.slice(at, at + 2), 16);
     const ring = [1, 3, 5]
-      .map((at) => channel(COLORS.dark.action, at) * share + channel(LEAD_GROUND[scheme], at) * (1 - share))
+      .map(
+        (at) =>
+          channel(COLORS.dark.action, at) * share + channel(LEAD_GROUND[scheme], at) * (1 - share)
+      )
       .map((value) => Math.round(value).toString(16).padStart(2, '0'));
     for (const ground of [LEAD_GROUND[scheme], `#${ring.join('')}`]) {
       for (const ink of [COLORS.dark.text, COLORS.dark.secondary]) {

@@ -10,7 +10,7 @@ import { t } from '@/i18n';
 import { noteLinesSeen } from '@/stores/seenLines';
 import { SPACE } from '@/theme';
 import { dayOf } from '@/utils/days';
-import { formatMoment } from '@/utils/formatTime';
+import { formatClock, formatDate } from '@/utils/formatTime';
 import { cardBullets } from '@/utils/storyText';
 import { bulletsFor } from '@/utils/timeline/frontPage';
 
@@ -36,9 +36,10 @@ export function ThreadList({ thread }: { thread: ThreadLookup }): ReactNode {
   }
 
   function renderStory({ item: story, index }: ListRenderItemInfo<Story>): ReactNode {
+    const day = dayOf(story.publishedAt);
     const later = stories[index - 1];
     if (later) {
-      const opensDay = index === 1 || dayOf(later.publishedAt) !== dayOf(story.publishedAt);
+      const opensDay = index === 1 || dayOf(later.publishedAt) !== day;
       return <Development story={story} opensDay={opensDay} isFirst={index === 1} />;
     }
     return (
@@ -50,7 +51,7 @@ export function ThreadList({ thread }: { thread: ThreadLookup }): ReactNode {
         <LeadCard
           story={story}
           facts={cardBullets(story)}
-          byline={`${formatMoment(story.publishedAt, today)} · ${nameSources(story)}`}
+          byline={`${day === today ? formatClock(story.publishedAt) : formatDate(day)} · ${nameSources(story)}`}
         />
         {stories.length > 1 && <SectionHeading icon={History} title={t('thread.earlier')} />}
       </View>

@@ -57,7 +57,10 @@ interface CatchUpSources {
  * After a day or more away, the stories that mattered most. They are chosen once the days between
  * have loaded, or have failed to, and then stay the same for the visit.
  */
-function useMissed({ stories, view, days, hasWaitingStories }: CatchUpSources): {
+function useMissed(
+  { stories, view, days, hasWaitingStories }: CatchUpSources,
+  updates: Update[]
+): {
   choice: Choice | undefined;
   sinceDay: string;
   isDue: boolean;
@@ -75,7 +78,8 @@ function useMissed({ stories, view, days, hasWaitingStories }: CatchUpSources): 
   if (isDue && isFinal && !hasWaitingStories && (!choice || (isComplete && !choice.isComplete))) {
     const ofWeek = stories.filter(({ publishedAt }) => dayOf(publishedAt) >= weekStart);
     const missed = findMissed(ofWeek, since, (id) => wasSeenBefore(id, visit));
-    setLatest({ view, visit, isComplete, ids: missed.map(({ id }) => id) });
+    const notAbove = missed.filter(({ id }) => !updates.some(({ story }) => story.id === id));
+    setLatest({ view, visit, isComplete, ids: notAbove.map(({ id }) => id) });
   }
   return { choice, sinceDay, isDue };
 }
@@ -88,7 +92,7 @@ export function useCatchUp(sources: CatchUpSources): { catchUp: CatchUp; isCompl
     useShallow(() => stories.filter((story) => correctionsOwed(story).length > 0))
   );
   const updates = useUpdates(stories, corrected);
-  const { choice, sinceDay, isDue } = useMissed(sources);
+  const { choice, sinceDay, isDue } = useMissed(sources, updates);
 
   const catchUp = useMemo(() => {
     const missed = (choice?.ids ?? [])
