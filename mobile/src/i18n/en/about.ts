@@ -28,7 +28,7 @@ export const about = {
     title: 'What leaves your phone',
     server: {
       title: 'To our server',
-      text: 'A random identifier with your settings, mutes and time zone. City and topic names are sent to find headlines and are not stored. Your topics are kept only while they narrow your alerts. A mistake that you report is stored without your identifier.',
+      text: 'A random identifier with your settings, mutes and time zone. City and topic names are sent to find headlines and are not stored. Your topics are kept only while they narrow your alerts. A mistake that you report is stored without your identifier. Opening a thread asks for its stories, and is not recorded. Which threads you follow stays on this phone.',
     },
     model: {
       title: 'To your AI service',
