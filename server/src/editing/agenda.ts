@@ -1,4 +1,4 @@
-import { DAY_MS } from '@evenbrief/core/contract/time';
+import { DAY_MS, HOUR_MS } from '@evenbrief/core/contract/time';
 import { and, between, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 
 import { coveredCountries } from '../catalog/catalog.ts';
@@ -21,6 +21,7 @@ const ITEMS_PER_CLUSTER = 24;
 export const RELATED = 0.35;
 export const CLOSE = 0.55;
 const WAITING_LIKENESS = 0.45;
+const LONGEST_WAIT_MS = 6 * HOUR_MS;
 const LONE_REPORTS_PER_DAY = 40;
 
 /** A report as the editor sees it, followed by its reprints, which share its verdict. */
@@ -77,7 +78,9 @@ async function waitingClaims(
   entries: AgendaEntry[]
 ): Promise<AgendaEntry[]> {
   if (entries.length === 0) return [];
-  const since = new Date(Math.min(...entries.map(({ cluster }) => +cluster.lastAt)) - DAY_MS);
+  const since = new Date(
+    Math.min(...entries.map(({ cluster }) => +cluster.lastAt)) - LONGEST_WAIT_MS
+  );
   const waiting = db
     .select({ id: clusterArticles.clusterId })
     .from(clusterArticles)
