@@ -83,8 +83,8 @@ describe('the script', () => {
       'The headlines. Dam bursts near Tamale in Ghana. Japan raises interest rates. Rail workers end strike.',
       `We begin in Ghana. ${dam.facts.join(' ')}`,
       `Also in Ghana. Cocoa harvest fails. ${cocoa.facts.join(' ')}`,
-      `Turning to Japan. Japan raises interest rates. ${rates.facts.join(' ')}`,
-      `Now to the United Kingdom. ${strike.facts.join(' ')}`,
+      `Now to Japan. Japan raises interest rates. ${rates.facts.join(' ')}`,
+      `Next, to the United Kingdom. ${strike.facts.join(' ')}`,
       `Turning to Tonga. Ferry runs aground in Tonga. ${ferry.facts.join(' ')}`,
       `Now, sport. Eastvale win the cup. ${cup.facts.join(' ')}`,
     ]);
@@ -121,6 +121,15 @@ describe('a thread', () => {
     assert.deepEqual((await briefOf([{ ...arrest, significance: 88 }, dam])).storyIds, ['arrest']);
     const nextDay = { ...arrest, publishedAt: '2027-01-20T04:00:00.000Z' };
     assert.deepEqual((await briefOf([nextDay, dam])).storyIds, ['arrest']);
+  });
+
+  it('keeps a great event that its newest story only mentions', async () => {
+    const facts = [
+      'Police held an engineer after the dam burst near Tamale in Ghana.',
+      'No charge is filed.',
+    ];
+    const mention = story('arrest', 'Police arrest engineer', facts, later);
+    assert.deepEqual((await briefOf([mention, dam])).storyIds, ['dam', 'arrest']);
   });
 
   it('never gives an older toll beside a newer one', async () => {

@@ -16,8 +16,8 @@ export const SIGNPOSTS = {
   opening: 'The headlines.',
   topStory: 'First, our top story.',
   firstPlace: (place: string): string => `We begin in ${place}.`,
-  // The name picks the wording, so that it varies and yet every edition can share the recording.
-  nextPlace: (place: string): string => `${TURNS[place.length % TURNS.length]} ${place}.`,
+  /** `turn` counts the places so far, which varies the wording. */
+  nextPlace: (place: string, turn: number): string => `${TURNS[turn % TURNS.length]} ${place}.`,
   samePlace: (place: string): string => `Also in ${place}.`,
   noPlace: 'In other world news.',
   noPlaceAgain: 'Elsewhere.',

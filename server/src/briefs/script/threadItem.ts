@@ -27,10 +27,14 @@ export const closingSectionOf = (item: Item): string | undefined =>
 
 /** The older story without what the newer has overtaken, or null if that is its headline. */
 function withoutOvertaken(older: Copy, { story }: Copy): Copy | null {
-  const isOvertaken = (text: string): boolean =>
-    [story.headline, ...story.facts].some((newer) => compareFacts(text, newer) !== 'different');
-  if (older.isPreview || isOvertaken(older.story.headline)) return null;
-  return { ...older, facts: older.facts.filter(({ text }) => !isOvertaken(text)) };
+  const relations = (text: string): string[] =>
+    [story.headline, ...story.facts].map((newer) => compareFacts(text, newer));
+  // A newer fact may mention the older event in passing, which does not replace it.
+  const [toHeadline, ...toFacts] = relations(older.story.headline);
+  if (older.isPreview || toHeadline !== 'different' || toFacts.includes('changed-figure'))
+    return null;
+  const facts = older.facts.filter(({ text }) => !relations(text).includes('changed-figure'));
+  return { ...older, facts };
 }
 
 /** A thread in its present state, from its untold stories, newest first. Null if none is fit to tell. */

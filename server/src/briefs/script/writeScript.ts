@@ -87,6 +87,7 @@ function createSignposter(
   home: string
 ): (story: Story, lead: string, section?: string) => string | undefined {
   let isFirst = true;
+  let turns = 0;
   let current: string | undefined;
   return ({ country }, lead, section) => {
     const [wasFirst, previous] = [isFirst, current];
@@ -100,7 +101,8 @@ function createSignposter(
       return previous ? SIGNPOSTS.noPlace : SIGNPOSTS.noPlaceAgain;
     }
     current = country;
-    if (country !== previous) return SIGNPOSTS[wasFirst ? 'firstPlace' : 'nextPlace'](name);
+    if (wasFirst) return SIGNPOSTS.firstPlace(name);
+    if (country !== previous) return SIGNPOSTS.nextPlace(name, turns++);
     return country === home || namesCountry(lead, country) ? undefined : SIGNPOSTS.samePlace(name);
   };
 }
