@@ -6,8 +6,8 @@ import { StoryCard } from '@/components/timeline/StoryCard';
 import { noteRowSeen } from '@/components/timeline/TimelineCell';
 import { addMute } from '@/stores/preferences';
 import { correctionsOwed, noteLinesTold } from '@/stores/seenLines';
-import { gatherPassages } from '@/utils/passages';
 import { noteWithdrawals, useWithdrawnStories } from '@/stores/withdrawnStories';
+import { gatherPassages } from '@/utils/passages';
 
 import { freshInstall } from '../support/testServices';
 

@@ -43,7 +43,6 @@ function DismissibleCard({ name, onDismiss, testID, children }: DismissibleCardP
       <RowDivider />
       <Button
         compact
-        goesAway
         variant="plain"
         label={t('timeline.since.dismiss')}
         spokenLabel={t('timeline.since.dismissNamed', { headline: name })}
