@@ -5,6 +5,7 @@ import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
 
 import type { DownloadOptions } from './modelFiles.ts';
+import type { InferenceSession } from 'onnxruntime-node';
 
 /** Work that has processes of its own, so that it never waits in line behind another model. */
 export interface ModelTask {
@@ -26,6 +27,15 @@ export interface ModelProcesses {
 
 /** More cores gain little. Left to itself, ONNX Runtime takes all of the host's, allowed or not. */
 export const MODEL_CORES = Math.min(availableParallelism(), 4);
+
+/**
+ * ONNX Runtime's options for a model that runs on several threads. By default they spin while they
+ * wait for one another, which triples the CPU time when other work shares their cores.
+ */
+export const onThreads = (count: number): InferenceSession.SessionOptions => ({
+  intraOpNumThreads: Math.min(MODEL_CORES, count),
+  extra: { session: { intra_op: { allow_spinning: '0' } } },
+});
 
 const HUB_URL = 'https://huggingface.co';
 const IDLE_PROCESS_MS = 30 * MINUTE_MS;

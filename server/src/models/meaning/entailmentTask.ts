@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { AutoTokenizer, softmax } from '@huggingface/transformers';
 
 import { loadOnce, MODELS_DIR } from '../loadOnce.ts';
-import { MODEL_CORES } from '../modelProcesses.ts';
+import { MODEL_CORES, onThreads } from '../modelProcesses.ts';
 import { DEBERTA_TOKENIZER } from '../pinnedModels.ts';
 import { MAX_TOKENS } from './deberta/positions.ts';
 import { openDeberta } from './deberta/session.ts';
@@ -17,7 +17,7 @@ const { repository } = DEBERTA_TOKENIZER;
 
 const loadModel = loadOnce(async () => ({
   tokenizer: await AutoTokenizer.from_pretrained(repository),
-  deberta: await openDeberta(join(MODELS_DIR, repository), { intraOpNumThreads: MODEL_CORES }),
+  deberta: await openDeberta(join(MODELS_DIR, repository), onThreads(MODEL_CORES)),
 }));
 
 /** The chances that the passage entails the claim, is neutral to it and contradicts it. */

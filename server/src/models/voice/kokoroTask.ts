@@ -4,7 +4,7 @@ import { AutoTokenizer, StyleTextToSpeech2Model } from '@huggingface/transformer
 import { KokoroTTS } from 'kokoro-js';
 
 import { loadOnce } from '../loadOnce.ts';
-import { MODEL_CORES } from '../modelProcesses.ts';
+import { onThreads } from '../modelProcesses.ts';
 import { KOKORO } from '../pinnedModels.ts';
 
 // The voice gets only the processor time that news leaves over. ONNX Runtime's threads inherit this.
@@ -23,7 +23,7 @@ const loadKokoro = loadOnce(
         // On a CPU the 8-bit model is the slower one.
         dtype: 'fp32',
         // Sentences vary in length, so a memory plan for each length only takes up room.
-        session_options: { intraOpNumThreads: Math.min(MODEL_CORES, 2), enableMemPattern: false },
+        session_options: { ...onThreads(2), enableMemPattern: false },
       }),
       await AutoTokenizer.from_pretrained(KOKORO.repository)
     )
