@@ -30,6 +30,6 @@ export function Bullets({ facts, tone, areNew }: BulletsProps): ReactNode {
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: 6 },
-  bullet: { fontFamily: FONTS.extrabold },
-  words: { flex: 1, letterSpacing: -0.1 },
+  bullet: { fontFamily: FONTS.extrabold, lineHeight: 19 },
+  words: { flex: 1, lineHeight: 19, letterSpacing: -0.2 },
 });

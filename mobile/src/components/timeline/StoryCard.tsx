@@ -89,9 +89,9 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
   card: { borderRadius: RADIUS.lg, backgroundColor: colors.card, boxShadow: shadows.card },
   body: {
     gap: SPACE.xs,
-    paddingVertical: 14,
+    paddingVertical: SPACE.md,
     paddingHorizontal: SPACE.lg,
     borderRadius: RADIUS.lg,
   },
-  headline: { marginTop: SPACE.xs },
+  headline: { marginTop: 2 },
 }));

@@ -35,7 +35,6 @@ import type { ReactNode } from 'react';
 
 /** That of a brief's card, whose room a brief that has run out keeps. */
 const BRIEF_HEIGHT = 114;
-const ROW_GAP = 10;
 
 const SECTION_ICONS = {
   top: Sunrise,
@@ -154,7 +153,7 @@ export function noteRowSeen(row: TimelineRow): void {
 
 const styles = StyleSheet.create({
   cell: { ...COLUMN, paddingHorizontal: SPACE.lg },
-  spaced: { paddingBottom: ROW_GAP },
+  spaced: { paddingBottom: SPACE.sm },
   afterGroup: { paddingBottom: SPACE.lg },
   expired: { justifyContent: 'center', minHeight: BRIEF_HEIGHT },
 });

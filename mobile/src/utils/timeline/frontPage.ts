@@ -11,7 +11,7 @@ const TOP_PLACES_PER_THREAD = 2;
 export type CardSize = 'lead' | 'lead-headline' | 'top' | 'rest' | 'headline';
 
 /** How many characters of facts a card has room for, so that a front page fits three screens. */
-const FACT_ROOM = { lead: 320, top: 180, rest: 0 };
+const FACT_ROOM = { lead: 280, top: 160, rest: 0 };
 
 /** The weightier first: by significance, then by newsrooms, then the newer. */
 export const byWeight = (a: Story, b: Story): number =>
