@@ -96,6 +96,14 @@ describe('the script', () => {
     assert.match(transcript, /in Orland\. A port was closed\./);
   });
 
+  it("keeps the headline when the fact that restates it leaves out the headline's country", async () => {
+    const facts = ['Japan sent rescue boats on Tuesday.', 'A port was closed.'];
+    const { transcript } = await briefOf(
+      story('aid', 'Japan sends rescue boats to Tonga', facts, { country: 'TO' })
+    );
+    assert.match(transcript, /boats to Tonga\./);
+  });
+
   it('says nothing twice, even if two stories do', async () => {
     const echo = story('echo', 'Aid reaches flooded villages', [
       'Troops moved 900 families.',

@@ -26,7 +26,7 @@ const PLACES = new Map(
         name: TAKES_ARTICLE.test(spoken) ? `the ${spoken}` : spoken,
         // Asia is too wide for its stories to feel related.
         region: region === 'Asia' ? subregion : region,
-        words: new Set(names.flatMap(foldedWords)),
+        words: new Set([name.common, demonyms.eng.m].flatMap(foldedWords)),
         mention: new RegExp(`\\b(?:${names.map(RegExp.escape).join('|')})s?\\b`),
       },
     ];

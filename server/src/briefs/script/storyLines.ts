@@ -1,7 +1,7 @@
 import { findNames } from '@evenbrief/core/editorial/text/names';
 import { contentTerms, coverage } from '@evenbrief/core/editorial/text/terms';
 
-import { isCountryWord } from './places.ts';
+import { isCountryWord, namesCountry } from './places.ts';
 import { judgeFreshness } from './staleness.ts';
 
 import type { Slot } from '../schedule.ts';
@@ -47,8 +47,9 @@ function namesSubject(fact: string, headline: string): boolean {
 }
 
 function replacesHeadline(fact: string, { headline, country }: Story): boolean {
-  // A signpost gives the country.
-  const names = findNames(headline).filter((name) => !country || !isCountryWord(name, country));
+  // "Syrian" will do for "Syria".
+  const hasCountry = country !== null && namesCountry(fact, country);
+  const names = findNames(headline).filter((name) => !hasCountry || !isCountryWord(name, country));
   const hasNames = termsOf(names.join(' ')).isSubsetOf(termsOf(fact));
   const otherWords = termsOf(headline).difference(namesOf(headline));
   return hasNames && coverage(otherWords, termsOf(fact)) >= REPLACES_HEADLINE;

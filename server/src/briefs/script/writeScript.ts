@@ -78,7 +78,7 @@ function orderByPlace(ranked: WrittenItem[], home: string): WrittenItem[] {
   const rest = groups.filter((group) => !leading.includes(group));
   const atHome = rest.flat().filter((item) => placeOf(item) === home);
   const abroad = rest.flat().filter((item) => placeOf(item) !== home);
-  const byRegion = gather(abroad, (item) => regionOf(placeOf(item)) ?? placeOf(item));
+  const byRegion = gather(abroad, (item) => regionOf(placeOf(item)));
   return [leading, atHome, byRegion].flat(2);
 }
 
