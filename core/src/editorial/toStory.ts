@@ -11,7 +11,7 @@ import type { Assignment, Card, CheckedStory, Line } from './types.ts';
 const SUCCESSOR_SHARE = 0.3;
 
 /** The old lines that are no longer true, each with the new line that took its place. */
-function findReplaced(
+export function findReplaced(
   old: Pick<Card, 'headline' | 'facts'>,
   card: Card,
   outdated: string[]

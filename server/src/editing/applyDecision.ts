@@ -6,6 +6,7 @@ import { and, eq, sql } from 'drizzle-orm';
 import { isAnyOf } from '../storage/isAnyOf.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
+import { survivorId } from '../storage/survivorId.ts';
 import { noteHistory } from './history.ts';
 import { reconsider } from './reconsider.ts';
 import { loadReports } from './storyReports.ts';
@@ -14,6 +15,7 @@ import { chooseThread, joinThread, NO_THREAD, threadNamed } from './threads.ts';
 
 import type { Member } from '../clusters/members.ts';
 import type { Context } from '../services.ts';
+import type { Article } from '../storage/schema/articles.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
 import type { Decision, Labels } from './answer.ts';
 import type { ThreadColumns } from './threads.ts';
@@ -26,23 +28,28 @@ type Desk = Pick<Context, 'db' | 'now' | 'catalog'>;
 /** `isAlike`: the embedder agrees that it could be about this event, so it can help confirm it. */
 export type CitedReport = Member & { isAlike: boolean };
 
-type Cited = CitedReport[];
+type Cited = (Article & Pick<CitedReport, 'isAlike'>)[];
 type Beginning = Labels &
   ThreadColumns &
   Partial<Pick<StoryRecord, 'isSequel' | 'isUnedited' | 'barredLines'>>;
 
 const timesOf = (cited: Cited): number[] => cited.map(({ publishedAt }) => publishedAt.getTime());
 
+/** The operator may have merged the story while the editor was reading. */
 async function findRecord({ db }: Desk, id = ''): Promise<StoryRecord | undefined> {
-  const [record] = await db.select().from(storyRecords).where(eq(storyRecords.id, id));
+  const [record] = await db
+    .select()
+    .from(storyRecords)
+    .where(eq(storyRecords.id, survivorId(id)));
   return record;
 }
 
 async function changeRecord(
   { db }: Desk,
   record: StoryRecord,
-  columns: Partial<StoryRecord>
+  changes: Partial<StoryRecord>
 ): Promise<StoryRecord> {
+  const columns = { ...changes, ...record.pinnedLabels };
   await db.update(storyRecords).set(columns).where(eq(storyRecords.id, record.id));
   return { ...record, ...columns };
 }
@@ -71,7 +78,12 @@ export async function addReports(
   await reconsider(desk, record, { isTurn, firstAt: new Date(Math.min(...timesOf(cited))) });
 }
 
-export async function beginStory(desk: Desk, beginning: Beginning, cited: Cited): Promise<string> {
+export async function beginStory(
+  desk: Desk,
+  beginning: Beginning,
+  cited: Cited,
+  finder = 'the editor'
+): Promise<string> {
   // The same reports always give the same id, so a decision that is applied twice adds nothing.
   const versions = cited.map(({ url, revision }) => `${url} ${revision}`).sort();
   const id = hash('sha256', versions.join('\n'), 'base64url').replace(/[-_]/g, '').slice(0, 16);
@@ -82,8 +94,7 @@ export async function beginStory(desk: Desk, beginning: Beginning, cited: Cited)
     .onConflictDoNothing()
     .returning();
   if (!record) return id;
-  const finder = record.isUnedited ? 'Found by coverage alone' : 'Found by the editor';
-  await noteHistory(desk, id, `${finder}: ${record.event}`);
+  await noteHistory(desk, id, `Found by ${finder}: ${record.event}`);
   await addReports(desk, record, cited, true);
   return id;
 }
@@ -142,12 +153,15 @@ async function applyUpdate(
   const presentFrom = reports.find(({ turn }) => turn === record.turn)?.publishedAt.getTime() ?? 0;
   if (newestAt < presentFrom && !isEdit) return addReports(desk, record, cited);
 
+  // The editor's scope makes sense only with the editor's country.
+  const keepsScope =
+    'country' in record.pinnedLabels || (wasPublished(record.state) && record.scope === 'global');
   const updated = await changeRecord(desk, record, {
     event: labels.event,
     consequence: Math.max(record.consequence, labels.consequence),
     // Readers' mutes and scope must not lose a story that they have been shown.
     ...(wasPublished(record.state) ? {} : { category: labels.category, country: labels.country }),
-    scope: wasPublished(record.state) && record.scope === 'global' ? 'global' : labels.scope,
+    scope: keepsScope ? record.scope : labels.scope,
     ...(record.threadId ? {} : named),
     turn: record.turn + 1,
     embedder: null,

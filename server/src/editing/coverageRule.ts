@@ -13,8 +13,8 @@ import { addReports, beginStory } from './applyDecision.ts';
 import { NO_THREAD } from './threads.ts';
 
 import type { NewsDay } from '../clusters/dueWork.ts';
-import type { Member } from '../clusters/members.ts';
 import type { Context } from '../services.ts';
+import type { Article } from '../storage/schema/articles.ts';
 import type { Labels } from './answer.ts';
 import type { KnownStory } from './knownStories.ts';
 
@@ -22,7 +22,7 @@ import type { KnownStory } from './knownStories.ts';
 const ASSUMED_CONSEQUENCE = 4;
 const HOME_SHARE = 0.75;
 
-function labelsByCoverage(members: Member[], covered: string[]): Labels {
+export function labelsByCoverage(members: Article[], covered: string[]): Labels {
   const home = covered.find(
     (code) =>
       members.filter(
@@ -95,7 +95,8 @@ export async function applyCoverageRule(
         const begun = await beginStory(
           desk,
           { ...labels, ...NO_THREAD, isUnedited: true },
-          unlinked
+          unlinked,
+          'coverage alone'
         );
         stories.push({ id: begun, threadTitle: null, direction });
       }

@@ -60,7 +60,7 @@ export async function loadKnownStories(
   { from }: NewsDay
 ): Promise<KnownStory[] | undefined> {
   const daysOn = (days: number): Date => new Date(from.getTime() + days * DAY_MS);
-  const { id, state, happenedAt, threadTitle, vector } = storyRecords;
+  const { id, mergedInto, state, happenedAt, threadTitle, vector } = storyRecords;
   const inPeriod = and(
     // A backlog is cleared backwards, so later stories can exist already.
     between(happenedAt, daysOn(-STORY_DAYS), daysOn(STORY_DAYS)),
@@ -69,7 +69,8 @@ export async function loadKnownStories(
   if (!(await embedStories(context, inPeriod))) return undefined;
 
   const rows = await context.db
-    .select({ id, threadTitle, vector })
+    // What resembles a merged story is shown beside the story that took its place.
+    .select({ id: sql<string>`coalesce(${mergedInto}, ${id})`, threadTitle, vector })
     .from(storyRecords)
     .where(and(inPeriod, eq(storyRecords.embedder, context.embedder.name)))
     .orderBy(happenedAt, id);

@@ -1,6 +1,7 @@
 import type { StoryState } from '../storage/schema/storyRecords.ts';
 
-export type StoryChange = 'admit' | 'publish' | 'refuse' | 'lapse' | 'withdraw';
+export type StoryChange =
+  'admit' | 'publish' | 'refuse' | 'lapse' | 'withdraw' | 'restore' | 'merge';
 
 interface StateRules {
   /** For the operator. */
@@ -12,25 +13,27 @@ interface StateRules {
 export const STORY_STATES: Record<StoryState, StateRules> = {
   candidate: {
     meaning: 'Passed over. Each further report has it reconsidered.',
-    next: { admit: 'admitted' },
+    next: { admit: 'admitted', merge: 'merged' },
   },
   admitted: {
     meaning: 'Admitted, and waiting for the writer.',
-    next: { publish: 'published', refuse: 'refused' },
+    next: { publish: 'published', refuse: 'refused', merge: 'merged' },
   },
   refused: {
     meaning: 'Its draft failed the checks. Another newsroom has it tried again.',
-    next: { admit: 'admitted' },
+    next: { admit: 'admitted', merge: 'merged' },
   },
   published: {
     meaning: 'Published.',
-    next: { publish: 'published', lapse: 'lapsed', withdraw: 'withdrawn' },
+    next: { publish: 'published', lapse: 'lapsed', withdraw: 'withdrawn', merge: 'merged' },
   },
   lapsed: {
-    meaning: 'Hidden, because edits to its sources left it too few facts.',
-    next: { publish: 'published', withdraw: 'withdrawn' },
+    meaning: 'Hidden until it is redrafted, because too little of its text still stands.',
+    next: { publish: 'published', withdraw: 'withdrawn', merge: 'merged' },
   },
-  withdrawn: { meaning: 'Withdrawn.', next: {} },
+  // A restored story is published only once its lines have passed the checks again.
+  withdrawn: { meaning: 'Withdrawn.', next: { restore: 'lapsed', merge: 'merged' } },
+  merged: { meaning: 'Merged into another story.', next: {} },
 };
 
 export const allows = (state: StoryState, change: StoryChange): boolean =>

@@ -56,11 +56,17 @@ export async function chooseThread(
   return earlier ? { threadId: earlier.threadId, threadTitle: earlier.threadTitle } : NO_THREAD;
 }
 
-/** Starts a thread from a story that stood alone. A story that has one keeps it. */
+/** Starts a thread from a story that stood alone. One that has a thread, or is pinned to none, stays so. */
 export async function joinThread(db: Database, id: string, thread: ThreadColumns): Promise<void> {
   if (!thread.threadId) return;
   await db
     .update(storyRecords)
     .set({ ...thread, changes: sql`${storyRecords.changes} + 1` })
-    .where(and(eq(storyRecords.id, id), isNull(storyRecords.threadId)));
+    .where(
+      and(
+        eq(storyRecords.id, id),
+        isNull(storyRecords.threadId),
+        sql`not pinned_labels ? 'threadId'`
+      )
+    );
 }

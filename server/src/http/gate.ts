@@ -19,7 +19,7 @@ const COUNTERS_KEPT = 100_000;
 
 type Limit = (request: FastifyRequest, reply: FastifyReply) => Promise<void>;
 
-function createLimit(api: Api, what: string, options: CreateRateLimitOptions): Limit {
+export function createLimit(api: Api, what: string, options: CreateRateLimitOptions): Limit {
   const count = api.createRateLimit(options);
   return async (request, reply) => {
     const state = await count(request);

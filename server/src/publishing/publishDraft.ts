@@ -1,9 +1,11 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { SECOND_MS } from '@evenbrief/core/contract/time';
+import { findReplaced } from '@evenbrief/core/editorial/toStory';
 import { Histogram } from 'prom-client';
 
 import { noteHistory } from '../editing/history.ts';
 import { stateAfter } from '../editing/storyStates.ts';
+import { cardSoFar } from '../writing/dossier.ts';
 import { commitIfUnchanged, markSearched, saveStory } from './saveStory.ts';
 
 import type { Draft } from '../writing/dossier.ts';
@@ -21,12 +23,14 @@ export function publishDraft(context: Desk, { dossier, checked, refusals }: Draf
   const written = dossier.record;
   return commitIfUnchanged(context, dossier, async (desk, current) => {
     const { record, story } = current;
-    // A turn that came during the draft is still to be written. So is a refused story that has grown.
+    const isOrdered = record.isOrdered && !written.isOrdered;
+    // An order or a turn that came during the draft is still to be written. So is a refused story that has grown.
     const isStillDue =
-      record.turn > written.turn || (!checked && record.newsrooms > written.newsrooms);
+      isOrdered || record.turn > written.turn || (!checked && record.newsrooms > written.newsrooms);
     const done = {
       dueAt: isStillDue ? desk.now() : null,
       failures: 0,
+      isOrdered,
       newsroomsWhenWritten: written.newsrooms,
     };
     if (!checked) {
@@ -37,10 +41,15 @@ export function publishDraft(context: Desk, { dossier, checked, refusals }: Draf
 
     const state = stateAfter(record.state, 'publish');
     // An update keeps its earlier passages as they were, so those are still to be renewed.
-    const isWhollyNew = written.state !== 'published';
+    const isWhollyNew = !cardSoFar(dossier);
     const renewedChanges = isWhollyNew ? written.changes : record.renewedChanges;
     const columns = { ...done, state, toldTurn: written.turn, renewedChanges };
-    const { replaced, category } = checked;
+    const { category } = checked;
+    // The operator found fault with the old text, so each line that goes is a correction.
+    const replaced =
+      story && written.isOrdered
+        ? findReplaced(story, checked, [story.headline, ...story.facts])
+        : checked.replaced;
     // The draft may quote a report that has since been found to be no source.
     const gone = dossier.reports.filter(({ id }) => !current.reports.some((now) => now.id === id));
     const reports = [...gone, ...current.reports];

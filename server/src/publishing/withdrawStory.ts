@@ -1,38 +1,47 @@
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
 import { noteHistory } from '../editing/history.ts';
+import { allows, stateAfter } from '../editing/storyStates.ts';
 import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyRecords } from '../storage/schema/storyRecords.ts';
 import { relinkThread } from './saveStory.ts';
 
 import type { Context } from '../services.ts';
+import type { StoryRow } from '../storage/schema/stories.ts';
 
-/** Takes a story out of the timeline, alerts and briefs. Returns whether it exists. */
+type Clocked = Pick<Context, 'db' | 'now'>;
+
+/** Has phones and briefs let go of a story. Call it with the newsroom locked. */
+export async function hideStory({ db, now }: Clocked, story: StoryRow): Promise<void> {
+  if (story.withdrawnAt) return;
+  await db.update(stories).set({ withdrawnAt: now() }).where(eq(stories.id, story.id));
+  await relinkThread(db, story.threadId);
+}
+
+/** Takes a story out of the timeline, alerts and briefs. Returns whether it was ever published. */
 export function withdrawStory(
-  { db: pool, now }: Pick<Context, 'db' | 'now'>,
+  { db: pool, now }: Clocked,
   id: string,
   reason: string
 ): Promise<boolean> {
   return withNewsroomLocked(pool, async (db) => {
-    const [story] = await db
-      .update(stories)
-      .set({ withdrawnAt: sql`coalesce(${stories.withdrawnAt}, ${now()})` })
-      .where(eq(stories.id, id))
-      .returning({ threadId: stories.threadId, facts: stories.facts });
+    const [story] = await db.select().from(stories).where(eq(stories.id, id));
     if (!story) return false;
+    await hideStory({ db, now }, story);
 
-    await relinkThread(db, story.threadId);
-    const [record] = await db
+    const [record] = await db.select().from(storyRecords).where(eq(storyRecords.id, id));
+    if (!record || !allows(record.state, 'withdraw')) return true;
+    await db
       .update(storyRecords)
       .set({
-        state: 'withdrawn',
+        state: stateAfter(record.state, 'withdraw'),
         dueAt: null,
-        barredLines: sql`barred_lines || ${JSON.stringify(story.facts)}::jsonb`,
+        isOrdered: false,
+        barredLines: [...record.barredLines, ...story.facts],
       })
-      .where(eq(storyRecords.id, id))
-      .returning({ id: storyRecords.id });
-    if (record) await noteHistory({ db, now }, id, `Withdrawn: ${reason}`);
+      .where(eq(storyRecords.id, id));
+    await noteHistory({ db, now }, id, `Withdrawn: ${reason}`);
     return true;
   });
 }

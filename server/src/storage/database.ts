@@ -70,7 +70,7 @@ function toDatabase(pool: pg.Pool): Database {
   return db;
 }
 
-async function requireUtf8(client: pg.ClientBase): Promise<void> {
+export async function requireUtf8(client: pg.ClientBase): Promise<void> {
   const { rows } = await client.query<{ server_encoding: string }>('show server_encoding');
   const encoding = rows[0]?.server_encoding;
   if (encoding === 'UTF8') return;
@@ -92,6 +92,14 @@ async function migrateOnce(pool: pg.Pool): Promise<void> {
   }
 }
 
+export function asSetupError(error: unknown): SetupError {
+  if (error instanceof SetupError) return error;
+  return new SetupError(
+    `Cannot use the database (${rootCause(error).message}). Check that PostgreSQL is running and that DATABASE_URL names a database that its role owns.`,
+    { cause: error }
+  );
+}
+
 export async function openDatabase(
   address: string,
   log: Logger,
@@ -101,11 +109,7 @@ export async function openDatabase(
   try {
     await migrateOnce(migrations);
   } catch (error) {
-    if (error instanceof SetupError) throw error;
-    throw new SetupError(
-      `Cannot use the database (${rootCause(error).message}). Check that PostgreSQL is running and that DATABASE_URL names a database that its role owns.`,
-      { cause: error }
-    );
+    throw asSetupError(error);
   } finally {
     await migrations.end();
   }

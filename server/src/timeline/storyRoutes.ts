@@ -14,6 +14,7 @@ import { createMutesLookup } from '../http/readers.ts';
 import { idParamsSchema, timeZoneSchema } from '../http/route.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyFromRow } from '../storage/storyRows.ts';
+import { survivorId } from '../storage/survivorId.ts';
 import { createBodyCache } from './dayBodies.ts';
 import { createDayCache } from './dayPages.ts';
 
@@ -74,14 +75,17 @@ export function registerStoryRoutes(api: Api, context: Context): void {
     '/stories/:id',
     {
       schema: {
-        summary: 'One story',
+        summary: 'One story, or the story that it was merged into',
         params: idParamsSchema,
         querystring: sourcesQuerySchema,
         response: { 200: storySchema },
       },
     },
     async ({ params, query, reader }) => {
-      const [row] = await db.select().from(stories).where(eq(stories.id, params.id));
+      const [row] = await db
+        .select()
+        .from(stories)
+        .where(eq(stories.id, survivorId(params.id)));
       if (!row) throw new ApiError(404, 'There is no such story.');
       if (row.withdrawnAt) throw new ApiError(404, 'This story was withdrawn.', 'story_withdrawn');
 

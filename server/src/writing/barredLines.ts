@@ -1,12 +1,18 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 
+import { cardSoFar } from './dossier.ts';
+
 import type { Draft } from './dossier.ts';
 
 /** Takes out of a draft what the operator has taken back, in whatever words it returns. */
 export function withoutBarredLines(draft: Draft): Draft {
   const { dossier, checked } = draft;
+  const soFar = cardSoFar(dossier);
+  // The operator left these standing. If they counted, every update would be refused.
+  const standing = soFar ? [soFar.headline, ...soFar.facts] : [];
   const isBarred = (line: string): boolean =>
+    !standing.includes(line) &&
     dossier.record.barredLines.some((barred) => compareFacts(barred, line) === 'same');
   const refused = checked ? [checked.headline, ...checked.facts].filter(isBarred) : [];
   if (!checked || refused.length === 0) return draft;
@@ -15,10 +21,14 @@ export function withoutBarredLines(draft: Draft): Draft {
   const evidence = checked.evidence.filter((_, index) =>
     facts.includes(checked.facts[index] ?? '')
   );
+  const replaced = checked.replaced.map(({ previous, current }) => ({
+    previous,
+    current: current && refused.includes(current) ? null : current,
+  }));
   const stands = facts.length >= LIMITS.minFacts && !refused.includes(checked.headline);
   return {
     dossier,
-    checked: stands ? { ...checked, facts, evidence } : undefined,
+    checked: stands ? { ...checked, facts, evidence, replaced } : undefined,
     refusals: [
       ...draft.refusals,
       ...refused.map((text) => ({ text, reason: 'The operator took it back.' })),

@@ -8,13 +8,8 @@ import type { StoryReport } from '../editing/storyReports.ts';
 import type { Database } from '../storage/database.ts';
 import type { StoryRow } from '../storage/schema/stories.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
-import type {
-  Assignment,
-  Card,
-  CheckedStory,
-  Refusal,
-  Report,
-} from '@evenbrief/core/editorial/types';
+import type { Commission } from '@evenbrief/core/editorial/prompt';
+import type { Card, CheckedStory, Refusal, Report } from '@evenbrief/core/editorial/types';
 
 const REPORTS_PER_ASSIGNMENT = 30;
 
@@ -39,6 +34,11 @@ export async function loadDossier(db: Database, record: StoryRecord): Promise<Do
 
 export function cardOf({ headline, headlineEvidence, facts, evidence }: Card): Card {
   return { headline, headlineEvidence, facts, evidence };
+}
+
+/** The published card that the next draft builds on. Undefined if the story is written afresh. */
+export function cardSoFar({ record, story }: Dossier): Card | undefined {
+  return story && record.state === 'published' && !record.isOrdered ? cardOf(story) : undefined;
 }
 
 export const quotedUrls = (card: Card): Set<string> =>
@@ -73,7 +73,7 @@ function chooseReports({ reports, story }: Dossier): StoryReport[] {
   return reports.filter((report) => kept.has(report));
 }
 
-export async function assignmentFor(db: Database, dossier: Dossier): Promise<Assignment> {
+export async function assignmentFor(db: Database, dossier: Dossier): Promise<Commission> {
   const { record, story } = dossier;
   const [background] = await db
     .select({ headline: stories.headline, facts: stories.facts })
@@ -87,7 +87,9 @@ export async function assignmentFor(db: Database, dossier: Dossier): Promise<Ass
     )
     .orderBy(desc(stories.publishedAt), stories.id)
     .limit(1);
-  const soFar = story && record.state === 'published' ? cardOf(story) : undefined;
+  const soFar = cardSoFar(dossier);
+  // Starting afresh, the writer would spend its few facts on those that cannot be published.
+  const barred = story && !soFar ? record.barredLines : [];
   const isNew = ({ turn, revision, url }: StoryReport): boolean => {
     if (!soFar) return turn === record.turn;
     if (record.toldTurn < record.turn) return turn > record.toldTurn;
@@ -100,5 +102,8 @@ export async function assignmentFor(db: Database, dossier: Dossier): Promise<Ass
     reports: chooseReports(dossier).map((report) => toReport(report, isNew(report))),
     soFar,
     background: soFar ? undefined : background,
+    ...(barred.length > 0 && {
+      refused: barred.map((text) => ({ text, reason: 'Leave this out, in any wording.' })),
+    }),
   };
 }

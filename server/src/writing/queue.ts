@@ -1,4 +1,4 @@
-import { and, desc, gt, gte, isNotNull } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, isNotNull, or } from 'drizzle-orm';
 
 import { batchSizeAfter, CONFIRMING_NEWSROOMS, isDueBy, newsDayOf } from '../clusters/dueWork.ts';
 import { isPaused, readOutages } from '../models/outages.ts';
@@ -13,13 +13,13 @@ const STORIES_PER_CALL = 8;
 /** The stories for the writer's next call: the newest day's most significant. Empty while it must wait. */
 export async function nextBatch(context: Context): Promise<StoryRecord[]> {
   const { db } = context;
-  const { dueAt, happenedAt, failures, newsrooms, significance } = storyRecords;
+  const { dueAt, happenedAt, failures, newsrooms, significance, isOrdered } = storyRecords;
   const budget = await budgetState(context);
   if (budget === 'spent') return [];
   const isDue = and(
     isNotNull(dueAt),
     isDueBy(dueAt, context.now()),
-    budget === 'tight' ? gte(newsrooms, CONFIRMING_NEWSROOMS) : undefined
+    budget === 'tight' ? or(gte(newsrooms, CONFIRMING_NEWSROOMS), eq(isOrdered, true)) : undefined
   );
   const [newest] = await db
     .select({ happenedAt })

@@ -17,7 +17,16 @@ import type { Refusal } from '@evenbrief/core/editorial/types';
 
 /** `editing/storyStates.ts` says what each means and what leads from one to another. */
 export type StoryState =
-  'candidate' | 'admitted' | 'refused' | 'published' | 'lapsed' | 'withdrawn';
+  'candidate' | 'admitted' | 'refused' | 'published' | 'lapsed' | 'withdrawn' | 'merged';
+
+export interface PinnedLabels {
+  category?: string;
+  scope?: 'global' | 'national';
+  country?: string | null;
+  consequence?: number;
+  threadId?: string | null;
+  threadTitle?: string | null;
+}
 
 export const NEEDS_RENEWAL = sql`state = 'published' and renewed_changes < changes`;
 
@@ -43,6 +52,12 @@ export const storyRecords = pgTable(
     isUnedited: boolean().notNull().default(false),
     /** Lines that the operator took back, which no later draft may bring again. */
     barredLines: jsonb().$type<string[]>().notNull().default([]),
+    /** Labels that the operator set, which the editor cannot change. */
+    pinnedLabels: jsonb().$type<PinnedLabels>().notNull().default({}),
+    /** The operator wants it written afresh, without regard to any published text. */
+    isOrdered: boolean().notNull().default(false),
+    /** The story that has taken its reports and its place. */
+    mergedInto: text(),
 
     newsrooms: integer().notNull().default(0),
     significance: integer().notNull().default(0),
