@@ -33,7 +33,7 @@ beforeEach(async () => {
 
 test('the key is kept in the keychain, on this device only, and nowhere else', async () => {
   await launch();
-  expect(await readKey()).toEqual({ ...SERVICE, key: KEY });
+  expect(await readKey()).toEqual({ ...SERVICE, key: KEY, isModelChosen: false });
   expect([...mockKeychain.values()]).toMatchObject([
     { options: { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY } },
   ]);

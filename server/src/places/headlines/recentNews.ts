@@ -12,7 +12,7 @@ import type { FeedPlace } from '../cities/localFeeds.ts';
 import type { SQL } from 'drizzle-orm';
 
 /** Only the newest matches are ranked, so a common word costs no more than a rare one. */
-const MAX_MATCHES = 150;
+export const MAX_MATCHES = 150;
 const MAX_LOCAL_ITEMS = 60;
 /** How many of the newest articles are read for a word that the index leaves out. */
 const MAX_SCANNED = 20_000;
@@ -100,7 +100,7 @@ const queryFor = (text: string): SQL => sql`plainto_tsquery('news_english', ${un
 export function newsWithWords(
   context: Context,
   text: string,
-  starts: string[]
+  starts: string[] = []
 ): Promise<Candidate[]> {
   const patterns = sql.param(starts.map((start) => `%${start}%`));
   const condition = sql`lower(unaccent(${OPENING})) like all(${patterns}::text[])`;

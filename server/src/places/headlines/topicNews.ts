@@ -1,7 +1,7 @@
 import { hasPhrase, readTypedWords, readWording } from '@evenbrief/core/filtering/phrases';
 import { namesTopic, topicWords } from '@evenbrief/core/filtering/topics';
 
-import { newsWithAbbreviation, newsWithWords } from './recentNews.ts';
+import { MAX_MATCHES, newsWithAbbreviation, newsWithWords } from './recentNews.ts';
 
 import type { Context } from '../../services.ts';
 import type { Candidate } from './recentNews.ts';
@@ -18,15 +18,8 @@ function sharedStart({ text, singular }: Word): string[] {
   return /^[a-z]{5,}$/.test(start) && text.startsWith(start) ? [start] : [];
 }
 
-/** News that has the topic's own words. The index also finds "House" for "housing". */
-export async function topicNews(context: Context, topic: string): Promise<Candidate[]> {
-  const words = topicWords(topic);
-  const [abbreviation] = words.filter(({ isAbbreviation }) => isAbbreviation);
-  let found = await newsWithWords(context, topic, words.flatMap(sharedStart));
-  if (found.length === 0 && abbreviation) {
-    found = await newsWithAbbreviation(context, topic, abbreviation.text.toUpperCase());
-  }
-
+/** The articles that have the topic's own words. The index also finds "House" for "housing". */
+function onTopic(found: Candidate[], topic: string): Candidate[] {
   const kept = found
     .filter(({ title }) => namesTopic(readWording([title]), topic))
     .map((article) => ({ ...article, relevance: RELEVANCE.inTitle }));
@@ -42,4 +35,20 @@ export async function topicNews(context: Context, topic: string): Promise<Candid
     kept.push({ ...article, relevance });
   }
   return kept;
+}
+
+export async function topicNews(context: Context, topic: string): Promise<Candidate[]> {
+  const words = topicWords(topic);
+  const found = await newsWithWords(context, topic);
+  const abbreviation = words.find(({ isAbbreviation }) => isAbbreviation);
+  if (found.length === 0 && abbreviation) {
+    const capitals = abbreviation.text.toUpperCase();
+    return onTopic(await newsWithAbbreviation(context, topic, capitals), topic);
+  }
+
+  const kept = onTopic(found, topic);
+  const starts = words.flatMap(sharedStart);
+  // The slower search is needed only when other words of the same stem have filled the list.
+  const wasCrowdedOut = found.length === MAX_MATCHES && kept.length < ENOUGH && starts.length > 0;
+  return wasCrowdedOut ? onTopic(await newsWithWords(context, topic, starts), topic) : kept;
 }
