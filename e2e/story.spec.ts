@@ -146,9 +146,20 @@ test.describe('offline', () => {
 
     await page.reload();
     await expect(page.getByTestId('story-headline')).toBeVisible();
-    const sent = page.waitForRequest(/\/stories\/bridge\/reports$/);
+    const answered = page.waitForResponse(
+      (response) =>
+        response.request().method() === 'POST' && response.url().endsWith('/stories/bridge/reports')
+    );
     await setOffline(false);
-    expect((await sent).postDataJSON()).toEqual({ reason: 'outdated', fact: 1, factText: REPAIRS });
+    const answer = await answered;
+    expect(answer.request().postDataJSON()).toEqual({
+      reason: 'outdated',
+      fact: 1,
+      factText: REPAIRS,
+    });
+    expect(answer.status()).toBe(204);
+    const stored = await backend.db.execute('select reason, line, count from mistake_reports');
+    expect(stored.rows).toEqual([{ reason: 'outdated', line: REPAIRS, count: 1 }]);
   });
 });
 

@@ -14,6 +14,7 @@ import {
 import manifest from '../package.json' with { type: 'json' };
 import { registerAlertRoutes } from './alerts/alertRoutes.ts';
 import { registerBriefRoutes } from './briefs/briefRoutes.ts';
+import { registerReportRoutes } from './corrections/reportRoutes.ts';
 import { answerWithError, ApiError } from './http/errors.ts';
 import { registerGate } from './http/gate.ts';
 import { countRequest } from './http/metrics.ts';
@@ -106,6 +107,7 @@ export async function createApi(context: Context): Promise<Api> {
   registerProfileRoutes(api, context);
   registerStoryRoutes(api, context);
   registerThreadRoutes(api, context);
+  registerReportRoutes(api, context);
   registerStatusRoutes(api, context, PIPELINE);
   registerAlertRoutes(api, context);
   registerBriefRoutes(api, context);
