@@ -1,37 +1,85 @@
-import { desc } from 'drizzle-orm';
-
+import { listReports, listStories } from '../corrections/listings.ts';
+import { STORY_STATES } from '../editing/storyStates.ts';
 import { explainStories } from '../publishing/explainStory.ts';
-import { withdrawStory } from '../publishing/withdrawStory.ts';
 import { SetupError } from '../setupError.ts';
-import { modelOutages, modelUsage } from '../storage/schema/modelState.ts';
+import { terminalBlock, terminalJson, terminalLine } from '../terminalText.ts';
 import { withAdminContext } from './adminContext.ts';
+import { oneOf, wholeNumber } from './commandLine.ts';
+import { addCorrectionCommands } from './correctionCommands.ts';
 
-import type { AdminContext } from './adminContext.ts';
+import type { ListedStory, ReportedStory } from '../corrections/listings.ts';
+import type { StoryState } from '../storage/schema/storyRecords.ts';
 import type { Command } from 'commander';
 
-const USAGE_DAYS = 31;
+const LISTED = { usually: 50, most: 100_000 };
 
-async function printUsage({ db, settings }: AdminContext, asJson: boolean): Promise<void> {
-  const days = await db.select().from(modelUsage).orderBy(desc(modelUsage.day)).limit(USAGE_DAYS);
-  const outages = await db.select().from(modelOutages);
-  const dailyTokens = settings.MODEL_DAILY_TOKENS ?? null;
-  if (asJson) return console.log(JSON.stringify({ days, dailyTokens, outages }));
+interface ListOptions {
+  state?: StoryState;
+  limit: number;
+  json?: boolean;
+}
 
-  if (days.length === 0) console.log('No article has been read and no model called yet.');
-  else console.table(Object.fromEntries(days.map(({ day, ...usage }) => [day, usage])));
-  console.log(`Tokens allowed each UTC day: ${dailyTokens ?? 'no limit'}`);
-  for (const { model, failures, reason, retryAt } of outages) {
-    console.log(
-      `The ${model} model is failing (${failures} in a row, next try ${retryAt.toISOString()}): ${JSON.stringify(reason)}`
-    );
+const minuteOf = (moment: Date): string => moment.toISOString().slice(0, 16).replace('T', ' ');
+
+function describeStory(story: ListedStory): string {
+  const { id, happenedAt, state, significance, scope, country, category, headline } = story;
+  const labels = [scope, country, category].filter(Boolean).join(' ');
+  const columns = [id, minuteOf(happenedAt), state.padEnd(9), `${significance}`.padStart(3)];
+  return terminalLine([...columns, labels.padEnd(25), headline].join('  '));
+}
+
+function describeReports(story: ReportedStory): string {
+  const { id, headline, facts, isHidden, reports, readAt, isWaiting, unmended } = story;
+  function name(line: string): string {
+    if (!line) return 'the story';
+    if (line === headline) return 'the headline';
+    return `${facts.includes(line) ? `fact ${facts.indexOf(line) + 1}` : 'a former line'}, "${line}"`;
   }
+  return terminalBlock([
+    `${id}  ${headline}${isHidden ? '  (not on show)' : ''}`,
+    ...reports.map(
+      ({ count, reason, line, lastHour }) =>
+        `${count} × ${reason}, last ${minuteOf(lastHour)}: ${name(line)}`
+    ),
+    ...(readAt ? [`Sent to the proofreader at ${minuteOf(readAt)}.`] : []),
+    ...(isWaiting && !isHidden ? ['Waiting for the proofreader.'] : []),
+    ...unmended.map(({ text, reason }) => `Needs you: ${name(text)} is ${reason}`),
+  ]);
+}
+
+function print<Row>(rows: Row[], describe: (row: Row) => string, options: ListOptions): void {
+  for (const row of rows) console.log(options.json ? terminalJson(row) : describe(row));
+  // Not on standard output, which may be lines of JSON.
+  if (rows.length === 0) console.error('There are none.');
+  if (rows.length === options.limit) console.error('There may be more. Raise --limit.');
 }
 
 export function addStoryCommands(program: Command): void {
-  const stories = program.command('stories').description('explain or withdraw a story');
+  const stories = program.command('stories').description('list, explain and correct stories');
+  const listing = (name: string, description: string): Command =>
+    stories
+      .command(name)
+      .description(description)
+      .option('--limit <number>', 'how many stories', wholeNumber(1, LISTED.most), LISTED.usually)
+      .option('--json', 'print a line of JSON for each story');
+
+  const states = Object.keys(STORY_STATES);
+  listing('list', 'list stories, published or not, newest first, with times in UTC')
+    .option('--state <state>', states.join(', '), oneOf(states))
+    .action((options: ListOptions) =>
+      withAdminContext(async ({ db }) =>
+        print(await listStories(db, options), describeStory, options)
+      )
+    );
+  listing('reports', 'list the mistakes that readers have reported').action(
+    (options: ListOptions) =>
+      withAdminContext(async ({ db }) =>
+        print(await listReports(db, options.limit), describeReports, options)
+      )
+  );
   stories
     .command('why')
-    .description('say why a story was published, passed over or refused')
+    .description('show a story, and why it was published, passed over or refused')
     .argument('<story...>', 'a story id, an article’s address, or part of a headline or title')
     .action((words: string[]) =>
       withAdminContext(async ({ db }) => {
@@ -41,27 +89,5 @@ export function addStoryCommands(program: Command): void {
         console.log(found.join('\n\n'));
       })
     );
-  stories
-    .command('withdraw')
-    .description('take a story out of the timeline, alerts and briefs for good')
-    .argument('<id>', 'the story’s id')
-    .option('--reason <text>', 'kept for `stories why`', 'no reason given.')
-    .action((id: string, { reason }: { reason: string }) =>
-      withAdminContext(async (context) => {
-        if (!(await withdrawStory(context, id, reason))) {
-          throw new SetupError(`There is no story ${id}. Find its id with: stories why <headline>`);
-        }
-        console.log(`Story ${id} is withdrawn. Phones drop it at their next refresh.`);
-      })
-    );
-
-  program
-    .command('model')
-    .description('see what the drafting model costs')
-    .command('usage')
-    .description('list calls and tokens by UTC day, and any model that is failing')
-    .option('--json', 'print JSON', false)
-    .action(({ json }: { json: boolean }) =>
-      withAdminContext((context) => printUsage(context, json))
-    );
+  addCorrectionCommands(stories);
 }

@@ -6,6 +6,7 @@ import { articles } from '../storage/schema/articles.ts';
 import { clusterArticles, clusters } from '../storage/schema/clusters.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyArticles, storyHistory, storyRecords } from '../storage/schema/storyRecords.ts';
+import { terminalBlock } from '../terminalText.ts';
 import { loadDossier } from '../writing/dossier.ts';
 
 import type { Database } from '../storage/database.ts';
@@ -23,10 +24,6 @@ interface Unplaced {
   dueAt: Date | null;
 }
 
-/** A model's or a feed's words must not reach a terminal as commands. */
-const asText = (lines: string[]): string =>
-  lines.map((line) => line.replace(/\p{Cc}/gu, ' ')).join('\n  ');
-
 async function describe(db: Database, record: StoryRecord): Promise<string> {
   const { story, reports } = await loadDossier(db, record);
   const history = await db
@@ -34,12 +31,16 @@ async function describe(db: Database, record: StoryRecord): Promise<string> {
     .from(storyHistory)
     .where(eq(storyHistory.storyId, record.id))
     .orderBy(storyHistory.id);
-  return asText([
+  const pinned = Object.keys(record.pinnedLabels).filter((name) => name !== 'threadId');
+  return terminalBlock([
     `${record.id}  ${story?.headline ?? record.event}`,
+    ...(story?.facts ?? []).map((fact, index) => `${index + 1}. ${fact}`),
     STORY_STATES[record.state].meaning,
+    `Category: ${story?.category ?? record.category ?? 'none yet'}`,
     `Scope: ${record.scope} ${record.country ?? ''}`.trim(),
     `Thread: ${record.threadTitle ?? 'none'}`,
     `Significance: ${story?.significance ?? record.significance} (consequence ${record.consequence}, independent newsrooms ${record.newsrooms})`,
+    ...(pinned.length > 0 ? [`Set by the operator: ${pinned.join(', ')}`] : []),
     ...history.flatMap(({ decidedAt, outcome, refusals }) => [
       `${decidedAt.toISOString()}  ${outcome}`,
       ...refusals.map(({ text, reason }) => `    "${text}": ${reason}`),
@@ -64,7 +65,12 @@ function whyUnplaced({ kind, verdict, clusterId, dueAt }: Unplaced): string {
 
 /** Says what became of the news that matches a story id, an article's address or part of a title. */
 export async function explainStories(db: Database, query: string): Promise<string[]> {
+  // Searching titles reads every article of the month.
+  const [named] = await db.select().from(storyRecords).where(eq(storyRecords.id, query));
+  if (named) return [await describe(db, named)];
+
   const holdsQuery = (column: Column): SQL => sql`strpos(lower(${column}), lower(${query})) > 0`;
+  const address = readerAddress(query);
   const { title, url, kind } = articles;
   const { verdict, clusterId } = clusterArticles;
   const matched = await db
@@ -81,7 +87,7 @@ export async function explainStories(db: Database, query: string): Promise<strin
     .leftJoin(clusterArticles, eq(clusterArticles.articleId, articles.id))
     .leftJoin(clusters, eq(clusters.id, clusterId))
     .leftJoin(storyArticles, eq(storyArticles.articleId, articles.id))
-    .where(or(eq(url, readerAddress(query) ?? query), holdsQuery(title)))
+    .where(address ? eq(url, address) : holdsQuery(title))
     .orderBy(desc(articles.publishedAt))
     .limit(MAX_MATCHES);
   const headlined = db.select({ id: stories.id }).from(stories).where(holdsQuery(stories.headline));
@@ -90,7 +96,10 @@ export async function explainStories(db: Database, query: string): Promise<strin
     .from(storyRecords)
     .where(
       or(
-        inArray(storyRecords.id, [query, ...matched.flatMap(({ id }) => id ?? [])]),
+        inArray(
+          storyRecords.id,
+          matched.flatMap(({ id }) => id ?? [])
+        ),
         inArray(storyRecords.id, headlined)
       )
     )
@@ -99,6 +108,6 @@ export async function explainStories(db: Database, query: string): Promise<strin
 
   const unplaced = matched
     .filter(({ id }) => !id)
-    .map((article) => asText([`${article.title} ${article.url}`, whyUnplaced(article)]));
+    .map((article) => terminalBlock([`${article.title} ${article.url}`, whyUnplaced(article)]));
   return [...(await Promise.all(records.map((record) => describe(db, record)))), ...unplaced];
 }
