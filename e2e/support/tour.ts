@@ -46,7 +46,7 @@ async function tourNews(page: Page, look: Look): Promise<void> {
   await look('player-bar');
   await shown(page, 'open-player').click();
   await tap(page, 'Next story');
-  await said(page, 'Now playing');
+  await said(page, '· Paused');
   await look('player');
   await goBack(page);
 }

@@ -119,7 +119,7 @@ test('a brief with every story muted stops, says so and does not play', async ()
   await openAndPlay();
   await settle(() => addMute({ kind: 'keyword', value: 'Calder' }));
   await settle(() => nativePlayer.playFor(0.25));
-  await press(/Play daily brief, March 10, .*Every story is muted/);
+  await press(/Play daily brief, .*March 10, Every story is muted/);
   expect(nativePlayer.paused).toBe(true);
 });
 
@@ -183,12 +183,12 @@ test('a brief that is being prepared gives its time, and offers the latest', asy
 test('each brief keeps its own place, and a finished one starts again', async () => {
   await openAndPlay();
   await press('Forward 15 seconds');
-  await press(/Play daily brief, March 9/);
+  await press(/Play daily brief, .*March 9/);
   expect(nativePlayer).toMatchObject({
     uri: `https://api.example${yesterday.audioUrl}`,
     currentTime: 0,
   });
-  await press(/Play daily brief, March 10/);
+  await press(/Play daily brief, .*March 10/);
   expect(nativePlayer.currentTime).toBe(15);
 
   await settle(() => nativePlayer.emit({ didJustFinish: true, playing: false }));
@@ -226,7 +226,7 @@ test("today's brief, fetched with no screen, plays offline, and an unsaved one s
     paused: false,
   });
 
-  await press(/Play daily brief, March 9/);
+  await press(/Play daily brief, .*March 9/);
   expect(screen.getByRole('alert')).toHaveTextContent(/Not saved/);
   expect(nativePlayer.paused).toBe(true);
 });
@@ -252,7 +252,7 @@ test('a rebuilt brief takes over at the same story, and a pulled one stops and i
 test('a reset stops the sound and leaves no audio, even from a download that was under way', async () => {
   await open();
   network.tenthMs = 1000;
-  await press(/Play daily brief, March 9/);
+  await press(/Play daily brief, .*March 9/);
 
   restartSession();
   await settle(resetBriefs);

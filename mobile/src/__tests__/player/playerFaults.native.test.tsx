@@ -78,7 +78,7 @@ describe('a brief that began as a stream and has been saved since', () => {
   ])('goes on from the file at %s', async (_, interrupt, currentTime) => {
     await open();
     network.tenthMs = 5000;
-    await press(/Play daily brief, March 9/);
+    await press(/Play daily brief, .*March 9/);
     await settle(() => nativePlayer.playFor(5), 50_000);
     expect(nativePlayer).toMatchObject(FROM_STREAM);
 
@@ -92,7 +92,7 @@ describe('a brief that began as a stream and has been saved since', () => {
     await open();
     network.tenthMs = 500;
     nativePlayer.stream = 'hangs';
-    await press(/Play daily brief, March 9/);
+    await press(/Play daily brief, .*March 9/);
     await settle(undefined, 5000);
     expect(nativePlayer).toMatchObject(FROM_FILE);
   });
@@ -124,7 +124,7 @@ describe('when the edition changes', () => {
 
     await settle(() => onlineManager.setOnline(false));
     await settle(() => updatePreferences({ scope: 'both' }));
-    await press(/Play daily brief, March 9 .*United States edition/);
+    await press(/Play daily brief, United States edition, March 9/);
     expect(nativePlayer).toMatchObject(FROM_FILE);
   });
 

@@ -99,7 +99,7 @@ export async function press(name: string | RegExp) {
 
 export async function openAndPlay(withTranscript?: typeof today) {
   await open(withTranscript);
-  await press(/Play daily brief, March 10/);
+  await press(/Play daily brief, .*March 10/);
 }
 
 beforeEach(async () => {

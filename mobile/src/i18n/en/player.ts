@@ -21,8 +21,8 @@ export const player = {
   updated: 'This brief was just updated.',
   pulled: 'This brief is being corrected. It will be back shortly.',
   card: {
-    play: 'Play daily brief, %{summary}, %{edition}, %{detail}',
-    pause: 'Pause daily brief, %{summary}, %{edition}, %{detail}',
+    play: 'Play daily brief, %{edition}, %{summary}, %{detail}',
+    pause: 'Pause daily brief, %{edition}, %{summary}, %{detail}',
     playing: 'Playing',
     loading: 'Loading',
     played: 'Played',
