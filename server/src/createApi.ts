@@ -22,6 +22,7 @@ import { PIPELINE } from './pipeline.ts';
 import { registerPlaceRoutes } from './places/placeRoutes.ts';
 import { registerProfileRoutes } from './profiles/profileRoutes.ts';
 import { registerStatusRoutes } from './status/statusRoutes.ts';
+import { createPageSender } from './timeline/sendPage.ts';
 import { registerStoryRoutes } from './timeline/storyRoutes.ts';
 import { registerThreadRoutes } from './timeline/threadRoutes.ts';
 
@@ -105,8 +106,9 @@ export async function createApi(context: Context): Promise<Api> {
   await registerGate(api, context);
 
   registerProfileRoutes(api, context);
-  registerStoryRoutes(api, context);
-  registerThreadRoutes(api, context);
+  const sendPage = createPageSender(context);
+  registerStoryRoutes(api, context, sendPage);
+  registerThreadRoutes(api, context, sendPage);
   registerReportRoutes(api, context);
   registerStatusRoutes(api, context, PIPELINE);
   registerAlertRoutes(api, context);

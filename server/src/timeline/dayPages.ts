@@ -1,33 +1,19 @@
-import { hash } from 'node:crypto';
-
 import { isInScope } from '@evenbrief/core/filtering/scope';
 import { and, desc, gte, inArray, isNotNull, isNull, lt } from 'drizzle-orm';
-import { LRUCache } from 'lru-cache';
 import { DateTime } from 'luxon';
 
 import { stories } from '../storage/schema/stories.ts';
-import { developingUntil, storyFromRow } from '../storage/storyRows.ts';
 
-import type { Context } from '../services.ts';
 import type { Database } from '../storage/database.ts';
+import type { StoryRow } from '../storage/schema/stories.ts';
 import type { StoriesPage } from '@evenbrief/core/contract/story';
 import type { Coverage } from '@evenbrief/core/filtering/scope';
 
-const STORIES_KEPT = 3000;
 const LOOK_BACK_ROWS = 500;
 
 export interface DayChoice extends Coverage {
   day: string;
   zone: string;
-}
-
-/** One day's stories as every reader with the same coverage and time zone gets them, before mutes. */
-export interface CachedDay {
-  page: StoriesPage;
-  /** Changes exactly when the page does. */
-  tag: string;
-  /** When a story's "developing" mark next lapses. */
-  expiresAt: number;
 }
 
 const HEADING = {
@@ -51,7 +37,10 @@ async function newestBefore(db: Database, before: Date, coverage: Coverage): Pro
   }
 }
 
-async function loadDay(db: Database, choice: DayChoice, now: Date): Promise<CachedDay> {
+export async function loadDay(
+  db: Database,
+  choice: DayChoice
+): Promise<{ rows: StoryRow[]; fields: Omit<StoriesPage, 'stories'> }> {
   const { day, zone } = choice;
   const start = DateTime.fromISO(day, { zone });
   const end = start.plus({ days: 1 }).startOf('day');
@@ -80,33 +69,6 @@ async function loadDay(db: Database, choice: DayChoice, now: Date): Promise<Cach
       .where(isNotNull(stories.withdrawnAt))
       .orderBy(stories.withdrawnAt, stories.id),
   ]);
-  const page = {
-    stories: rows.map((row) => storyFromRow(row, now)),
-    olderDay: olderAt && DateTime.fromJSDate(olderAt, { zone }).toISODate(),
-    withdrawnIds: withdrawn.map(({ id }) => id),
-  };
-  return {
-    page,
-    tag: hash('sha1', JSON.stringify(page), 'base64url'),
-    expiresAt: Math.min(...rows.map(developingUntil).filter((until) => until > now.getTime())),
-  };
-}
-
-/** Days are kept until any story is written, by this process or another. */
-export function createDayCache(
-  context: Context
-): (choice: DayChoice, storyChanges: number) => Promise<CachedDay> {
-  const cachedDays = new LRUCache<string, CachedDay, DayChoice>({
-    maxSize: STORIES_KEPT,
-    sizeCalculation: (cachedDay) => cachedDay.page.stories.length + 1,
-    ignoreFetchAbort: true,
-    fetchMethod: (_key, _stale, { context: choice }) => loadDay(context.db, choice, context.now()),
-  });
-
-  return async (choice, storyChanges) => {
-    const key = `${storyChanges} ${choice.day} ${choice.zone} ${choice.scope} ${choice.country}`;
-    const cachedDay = cachedDays.get(key);
-    if (cachedDay && context.now().getTime() < cachedDay.expiresAt) return cachedDay;
-    return cachedDays.forceFetch(key, { context: choice, forceRefresh: true });
-  };
+  const olderDay = olderAt && DateTime.fromJSDate(olderAt, { zone }).toISODate();
+  return { rows, fields: { olderDay, withdrawnIds: withdrawn.map(({ id }) => id) } };
 }

@@ -3,7 +3,6 @@ import { readerScopeSchema } from '@evenbrief/core/contract/profile';
 import { WORLD } from '@evenbrief/core/contract/protocol';
 import { storiesPageSchema, storySchema } from '@evenbrief/core/contract/story';
 import { availableCoverage } from '@evenbrief/core/filtering/scope';
-import { negotiate } from '@fastify/accept-negotiator';
 import { eq } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { z } from 'zod';
@@ -15,11 +14,11 @@ import { idParamsSchema, timeZoneSchema } from '../http/route.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyFromRow } from '../storage/storyRows.ts';
 import { survivorId } from '../storage/survivorId.ts';
-import { createBodyCache } from './dayBodies.ts';
-import { createDayCache } from './dayPages.ts';
+import { loadDay } from './dayPages.ts';
 
 import type { Api } from '../http/route.ts';
 import type { Context } from '../services.ts';
+import type { SendPage } from './sendPage.ts';
 
 export const sourcesQuerySchema = z.object({
   sources: z
@@ -35,12 +34,10 @@ const storiesQuerySchema = sourcesQuerySchema.extend({
   tz: timeZoneSchema,
 });
 
-export function registerStoryRoutes(api: Api, context: Context): void {
+export function registerStoryRoutes(api: Api, context: Context, sendPage: SendPage): void {
   const { db } = context;
   const countries = coveredCountries(context.catalog);
-  const dayFor = createDayCache(context);
   const mutesOf = createMutesLookup(db);
-  const bodyFor = createBodyCache(db);
 
   api.get<{ Querystring: z.output<typeof storiesQuerySchema>; Reply: Buffer }>(
     '/stories',
@@ -52,22 +49,12 @@ export function registerStoryRoutes(api: Api, context: Context): void {
         response: { 200: storiesPageSchema },
       },
     },
-    async ({ query, reader, headers }, reply) => {
+    async ({ query }, reply) => {
       const day =
         query.day ?? DateTime.fromJSDate(context.now(), { zone: query.tz }).toFormat('yyyy-MM-dd');
       const choice = { ...availableCoverage(query, countries), day, zone: query.tz };
-      const cachedDay = await dayFor(choice, reader.storyChanges);
-
-      const wantsGzip = negotiate(headers['accept-encoding'] ?? '', ['gzip']) !== null;
-      const encoding = wantsGzip ? 'gzip' : 'identity';
-      const { etag, bytes } = await bodyFor(cachedDay, reader, encoding, query.sources === 'all');
-      if (wantsGzip) reply.header('content-encoding', 'gzip');
-      reply.headers({
-        'content-type': 'application/json; charset=utf-8',
-        vary: 'accept-encoding',
-        etag,
-      });
-      return bytes;
+      const name = `day ${day} ${choice.zone} ${choice.scope} ${choice.country}`;
+      return sendPage(reply, { name, load: () => loadDay(db, choice), sources: query.sources });
     }
   );
 

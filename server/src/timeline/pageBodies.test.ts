@@ -8,7 +8,7 @@ import { createTestContext } from '@evenbrief/dev/testing/testContext';
 import * as fc from 'fast-check';
 
 import { profiles } from '../storage/schema/profiles.ts';
-import { createBodyCache } from './dayBodies.ts';
+import { createBodyCache } from './pageBodies.ts';
 
 import type { MuteRule } from '@evenbrief/core/contract/profile';
 

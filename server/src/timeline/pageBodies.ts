@@ -9,8 +9,8 @@ import { gzipParts, toPiece } from './gzipPieces.ts';
 
 import type { Reader } from '../http/readers.ts';
 import type { Database } from '../storage/database.ts';
-import type { CachedDay } from './dayPages.ts';
 import type { Piece } from './gzipPieces.ts';
+import type { CachedPage } from './pageCache.ts';
 import type { Story } from '@evenbrief/core/contract/story';
 
 const PIECE_BYTES_KEPT = 32 * 1024 * 1024;
@@ -29,7 +29,7 @@ interface Body {
 }
 
 type BodyFor = (
-  day: CachedDay,
+  cached: CachedPage,
   reader: Reader,
   encoding: Encoding,
   keepsSources: boolean
@@ -37,17 +37,17 @@ type BodyFor = (
 
 type NamedPiece = Piece & { name: string };
 
-const etagOf = ({ tag }: CachedDay, storiesShown: string | null): string =>
+const etagOf = ({ tag }: CachedPage, storiesShown: string | null): string =>
   `W/"${storiesShown === null ? tag : hash('sha1', tag + storiesShown, 'base64url')}"`;
 
 /**
- * Turns a day into the bytes for one reader. Readers with no mutes share one body. Compressing a
- * whole day for each of the others would cost far more than all the rest of a request, so each story
+ * Turns a page into the bytes for one reader. Readers with no mutes share one body. Compressing a
+ * whole page for each of the others would cost far more than all the rest of a request, so each story
  * is compressed once and their bodies are joined from those pieces.
  */
 export function createBodyCache(db: Database): BodyFor {
   const mutesOf = createMutesLookup(db);
-  const wholeDays = new WeakMap<CachedDay, Promise<Buffer>>();
+  const wholePages = new WeakMap<CachedPage, Promise<Buffer>>();
   const digests = new WeakMap<Story, string>();
   const partsByMutes = new LRUCache<string, { etag: string; parts: Buffer[] }>({
     max: MUTE_LISTS_KEPT,
@@ -75,13 +75,13 @@ export function createBodyCache(db: Database): BodyFor {
     return pieceNamed(digest + left, () => JSON.stringify(shown));
   }
 
-  const joinFor: BodyFor = async (day, reader, encoding, keepsSources) => {
-    const request = `${day.tag} ${encoding} ${keepsSources}`;
+  const joinFor: BodyFor = async (cached, reader, encoding, keepsSources) => {
+    const request = `${cached.tag} ${encoding} ${keepsSources}`;
     const known = partsByMutes.get(`${request} ${reader.mutesKey}`);
     if (known) return { etag: known.etag, bytes: Buffer.concat(known.parts) };
 
     const mutes = await mutesOf(reader);
-    const { stories, ...otherFields } = day.page;
+    const { stories, ...otherFields } = cached.page;
     const shown = stories.flatMap((story) => {
       const filtered = mutes.filter.apply(story);
       return filtered ? { story, as: keepsSources ? story : filtered } : [];
@@ -90,10 +90,10 @@ export function createBodyCache(db: Database): BodyFor {
     const whole = [
       OPENING,
       ...list.flatMap((piece) => [COMMA, piece]).slice(1),
-      pieceNamed(day.tag, () => `],${JSON.stringify(otherFields).slice(1)}`),
+      pieceNamed(cached.tag, () => `],${JSON.stringify(otherFields).slice(1)}`),
     ];
     const parts = encoding === 'gzip' ? gzipParts(whole) : whole.map(({ plain }) => plain);
-    const etag = etagOf(day, mutes.key && list.map(({ name }) => name).join());
+    const etag = etagOf(cached, mutes.key && list.map(({ name }) => name).join());
 
     // A story that lost a source may be this reader's alone, and keeping those would have no bound.
     if (shown.every(({ story, as }) => as === story))
@@ -101,10 +101,11 @@ export function createBodyCache(db: Database): BodyFor {
     return { etag, bytes: Buffer.concat(parts) };
   };
 
-  return async (day, reader, encoding, keepsSources) => {
-    if (reader.mutesKey || encoding !== 'gzip') return joinFor(day, reader, encoding, keepsSources);
-    const bytes = wholeDays.get(day) ?? compress(JSON.stringify(day.page));
-    wholeDays.set(day, bytes);
-    return { etag: etagOf(day, null), bytes: await bytes };
+  return async (cached, reader, encoding, keepsSources) => {
+    if (reader.mutesKey || encoding !== 'gzip')
+      return joinFor(cached, reader, encoding, keepsSources);
+    const bytes = wholePages.get(cached) ?? compress(JSON.stringify(cached.page));
+    wholePages.set(cached, bytes);
+    return { etag: etagOf(cached, null), bytes: await bytes };
   };
 }
