@@ -68,10 +68,7 @@ test('a followed thread’s next story comes first, until the reader stops follo
   await expect(page.getByText('No threads yet')).toBeVisible();
 });
 
-test('offline a thread shows what is saved and says so, and an unknown one says that', async ({
-  page,
-  setOffline,
-}) => {
+test('offline a thread shows what is saved and says so', async ({ page, setOffline }) => {
   await setOffline(true);
   await page.getByTestId('thread-link').first().click();
   await expect(page.getByTestId('thread-partial')).toContainText('what’s saved');
@@ -79,6 +76,9 @@ test('offline a thread shows what is saved and says so, and an unknown one says 
 
   await setOffline(false);
   await expect(page.getByTestId('development-headline')).toHaveCount(2);
+});
+
+test('an unknown thread says so', async ({ page }) => {
   await page.goto('/thread/never-was');
   await expect(page.getByText('Thread not found')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { findMissed, findUpdates } from '@/utils/timeline/catchUp';
 import { bulletsFor, frontPage } from '@/utils/timeline/frontPage';
