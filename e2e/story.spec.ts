@@ -130,6 +130,7 @@ test.describe('offline', () => {
 
   test('a report of a mistake in a fact waits through a restart, and is then sent', async ({
     page,
+    webApp,
     backend,
     setOffline,
   }) => {
@@ -150,7 +151,11 @@ test.describe('offline', () => {
       (response) =>
         response.request().method() === 'POST' && response.url().endsWith('/stories/bridge/reports')
     );
+    // A page that was loaded offline did not come from loopback, so Chromium keeps it from the server.
+    await page.goto('about:blank');
     await setOffline(false);
+    await page.context().unroute(`${webApp.url}/**`);
+    await page.goto('/');
     const answer = await answered;
     expect(answer.request().postDataJSON()).toEqual({
       reason: 'outdated',

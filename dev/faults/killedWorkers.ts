@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
+import { reviewReportsJob } from '@evenbrief/server/corrections/reviewReportsJob';
 import { PIPELINE } from '@evenbrief/server/pipeline';
 import { alerts } from '@evenbrief/server/storage/schema/alerts';
 import { clusters } from '@evenbrief/server/storage/schema/clusters';
@@ -18,6 +19,8 @@ import type { Rig } from './rig/createRig.ts';
 import type { ServerProcess } from './rig/serverProcess.ts';
 import type { Scenario } from './scenario.ts';
 
+/** No reader reports a mistake here, so that job never runs. */
+const BUSY_JOBS = PIPELINE.filter((job) => job !== reviewReportsJob);
 const KILLS = 20;
 const READERS = 5;
 /** Longer than a dead worker keeps its turn at a job. */
@@ -79,7 +82,7 @@ export const killedWorkers: Scenario = async ({ seed }) => {
     await Promise.all(workers.values().map((worker) => worker.ready()));
     await hurryEditor(rig);
     rig.publish(instalment);
-    const job = PIPELINE[uniformInt(random, 0, PIPELINE.length - 1)]?.name ?? '';
+    const job = BUSY_JOBS[uniformInt(random, 0, BUSY_JOBS.length - 1)]?.name ?? '';
     interrupted.push(await killDuring(workers, job, uniformInt(random, 0, LONGEST_DELAY_MS)));
     workers.add(rig.spawn('worker'));
     await checkAlerts();

@@ -36,8 +36,11 @@ export async function pinLabels(
   const { record, reports } = dossier;
   const pinnedLabels: PinnedLabels = {
     ...record.pinnedLabels,
-    // National news is some country's, so the editor must not take the country away later.
-    ...(labels.scope === 'national' && { country: record.country }),
+    // These two say together who gets the story, so the editor must not change one of them.
+    ...(('scope' in labels || 'country' in labels) && {
+      scope: record.scope,
+      country: record.country,
+    }),
     ...labels,
     ...(thread !== undefined && (await threadFor(desk, dossier, thread))),
   };

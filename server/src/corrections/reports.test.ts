@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { FAULTS } from '@evenbrief/core/editorial/proofread';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
+import { FAULTS } from '@evenbrief/core/editorial/proofread';
 import { ModelError } from '@evenbrief/core/model/modelClient';
 import { sampleArticle } from '@evenbrief/dev/testing/sampleArticle';
 import { otherNews } from '@evenbrief/dev/testing/sampleNews';

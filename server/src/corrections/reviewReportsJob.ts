@@ -1,3 +1,4 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
 import { HOUR_MS } from '@evenbrief/core/contract/time';
 import { linesOf, toCard } from '@evenbrief/core/editorial/cards';
 import { closestFirst } from '@evenbrief/core/editorial/passages';
@@ -5,7 +6,6 @@ import { proofreadCards } from '@evenbrief/core/editorial/proofread';
 import { readReport } from '@evenbrief/core/editorial/readReport';
 import { shorten } from '@evenbrief/core/editorial/text/shorten';
 import { contentTerms, countShared } from '@evenbrief/core/editorial/text/terms';
-import { LIMITS } from '@evenbrief/core/contract/limits';
 import { ModelError } from '@evenbrief/core/model/modelClient';
 import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
 

@@ -114,7 +114,8 @@ async function uneditedStoryOf({ db }: Desk, cited: Cited): Promise<StoryRecord 
 async function applyNew(desk: Desk, beginning: Beginning, cited: Cited): Promise<void> {
   const unedited = await uneditedStoryOf(desk, cited);
   if (!unedited) return void (await beginStory(desk, beginning, cited));
-  const columns = { ...beginning, isUnedited: false, embedder: null };
+  const barredLines = [...unedited.barredLines, ...(beginning.barredLines ?? [])];
+  const columns = { ...beginning, barredLines, isUnedited: false, embedder: null };
   return addReports(desk, await changeRecord(desk, unedited, columns), cited, true);
 }
 
@@ -153,15 +154,12 @@ async function applyUpdate(
   const presentFrom = reports.find(({ turn }) => turn === record.turn)?.publishedAt.getTime() ?? 0;
   if (newestAt < presentFrom && !isEdit) return addReports(desk, record, cited);
 
-  // The editor's scope makes sense only with the editor's country.
-  const keepsScope =
-    'country' in record.pinnedLabels || (wasPublished(record.state) && record.scope === 'global');
   const updated = await changeRecord(desk, record, {
     event: labels.event,
     consequence: Math.max(record.consequence, labels.consequence),
     // Readers' mutes and scope must not lose a story that they have been shown.
     ...(wasPublished(record.state) ? {} : { category: labels.category, country: labels.country }),
-    scope: keepsScope ? record.scope : labels.scope,
+    scope: wasPublished(record.state) && record.scope === 'global' ? 'global' : labels.scope,
     ...(record.threadId ? {} : named),
     turn: record.turn + 1,
     embedder: null,

@@ -1,6 +1,6 @@
 // The exam's questions. Every place, person and publisher in them is invented.
-import type { EditorData } from '../../editing/prompt.ts';
 import type { Decision } from '../../editing/answer.ts';
+import type { EditorData } from '../../editing/prompt.ts';
 
 type Wording = [title: string, text: string];
 
