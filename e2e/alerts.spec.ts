@@ -28,6 +28,8 @@ test.describe('from feed to notification', () => {
       return rows[0].headline;
     }
 
+    // Each breaking story replaces the brief, which would cut off a download under way.
+    await page.route('**/briefs?*', (route) => route.fulfill({ json: { briefs: [] } }));
     await page.clock.install();
     await page.goto('/');
     const first = await breakStory();
