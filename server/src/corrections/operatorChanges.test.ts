@@ -169,7 +169,7 @@ test('a merge while the editor is reading loses no article', async () => {
   editWith((data) => ({ same: [{ story: 's2', items: itemsOf(data) }] }));
   context.model = {
     async complete(request) {
-      if (request.jsonSchema.name === 'decisions')
+      if (request.jsonSchema.name === 'decisions' && /Skarvik/.test(request.user))
         await mergeStories(context, duplicate.id, survivor.id);
       return model.complete(request);
     },

@@ -10,6 +10,7 @@ import { drawUpAgenda } from './agenda.ts';
 import { readDecisions } from './answer.ts';
 import { prepareBriefing } from './briefing.ts';
 import { applyCoverageRule } from './coverageRule.ts';
+import { requireAbleEditor } from './editorProbe.ts';
 import { loadKnownStories } from './knownStories.ts';
 import { editorRequest } from './prompt.ts';
 import { dueRound, queuedClusters } from './queue.ts';
@@ -25,6 +26,7 @@ const QUEUED = and(isNotNull(clusters.dueAt), lt(clusters.failures, STUCK_FAILUR
 
 /** Rejects with a `ModelError` if the answer holds no sound decision. */
 async function askEditor(context: Context, entries: AgendaEntry[]): Promise<Decision<Item>[]> {
+  await requireAbleEditor(context);
   const briefing = await prepareBriefing(context, entries);
   const request = { ...editorRequest(briefing.data), signal: context.signal };
   const { text } = await meteredModel(context).complete(request);

@@ -204,6 +204,21 @@ test('with a model that cannot edit, coverage brings out the most reported event
   );
 });
 
+test('nor does a model whose answers are well formed and meaningless skip the news', async () => {
+  const working = context.model;
+  context.model = {
+    async complete(request) {
+      const answer = await working.complete(request);
+      if (request.jsonSchema.name !== 'decisions') return answer;
+      return { ...answer, text: JSON.stringify({ skip: everyItem(JSON.parse(request.user)) }) };
+    },
+  };
+  await newsroom.receive(...ferry(8));
+  await newsroom.wait(MINUTE_MS);
+  assert.equal((await newsroom.wait(MINUTE_MS)).length, 1);
+  assert.deepEqual(await newsroom.delays(), ['editor_unusable']);
+});
+
 test('a cluster that spoils every call that it is in costs only itself', async () => {
   const working = context.model;
   context.model = {
@@ -233,7 +248,7 @@ test('under a tight token budget the most reported news goes first, and the rest
   context.model = {
     complete: async (request) => ({
       ...(await working.complete(request)),
-      usage: { inputTokens: 30_000, outputTokens: 0 },
+      usage: { inputTokens: 22_000, outputTokens: 0 },
     }),
   };
   const today = await newsroom.receive(...otherNews(1, 3), ...ferry(1));
