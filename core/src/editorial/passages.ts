@@ -9,7 +9,12 @@ import { identityFault } from './checks/identity.ts';
 import { dateFault, quotationFault } from './checks/literals.ts';
 import { actorFault, nameFault } from './checks/names.ts';
 import { negationFault } from './checks/negation.ts';
-import { concessionFault, oldDateFault, testimonyFault } from './checks/omissions.ts';
+import {
+  concessionFault,
+  oldDateFault,
+  rebuttalFault,
+  testimonyFault,
+} from './checks/omissions.ts';
 import { GRAVE_TERMS, outcomeFault } from './checks/outcomes.ts';
 import { leansBack, readReport } from './readReport.ts';
 import { replaceRelativeDays } from './text/days.ts';
@@ -41,6 +46,7 @@ const CHECKS_AS_MEANT: Check[] = [
   hedgeFault,
   testimonyFault,
   concessionFault,
+  rebuttalFault,
   oldDateFault,
 ];
 

@@ -67,7 +67,7 @@ Add nothing that you know yourself. Copy names, numbers and quotations exactly. 
 const MAY_JOIN =
   'Build each line on one sentence and stay close to its words. Take a missing name or place from another, and cite both.';
 const MUST_SHORTEN =
-  'Make each line by shortening one sentence, and keep its words in their order.';
+  'Make each line, the headline too, by deleting words from one sentence, and use a different sentence for each fact. A line with a word added or moved is thrown away, so choose sentences that name their subject.';
 
 /** Each is sent only if an assignment has the field that it explains. */
 const FIELD_NOTES: [keyof Commission, string][] = [

@@ -1,4 +1,5 @@
 import { weighClaim } from './evidence.ts';
+import { sentenceFor, titlePartFor } from './substitutes.ts';
 import { headlineFault, lineFault, wordingFault } from './wording/wording.ts';
 
 import type { SourceSentence } from './readReport.ts';
@@ -34,14 +35,8 @@ export async function sift(
   if (fault) return { text, reason: fault };
   if (!originals) return { text, evidence };
 
-  // Nothing can check this rewording, so the publisher's own sentence takes its place.
-  const isTitle = (original: string): boolean =>
-    reports.some(({ title }) => title.trim() === original);
-  const sentences = [...originals].sort((a, b) => Number(isTitle(a)) - Number(isTitle(b)));
-  for (const original of kind === 'fact' ? sentences : []) {
-    if (wordingFault(original)) continue;
-    const verdict = await weighClaim(original, reports);
-    if (!verdict.fault) return { text: original, evidence: verdict.evidence };
-  }
-  return { text, reason: REWORDED };
+  const substitute = await (kind === 'fact'
+    ? sentenceFor(text, originals, reports)
+    : titlePartFor(text, reports));
+  return substitute ?? { text, reason: REWORDED };
 }

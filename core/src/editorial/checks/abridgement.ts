@@ -3,11 +3,12 @@
 import { isTitleCase } from '../text/names.ts';
 import { inNamesOf, inWordsOf } from '../text/nearMeanings.ts';
 import { termsIn } from '../text/terms.ts';
-import { endsClause, restOfClause, takeUntil } from '../text/tokens.ts';
+import { endsClause, restOfClause, takeUntil, tokenise } from '../text/tokens.ts';
 import { ARTICLES, AUXILIARIES, PREPOSITIONS } from '../text/vocabulary.ts';
 import { wordGroups, wordSet } from '../text/wordList.ts';
 import { isSaying, statementIn } from './attribution.ts';
-import { PASSIVE_MARKS } from './names.ts';
+import { looksLikeVerb, PASSIVE_MARKS, ROLES } from './names.ts';
+import { hasNegation } from './negation.ts';
 import { CONCESSIONS, isOldDateAt } from './omissions.ts';
 
 import type { Dateline } from '../text/days.ts';
@@ -26,9 +27,14 @@ const EXCEPTIONS = wordSet('except excluding apart unless barring');
 const DEFINING = wordSet(`former ex late vice deputy acting interim assistant shadow incoming future
   non anti pro self half near fake false mock toy replica bogus alleged suspected attempted failed
   proposed planned draft possible potential apparent north south east west northern southern new
-  imitation equatorial`);
+  imitation equatorial heart panic asthma`);
+/** These only add weight, so they can go even where no article shows that a noun follows. */
+const EMPHATIC = wordSet('big huge large massive mass major key sharp heavy severe fierce global');
 const TENSES = wordGroups('is are, was were');
+const QUOTED_LABEL = /^['"‘“].+['"’”](?::| [-–—]) /;
+const SHORT_SPANS = wordSet('moments minutes hours days');
 const LONGEST_MODIFIER = 3;
+const LONGEST_DESCRIPTION = 4;
 
 const keyOf = ({ term, word }: Token): string => term || word;
 
@@ -40,15 +46,32 @@ function isSilentAt(tokens: Token[], at: number): boolean {
   return SILENT.has(word) || ARTICLES.has(word) || AUXILIARIES.has(word);
 }
 
+/** Whether all that comes before the name at `at` only describes it. */
+function isDescribedName(tokens: Token[], at: number): boolean {
+  const description = tokens.slice(0, at).filter(({ word }) => !ARTICLES.has(word));
+  const describes = (token: Token): boolean =>
+    token.term !== '' && !looksLikeVerb(token) && !/ing$|^police$|men$/.test(token.word);
+  return (
+    tokens[at]?.kind === 'capitalised' &&
+    ROLES.has(tokens[at - 1]?.word ?? '') &&
+    description.length <= LONGEST_DESCRIPTION &&
+    description.every(describes)
+  );
+}
+
 function canStartAt(tokens: Token[], at: number): boolean {
   const previous = tokens[at - 1];
-  return !previous || CLAUSE_STARTS.has(previous.word) || isSaying(previous);
+  if (!previous || CLAUSE_STARTS.has(previous.word) || isSaying(previous)) return true;
+  return isDescribedName(tokens, at);
 }
 
 function canEndAt(tokens: Token[], at: number): boolean {
   const next = tokens[at];
   if (EXCEPTIONS.has(tokens[at + 1]?.word ?? '')) return false;
   if (!next || endsClause(next) || next.word === 'that') return true;
+  // "…minutes after a judge ruled", but not "…waited days after a judge ruled".
+  if (SHORT_SPANS.has(next.word) && tokens[at + 1]?.word === 'after')
+    return Boolean(tokens[at - 1]?.term) && !/(?:ed|ing)$/.test(tokens[at - 1]?.word ?? '');
   return PREPOSITIONS.has(next.word) && !PARTICLES.has(next.word);
 }
 
@@ -68,6 +91,12 @@ function pastAside(tokens: Token[], at: number): number[] {
 function pastModifiers(tokens: Token[], at: number): number[] {
   const lead = tokens[at - 1]?.word ?? '';
   const opensPhrase = ARTICLES.has(lead) || POINTERS.has(lead);
+  // "Not a major threat" is still a threat.
+  const isDenied = hasNegation(takeUntil(tokens.slice(0, at).reverse(), endsClause).reverse());
+  if (isDenied && tokens[at]?.kind === 'word') return [];
+  if (EMPHATIC.has(tokens[at]?.written ?? '') && tokens[at + 1]?.term) {
+    if (PREPOSITIONS.has(lead) || tokens[at - 1]?.figure) return [at + 1];
+  }
   const isPart = ({ kind, term }: Token): boolean =>
     kind === 'capitalised' || (opensPhrase && kind === 'word' && term !== '');
   const phrase = takeUntil(tokens.slice(at, at + LONGEST_MODIFIER + 1), (token) => !isPart(token));
@@ -165,6 +194,26 @@ function relativeClauses(tokens: Token[]): Token[][] {
   });
 }
 
+/** "The mill, which employs 40, was hit" as "The mill employs 40". */
+function subjectWithAside(tokens: Token[]): Token[][] {
+  const subject = takeUntil(tokens, endsClause);
+  const [end] = pastAside(tokens, subject.length);
+  const isLoneSubject = subject.every(
+    (token) =>
+      ARTICLES.has(token.word) ||
+      token.kind === 'capitalised' ||
+      (token.term && !looksLikeVerb(token))
+  );
+  const opener = tokens[subject.length + 1]?.word ?? '';
+  return end && isLoneSubject && /^(?:which|who)$/.test(opener)
+    ? [[...subject, ...tokens.slice(subject.length + 2, end - 1)]]
+    : [];
+}
+
+/** Headlines write "Reyl will open" as "Reyl to open". */
+const inHeadlineStyle = (tokens: Token[]): Token[] =>
+  tokens.map((token) => (token.word === 'will' ? { ...token, word: 'to' } : token));
+
 /** What each says, if both give it as the word of the same speaker. */
 function statementsOfOneSpeaker(claim: Sentence, sentence: Sentence): [Token[], Token[]][] {
   const [claimed, given] = [statementIn(claim), statementIn(sentence)];
@@ -190,14 +239,19 @@ export function isAbridgementOf(
 ): boolean {
   const claim = inWordsOf(sentence.terms, inNamesOf(sentence.terms, written));
   // Headlines leave out the "was" of a passive, so theirs cannot be compared.
-  const showsVoice = [written, sentence].every(({ text }) => /\.["”’']?$/.test(text));
+  const isWhole = ({ text }: Sentence): boolean => /\.["”’']?$/.test(text);
+  const showsVoice = [written, sentence].every(isWhole);
   const pairs: [Token[], Token[]][] = [
     [claim.tokens, sentence.tokens],
     ...statementsOfOneSpeaker(claim, sentence),
   ];
+  if (!isWhole(written)) pairs.push([claim.tokens, inHeadlineStyle(sentence.tokens)]);
+  // "'It was lies': Reyl quits" is the reporter's own account from the colon on.
+  const unlabelled = sentence.text.replace(QUOTED_LABEL, '');
+  if (unlabelled !== sentence.text) pairs.push([claim.tokens, tokenise(unlabelled)]);
   return pairs.some(([claimed, given]) =>
-    [given, ...withOpeningLast(given), ...relativeClauses(given)].some((order) =>
-      shortens(claimed, order, showsVoice, dateline)
+    [given, ...withOpeningLast(given), ...relativeClauses(given), ...subjectWithAside(given)].some(
+      (order) => shortens(claimed, order, showsVoice, dateline)
     )
   );
 }

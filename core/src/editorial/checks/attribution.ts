@@ -1,7 +1,9 @@
-import { contentTerms, countShared, termsIn } from '../text/terms.ts';
+import { findQuotations } from '../text/quotations.ts';
+import { contentTerms, countShared, readSentence, termsIn } from '../text/terms.ts';
 import { clausesOf, endsClause, restOfClause, takeUntil } from '../text/tokens.ts';
 import { AUXILIARIES, PREPOSITIONS, termOf, termSet } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
+import { PASSIVE_MARKS } from './names.ts';
 import { isGrave } from './outcomes.ts';
 
 import type { Sentence } from '../text/terms.ts';
@@ -20,9 +22,13 @@ const REPORTING_FORMS =
 const CLOSING_VERBS = wordSet(
   'pledged promised vowed predicted predicts alleged reported suggests suggest'
 );
+/** Papers that give one side's account: "…, the lawsuit states". */
+const FILINGS = wordSet('affidavit complaint documents filing filings indictment lawsuit papers');
+const TELLING = wordSet('told tells testified understands');
 const LONGEST_SPEAKER = 8;
+const LONGEST_LISTENER = 4;
 /** Headlines give their source after a colon: "Fire was set on purpose: police". */
-const HEADLINE_SOURCE =
+export const HEADLINE_SOURCE =
   /: (?:[\p{L}.]+ ){0,2}(?:police|reports?|study|survey|poll|analysts?|officials?|sources?|experts?|minist(?:er|ry)|media|prosecutors?|watchdog|army|military)$/iu;
 
 // "Acme said it will close the plant" is Acme's own act, so "Acme will close the plant" stands.
@@ -63,6 +69,28 @@ export const isSaying = ({ word }: Token): boolean => SAYING.has(word);
 const meaningful = (tokens: Token[]): Token[] =>
   tokens.filter(({ term, kind }) => term && kind !== 'date');
 
+/** Reads "X, residents told the Post", "X, a witness testified" and "X, court papers show". */
+function closingStatement(tokens: Token[]): Statement | null {
+  const comma = tokens.findLastIndex(({ word }) => word === ',');
+  const [content, credit] = [tokens.slice(0, Math.max(comma, 0)), tokens.slice(comma + 1)];
+  const at = credit.findIndex(
+    ({ word }, place) =>
+      TELLING.has(word) ||
+      (/^(?:state|show)s?$/.test(word) && FILINGS.has(credit[place - 1]?.word ?? ''))
+  );
+  const [speaker, listener] = [credit.slice(0, Math.max(at, 0)), credit.slice(at + 1)];
+  // "After the vote, Reyl told police he had left" goes on to what was told.
+  const goesOn =
+    meaningful(listener).length > LONGEST_LISTENER ||
+    listener.some(({ term, word }) => !term && !/^(?:an?|the|on|in|at)$/.test(word));
+  const isCredit =
+    meaningful(speaker).length > 0 &&
+    !speaker.some((token) => endsClause(token) || PASSIVE_MARKS.has(token.word));
+  return isCredit && !goesOn && meaningful(content).length > 2
+    ? { speaker: meaningful(speaker).slice(-2), content }
+    : null;
+}
+
 /** Reads "Police said X", "X, police said", "X, said police" and "X, according to police". */
 export function statementIn({ text, tokens }: Sentence): Statement | null {
   const closesWithSpeaker = (token: Token): boolean =>
@@ -74,7 +102,7 @@ export function statementIn({ text, tokens }: Sentence): Statement | null {
     const colon = tokens.findLastIndex(({ word }) => word === ':');
     return { speaker: meaningful(tokens.slice(colon)), content: tokens.slice(0, colon) };
   }
-  if (at < 0) return isSpeech(text) ? { speaker: [], content: tokens } : null;
+  if (at < 0) return isSpeech(text) ? { speaker: [], content: tokens } : closingStatement(tokens);
   const before = tokens.slice(0, at);
   const after = tokens.slice(at + 1);
   // In "a bruise, which the palace said came from a fall", the palace speaks only for the fall.
@@ -124,8 +152,26 @@ function narratedTerms(text: string): string[] {
   return contentTerms(narration).filter((term) => !earlier.includes(term));
 }
 
+/** In "Reyl wins prize; 'I am stunned,' he says", the speaker's words end with the quotation. */
+function partRetold(claim: Sentence, sentence: Sentence): Sentence {
+  const parts = sentence.text.split('; ').map(readSentence);
+  const others = parts.filter(
+    ({ text, tokens }) => !(tokens.some(isSaying) && findQuotations(text)[0])
+  );
+  if (
+    others.length === parts.length ||
+    findQuotations(sentence.text).some((quote) => quote.includes(';'))
+  )
+    return sentence;
+  const shared = ({ terms }: Sentence): number => countShared(claim.terms, terms);
+  const rest = readSentence(others.map(({ text }) => text).join('; '));
+  return parts.every((part) => others.includes(part) || shared(part) < shared(rest))
+    ? rest
+    : sentence;
+}
+
 export function attributionFault(claim: Sentence, passage: Passage): string | null {
-  const [closest] = passage.sentences;
+  const closest = passage.sentences[0] && partRetold(claim, passage.sentences[0]);
   const given = closest && statementIn(closest);
   if (!given) return null;
 
@@ -167,12 +213,17 @@ function blamesNobody({ tokens }: Sentence): boolean {
 /** "Reyl, who left in May, …, Ilves said": such a clause is mostly the reporter's own background. */
 function retellsBackground(claim: Sentence, { tokens }: Sentence): boolean {
   const told = termsIn(claim.tokens.filter(({ kind }) => kind !== 'capitalised'));
-  return clausesOf(tokens).some(
-    (clause) =>
-      BACKGROUND_OPENERS.has(clause[0]?.word ?? '') &&
-      !clause.some(isSaying) &&
-      countShared(told, new Set(termsIn(clause))) > (2 / 3) * told.length
-  );
+  return clausesOf(tokens).some((clause, at, all) => {
+    if (!BACKGROUND_OPENERS.has(clause[0]?.word ?? '')) return false;
+    // "Reyl, a baker who left in May," is one description.
+    const previous = all[at - 1] ?? [];
+    const isDescription = previous[0]?.word === ',' && /^an?$/.test(previous[1]?.word ?? '');
+    const background = isDescription ? [...previous, ...clause] : clause;
+    return (
+      !background.some(isSaying) &&
+      countShared(told, new Set(termsIn(background))) > (2 / 3) * told.length
+    );
+  });
 }
 
 /** Whether the speaker that a claim left out is one whom reporters often leave out too. */

@@ -7,11 +7,14 @@ const ABOUT_THE_TEXT = anyPhrase(
   'as an ai|no (?:further|other|additional) (?:facts|information) (?:is|are)',
   '^(?:image|photo(?:graph)?|illustration|picture|graphic)s?(?=:| by | credit)',
   'appeared first on|(?:contributed|additional) reporting|all rights reserved|^copyright \\d+',
+  '^(?:reporting|writing|editing) by|(?:writer|reporter|journalist|correspondent)s? .{0,80}contributed(?=\\.?$)',
+  '(?:contacted|approached|reached out to) .{0,60}for (?:a |further )?comment',
+  '(?:subscription|account) is required to (?:view|read|continue)',
   '(?:only |exclusively )(?:available )?(?:to|for) (?:paid |paying )?subscribers'
 );
 /** An order to the reader. The word after the verb tells "Watch the video" from "Watch maker". */
 const ORDERS_THE_READER = anyPhrase(
-  '^(?:please|click|subscribe|sign (?:up|in)|log ?in|tap here)',
+  '^(?:please|click|subscribe|sign (?:up|in)|log ?in|tap here|check back|stay tuned)',
   '^(?:watch|listen|read|follow|get|download|register|share|support|see|join|check out|find out)(?= ?:| (?:the|our|us|all|more|live|now|here|to|for|on|this|how|what|also)\\b)',
   'read more|continue reading|click here'
 );

@@ -5,6 +5,7 @@ import { inNamesOf, inWordsOf } from '../text/nearMeanings.ts';
 import { coverage, termsIn } from '../text/terms.ts';
 import { termSet } from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
+import { ROLES } from './names.ts';
 import { areOnSameSide, isOwnOutcome } from './outcomes.ts';
 import { roleFault } from './roles.ts';
 
@@ -65,6 +66,8 @@ function stitchFault(claim: Sentence, { sentences }: Passage): string | null {
   const words = claim.tokens.filter(({ term }) => term);
   const deed = name && name[0] === words[0] ? words[name.length] : undefined;
   if (!name || deed?.kind !== 'word') return null;
+  // In "Orla chief Anton Reyl said", the word after the first name is no deed.
+  if (ROLES.has(deed.word)) return null;
 
   const tellings = sentences.filter(({ terms }) => terms.has(deed.term));
   const isLinked = ({ tokens, terms }: Sentence): boolean =>

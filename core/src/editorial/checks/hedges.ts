@@ -146,11 +146,22 @@ function keepsInOtherWords(
   );
 }
 
+/** Whether the claim has the source's "to" after the same word, as in "firms struggle to pay". */
+function copiesInfinitive(claim: Sentence, { tokens }: Sentence, cue: Token): boolean {
+  const lead = tokens[tokens.indexOf(cue) - 1]?.word;
+  return (
+    cue.word === 'to' &&
+    claim.tokens.some(({ word }, at) => word === 'to' && claim.tokens[at - 1]?.word === lead)
+  );
+}
+
 /** Catches an allegation, a possibility or a plan that is retold as something that happened. */
 export function hedgeFault(claim: Sentence, passage: Passage): string | null {
   const given = mainSentences(claim, passage).flatMap((sentence) =>
     hedgesIn(sentence).filter(
-      ({ cue }) => !(CLAIMING.has(cue.word) && hasSameSpeaker(claim, sentence, cue))
+      ({ cue }) =>
+        !(CLAIMING.has(cue.word) && hasSameSpeaker(claim, sentence, cue)) &&
+        !copiesInfinitive(claim, sentence, cue)
     )
   );
   if (given.length === 0) return null;

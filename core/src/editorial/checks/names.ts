@@ -1,7 +1,13 @@
 import { isTitleCase, namesIn } from '../text/names.ts';
 import { termsIn } from '../text/terms.ts';
-import { takeUntil } from '../text/tokens.ts';
-import { PREPOSITIONS, termSet } from '../text/vocabulary.ts';
+import { restOfClause, takeUntil } from '../text/tokens.ts';
+import {
+  ARTICLES,
+  AUXILIARIES,
+  IRREGULAR_VERB_FORMS,
+  PREPOSITIONS,
+  termSet,
+} from '../text/vocabulary.ts';
 import { wordSet } from '../text/wordList.ts';
 
 import type { Sentence } from '../text/terms.ts';
@@ -26,6 +32,38 @@ export const PASSIVE_MARKS = wordSet('is are was were be been');
 const PARTICIPLES = wordSet('beaten taken given chosen driven overtaken overthrown thrown shown');
 export const MUTUAL_VERBS = termSet('meet marry play face join agree sign speak talk draw');
 
+/** Before a name, one of these ends a description of it: "rocket maker Orla". */
+export const ROLES =
+  wordSet(`minister president secretary senator mayor leader chair chief boss director
+  executive owner founder spokesman spokeswoman spokesperson star singer actor author player coach
+  captain startup firm company maker giant provider retailer lender`);
+/** Verbs whose past is spelled as their present is. */
+const UNCHANGING_VERBS = wordSet('beat cut hit hurt put quit set shut split');
+
+/** Whether a word has the form of a verb that follows a singular subject. */
+export const looksLikeVerb = ({ word }: Token): boolean =>
+  /(?:ed|[^s]s)$/.test(word) || IRREGULAR_VERB_FORMS.has(word) || UNCHANGING_VERBS.has(word);
+
+/** In "the Tarn airport" and "the Tarn polls are", the word after the name is no verb. */
+function isNounAt(tokens: Token[], at: number, nameLength: number): boolean {
+  const { [at - 1]: name, [at]: word, [at + 1]: next } = tokens;
+  if (!name || !word || !ARTICLES.has(tokens[at - nameLength - 1]?.word ?? '')) return false;
+  if (word.word.endsWith('ed') || IRREGULAR_VERB_FORMS.has(word.word)) return false;
+  return AUXILIARIES.has(next?.word ?? '') || !(name.word.endsWith('s') || looksLikeVerb(word));
+}
+
+/** A headline's "Tarn named as host by Fifa", but not "Tarn slipped to third by 4 points". */
+function hasAgentAt(tokens: Token[], at: number): boolean {
+  const clause = restOfClause(tokens, at);
+  const by = clause.findIndex(({ word }) => word === 'by');
+  return (
+    by > 0 &&
+    tokens[at]?.word.endsWith('ed') === true &&
+    PREPOSITIONS.has(clause[0]?.word ?? '') &&
+    clause[by + 1]?.kind === 'capitalised'
+  );
+}
+
 interface Act {
   verb: Token;
   actor: string[];
@@ -33,7 +71,7 @@ interface Act {
 }
 
 /** Each word that directly follows a name, as the verb does in "Norway has beaten Spain". */
-function actsIn({ tokens }: Sentence): Act[] {
+function actsIn({ text, tokens }: Sentence): Act[] {
   if (isTitleCase(tokens)) return [];
   return tokens.flatMap((verb, at) => {
     if (verb.kind !== 'word' || !verb.term || MUTUAL_VERBS.has(verb.term)) return [];
@@ -49,6 +87,7 @@ function actsIn({ tokens }: Sentence): Act[] {
         kind !== 'capitalised' &&
         !(word === 'and' && place > 0 && rest[place + 1]?.kind === 'capitalised')
     );
+    if (gap.length === 0 && name.length > 0 && isNounAt(tokens, at, name.length)) return [];
     const lead = before.slice(gap.length + name.length).find(({ word }) => word !== 'the');
     // In "sent a note to Reyl saying", the name before the participle is not who acts.
     const isObject =
@@ -56,6 +95,7 @@ function actsIn({ tokens }: Sentence): Act[] {
       (gap.length === 0 && verb.word.endsWith('ing'));
     const isPassive =
       tokens[at + 1]?.word === 'by' ||
+      (gap.length === 0 && !text.endsWith('.') && hasAgentAt(tokens, at)) ||
       (gap.length === 0 && PARTICIPLES.has(verb.word)) ||
       (gap.some(({ word }) => PASSIVE_MARKS.has(word)) && !verb.word.endsWith('ing'));
     return { verb, actor: isObject ? [] : termsIn(name), isPassive };

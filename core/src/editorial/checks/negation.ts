@@ -21,7 +21,9 @@ function negates(tokens: Token[], at: number): boolean {
   const { word = '', term = '' } = tokens[at] ?? {};
   const pair = `${word} ${tokens[at + 1]?.word}`;
   if (NEGATORS.has(word)) return !NOT_A_DENIAL.test(pair);
-  return NEGATING_VERBS.has(term) || NEGATING_PAIR.test(pair);
+  // "Its rejection of the deal" denies the deal. "Signs of rejection in a patient" denies nothing.
+  const isBareNoun = word.endsWith('ion') && tokens[at + 1]?.word !== 'of';
+  return (NEGATING_VERBS.has(term) && !isBareNoun) || NEGATING_PAIR.test(pair);
 }
 
 export const hasNegation = (tokens: Token[]): boolean =>

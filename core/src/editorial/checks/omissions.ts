@@ -1,6 +1,6 @@
 // Every word of a line can be in its source, and what the line leaves out can still turn it.
 import { dayOf } from '../text/days.ts';
-import { coverage, termsIn } from '../text/terms.ts';
+import { contentTerms, coverage, termsIn } from '../text/terms.ts';
 import { endsClause, takeUntil } from '../text/tokens.ts';
 import { anyPhrase, wordSet } from '../text/wordList.ts';
 import { isAttributed } from './attribution.ts';
@@ -40,27 +40,53 @@ export function concessionFault(claim: Sentence, { sentences: [closest] }: Passa
     : null;
 }
 
+const REBUTTAL = new RegExp(
+  `, (?:${[
+    '(?:which|an?) [^,;]*\\b(?:was|were|is|been) (?:\\w+ )?(?:debunked|disprove[dn]|discredited|refuted|retracted|overturned|quashed)',
+    'an? (?:\\w+ )?(?:claim|assertion|theory) [^,;]*\\b(?:rejected|false|debunked|unfounded|baseless)',
+    'without (?:\\w+ ){0,2}(?:evidence|proof)',
+  ].join('|')})\\b`
+);
+
+/** Catches "Reyl was convicted" from "Reyl was convicted, a verdict that was later quashed". */
+export function rebuttalFault(claim: Sentence, { sentences: [closest] }: Passage): string | null {
+  const found = closest && REBUTTAL.exec(closest.text);
+  if (!found) return null;
+  const doubted = closest.text.slice(0, found.index).split(/[,;] /).at(-1) ?? '';
+  const verdict = found[0].split(' ').at(-1) ?? '';
+  const isRetold = coverage(new Set(contentTerms(doubted)), claim.terms) >= RETOLD_SHARE;
+  return isRetold && !contentTerms(verdict).some((term) => claim.terms.has(term))
+    ? `The source casts doubt on this. Keep its "${found[0].slice(2)}".`
+    : null;
+}
+
 const YEAR = /^(?:1[89]|20)\d\d$/;
+const DATE_LEADS = wordSet('in on during until');
+const PERIOD_PARTS = wordSet('the early mid late');
+const LONG_PERIODS = wordSet('year spring summer autumn winter');
 /** After one of these, a date may belong to another deed: "jailed for a theft in 2011". */
 const OTHER_DEEDS = wordSet('for over of that to with as since from will would is are');
 
 /** Whether the words at `at` give a time well before the report: "in 2011", "six years ago". */
 export function isOldDateAt(tokens: Token[], at: number, dateline: Dateline): boolean {
-  const [first, second, third, fourth] = tokens.slice(at, at + 4);
-  if (first?.word === 'last') return second?.word === 'year';
-  if (first?.figure)
-    return second?.word === 'ago' && /^(?:month|year|decade)$/.test(first.figure.unit);
-  if (first?.word !== 'in' && first?.word !== 'on') return false;
+  const [first, second, ...rest] = tokens.slice(at, at + 5);
+  if (!first || !second) return false;
+  if (first.word === 'last') {
+    const isMonth = second.kind === 'date' && !second.word.endsWith('day');
+    return tokens[at - 1]?.word !== 'the' && (isMonth || LONG_PERIODS.has(second.word));
+  }
+  if (second.word === 'ago') return /^(?:month|year|decade)/.test(first.figure?.unit ?? first.word);
+  if (!DATE_LEADS.has(first.word)) return false;
   const today = dayOf(dateline);
   if (!today) return false;
   const date = takeUntil(
-    [second, third, fourth].filter((token) => token !== undefined),
+    [second, ...rest].filter(({ word }) => !PERIOD_PARTS.has(word)),
     ({ kind }) => kind !== 'date' && kind !== 'figure'
   );
   const year = date.find(({ written }) => YEAR.test(written));
   if (year) return Number(year.written) < Number(today.year);
   const recentMonths = [today, dayOf(dateline, -14)].map((day) => `@${day?.month.toLowerCase()}`);
-  return first.word === 'in' && second?.kind === 'date' && !recentMonths.includes(second.term);
+  return first.word === 'in' && second.kind === 'date' && !recentMonths.includes(second.term);
 }
 
 /** Catches "Orwen Bank cut 2,000 jobs" from "Orwen Bank cut 2,000 jobs in 2011". */
@@ -75,12 +101,13 @@ export function oldDateFault(
     const date = tokens.slice(at, at + 2);
     const opens = at === 0 || tokens[at - 1]?.word === ',';
     const next = tokens.slice(at + 2);
-    const clause = opens
-      ? takeUntil(
-          next.slice(next.findIndex(({ kind, word }) => kind !== 'figure' && word !== ',')),
-          endsClause
-        )
-      : takeUntil(tokens.slice(0, at).reverse(), endsClause);
+    const after = takeUntil(
+      next.slice(next.findIndex(({ kind, word }) => kind !== 'figure' && word !== ',')),
+      endsClause
+    );
+    const before = takeUntil(tokens.slice(0, at).reverse(), endsClause);
+    // In "Orwen in 2011 closed its mill", the date stands before the verb.
+    const clause = opens ? after : [...before, ...(next[0]?.word.endsWith('ed') ? after : [])];
     const deed = new Set(termsIn(clause));
     const isRetold =
       coverage(deed, claim.terms) > RETOLD_SHARE && coverage(claim.terms, deed) > RETOLD_SHARE;

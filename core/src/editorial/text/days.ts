@@ -20,6 +20,8 @@ export interface Day {
 // With a capital inside a sentence the word is a name, as in "USA Today", unless a title ends on it.
 const RELATIVE_DAY =
   /(?:\b(?:today|tonight|tomorrow|yesterday|last night|this (?:morning|afternoon|evening))|^(?:Today|Tonight|Tomorrow|Yesterday|Last night|This (?:morning|afternoon|evening))|\b(?:Tomorrow|Tonight|Yesterday)$)\b/g;
+const TITLE_CASE = /^(?!.*\b\p{Ll}{4})/u;
+const RELATIVE_DAY_IN_TITLE = /\b(?:Today|Tonight|Tomorrow|Yesterday)\b/g;
 const KNOWN_ZONES = 500;
 
 const formatIn = remembering(
@@ -68,7 +70,9 @@ export function stampOf({ publishedAt }: Dateline): string {
 
 /** The first word such as "tomorrow" that the text uses in its own voice. */
 export function findRelativeDay(text: string): string | undefined {
-  return withoutQuotations(text).match(RELATIVE_DAY)?.[0];
+  const own = withoutQuotations(text);
+  const inTitle = TITLE_CASE.test(own) ? own.match(RELATIVE_DAY_IN_TITLE) : null;
+  return (own.match(RELATIVE_DAY) ?? inTitle)?.[0];
 }
 
 /** Rewrites each word such as "tomorrow". With no zone the day is unknown, and the text stays. */

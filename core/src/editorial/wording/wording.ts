@@ -1,4 +1,4 @@
-import { isAttributed } from '../checks/attribution.ts';
+import { HEADLINE_SOURCE, isAttributed } from '../checks/attribution.ts';
 import { isBoilerplate } from '../checks/boilerplate.ts';
 import { isInstruction } from '../checks/instructions.ts';
 import { findRelativeDay } from '../text/days.ts';
@@ -24,21 +24,31 @@ const ONLY_A_TIME = /^(?:Hours|Days|Weeks|Months|Years) (?:after|before) (?!.*, 
 /** A picture's caption, or a model's own preamble. */
 const ASIDE = /\((?:pictured|inset)\b|\bhere (?:is|are) (?:the|a)\b/i;
 const DANGLING_OPENER =
-  /^(?:He|She|They|His|Her|Their|Its|It(?! (?:is|was) (?:not |un)?(?:clear|known)| (?:will take|takes|took) \S+ (?:\S+ )?to\b)|Th(?:is|at)(?! (?:year|month|week))|These|Those(?! (?:who|under|over|aged|with)\b)|Such|But|And|However|Yet|Instead|Also)\b(?! \p{Lu}\p{Ll}+ (?:said|has|was))/u;
+  /^(?:He|She|They|His|Her|Their|Its|It(?! (?:is|was) (?:not |un)?(?:clear|known)| (?:will take|takes|took) \S+ (?:\S+ )?to\b)|Th(?:is|at)(?! (?:year|month|week))|These|Those(?! (?:who|under|over|with|\w+ed)\b)|Such|But|And|However|Yet|Instead|Also)\b(?! \p{Lu}\p{Ll}+ (?:said|has|was))/u;
 const PERSONAL =
   /\b(?:(?:we|our|ours|us|you|your|me|my)\b(?![.-]\w)|^(?:We|Our|You|Your|My|Let)\b)|(?:^|\b(?:\p{Ll}+|Later|Then|When),? )I(?:['’]| \p{Ll})/u;
 const SPECULATION =
   /\b(?:(?<!(?:ways|how|so|if|whether|before) \w+ )could(?! not|n['’]t)|might|may(?! not)|(?<!more |less |as )(?:un)?likely|almost certainly|perhaps|probably|possibly|seem(?:s|ed|ingly)?|(?<!(?:how|whether|if|who|what) (?:\S+ ){0,4})should|ought|remains to be seen|time will tell|rais(?:es|ing) (?:\w+ )?(?:questions|fears|concerns|doubts))\b/;
 /** A stated limit, such as the longest sentence that a law allows, is a fact and no guess. */
-const STATED_LIMIT = /\b(?:could|may) (?:\S+ ){1,3}(?:up to|as (?:much|many|long) as|a maximum)\b/;
+const STATED_LIMIT =
+  /\b(?:could|may) (?:\S+ ){1,3}(?:up to|as (?:much|many|long) as|a maximum|(?:\S+ ){0,3}if (?:convicted|found guilty))\b/;
+
+/** Words for something that an earlier sentence named: "both incidents", "the latter". */
+const BACK_REFERENCE =
+  /\b(?:both(?! .*\band\b)|these|such(?! as)|the (?:same|latter|other|two|pair|couple)|this(?! (?:year|month|week)))\b/i;
+/** "Mid-air scare: …", "… - 'Play on'", "'Like a slum', …" and "Alarm as …". */
+const LABEL = /: | [-–—|] |^["“'‘]|^\p{L}+ as /u;
 
 export function readsAsOpinion(text: string): boolean {
   return judgementScore(text) >= 1;
 }
 
+/** Whether a sentence needs the one that came before it in its report. */
+export const pointsBack = (text: string): boolean => BACK_REFERENCE.test(withoutQuotations(text));
+
 /** Whether a fact can be read with no line above it. "The probe was built…" leaves open which. */
 export function standsAlone(text: string): boolean {
-  return !DANGLING_OPENER.test(text) && !/^The \p{Ll}/u.test(text);
+  return !DANGLING_OPENER.test(text) && !/^(?:The|Those) \p{Ll}/u.test(text) && !pointsBack(text);
 }
 
 /** Why a text cannot be a line of a story in this form, whatever its sources say. */
@@ -78,7 +88,11 @@ export function headlineFault(text: string): string | null {
   return wordingFault(text) ?? (isTeaser(text) ? TEASER : null);
 }
 
+/** Whether a title is in parts, of which one is a label or a quotation. "…: police" is only a source. */
+export const isLabelled = (title: string): boolean =>
+  LABEL.test(title.replace(HEADLINE_SOURCE, ''));
+
 /** Whether a publisher's title could stand as a headline of ours, word for word. */
 export function isPlainTitle(title: string): boolean {
-  return title.length <= MAX_TITLE_LENGTH && headlineFault(title) === null;
+  return title.length <= MAX_TITLE_LENGTH && !isLabelled(title) && headlineFault(title) === null;
 }
