@@ -29,11 +29,16 @@ test('a muted headline gives way to a remaining source’s plain title', () => {
   assert.deepEqual(story?.headlineEvidence, [{ url: story?.sources[0].url, quote: title }]);
 });
 
-test('with no plain title it gives way only to a fact that names its subject, shown once', () => {
+test('with no plain title it gives way to a fact that names its subject, shown once', () => {
   const [teaser, named] = ['Here’s why the lander matters', 'Velia’s lander weighs 300 kg.'];
-  assert.equal(muting(lander(teaser), 'Alder'), null);
   const story = muting(lander(teaser, named), 'Alder');
   assert.deepEqual([story?.headline, story?.facts], [named, []]);
+});
+
+test('with neither, the story stays under the remaining source’s own title', () => {
+  const title = 'Moon shot: Velia’s lander is down';
+  const story = muting(lander(title), 'Alder');
+  assert.deepEqual([story?.headline, story?.facts], [title, [BUILT]]);
 });
 
 test('a story stays under a plain title when every fact was muted', () => {

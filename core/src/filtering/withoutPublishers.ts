@@ -1,4 +1,4 @@
-import { isPlainTitle, standsAlone } from '../editorial/wording/wording.ts';
+import { headlineFault, isPlainTitle, standsAlone } from '../editorial/wording/wording.ts';
 import { independentNewsrooms, newsroomOf } from './newsrooms.ts';
 
 import type { Evidence, Source, Story } from '../contract/story.ts';
@@ -17,7 +17,10 @@ export function supportsOf(evidence: Evidence[]): Evidence[][] {
   return [...groups.values()];
 }
 
-/** What takes the place of a muted headline. An unmarked title comes last, since it may be stale. */
+/**
+ * What takes the place of a muted headline. A title that the server did not mark as plain may be
+ * stale, so a fact comes before it. Any title is better than a story that vanishes.
+ */
 function spareHeadline(story: Story, sources: Source[], facts: Line[]): Line | undefined {
   const newest = [...sources].sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
   const titleOf = (source?: Source): Line | undefined =>
@@ -28,13 +31,14 @@ function spareHeadline(story: Story, sources: Source[], facts: Line[]): Line | u
   return (
     (hasMarks ? titleOf(newest.find(({ isPlain }) => isPlain)) : unmarked()) ??
     facts.find(({ text }) => standsAlone(text)) ??
-    unmarked()
+    unmarked() ??
+    titleOf(newest.find(({ title }) => !headlineFault(title)) ?? newest[0])
   );
 }
 
 /**
  * The story without the muted publishers, their reprints and the lines that rest on them. It may
- * be left with no facts. Null when no source is left, or nothing that could be its headline.
+ * be left with no facts. Null when no source is left.
  */
 export function withoutPublishers<T extends Story>(
   story: T,
