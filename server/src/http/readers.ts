@@ -2,6 +2,7 @@ import { DAY_MS } from '@evenbrief/core/contract/time';
 import { createMuteFilter } from '@evenbrief/core/filtering/mutes';
 import DataLoader from 'dataloader';
 import { eq, inArray, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
 
 import { profiles } from '../storage/schema/profiles.ts';
 import { storyChanges } from '../storage/schema/storyChanges.ts';
@@ -63,6 +64,7 @@ export function createReaderLookup(context: Context): (deviceHash: string) => Pr
   return (deviceHash) => loader.load(deviceHash);
 }
 
+const REMEMBERED_MUTE_CHARACTERS = 500_000;
 const NO_MUTES: Mutes = { key: null, filter: createMuteFilter([]) };
 
 export function createMutesLookup(db: Database): (reader: Reader) => Promise<Mutes> {
@@ -71,8 +73,15 @@ export function createMutesLookup(db: Database): (reader: Reader) => Promise<Mut
     .from(profiles)
     .where(eq(profiles.deviceHash, sql.placeholder('deviceHash')))
     .prepare('mutes');
+  // The key is a hash of the mutes, so an entry is never out of date.
+  const compiled = new LRUCache<string, Mutes>({ maxSize: REMEMBERED_MUTE_CHARACTERS });
   return async ({ mutesKey, deviceHash }) => {
-    const [row] = mutesKey ? await query.execute({ deviceHash }) : [];
-    return row ? { key: row.key, filter: createMuteFilter(row.mutes) } : NO_MUTES;
+    const known = mutesKey ? compiled.get(mutesKey) : NO_MUTES;
+    if (known) return known;
+    const [row] = await query.execute({ deviceHash });
+    if (!row?.key) return NO_MUTES;
+    const mutes = { key: row.key, filter: createMuteFilter(row.mutes) };
+    compiled.set(row.key, mutes, { size: JSON.stringify(row.mutes).length });
+    return mutes;
   };
 }

@@ -10,6 +10,7 @@ import type { MuteFilter } from '@evenbrief/core/filtering/mutes';
 const MAX_HEADLINES = 20;
 const EXCERPT_LENGTH = 600;
 const HALF_LIFE_MS = 2 * DAY_MS;
+const FIRST_COMPARED = 24;
 /** Enough to fill the list when half are reprints. */
 const MAX_COMPARED = 2 * MAX_HEADLINES;
 
@@ -53,7 +54,10 @@ export function chooseHeadlines(candidates: Candidate[], mutes: MuteFilter, now:
     if (mutes.mutesPublisher(candidate.publisher) || mutes.mutesText(candidate.title)) mutedCount++;
     else if (wanted.push(candidate) === MAX_COMPARED) break;
   }
-  const headlines = withoutReprints(wanted)
+  // Comparing texts is slow, so the reserves are read only if reprints leave the list short.
+  const leading = withoutReprints(wanted.slice(0, FIRST_COMPARED));
+  const isShort = leading.length < MAX_HEADLINES && wanted.length > FIRST_COMPARED;
+  const headlines = (isShort ? withoutReprints(wanted) : leading)
     .slice(0, MAX_HEADLINES)
     .map(({ publisher, title, text, url, publishedAt }) => ({
       publisher,
