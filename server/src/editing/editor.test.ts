@@ -47,6 +47,22 @@ test('the editor’s labels are the story’s, whatever words its title holds', 
   assert.partialDeepStrictEqual(story, { category: 'politics', country: 'GB', scope: 'national' });
 });
 
+for (const [consequence, scope] of [
+  [8, 'global'],
+  [5, 'national'],
+]) {
+  test(`domestic news of consequence ${consequence} that many countries report is ${scope}`, async () => {
+    newsroom.editWith((data) => ({
+      new: [labelled(data, { scope: 'national', country: 'US', consequence })],
+    }));
+    const countries = ['US', 'GB', 'FR', 'JP', 'IN', 'QA'];
+    const [story] = await newsroom.receive(
+      ...ferry(8).map((article, index) => ({ ...article, publisherCountry: countries[index] }))
+    );
+    assert.partialDeepStrictEqual(story, { scope, country: 'US' });
+  });
+}
+
 test('what the editor skips makes no story, however many papers carry it', async () => {
   newsroom.editWith((data) => ({ skip: everyItem(data) }));
   assert.deepEqual(await newsroom.receive(...ferry(8)), []);

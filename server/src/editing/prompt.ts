@@ -41,7 +41,7 @@ const INSTRUCTIONS = `You edit a news service for readers who want only what hap
 Fields of new and update:
 - event: what happened, as it now stands, in at most 18 words.
 - story: for update, its id. For new, the id of an earlier story on the same running subject, or null.
-- thread: the running subject, if it is likely to bring more news for days (a war, crisis, trial, election or manhunt), or null. Reuse a title from "threads" or "stories" exactly. Otherwise give a neutral title of 2 to 5 words that will still fit later events.
+- thread: the running subject, if it is likely to bring more news for days (a war, crisis, trial, election or manhunt), or null. Always give one when story is not null. Reuse a title from "threads" or "stories" exactly. Otherwise give a neutral title of 2 to 5 words that will still fit later events.
 - category: one of ${CATEGORIES.join(', ')}.
 - country: the two-letter code of the one country where it happened or that it chiefly concerns, or null.
 - scope: "global" for what matters beyond one country: war, disaster, a national crisis or change of government, international affairs, science, the world economy. A country's own politics, crime, courts and sport are "national", even when foreign papers carry them.

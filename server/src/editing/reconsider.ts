@@ -7,7 +7,7 @@ import { stories } from '../storage/schema/stories.ts';
 import { storyRecords } from '../storage/schema/storyRecords.ts';
 import { objectionTo } from './admission.ts';
 import { noteHistory } from './history.ts';
-import { coverageOf, significanceOf } from './significance.ts';
+import { coverageOf, leadsAbroad, significanceOf } from './significance.ts';
 import { loadReports } from './storyReports.ts';
 import { allows, stateAfter } from './storyStates.ts';
 
@@ -52,6 +52,7 @@ export async function reconsider(desk: Desk, known: StoryRecord, added: Addition
   const { db, catalog } = desk;
   const reports = await loadReports(db, known.id);
   const record = { ...known, newsrooms: independentReports(reports).length };
+  if (!record.pinnedLabels.scope && leadsAbroad(record, reports)) record.scope = 'global';
   record.significance = significanceOf(record, reports, catalog);
 
   const hasMoreToGoOn = added.isTurn || record.newsrooms > record.newsroomsWhenWritten;
@@ -64,12 +65,13 @@ export async function reconsider(desk: Desk, known: StoryRecord, added: Addition
     await noteHistory(desk, record.id, `${verdict} Significance ${record.significance}.`);
   }
 
-  const { state, newsrooms, significance, happenedAt } = record;
+  const { state, scope, newsrooms, significance, happenedAt } = record;
   const isDue = await needsWriter(desk, record, added.isTurn);
   await db
     .update(storyRecords)
     .set({
       state,
+      scope,
       newsrooms,
       significance,
       happenedAt,

@@ -13,6 +13,7 @@ const COVERAGE_POINTS = 30;
 const FULL_COVERAGE = { home: 12, world: 60 };
 /** World news ranks against every country's, so its own country's attention counts for less. */
 const HOME_WEIGHT_IN_WORLD_NEWS = 0.8;
+const WORLD_NEWS = { consequence: 7, otherCountries: 5 };
 
 type Labels = Pick<StoryRecord, 'scope' | 'country' | 'consequence'>;
 type Counted = Pick<
@@ -44,6 +45,13 @@ export function coverageOf(
     Math.min(FULL_COVERAGE.world, press.length / 2)
   );
   return scope === 'national' ? home : Math.max(world, HOME_WEIGHT_IN_WORLD_NEWS * home);
+}
+
+/** Grave domestic news that the press of many other countries reports is world news too. */
+export function leadsAbroad({ country, consequence }: Labels, reports: Counted[]): boolean {
+  const countries = new Set(reports.map(({ publisherCountry }) => publisherCountry));
+  countries.delete(country ?? '');
+  return consequence >= WORLD_NEWS.consequence && countries.size >= WORLD_NEWS.otherCountries;
 }
 
 /** The highest consequence that three independent newsrooms with trustworthy dates bear out. */
