@@ -1,4 +1,5 @@
 import { foldedWords } from '../filtering/phrases.ts';
+import { agreesWith } from './compareFacts.ts';
 import { newestFirst, readReport } from './readReport.ts';
 import { isTitleCase } from './text/names.ts';
 import { contentTerms, coverage } from './text/terms.ts';
@@ -57,6 +58,7 @@ export function plainTitles(failed: string, facts: Line[], reports: Report[]): L
     .flatMap((report) => readReport(report).title ?? [])
     .filter(({ text, terms }) => coverage(terms, told) >= SAME_TOPIC_SHARE && isPlainTitle(text))
     .filter(({ text }) => !facts.some((fact) => isSameLine(fact.text, text)))
+    .filter(({ text }) => agreesWith(text, facts))
     .map((title) => ({
       title,
       fit:

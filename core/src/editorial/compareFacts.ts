@@ -71,6 +71,12 @@ export function figuresDisagree(a: Sentence, b: Sentence): boolean {
   );
 }
 
+/** Whether a title can head these facts: none of them gives another figure for the same thing. */
+export function agreesWith(title: string, facts: { text: string }[]): boolean {
+  const own = readSentence(title);
+  return !facts.some(({ text }) => figuresDisagree(own, readSentence(text)));
+}
+
 /** The tolls that two sentences give differently for the same kind of people, each pair as [a's, b's]. */
 export function rivalTolls(a: Sentence, b: Sentence): [Count, Count][] {
   const counted = ({ noun }: Count): string => (TOLLS.has(noun) ? '' : noun);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { sampleReport as report } from '@evenbrief/dev/testing/scriptedWriter';
+import { sampleReport as report, writeScripted } from '@evenbrief/dev/testing/scriptedWriter';
 
 import { isRefusal, sift } from './sift.ts';
 import { isPlainTitle } from './wording/wording.ts';
@@ -56,6 +56,24 @@ test('a headline gives way to a part of a title only if the report’s text agre
   const text = 'Orla has dropped its plans for a Tarn bakery';
   assert.equal(await published(headline, `Bread war: ${part}`, `${text}.`), part);
   assert.equal(await published(headline, `Union: ${part}`, `${text}, the union said.`), undefined);
+});
+
+test('a failed headline never gives way to a title with another toll than the facts', async () => {
+  const facts = [
+    'Rebels killed at least 61 people at a Tarn funeral.',
+    'Troops reached Tarn at dawn.',
+  ];
+  const reports = [
+    report('Post', ['Rebels attack Tarn funeral', ...facts]),
+    report('Herald', [
+      'Rebels kill at least 89 in Tarn attacks',
+      'Of the 89 dead, 61 were at a funeral.',
+    ]),
+  ];
+  const { stories } = await writeScripted({ reports }, [
+    { headline: 'Rebels kill at least 900 in Tarn attacks', facts },
+  ]);
+  assert.equal(stories[0]?.headline, reports[0].title);
 });
 
 test('the cuts that headlines make are published as written', async () => {

@@ -41,6 +41,12 @@ test('with neither, the story stays under the remaining source’s own title', (
   assert.deepEqual([story?.headline, story?.facts], [title, [BUILT]]);
 });
 
+test('a title with another toll than the remaining fact is passed over', () => {
+  const fact = 'Rebels killed at least 61 people at a Tarn funeral.';
+  const story = muting(lander('Rebels kill at least 89 in Tarn', fact, true), 'Alder');
+  assert.equal(story?.headline, fact);
+});
+
 test('a story stays under a plain title when every fact was muted', () => {
   const story = lander('Velia puts its first lander on the Moon', BUILT, true);
   story.evidence[1] = story.evidence[0];

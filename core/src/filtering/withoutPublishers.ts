@@ -1,3 +1,4 @@
+import { agreesWith } from '../editorial/compareFacts.ts';
 import { headlineFault, isPlainTitle, standsAlone } from '../editorial/wording/wording.ts';
 import { independentNewsrooms, newsroomOf } from './newsrooms.ts';
 
@@ -23,16 +24,18 @@ export function supportsOf(evidence: Evidence[]): Evidence[][] {
  */
 function spareHeadline(story: Story, sources: Source[], facts: Line[]): Line | undefined {
   const newest = [...sources].sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
-  const titleOf = (source?: Source): Line | undefined =>
+  const asLine = (source?: Source): Line | undefined =>
     source && { text: source.title, evidence: [{ url: source.url, quote: source.title }] };
-  const unmarked = (): Line | undefined => titleOf(newest.find(({ title }) => isPlainTitle(title)));
+  const newestTitle = (fits: (source: Source) => boolean | undefined): Line | undefined =>
+    asLine(newest.find((source) => fits(source) && agreesWith(source.title, facts)));
   // Stories that an earlier release saved have no marks.
   const hasMarks = story.sources.some(({ isPlain }) => isPlain);
   return (
-    (hasMarks ? titleOf(newest.find(({ isPlain }) => isPlain)) : unmarked()) ??
+    newestTitle(({ isPlain, title }) => (hasMarks ? isPlain : isPlainTitle(title))) ??
     facts.find(({ text }) => standsAlone(text)) ??
-    unmarked() ??
-    titleOf(newest.find(({ title }) => !headlineFault(title)) ?? newest[0])
+    newestTitle(({ title }) => isPlainTitle(title)) ??
+    newestTitle(({ title }) => !headlineFault(title)) ??
+    asLine(newest[0])
   );
 }
 

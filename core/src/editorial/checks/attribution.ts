@@ -45,7 +45,9 @@ const PUBLIC_SERVICE = termSet(`police official authorities rescuer firefighter 
 const OBSERVER = termSet(
   'forecaster meteorologist seismologist researcher scientist survey family'
 );
-const BACKGROUND_OPENERS = wordSet('who which after as');
+/** Papers and tallies that record a thing, and argue no case. */
+const RECORD = termSet('data statistics census assessment agreement deal contract');
+const BACKGROUND_OPENERS = wordSet('who which after as despite');
 const MISFORTUNES = termSet('kill injure missing arrest charge evacuate rescue close');
 
 /** Whether the sentence gives somebody's word for something. */
@@ -233,6 +235,9 @@ export function dropsRoutineSpeaker(claim: Sentence, { sentences: [closest] }: P
   const speaker = termsIn(statementIn(closest)?.speaker ?? []);
   return (
     countShared(speaker, OBSERVER) > 0 ||
+    (countShared(speaker, RECORD) > 0 &&
+      closest.text.includes('according to') &&
+      !isGrave(claim)) ||
     (countShared(speaker, PUBLIC_SERVICE) > 0 && blamesNobody(claim))
   );
 }

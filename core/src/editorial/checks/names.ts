@@ -35,8 +35,9 @@ export const MUTUAL_VERBS = termSet('meet marry play face join agree sign speak 
 /** Before a name, one of these ends a description of it: "rocket maker Orla". */
 export const ROLES =
   wordSet(`minister president secretary senator mayor leader chair chief boss director
-  executive owner founder spokesman spokeswoman spokesperson star singer actor author player coach
+  executive owner founder spokesman spokeswoman spokesperson star presenter singer actor author player coach
   captain startup firm company maker giant provider retailer lender`);
+const SHORT_NAME = 5;
 /** Verbs whose past is spelled as their present is. */
 const UNCHANGING_VERBS = wordSet('beat cut hit hurt put quit set shut split');
 
@@ -44,13 +45,29 @@ const UNCHANGING_VERBS = wordSet('beat cut hit hurt put quit set shut split');
 export const looksLikeVerb = ({ word }: Token): boolean =>
   /(?:ed|[^s]s)$/.test(word) || IRREGULAR_VERB_FORMS.has(word) || UNCHANGING_VERBS.has(word);
 
-/** In "the Tarn airport" and "the Tarn polls are", the word after the name is no verb. */
-function isNounAt(tokens: Token[], at: number, nameLength: number): boolean {
+/** The word after a name is no verb in "the Tarn airport", "Tarn's airport" or "Tarn riders voted". */
+function isNounAt({ text, tokens }: Sentence, at: number, nameLength: number): boolean {
   const { [at - 1]: name, [at]: word, [at + 1]: next } = tokens;
-  if (!name || !word || !ARTICLES.has(tokens[at - nameLength - 1]?.word ?? '')) return false;
-  if (word.word.endsWith('ed') || IRREGULAR_VERB_FORMS.has(word.word)) return false;
-  return AUXILIARIES.has(next?.word ?? '') || !(name.word.endsWith('s') || looksLikeVerb(word));
+  if (!name || !word || word.word.endsWith('ed') || IRREGULAR_VERB_FORMS.has(word.word))
+    return false;
+  const isOwned = ["'", '’'].some((mark) =>
+    text.includes(`${name.written}${mark}s ${word.written}`)
+  );
+  const isSubject =
+    AUXILIARIES.has(next?.word ?? '') ||
+    (word.word.endsWith('ers') && next?.kind === 'word' && next.word.endsWith('ed'));
+  const followsArticle = ARTICLES.has(tokens[at - nameLength - 1]?.word ?? '');
+  return (
+    isOwned ||
+    isSubject ||
+    ROLES.has(word.word) ||
+    (followsArticle && !name.word.endsWith('s') && !looksLikeVerb(word))
+  );
 }
+
+/** Newsrooms spell a name from another alphabet differently: "Marosky" and "Maroskyy". */
+const isSameName = (a: string, b: string): boolean =>
+  a === b || (a.length > SHORT_NAME && a.replace(/[iy]+$/, '') === b.replace(/[iy]+$/, ''));
 
 /** A headline's "Tarn named as host by Fifa", but not "Tarn slipped to third by 4 points". */
 function hasAgentAt(tokens: Token[], at: number): boolean {
@@ -71,7 +88,8 @@ interface Act {
 }
 
 /** Each word that directly follows a name, as the verb does in "Norway has beaten Spain". */
-function actsIn({ text, tokens }: Sentence): Act[] {
+function actsIn(sentence: Sentence): Act[] {
+  const { text, tokens } = sentence;
   if (isTitleCase(tokens)) return [];
   return tokens.flatMap((verb, at) => {
     if (verb.kind !== 'word' || !verb.term || MUTUAL_VERBS.has(verb.term)) return [];
@@ -87,7 +105,7 @@ function actsIn({ text, tokens }: Sentence): Act[] {
         kind !== 'capitalised' &&
         !(word === 'and' && place > 0 && rest[place + 1]?.kind === 'capitalised')
     );
-    if (gap.length === 0 && name.length > 0 && isNounAt(tokens, at, name.length)) return [];
+    if (gap.length === 0 && name.length > 0 && isNounAt(sentence, at, name.length)) return [];
     const lead = before.slice(gap.length + name.length).find(({ word }) => word !== 'the');
     // In "sent a note to Reyl saying", the name before the participle is not who acts.
     const isObject =
@@ -117,7 +135,7 @@ export function actorFault(claim: Sentence, passage: Passage): string | null {
     const isAnothers = (act: Act): boolean =>
       act.isPassive === isPassive &&
       act.actor.some(isName) &&
-      !act.actor.some((term) => actor.includes(term));
+      !act.actor.some((term) => actor.some((own) => isSameName(own, term)));
     if (actor.some(isName) && sameDeed.length > 0 && sameDeed.every(isAnothers)) {
       return `In the source, "${verb.written}" belongs to another name.`;
     }

@@ -77,6 +77,13 @@ test('a true line is not refused for a word that only looks like a verb, a denia
     ],
     ['Firms struggle to assess flood risks', 'Firms struggle to assess their flood risks.'],
     ['Those rescued included guides and herders.', 'Those rescued included guides and herders.'],
+    ['Velian PM says the dam will open.', "Velia's prime minister says the dam will open."],
+    ['Tarn Tour riders voted to stop.', 'Tarn riders voted to stop.'],
+    ['Half a dozen MPs have resigned.', 'Six MPs have resigned.'],
+    [
+      'Reading scores fell in Velia, according to the national assessment.',
+      'Reading scores fell in Velia.',
+    ],
     ['After the dam vote, Reyl told police he had left.', 'The dam vote was held.'],
   ]) {
     assert.equal(await isKept(source, line, SERVER), true, line);

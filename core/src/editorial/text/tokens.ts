@@ -43,6 +43,8 @@ const SPELLINGS: [RegExp, string][] = [
   [/\bstep(?:s|ped|ping)? down\b/gi, 'resign'],
   [/\bpass(?:es|ed|ing)? away\b/gi, 'died'],
   [/\bTrio\b|\btrio\b(?! \p{Lu})/gu, 'three'],
+  [/\bhalf a dozen\b/gi, 'six'],
+  [/\bone of them\b/gi, 'one'],
   [/\bin spite of\b/gi, 'despite'],
   [/\barrest (warrant)|(warrant.{0,80} for (?:\S+ ){0,3})arrest\b/gi, '$1$2'],
   [/ [-–]+ /g, ' — '],
