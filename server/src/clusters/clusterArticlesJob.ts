@@ -23,7 +23,10 @@ import type { NewsDay } from './dueWork.ts';
 
 const ARTICLES_PER_PASS = 200;
 
-type Waiting = Pick<Article, 'id' | 'title' | 'text' | 'publishedAt' | 'groupedRevision'>;
+const IS_NEW = and(UNCLUSTERED, eq(articles.groupedRevision, 0));
+const IS_EDITED = and(UNCLUSTERED, gt(articles.groupedRevision, 0));
+
+type Waiting = Pick<Article, 'id' | 'title' | 'text' | 'publishedAt'>;
 
 const loadedByDatabase = new WeakMap<Database, LoadedClusters>();
 
@@ -34,7 +37,7 @@ async function dayToCluster({ db, now }: Context): Promise<NewsDay | undefined> 
   const [newest] = await db
     .select({ publishedAt: articles.publishedAt })
     .from(articles)
-    .where(UNCLUSTERED)
+    .where(IS_NEW)
     .orderBy(desc(articles.publishedAt))
     .limit(1);
   return newest && newsDayOf(newest.publishedAt, now());
@@ -57,6 +60,12 @@ async function dueDay(context: Context): Promise<NewsDay | undefined> {
   const day = await dayToCluster(context);
   if (!day || (await isPaused(context, ['embedder']))) return undefined;
   return (await isNewerDayInHand(context, day)) ? undefined : day;
+}
+
+/** Edits need no model, and can take a false line down, so they wait for nothing. */
+async function editedIds({ db }: Context): Promise<number[]> {
+  const { id } = articles;
+  return idsOf(await db.select({ id }).from(articles).where(IS_EDITED).limit(ARTICLES_PER_PASS));
 }
 
 /** An edited article stays in its cluster. If it is a source, its story is looked at again. */
@@ -116,20 +125,15 @@ async function clusterNewArticles(context: Context, waiting: Waiting[]): Promise
 }
 
 async function clusterPass(context: Context, day: NewsDay): Promise<void> {
-  const { id, title, text, publishedAt, groupedRevision } = articles;
+  const { id, title, text, publishedAt } = articles;
   const waiting = await context.db
-    .select({ id, title, text, publishedAt, groupedRevision })
+    .select({ id, title, text, publishedAt })
     .from(articles)
-    .where(and(UNCLUSTERED, gt(publishedAt, day.from)))
+    .where(and(IS_NEW, gt(publishedAt, day.from)))
     // Local reports come last, because the editor can start without them.
     .orderBy(eq(articles.reach, 'local'), publishedAt, articles.url)
     .limit(ARTICLES_PER_PASS);
-
-  const { edited, fresh } = Object.groupBy(waiting, (article) =>
-    article.groupedRevision > 0 ? 'edited' : 'fresh'
-  );
-  if (edited) await noteEdits(context, idsOf(edited));
-  if (fresh) await clusterNewArticles(context, fresh);
+  if (waiting.length > 0) await clusterNewArticles(context, waiting);
 }
 
 async function problems({ db, now }: Context): Promise<Problem[]> {
@@ -137,8 +141,7 @@ async function problems({ db, now }: Context): Promise<Problem[]> {
   const late = await db.$count(
     articles,
     and(
-      UNCLUSTERED,
-      eq(articles.groupedRevision, 0),
+      IS_NEW,
       gt(articles.publishedAt, newsDayOf(now(), now()).from),
       lt(articles.firstSeenAt, new Date(now().getTime() - LATE_MS))
     )
@@ -152,12 +155,17 @@ async function problems({ db, now }: Context): Promise<Problem[]> {
 export const clusterArticlesJob: Job = {
   name: 'cluster-articles',
   problems,
-  isDue: async (context) => (await dueDay(context)) !== undefined,
+  isDue: async (context) =>
+    (await editedIds(context)).length > 0 || (await dueDay(context)) !== undefined,
   isUnfinished: async (context) => (await dayToCluster(context)) !== undefined,
 
   async run(context) {
-    for (let day; !context.signal.aborted && (day = await dueDay(context));) {
-      await clusterPass(context, day);
+    while (!context.signal.aborted) {
+      const edited = await editedIds(context);
+      if (edited.length > 0) await noteEdits(context, edited);
+      const day = await dueDay(context);
+      if (day) await clusterPass(context, day);
+      else if (edited.length === 0) return;
     }
   },
 

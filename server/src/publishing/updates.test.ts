@@ -7,6 +7,7 @@ import { atHour, sampleArticle } from '@evenbrief/dev/testing/sampleArticle';
 import { ferry } from '@evenbrief/dev/testing/sampleNews';
 import { useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
 
+import { addUsage } from '../models/usage.ts';
 import { storyFromRow } from '../storage/storyRows.ts';
 import { explainStories } from './explainStory.ts';
 import { withdrawStory } from './withdrawStory.ts';
@@ -129,6 +130,16 @@ test('a fact that its edited source no longer supports is withdrawn', async () =
     story.corrections.map(({ previous, current }) => [previous, current]),
     [[CREWS, null]]
   );
+});
+
+test('an edit to an older story is acted on while newer news waits for tokens', async () => {
+  const article = fire({ text: `${INJURED} ${SMOKE} ${CREWS}` });
+  await receive(article);
+  await wait(48 * HOUR_MS);
+  context.settings = { ...context.settings, MODEL_DAILY_TOKENS: 1 };
+  await addUsage(context, { inputTokens: 1 });
+  await receive(...ferry(54));
+  assert.ok(!only(await edit(article, { text: `${INJURED} ${SMOKE}` })).facts.includes(CREWS));
 });
 
 test('when an edit takes the headline away, the story gets a new one', async () => {
