@@ -27,6 +27,10 @@ export function retryTime(failures: number, now: Date): Date | null {
 export const batchSizeAfter = (failures: number, full: number): number =>
   Math.max(1, Math.floor(full / 2 ** failures));
 
+/** One item can make the service itself fail, so each failed call leaves out one more from the front. */
+export const queueAfter = <Item>(failedCalls: number, queue: Item[]): Item[] =>
+  queue.slice(failedCalls % queue.length);
+
 export interface NewsDay {
   from: Date;
   /** Null for the last 24 hours. */

@@ -1,7 +1,13 @@
 import { MINUTE_MS, SECOND_MS } from '@evenbrief/core/contract/time';
 import { and, desc, gt, gte, isNotNull, lt, lte, ne, or, sql } from 'drizzle-orm';
 
-import { CONFIRMING_NEWSROOMS, isDueBy, newsDayOf, STUCK_FAILURES } from '../clusters/dueWork.ts';
+import {
+  CONFIRMING_NEWSROOMS,
+  isDueBy,
+  newsDayOf,
+  queueAfter,
+  STUCK_FAILURES,
+} from '../clusters/dueWork.ts';
 import { BACKLOG_MS } from '../clusters/scheduleClusters.ts';
 import { shareOfFeedsDue } from '../feeds/pollFeedsJob.ts';
 import { isPaused, readOutages } from '../models/outages.ts';
@@ -120,5 +126,6 @@ export async function queuedClusters(
       clusters.id
     )
     .limit(CLUSTERS_READ);
-  return { queued, failedCalls: Math.max(0, ...outages.map(({ failures }) => failures)) };
+  const failedCalls = Math.max(0, ...outages.map(({ failures }) => failures));
+  return { queued: isUnusable ? queued : queueAfter(failedCalls, queued), failedCalls };
 }

@@ -1,6 +1,12 @@
 import { and, desc, eq, gt, gte, isNotNull, or } from 'drizzle-orm';
 
-import { batchSizeAfter, CONFIRMING_NEWSROOMS, isDueBy, newsDayOf } from '../clusters/dueWork.ts';
+import {
+  batchSizeAfter,
+  CONFIRMING_NEWSROOMS,
+  isDueBy,
+  newsDayOf,
+  queueAfter,
+} from '../clusters/dueWork.ts';
 import { isPaused, readOutages } from '../models/outages.ts';
 import { budgetState } from '../models/usage.ts';
 import { storyRecords } from '../storage/schema/storyRecords.ts';
@@ -38,7 +44,7 @@ export async function nextBatch(context: Context): Promise<StoryRecord[]> {
     .limit(STORIES_PER_CALL);
 
   const failedCalls = Math.max(0, ...outages.map((outage) => outage.failures));
-  return queued.filter(
+  return queueAfter(failedCalls, queued).filter(
     (record, index) =>
       index < batchSizeAfter(Math.max(failedCalls, 2 * record.failures), STORIES_PER_CALL)
   );
