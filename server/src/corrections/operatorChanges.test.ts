@@ -127,6 +127,15 @@ test('the operator’s labels show at once and outlast the editor’s', async ()
   assert.ok(story.significance < significance);
 });
 
+test('a story that is taken out of its thread follows no other', async () => {
+  asNew({ thread: 'Halden mill fire' });
+  await receive(fire(INJURED, SMOKE));
+  const [first, second] = await receive(laterToll(OWNER));
+  assert.equal(second.follows, first.id);
+  await relabelStory(context, second.id, { thread: null });
+  assert.equal((await wait())[1].follows, null);
+});
+
 test('a merged story’s sources, id, reports and later articles go to the survivor', async () => {
   asNew();
   const reports = ferry(6, 1);

@@ -124,7 +124,7 @@ export function composeStory(
     independentSources: independentReports(reports).length,
     threadId,
     threadTitle,
-    follows: story?.follows ?? null,
+    follows: (threadId && story?.follows) ?? null,
     publishedAt: happenedAt,
     updatedAt: latest(happenedAt, story?.updatedAt, isReworded ? now : null) ?? happenedAt,
     developedAt: latest(story?.developedAt, developedAt),
