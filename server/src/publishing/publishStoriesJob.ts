@@ -1,12 +1,13 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { DAY_MS } from '@evenbrief/core/contract/time';
-import { and, desc, gt, gte, isNotNull, lt, or } from 'drizzle-orm';
+import { DAY_MS, HOUR_MS } from '@evenbrief/core/contract/time';
+import { and, between, desc, gt, gte, isNotNull, lt, or } from 'drizzle-orm';
 
-import { LATE_MS, newsDayOf, STUCK_FAILURES } from '../clusters/dueWork.ts';
+import { CONFIRMING_NEWSROOMS, LATE_MS, newsDayOf, STUCK_FAILURES } from '../clusters/dueWork.ts';
 import { canCheckMeaning } from '../models/meaningProbe.ts';
 import { isPaused, outageProblems, readOutages } from '../models/outages.ts';
 import { isAnyOf } from '../storage/isAnyOf.ts';
 import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
+import { clusters } from '../storage/schema/clusters.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { NEEDS_RENEWAL, storyRecords } from '../storage/schema/storyRecords.ts';
 import { nextBatch } from '../writing/queue.ts';
@@ -21,6 +22,8 @@ import type { StoryRecord } from '../storage/schema/storyRecords.ts';
 const RENEWALS_PER_TURN = 8;
 /** Fewer failing drafts than this are those stories' own trouble. */
 const MANY_FAILING = 3;
+/** So many events from three newsrooms in so many hours are never all without news. */
+const DROUGHT = { clusters: 10, hours: 6 };
 
 const { dueAt, failures, happenedAt } = storyRecords;
 
@@ -39,7 +42,24 @@ async function needsMeaningProbe(context: Context): Promise<boolean> {
   return outages.length > 0 && !(await isPaused(context, ['meaning']));
 }
 
-async function problems({ db, now }: Context): Promise<Problem[]> {
+/** Each answer can be well formed while the editor passes over everything, or every draft is refused. */
+async function isDrought({ db, now }: Context): Promise<boolean> {
+  const since = new Date(now().getTime() - DROUGHT.hours * HOUR_MS);
+  const isLately = and(
+    gt(stories.publishedAt, newsDayOf(now(), now()).from),
+    gt(stories.updatedAt, since)
+  );
+  if ((await db.$count(stories, isLately)) > 0) return false;
+  const wasJudged = and(
+    gt(clusters.lastAt, since),
+    gte(clusters.newsrooms, CONFIRMING_NEWSROOMS),
+    between(clusters.triedAt, since, new Date(now().getTime() - LATE_MS))
+  );
+  return (await db.$count(clusters, wasJudged)) >= DROUGHT.clusters;
+}
+
+async function problems(context: Context): Promise<Problem[]> {
+  const { db, now } = context;
   const found = await outageProblems(db, ['writer', 'meaning']);
   const stuck = await db.$count(storyRecords, and(isNotNull(dueAt), gte(failures, STUCK_FAILURES)));
   if (stuck > 0) {
@@ -56,6 +76,10 @@ async function problems({ db, now }: Context): Promise<Problem[]> {
   if (late > 0) {
     const message = `Stories that have waited too long for the writer: ${late}.`;
     found.push({ code: 'writer_behind', message, delaysStories: true });
+  }
+  if (await isDrought(context)) {
+    const message = `Widely reported news has given no story for ${DROUGHT.hours} hours. The editor passes over it, or the drafts are refused.`;
+    found.push({ code: 'no_stories', message, delaysStories: true });
   }
   return found;
 }
