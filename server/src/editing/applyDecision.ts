@@ -3,12 +3,15 @@ import { hash } from 'node:crypto';
 import { HOUR_MS } from '@evenbrief/core/contract/time';
 import { and, eq, sql } from 'drizzle-orm';
 
+import { CONFIRMING_NEWSROOMS } from '../clusters/dueWork.ts';
+import { independentReports } from '../clusters/reprints.ts';
 import { isAnyOf } from '../storage/isAnyOf.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
 import { survivorId } from '../storage/survivorId.ts';
 import { noteHistory } from './history.ts';
 import { reconsider } from './reconsider.ts';
+import { LEAST_MAJOR_CONSEQUENCE } from './significance.ts';
 import { loadReports } from './storyReports.ts';
 import { wasPublished } from './storyStates.ts';
 import { chooseThread, joinThread, NO_THREAD, threadNamed } from './threads.ts';
@@ -18,6 +21,7 @@ import type { Context } from '../services.ts';
 import type { Article } from '../storage/schema/articles.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
 import type { Decision, Labels } from './answer.ts';
+import type { StoryReport } from './storyReports.ts';
 import type { ThreadColumns } from './threads.ts';
 
 /** A turn that comes later than this is the next story of the thread. */
@@ -54,27 +58,33 @@ async function changeRecord(
   return { ...record, ...columns };
 }
 
+/** `turn` is given if the reports tell the record's latest turn first, with the editor's rating of it. */
 export async function addReports(
   desk: Desk,
   record: StoryRecord,
   cited: Cited,
-  isTurn = false
+  turn?: Pick<Labels, 'consequence'>
 ): Promise<void> {
-  const linking = desk.db.insert(storyArticles).values(
-    cited.map(({ id, isAlike }) => ({
-      storyId: record.id,
-      articleId: id,
-      turn: record.turn,
-      consequence: isAlike ? record.consequence : 0,
-    }))
-  );
-  // An edited article that carries the turn is cited a second time.
-  await (isTurn
-    ? linking.onConflictDoUpdate({
-        target: [storyArticles.storyId, storyArticles.articleId],
-        set: { turn: record.turn, consequence: sql`excluded.consequence` },
-      })
-    : linking.onConflictDoNothing());
+  const isTurn = turn !== undefined;
+  const consequence = Math.min(record.consequence, (turn ?? record).consequence);
+  await desk.db
+    .insert(storyArticles)
+    .values(
+      cited.map(({ id, isAlike }) => ({
+        storyId: record.id,
+        articleId: id,
+        turn: record.turn,
+        consequence: isAlike ? consequence : 0,
+      }))
+    )
+    // A report is cited again if an edit put a turn into it, or if no editor had read it before.
+    .onConflictDoUpdate({
+      target: [storyArticles.storyId, storyArticles.articleId],
+      set: { turn: record.turn, consequence: sql`excluded.consequence` },
+      setWhere: isTurn
+        ? undefined
+        : and(eq(storyArticles.consequence, 0), eq(storyArticles.turn, record.turn)),
+    });
   await reconsider(desk, record, { isTurn, firstAt: new Date(Math.min(...timesOf(cited))) });
 }
 
@@ -95,7 +105,7 @@ export async function beginStory(
     .returning();
   if (!record) return id;
   await noteHistory(desk, id, `Found by ${finder}: ${record.event}`);
-  await addReports(desk, record, cited, true);
+  await addReports(desk, record, cited, record);
   return id;
 }
 
@@ -116,7 +126,7 @@ async function applyNew(desk: Desk, beginning: Beginning, cited: Cited): Promise
   if (!unedited) return void (await beginStory(desk, beginning, cited));
   const barredLines = [...unedited.barredLines, ...(beginning.barredLines ?? [])];
   const columns = { ...beginning, barredLines, isUnedited: false, embedder: null };
-  return addReports(desk, await changeRecord(desk, unedited, columns), cited, true);
+  return addReports(desk, await changeRecord(desk, unedited, columns), cited, beginning);
 }
 
 /** A thread for a story and its sequel, when the editor named none. */
@@ -126,6 +136,24 @@ async function threadAfter({ db }: Desk, { id }: StoryRecord): Promise<ThreadCol
     .from(stories)
     .where(and(eq(stories.id, id), sql`${stories.withdrawnAt} is null`));
   return story ? threadNamed(story.headline) : NO_THREAD;
+}
+
+/**
+ * A lesser turn leaves a story's rating as it was. But an unconfirmed major claim gives way when as
+ * many newsrooms report the turn, or their reports of a denial would confirm the claim.
+ */
+function consequenceAfter(
+  { consequence }: StoryRecord,
+  reports: StoryReport[],
+  turn: Labels,
+  cited: Cited
+): number {
+  const claimed = independentReports(reports.filter((each) => each.consequence >= consequence));
+  const givesWay =
+    consequence >= LEAST_MAJOR_CONSEQUENCE &&
+    claimed.length < CONFIRMING_NEWSROOMS &&
+    claimed.length <= new Set(cited.map(({ publisher }) => publisher)).size;
+  return givesWay ? turn.consequence : Math.max(consequence, turn.consequence);
 }
 
 async function applyUpdate(
@@ -138,7 +166,9 @@ async function applyUpdate(
   const newestAt = Math.max(...timesOf(cited));
   const isInWindow = Math.abs(newestAt - record.happenedAt.getTime()) <= UPDATE_WINDOW_MS;
   const reports = await loadReports(desk.db, record.id);
-  const isEdit = cited.every(({ id }) => reports.some((report) => report.id === id));
+  const isEdit = cited.every(
+    ({ id, revision }) => revision > 1 && reports.some((report) => report.id === id)
+  );
 
   if (wasPublished(record.state) && !isInWindow && !isEdit) {
     const thread = named.threadId ? named : await threadAfter(desk, record);
@@ -156,7 +186,7 @@ async function applyUpdate(
 
   const updated = await changeRecord(desk, record, {
     event: labels.event,
-    consequence: Math.max(record.consequence, labels.consequence),
+    consequence: consequenceAfter(record, reports, labels, cited),
     // Readers' mutes and scope must not lose a story that they have been shown.
     ...(wasPublished(record.state) ? {} : { category: labels.category, country: labels.country }),
     scope: wasPublished(record.state) && record.scope === 'global' ? 'global' : labels.scope,
@@ -165,7 +195,7 @@ async function applyUpdate(
     embedder: null,
   });
   await noteHistory(desk, record.id, `A turn: ${labels.event}`);
-  return addReports(desk, updated, cited, true);
+  return addReports(desk, updated, cited, labels);
 }
 
 /** Carries out a decision that concerns a story. Call it with the newsroom locked. */

@@ -5,6 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
 import { ModelError } from '@evenbrief/core/model/modelClient';
 import { atHour, sampleArticle } from '@evenbrief/dev/testing/sampleArticle';
 import { ferry, otherNews } from '@evenbrief/dev/testing/sampleNews';
+import { everyItem, labelled } from '@evenbrief/dev/testing/scriptedEditor';
 import { useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
 
 import { articles } from '../storage/schema/articles.ts';
@@ -13,18 +14,6 @@ import { storyRecords } from '../storage/schema/storyRecords.ts';
 const newsroom = await useTestNewsroom();
 const { context } = newsroom;
 
-const everyItem = (data) => data.groups.flatMap(({ items }) => items.map(({ n }) => n));
-const labelled = (data, labels = {}) => ({
-  items: everyItem(data),
-  event: 'A ferry sank off Skarvik',
-  story: null,
-  thread: null,
-  category: 'disaster',
-  country: 'NO',
-  scope: 'global',
-  consequence: 6,
-  ...labels,
-});
 const toll = (hour, dead, fields) =>
   sampleArticle(
     hour,

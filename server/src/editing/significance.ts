@@ -9,6 +9,10 @@ import type { StoryReport } from './storyReports.ts';
 
 const POINTS_PER_CONSEQUENCE = 7;
 const COVERAGE_POINTS = 30;
+/** Below this, no coverage takes a story to an alert. */
+export const LEAST_MAJOR_CONSEQUENCE = Math.ceil(
+  (LIMITS.alertSignificance - COVERAGE_POINTS) / POINTS_PER_CONSEQUENCE
+);
 /** No event is reported by every publisher, so this many newsrooms earn full marks. */
 const FULL_COVERAGE = { home: 12, world: 60 };
 /** World news ranks against every country's, so its own country's attention counts for less. */
