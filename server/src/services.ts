@@ -25,3 +25,9 @@ export interface Context extends Services {
   /** Aborted at shutdown. */
   signal: AbortSignal;
 }
+
+/** The database, which may be a transaction, and the clock. */
+export type Clocked = Pick<Context, 'db' | 'now'>;
+
+/** What changing a story takes. It has no model, so it is safe to use with the newsroom locked. */
+export type Desk = Pick<Context, 'db' | 'now' | 'catalog'>;

@@ -8,7 +8,7 @@ import { cardOf, loadDossier } from '../writing/dossier.ts';
 
 import type { StoryChange } from '../editing/storyStates.ts';
 import type { Revision } from '../publishing/composeStory.ts';
-import type { Desk } from '../publishing/saveStory.ts';
+import type { Desk } from '../services.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
 import type { Dossier } from '../writing/dossier.ts';
 

@@ -11,7 +11,7 @@ import { cardOf, toReport } from '../writing/dossier.ts';
 import { changeStory, droppedLines, freshDraft, requireChange, wrongState } from './changeStory.ts';
 import { withoutFacts } from './mendStory.ts';
 
-import type { Desk } from '../publishing/saveStory.ts';
+import type { Desk } from '../services.ts';
 
 export interface Dropped {
   fact: string;

@@ -11,7 +11,7 @@ import { SetupError } from '../setupError.ts';
 import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
 import { changeStory, droppedLines, openDossier, sameText, wrongState } from './changeStory.ts';
 
-import type { Desk } from '../publishing/saveStory.ts';
+import type { Desk } from '../services.ts';
 import type { Dossier } from '../writing/dossier.ts';
 
 /** Each report joins the turn that the survivor had reached by then, so an old toll stays old. */

@@ -17,7 +17,7 @@ import { storyArticles } from '../storage/schema/storyRecords.ts';
 import { freshDraft, openDossier, wrongState } from './changeStory.ts';
 import { pinLabels } from './relabelStory.ts';
 
-import type { Desk } from '../publishing/saveStory.ts';
+import type { Desk } from '../services.ts';
 import type { NewLabels } from './relabelStory.ts';
 
 async function findArticle({ db }: Desk, address: string): Promise<number> {

@@ -7,7 +7,7 @@ import { SetupError } from '../setupError.ts';
 import { changeStory, sameText } from './changeStory.ts';
 
 import type { ThreadColumns } from '../editing/threads.ts';
-import type { Desk } from '../publishing/saveStory.ts';
+import type { Desk } from '../services.ts';
 import type { PinnedLabels, StoryRecord } from '../storage/schema/storyRecords.ts';
 import type { Dossier } from '../writing/dossier.ts';
 

@@ -12,7 +12,7 @@ import { and, eq, gte, isNotNull, sql } from 'drizzle-orm';
 import { retryTime, STUCK_FAILURES } from '../clusters/dueWork.ts';
 import { noteHistory } from '../editing/history.ts';
 import { isServiceFailure, meteredModel } from '../models/meteredModel.ts';
-import { commitIfUnchanged, saveStory } from '../publishing/saveStory.ts';
+import { commitIfUnchanged, saveStory, withReportsOf } from '../publishing/saveStory.ts';
 import { storyReviews } from '../storage/schema/mistakes.ts';
 import { storyRecords } from '../storage/schema/storyRecords.ts';
 import { storable } from '../storage/storable.ts';
@@ -83,12 +83,9 @@ async function actOnVerdict(
     await changeReview(desk.db, id, { dueAt, unmended });
     if (!mending) return noteHistory(desk, id, 'Proofread again after a report. No fault found.');
 
-    // A report that was edited meanwhile is still listed, until the renewal that this makes due.
-    const gone = dossier.reports.filter((old) => !current.reports.some((now) => now.id === old.id));
-    const reports = [...gone, ...current.reports];
     await saveStory(
       desk,
-      { ...current, reports },
+      withReportsOf(dossier, current),
       { changes: current.record.changes + 1 },
       mending
     );

@@ -7,7 +7,7 @@ import { CONFIRMING_NEWSROOMS } from '../clusters/dueWork.ts';
 import { storyRecords } from '../storage/schema/storyRecords.ts';
 import { holdsPlace } from './storyStates.ts';
 
-import type { Context } from '../services.ts';
+import type { Clocked, Desk } from '../services.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
 
 export const PLACES_PER_DAY = 30;
@@ -25,20 +25,21 @@ export type Pool = string;
 
 type Rival = Pick<StoryRecord, 'id' | 'state' | 'significance' | 'newsrooms'>;
 
-/** A pool's stories and candidates in the 24 hours around a moment, or up to now. */
-export function rivalsIn(
-  { db, now }: Pick<Context, 'db' | 'now'>,
-  pool: Pool,
-  moment: Date
-): Promise<Rival[]> {
-  const end = Math.min(now().getTime(), moment.getTime() + DAY_MS / 2);
+/** The 24 hours around a moment, or up to now. */
+export function dayAround(moment: Date, now: Date): [from: Date, to: Date] {
+  const end = Math.min(now.getTime(), moment.getTime() + DAY_MS / 2);
+  return [new Date(end - DAY_MS), new Date(end)];
+}
+
+/** A pool's stories and candidates in the day around a moment. */
+export function rivalsIn({ db, now }: Clocked, pool: Pool, moment: Date): Promise<Rival[]> {
   const { id, state, significance, newsrooms, scope, country, happenedAt } = storyRecords;
   return db
     .select({ id, state, significance, newsrooms })
     .from(storyRecords)
     .where(
       and(
-        between(happenedAt, new Date(end - DAY_MS), new Date(end)),
+        between(happenedAt, ...dayAround(moment, now())),
         pool === 'global' ? eq(scope, 'global') : and(eq(scope, 'national'), eq(country, pool))
       )
     );
@@ -61,7 +62,7 @@ export function hasRoom(significance: number, rivals: Rival[]): boolean {
 
 /** Why the story stays out, or undefined if it gets in. */
 export async function objectionTo(
-  context: Pick<Context, 'db' | 'now' | 'catalog'>,
+  context: Desk,
   record: StoryRecord,
   coverage: number
 ): Promise<string | undefined> {

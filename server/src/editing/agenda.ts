@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@evenbrief/core/contract/time';
+import { HOUR_MS } from '@evenbrief/core/contract/time';
 import { and, between, eq, gt, inArray, isNull, sql } from 'drizzle-orm';
 
 import { coveredCountries } from '../catalog/catalog.ts';
@@ -6,7 +6,7 @@ import { batchSizeAfter, CONFIRMING_NEWSROOMS } from '../clusters/dueWork.ts';
 import { isUndecided, loadMembers } from '../clusters/members.ts';
 import { directionOf, likeness, nearest } from '../models/vectors.ts';
 import { clusterArticles, clusters } from '../storage/schema/clusters.ts';
-import { isThinDay, rivalsIn } from './admission.ts';
+import { dayAround, isThinDay, rivalsIn } from './admission.ts';
 
 import type { Member } from '../clusters/members.ts';
 import type { Direction } from '../models/vectors.ts';
@@ -66,8 +66,7 @@ function likelyPool({ reach, publisherCountry }: Member, covered: string[]): Poo
 /** How many single-newsroom reports a pool's day still needs. None, if newsrooms share enough. */
 async function roomForLoneReports(context: Context, pool: Pool, moment: Date): Promise<number> {
   if (!isThinDay(await rivalsIn(context, pool, moment))) return 0;
-  const end = Math.min(context.now().getTime(), moment.getTime() + DAY_MS / 2);
-  const thatDay = between(clusters.lastAt, new Date(end - DAY_MS), new Date(end));
+  const thatDay = between(clusters.lastAt, ...dayAround(moment, context.now()));
   const shown = await context.db.$count(clusters, and(eq(clusters.shownAloneFor, pool), thatDay));
   return LONE_REPORTS_PER_DAY - shown;
 }

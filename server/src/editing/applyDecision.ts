@@ -17,7 +17,7 @@ import { wasPublished } from './storyStates.ts';
 import { chooseThread, joinThread, NO_THREAD, threadNamed } from './threads.ts';
 
 import type { Member } from '../clusters/members.ts';
-import type { Context } from '../services.ts';
+import type { Desk } from '../services.ts';
 import type { Article } from '../storage/schema/articles.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
 import type { Decision, Labels } from './answer.ts';
@@ -26,8 +26,6 @@ import type { ThreadColumns } from './threads.ts';
 
 /** A turn that comes later than this is the next story of the thread. */
 const UPDATE_WINDOW_MS = 12 * HOUR_MS;
-
-type Desk = Pick<Context, 'db' | 'now' | 'catalog'>;
 
 /** `isAlike`: the embedder agrees that it could be about this event, so it can help confirm it. */
 export type CitedReport = Member & { isAlike: boolean };

@@ -1,12 +1,12 @@
 import { storyHistory } from '../storage/schema/storyRecords.ts';
 import { storable } from '../storage/storable.ts';
 
-import type { Context } from '../services.ts';
+import type { Clocked } from '../services.ts';
 import type { Refusal } from '@evenbrief/core/editorial/types';
 
 /** Adds a line to what `admin stories why` prints. */
 export async function noteHistory(
-  { db, now }: Pick<Context, 'db' | 'now'>,
+  { db, now }: Clocked,
   storyId: string,
   outcome: string,
   refusals: Refusal[] = []

@@ -11,11 +11,9 @@ import { coverageOf, leadsAbroad, significanceOf } from './significance.ts';
 import { loadReports } from './storyReports.ts';
 import { allows, stateAfter } from './storyStates.ts';
 
-import type { Context } from '../services.ts';
+import type { Desk } from '../services.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
 import type { StoryReport } from './storyReports.ts';
-
-type Desk = Pick<Context, 'db' | 'now' | 'catalog'>;
 
 /** What the editor has just added to a story. */
 export interface Addition {

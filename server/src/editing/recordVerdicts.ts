@@ -10,7 +10,7 @@ import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
 import { applyDecision } from './applyDecision.ts';
 
 import type { Member } from '../clusters/members.ts';
-import type { Context } from '../services.ts';
+import type { Clocked, Context } from '../services.ts';
 import type { Database } from '../storage/database.ts';
 import type { ClusterRow } from '../storage/schema/clusters.ts';
 import type { AgendaEntry, Item } from './agenda.ts';
@@ -57,7 +57,7 @@ async function dropUneditedStories(db: Database, articleIds: number[]): Promise<
 }
 
 async function closeEntry(
-  { db, now }: Pick<Context, 'db' | 'now'>,
+  { db, now }: Clocked,
   { cluster, items, members, shownAloneFor }: AgendaEntry,
   decided: Set<number>,
   countsAsFailure: boolean

@@ -8,7 +8,7 @@ import { catalogEntries } from '../storage/schema/publishers.ts';
 import { CLOCK_SKEW_MS, isInFuture } from './schedule.ts';
 
 import type { Problem } from '../jobs/job.ts';
-import type { Context } from '../services.ts';
+import type { Clocked, Context } from '../services.ts';
 import type { FeedState } from '../storage/schema/feeds.ts';
 
 const SILENT_DAYS = 3;
@@ -26,7 +26,7 @@ export interface FeedHealth extends Partial<Omit<FeedState, 'id' | 'version'>> {
 type HealthContext = Pick<Context, 'db' | 'catalog' | 'now'>;
 
 /** When a feed last answered, with or without news. It stands still during an outage. */
-export async function lastIngestAt({ db, now }: Pick<Context, 'db' | 'now'>): Promise<Date | null> {
+export async function lastIngestAt({ db, now }: Clocked): Promise<Date | null> {
   const [latest] = await db
     .select({ at: max(feeds.lastSuccessAt) })
     .from(feeds)

@@ -6,7 +6,7 @@ import { profiles } from '../storage/schema/profiles.ts';
 import { retentionClock } from '../storage/schema/retentionClock.ts';
 import { stories } from '../storage/schema/stories.ts';
 
-import type { Context } from '../services.ts';
+import type { Clocked } from '../services.ts';
 import type { Database } from '../storage/database.ts';
 import type { RetentionClock } from '../storage/schema/retentionClock.ts';
 import type { Problem } from './job.ts';
@@ -65,10 +65,7 @@ export async function readRetentionClock(db: Database, reading: Date): Promise<D
   return clock.trustedTime < reading ? clock.trustedTime : reading;
 }
 
-export async function retentionProblems({
-  db,
-  now,
-}: Pick<Context, 'db' | 'now'>): Promise<Problem[]> {
+export async function retentionProblems({ db, now }: Clocked): Promise<Problem[]> {
   const [clock] = await db.select().from(retentionClock);
   const days = clock ? Math.floor((now().getTime() - clock.trustedTime.getTime()) / DAY_MS) : 0;
   if (days < REPORTED_LAG_DAYS) return [];

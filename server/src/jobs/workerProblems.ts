@@ -5,13 +5,13 @@ import { feeds } from '../storage/schema/feeds.ts';
 import { catalogEntries } from '../storage/schema/publishers.ts';
 import { isAnyWorkerRunning } from './turns.ts';
 
-import type { Context } from '../services.ts';
+import type { Clocked } from '../services.ts';
 import type { Problem } from './job.ts';
 
 /** Long enough for a worker to start or restart. */
 const GRACE_MS = MINUTE_MS;
 
-export async function workerProblems({ db, now }: Pick<Context, 'db' | 'now'>): Promise<Problem[]> {
+export async function workerProblems({ db, now }: Clocked): Promise<Problem[]> {
   if (await isAnyWorkerRunning(db)) return [];
   // Polls are a worker's most frequent trace. Before the first, the wait began with the first start.
   const lastTrace = sql`coalesce(

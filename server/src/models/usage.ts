@@ -3,9 +3,8 @@ import { eq, sql } from 'drizzle-orm';
 
 import { modelUsage } from '../storage/schema/modelState.ts';
 
-import type { Context } from '../services.ts';
+import type { Clocked, Context } from '../services.ts';
 
-type Clocked = Pick<Context, 'db' | 'now'>;
 export type Usage = Omit<typeof modelUsage.$inferSelect, 'day'>;
 
 /** The share of a day's tokens that may go on any news, however early in the day. */

@@ -6,10 +6,10 @@ import { Histogram } from 'prom-client';
 import { noteHistory } from '../editing/history.ts';
 import { stateAfter } from '../editing/storyStates.ts';
 import { cardSoFar } from '../writing/dossier.ts';
-import { commitIfUnchanged, markSearched, saveStory } from './saveStory.ts';
+import { commitIfUnchanged, markSearched, saveStory, withReportsOf } from './saveStory.ts';
 
+import type { Desk } from '../services.ts';
 import type { Draft } from '../writing/dossier.ts';
-import type { Desk } from './saveStory.ts';
 
 const waitSeconds = new Histogram({
   name: 'evenbrief_story_wait_seconds',
@@ -50,10 +50,11 @@ export function publishDraft(context: Desk, { dossier, checked, refusals }: Draf
       story && written.isOrdered
         ? findReplaced(story, checked, [story.headline, ...story.facts])
         : checked.replaced;
-    // The draft may quote a report that has since been found to be no source.
-    const gone = dossier.reports.filter(({ id }) => !current.reports.some((now) => now.id === id));
-    const reports = [...gone, ...current.reports];
-    await saveStory(desk, { ...current, reports }, columns, { card: checked, replaced, category });
+    await saveStory(desk, withReportsOf(dossier, current), columns, {
+      card: checked,
+      replaced,
+      category,
+    });
     if (isWhollyNew) await markSearched(desk.db, dossier);
     await noteHistory(desk, record.id, story ? 'Updated.' : 'Published.', refusals);
     if (story) return;

@@ -8,13 +8,11 @@ import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
 import { cardOf, loadDossier } from '../writing/dossier.ts';
 import { composeStory } from './composeStory.ts';
 
-import type { Context } from '../services.ts';
+import type { Desk } from '../services.ts';
 import type { Database } from '../storage/database.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
 import type { Dossier } from '../writing/dossier.ts';
 import type { Revision } from './composeStory.ts';
-
-export type Desk = Pick<Context, 'db' | 'now' | 'catalog'>;
 
 /** Points each story of a thread at the one before it that readers can see. */
 export async function relinkThread(db: Database, threadId: string | null): Promise<void> {
@@ -48,6 +46,12 @@ export function commitIfUnchanged(
     const [before, now] = [read, current].map(({ story }) => story && cardOf(story));
     if (isDeepStrictEqual(before, now)) await commit({ ...context, db }, current);
   });
+}
+
+/** New text may quote a report that stopped being a source meanwhile. It stays until the next renewal. */
+export function withReportsOf(read: Dossier, current: Dossier): Dossier {
+  const gone = read.reports.filter(({ id }) => !current.reports.some((now) => now.id === id));
+  return { ...current, reports: [...gone, ...current.reports] };
 }
 
 export async function markSearched(db: Database, { record, reports }: Dossier): Promise<void> {

@@ -7,10 +7,8 @@ import { stories } from '../storage/schema/stories.ts';
 import { storyRecords } from '../storage/schema/storyRecords.ts';
 import { relinkThread } from './saveStory.ts';
 
-import type { Context } from '../services.ts';
+import type { Clocked } from '../services.ts';
 import type { StoryRow } from '../storage/schema/stories.ts';
-
-type Clocked = Pick<Context, 'db' | 'now'>;
 
 /** Has phones and briefs let go of a story. Call it with the newsroom locked. */
 export async function hideStory({ db, now }: Clocked, story: StoryRow): Promise<void> {
