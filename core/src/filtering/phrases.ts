@@ -59,7 +59,6 @@ const INITIALS = String.raw`(?:\p{L}\.)+\p{L}(?!\p{L})`;
 const LETTERS = String.raw`[\p{L}\p{M}]+(?:['&]\p{L}+)*(?:[+#]+(?!\p{L}))?`;
 const WORD = new RegExp(`${FIGURE}|${INITIALS}|${LETTERS}|&`, 'gu');
 
-const REMEMBERED_WORDS = 50_000;
 const ABBREVIATION_MAX_LENGTH = 4;
 const MAY_BE_PLURAL = /(?:s|en)$/;
 /** Words of grammar. In capitals, each is the name of something else. */
@@ -70,12 +69,12 @@ const SMALL_WORDS = new Set(
 );
 
 // A stemmer would go further, and take "housing" for "House" and "university" for "universe".
-function singularOf(word: string): string {
+const singularOf = remembering(20_000, (word): string => {
   const singular = pluralize.singular(word);
   return SMALL_WORDS.has(word) || SMALL_WORDS.has(singular) || !singular ? word : singular;
-}
+});
 
-const readWord = remembering(REMEMBERED_WORDS, (written): Word => {
+function readWord(written: string): Word {
   if (/^\d/.test(written)) {
     const figure = written.replace(/[, ]/g, '');
     return { text: figure, singular: figure, isAbbreviation: false, isCapitalised: false };
@@ -89,7 +88,7 @@ const readWord = remembering(REMEMBERED_WORDS, (written): Word => {
   // "AIDS" is no plural of "aid".
   const singular = !isAbbreviation && MAY_BE_PLURAL.test(text) ? singularOf(text) : text;
   return { text, singular, isAbbreviation, isCapitalised };
-});
+}
 
 /** The words of a story's text, in order. */
 export function readWords(text: string): Word[] {

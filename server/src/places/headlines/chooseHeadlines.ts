@@ -7,7 +7,7 @@ import type { Candidate } from './recentNews.ts';
 import type { Headlines } from '@evenbrief/core/contract/places';
 import type { MuteFilter } from '@evenbrief/core/filtering/mutes';
 
-const MAX_HEADLINES = 20;
+export const MAX_HEADLINES = 20;
 const EXCERPT_LENGTH = 600;
 const HALF_LIFE_MS = 2 * DAY_MS;
 const FIRST_COMPARED = 24;
