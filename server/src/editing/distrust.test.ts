@@ -66,6 +66,22 @@ test('a late turn that came while the editor was failing is still the thread’s
   assert.deepEqual([earlier.developedAt, later?.follows], [null, first.id]);
 });
 
+test('what coverage alone published goes when the editor skips it, and can still come back', async () => {
+  const reports = ferry(8);
+  await receiveWithoutEditor(reports.slice(0, 3));
+  editWith((data) => ({ skip: everyItem(data).slice(0, data.groups[0].before ? 0 : 1) }));
+  assert.equal((await wait(MINUTE_MS))[0].withdrawnAt, null, 'two reports are still unjudged');
+  editWith((data) => ({ skip: everyItem(data) }));
+  const [hidden] = await wait(MINUTE_MS);
+  assert.ok(hidden.withdrawnAt);
+
+  editWith((data) => ({ new: [labelled(data)] }));
+  assert.deepEqual(
+    (await receive(...reports.slice(3))).map(({ id, withdrawnAt }) => [id, withdrawnAt]),
+    [[hidden.id, null]]
+  );
+});
+
 for (const [role, start, results] of [
   ['editor', '{"now"', storyRecords],
   ['writer', '{"assignments"', stories],

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, not, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, sql } from 'drizzle-orm';
 
 import { retryTime } from '../clusters/dueWork.ts';
 import { loadMembers } from '../clusters/members.ts';
@@ -6,8 +6,8 @@ import { likeness } from '../models/vectors.ts';
 import { isAnyOf } from '../storage/isAnyOf.ts';
 import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
 import { clusterArticles, clusters } from '../storage/schema/clusters.ts';
-import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
 import { applyDecision } from './applyDecision.ts';
+import { dropUneditedStories } from './uneditedStories.ts';
 
 import type { Member } from '../clusters/members.ts';
 import type { Clocked, Context } from '../services.ts';
@@ -42,18 +42,6 @@ function withLikeness(
     return { ...member, isAlike };
   });
   return { ...decision, items };
-}
-
-/** Drops what coverage alone had queued of reports that the editor now skips or places elsewhere. */
-async function dropUneditedStories(db: Database, articleIds: number[]): Promise<void> {
-  const theirs = db
-    .select({ id: storyArticles.storyId })
-    .from(storyArticles)
-    .where(isAnyOf(storyArticles.articleId, articleIds));
-  const isUnpublished = inArray(storyRecords.state, ['candidate', 'admitted', 'refused']);
-  await db
-    .delete(storyRecords)
-    .where(and(eq(storyRecords.isUnedited, true), isUnpublished, inArray(storyRecords.id, theirs)));
 }
 
 async function closeEntry(
@@ -121,7 +109,7 @@ export function recordVerdicts(
         .set({ verdict: kind === 'skip' || kind === 'wait' ? kind : 'story' })
         .where(isAnyOf(clusterArticles.articleId, ids));
     }
-    await dropUneditedStories(db, [...decided]);
+    await dropUneditedStories(desk, [...decided]);
     for (const entry of entries) await closeEntry(desk, entry, decided, countsAsFailure);
   });
 }

@@ -28,7 +28,7 @@ export const STORY_STATES: Record<StoryState, StateRules> = {
     next: { publish: 'published', lapse: 'lapsed', withdraw: 'withdrawn', merge: 'merged' },
   },
   lapsed: {
-    meaning: 'Hidden until it is redrafted, because too little of its text still stands.',
+    meaning: 'Hidden until it is redrafted, because it no longer stands as it was published.',
     next: { publish: 'published', withdraw: 'withdrawn', merge: 'merged' },
   },
   // A restored story is published only once its lines have passed the checks again.
