@@ -1,6 +1,6 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { DAY_MS } from '@evenbrief/core/contract/time';
-import { and, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { DAY_MS, MINUTE_MS } from '@evenbrief/core/contract/time';
+import { and, between, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 
 import { embeddedText, embedOrPause } from '../models/embedOrPause.ts';
 import { isPaused, outageProblems, readOutages } from '../models/outages.ts';
@@ -12,7 +12,7 @@ import { clusterArticles, clusters } from '../storage/schema/clusters.ts';
 import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
 import { saveInClusters } from './clusterStore.ts';
 import { isDueBy, LATE_MS, newsDayOf } from './dueWork.ts';
-import { scheduleClusters } from './scheduleClusters.ts';
+import { BACKLOG_MS, scheduleClusters } from './scheduleClusters.ts';
 
 import type { Job, Problem } from '../jobs/job.ts';
 import type { Context } from '../services.ts';
@@ -20,8 +20,10 @@ import type { Database } from '../storage/database.ts';
 import type { Article } from '../storage/schema/articles.ts';
 import type { LoadedClusters } from './clusterStore.ts';
 import type { NewsDay } from './dueWork.ts';
+import type { SQL } from 'drizzle-orm';
 
 const ARTICLES_PER_PASS = 200;
+const LOCAL_WAIT_MS = 10 * MINUTE_MS;
 
 const IS_NEW = and(UNCLUSTERED, eq(articles.groupedRevision, 0));
 const IS_EDITED = and(UNCLUSTERED, gt(articles.groupedRevision, 0));
@@ -43,23 +45,40 @@ async function dayToCluster({ db, now }: Context): Promise<NewsDay | undefined> 
   return newest && newsDayOf(newest.publishedAt, now());
 }
 
-/** Embedding an older day would take the processor from the checks of a newer day's stories. */
-async function isNewerDayInHand({ db, now }: Context, { to }: NewsDay): Promise<boolean> {
-  if (!to || (await readOutages(db, ['drafting', 'editor', 'writer'])).length > 0) return false;
+/** Whether the editor or the writer has work on news dated after this moment. */
+async function isNewsInHand({ db, now }: Context, after: Date): Promise<boolean> {
+  if ((await readOutages(db, ['drafting', 'editor', 'writer'])).length > 0) return false;
   const counts = await Promise.all([
-    db.$count(clusters, and(isDueBy(clusters.dueAt, now()), gt(clusters.lastAt, to))),
+    db.$count(clusters, and(isDueBy(clusters.dueAt, now()), gt(clusters.lastAt, after))),
     db.$count(
       storyRecords,
-      and(isDueBy(storyRecords.dueAt, now()), gt(storyRecords.happenedAt, to))
+      and(isDueBy(storyRecords.dueAt, now()), gt(storyRecords.happenedAt, after))
     ),
   ]);
   return counts.some((count) => count > 0);
 }
 
-async function dueDay(context: Context): Promise<NewsDay | undefined> {
+/**
+ * Selects the articles to cluster now, if there are any. Embedding takes the processor from the
+ * checks, so older days give way to a newer day's stories. For a while, so does a backlog of local
+ * reports, which seldom make a story.
+ */
+async function dueArticles(context: Context): Promise<SQL | undefined> {
   const day = await dayToCluster(context);
   if (!day || (await isPaused(context, ['embedder']))) return undefined;
-  return (await isNewerDayInHand(context, day)) ? undefined : day;
+  if (day.to && (await isNewsInHand(context, day.to))) return undefined;
+  const { reach, publishedAt, firstSeenAt } = articles;
+  const ofDay = and(IS_NEW, gt(publishedAt, day.from));
+  if (!(await isNewsInHand(context, day.from))) return ofDay;
+
+  const now = context.now();
+  const canWait = and(
+    eq(reach, 'local'),
+    lt(publishedAt, new Date(now.getTime() - BACKLOG_MS)),
+    between(firstSeenAt, new Date(now.getTime() - LOCAL_WAIT_MS), now)
+  );
+  const others = and(ofDay, sql`not ${canWait}`);
+  return (await context.db.$count(articles, others)) > 0 ? others : undefined;
 }
 
 /** Edits need no model, and can take a false line down, so they wait for nothing. */
@@ -124,12 +143,12 @@ async function clusterNewArticles(context: Context, waiting: Waiting[]): Promise
   if (loaded) loadedByDatabase.set(context.db, loaded);
 }
 
-async function clusterPass(context: Context, day: NewsDay): Promise<void> {
+async function clusterPass(context: Context, due: SQL): Promise<void> {
   const { id, title, text, publishedAt } = articles;
   const waiting = await context.db
     .select({ id, title, text, publishedAt })
     .from(articles)
-    .where(and(IS_NEW, gt(publishedAt, day.from)))
+    .where(due)
     // Local reports come last, because the editor can start without them.
     .orderBy(eq(articles.reach, 'local'), publishedAt, articles.url)
     .limit(ARTICLES_PER_PASS);
@@ -156,15 +175,15 @@ export const clusterArticlesJob: Job = {
   name: 'cluster-articles',
   problems,
   isDue: async (context) =>
-    (await editedIds(context)).length > 0 || (await dueDay(context)) !== undefined,
+    (await editedIds(context)).length > 0 || (await dueArticles(context)) !== undefined,
   isUnfinished: async (context) => (await dayToCluster(context)) !== undefined,
 
   async run(context) {
     while (!context.signal.aborted) {
       const edited = await editedIds(context);
       if (edited.length > 0) await noteEdits(context, edited);
-      const day = await dueDay(context);
-      if (day) await clusterPass(context, day);
+      const due = await dueArticles(context);
+      if (due) await clusterPass(context, due);
       else if (edited.length === 0) return;
     }
   },

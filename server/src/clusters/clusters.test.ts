@@ -10,9 +10,10 @@ import * as fc from 'fast-check';
 
 import { directionOf, likeness, nearest } from '../models/vectors.ts';
 import { NEWSROOM } from '../publishing/newsroom.ts';
-import { articles } from '../storage/schema/articles.ts';
+import { articles, UNCLUSTERED } from '../storage/schema/articles.ts';
 import { clusterArticles, clusters } from '../storage/schema/clusters.ts';
 import { storyRecords } from '../storage/schema/storyRecords.ts';
+import { clusterArticlesJob } from './clusterArticlesJob.ts';
 import { CLUSTER_SPAN_MS, placeArticle } from './openClusters.ts';
 import { creditNewsrooms, independentReports } from './reprints.ts';
 
@@ -168,6 +169,23 @@ test('stories and clusters are kept for 30 days', async () => {
       assert.equal(count > 0, kept);
     }
   }
+});
+
+test('a backlog of local reports lets the day’s stories go first, for ten minutes at most', async () => {
+  const local = (hours, title) =>
+    sampleArticle(hours, title, '', { reach: 'local', firstSeenAt: atHour(12) });
+  const arrivals = [...sinking(8), local(2, 'Library shuts'), local(11, 'Bypass approved')];
+  context.setTime(atHour(12));
+  await context.db.insert(articles).values(arrivals.slice(0, -2).map(({ id, ...row }) => row));
+  await clusterArticlesJob.run(context);
+  await context.db.insert(articles).values(arrivals.slice(-2).map(({ id, ...row }) => row));
+  async function leftAfter(minutes) {
+    context.setTime(+atHour(12) + minutes * MINUTE_MS);
+    await clusterArticlesJob.run(context);
+    return (await context.db.select().from(articles).where(UNCLUSTERED)).map(({ title }) => title);
+  }
+  assert.deepEqual(await leftAfter(0), ['Library shuts']);
+  assert.deepEqual(await leftAfter(11), []);
 });
 
 test('copies of an agency’s report count as one newsroom', () => {
