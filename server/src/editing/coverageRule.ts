@@ -89,8 +89,9 @@ export async function applyCoverageRule(
         .select()
         .from(storyRecords)
         .where(eq(storyRecords.id, storyId ?? ''));
-      if (record) await addReports(desk, record, unlinked);
-      else if (unlinked.length >= CONFIRMING_NEWSROOMS) {
+      // Whether they belong in a story that the editor made is for the editor to say.
+      if (record?.isUnedited) await addReports(desk, record, unlinked);
+      if (!record && unlinked.length >= CONFIRMING_NEWSROOMS) {
         const labels = labelsByCoverage(unlinked, covered);
         const begun = await beginStory(
           desk,
