@@ -51,6 +51,7 @@ async function present(alert: Alert, notifier: Notifier): Promise<void> {
     if (wording !== lastShown.wording) {
       await notifier.reword(alert);
       useAlertState.setState({ lastShown: { ...lastShown, wording } });
+      await noteLinesTold({ id: storyId, headline }, linesOf(wording));
     }
   } else if (!lastShown || Math.abs(Date.now() - lastShown.at) >= LEAST_GAP_MS) {
     await notifier.show(alert);

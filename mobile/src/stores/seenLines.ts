@@ -78,6 +78,12 @@ export function wasSeenBefore(storyId: string, visitStartedAt: number): boolean 
 /** What the reader will have seen of a story once they have opened it as it now stands. */
 export const seenWith = (story: Story): string[] => recordedWith(story.id, linesOf(story));
 
+/** Whether the reader has had a line of the story that is not among these. */
+export function hasSeenOtherThan(storyId: string, lines: string[]): boolean {
+  const hashes = lines.map(shortHash);
+  return recorded(storyId).some((hash) => !hashes.includes(hash));
+}
+
 /** Corrections to lines that reached this reader. */
 export function correctionsOwed(story: Story, seen?: string[]): Correction[] {
   return story.corrections.filter(

@@ -9,6 +9,7 @@ import type { Story } from '@evenbrief/core/contract/story';
 
 /** Whatever the phone still knew of a story when it was withdrawn. */
 export interface Withdrawal {
+  id?: string;
   headline?: string;
   category?: string;
   publishedAt?: string;
@@ -27,6 +28,7 @@ export const useWithdrawnStories = createSavedStore<{ ids: string[]; untold: Wit
       untold: z.array(
         z
           .object({
+            id: z.string(),
             headline: z.string(),
             category: z.string(),
             publishedAt: timestampSchema,
@@ -48,11 +50,18 @@ export function noteWithdrawals(ids: string[], onPhone: Story[]): void {
     const headline = sighting?.headline ?? story?.headline;
     if (!sighting || !headline || known.ids.includes(id)) return [];
     const urls = story?.sources.map(({ url }) => url);
-    return [{ headline, category: story?.category, publishedAt: story?.publishedAt, urls }];
+    return [{ id, headline, category: story?.category, publishedAt: story?.publishedAt, urls }];
   });
   useWithdrawnStories.setState({ ids, untold: [...known.untold, ...untold] });
   forgetRead(ids);
   forgetSeen(ids);
+}
+
+/** The operator can restore a story, and its notice must not then stand above it. */
+export function notePublished(stories: Story[]): void {
+  const { untold } = useWithdrawnStories.getState();
+  const stillTrue = untold.filter(({ id }) => !stories.some((story) => story.id === id));
+  if (stillTrue.length < untold.length) useWithdrawnStories.setState({ untold: stillTrue });
 }
 
 export function dismissWithdrawal(withdrawal: Withdrawal): void {

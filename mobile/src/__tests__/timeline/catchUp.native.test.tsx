@@ -1,14 +1,20 @@
 import { AppState, Platform, StyleSheet } from 'react-native';
 
+import { sampleBrief } from '@evenbrief/dev/testing/sampleBrief';
 import { sampleStory } from '@evenbrief/dev/testing/sampleStory';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { getNetworkStateAsync } from 'expo-network';
 import { router } from 'expo-router';
 
+import { refreshBriefs } from '@/services/briefs';
+import { queryClient } from '@/services/queryClient';
+import { dayQuery } from '@/services/timeline/dayQueries';
+import { saveDay } from '@/services/timeline/savedDays';
 import { addMute, updatePreferences } from '@/stores/preferences';
-import { sightingOf } from '@/stores/seenLines';
+import { noteLinesTold, sightingOf } from '@/stores/seenLines';
 import { closeSettings, openSettings } from '@/stores/settingsSheet';
+import { useWithdrawnStories } from '@/stores/withdrawnStories';
 
 import { renderApp } from '../support/renderApp';
 import { testServer } from '../support/testServer';
@@ -178,6 +184,47 @@ test('a correction stands at the top until it is dismissed, and does not return 
   expect(screen.getByTestId('correction')).toHaveTextContent(/14 months.*16 months/);
   await press(/^Got it/);
   expect(screen.queryByTestId('since-heading')).toBeNull();
+});
+
+test('a story that only the brief told is corrected too, and is asked for only once it changes', async () => {
+  const world = storyOn('10T05', 'treaty');
+  const [kept, previous] = world.facts;
+  const current = 'The repairs took 16 months.';
+  const corrections = [{ correctedAt: world.updatedAt, previous, current }];
+  const mended = { ...world, facts: [kept, current], corrections };
+  const answerStory = jest.fn(() => ({ body: mended }));
+  const serveBrief = (story: Story, id: string) =>
+    testServer.on('GET /briefs', () => ({
+      body: { briefs: [sampleBrief({ id, stories: [story] })] },
+    }));
+  testServer.on('GET /stories/treaty', answerStory);
+  serveBrief(world, 'first');
+  await noteLinesTold(world, [previous]);
+  await launch();
+  expect(answerStory).not.toHaveBeenCalled();
+
+  serveBrief(mended, 'rebuilt');
+  await act(() => void refreshBriefs());
+  await wait(1);
+  expect(await screen.findByTestId('correction')).toHaveTextContent(/14 months.*16 months/);
+  await press(/^Got it/);
+  expect(screen.queryByTestId('since-heading')).toBeNull();
+});
+
+test('a withdrawal finds its story in a day not yet read back, and goes if the story is restored', async () => {
+  const old = storyOn('07T10', 'old');
+  saveDay('2027-03-07', { stories: [old], olderDay: null, etag: null, fetchedAt: 0 });
+  await noteLinesTold(old, [old.headline]);
+  const untold = () => useWithdrawnStories.getState().untold;
+  testServer.on('GET /stories', () => ({
+    body: { stories: [], olderDay: null, withdrawnIds: ['old'] },
+  }));
+  await queryClient.fetchQuery(dayQuery('2027-03-10'));
+  expect(untold()).toMatchObject([{ urls: old.sources.map(({ url }) => url) }]);
+
+  serve(old);
+  await queryClient.fetchQuery(dayQuery('2027-03-07'));
+  expect(untold()).toEqual([]);
 });
 
 test('an empty list gives the true reason', async () => {

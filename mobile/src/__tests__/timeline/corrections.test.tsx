@@ -75,7 +75,9 @@ test('a withdrawal names the story that was seen, once, even if it has left the 
   lingerOnCard();
   noteWithdrawals([story.id, 'unseen'], [sampleStory({ id: 'unseen' })]);
   noteWithdrawals([story.id, 'unseen', 'another'], []);
-  expect(useWithdrawnStories.getState().untold).toEqual([{ headline: story.headline }]);
+  expect(useWithdrawnStories.getState().untold).toEqual([
+    { id: story.id, headline: story.headline },
+  ]);
 });
 
 test('a passage shows once, under every publisher that carried it', () => {

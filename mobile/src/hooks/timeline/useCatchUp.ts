@@ -13,6 +13,8 @@ import { useWithdrawnStories } from '@/stores/withdrawnStories';
 import { dayOf } from '@/utils/days';
 import { findMissed, findUpdates, laterInThread } from '@/utils/timeline/catchUp';
 
+import { useHeardStories } from './useHeardStories';
+
 import type { Days } from './useDays';
 import type { TaggedStory } from '@/services/personal/mergeStories';
 import type { Update } from '@/utils/timeline/catchUp';
@@ -88,8 +90,9 @@ function useMissed(
 export function useCatchUp(sources: CatchUpSources): { catchUp: CatchUp; isComplete: boolean } {
   const { stories } = sources;
   const withdrawals = useWithdrawnStories(({ untold }) => untold);
+  const heard = useHeardStories(sources.days);
   const corrected = useSeenLines(
-    useShallow(() => stories.filter((story) => correctionsOwed(story).length > 0))
+    useShallow(() => [...stories, ...heard].filter((story) => correctionsOwed(story).length > 0))
   );
   const updates = useUpdates(stories, corrected);
   const { choice, sinceDay, isDue } = useMissed(sources, updates);

@@ -6,14 +6,14 @@ import { shallow } from 'zustand/shallow';
 import { noteRetrying, useDayRequests } from '@/stores/dayRequests';
 import { currentMuteFilter, usePreferences } from '@/stores/preferences';
 import { useReadingHistory } from '@/stores/readingHistory';
-import { useSeenLines } from '@/stores/seenLines';
-import { noteWithdrawals, useWithdrawnStories } from '@/stores/withdrawnStories';
+import { sightingOf, useSeenLines } from '@/stores/seenLines';
+import { notePublished, noteWithdrawals, useWithdrawnStories } from '@/stores/withdrawnStories';
 import { currentDay, currentTimeZone } from '@/utils/days';
 import { storiesOf } from '@/utils/timeline/dayChain';
 
 import { ApiError, revalidate } from '../api';
 import { queryClient } from '../queryClient';
-import { saveDay } from './savedDays';
+import { readSavedStories, saveDay } from './savedDays';
 import { WHOLE_STORIES } from './storyQuery';
 
 import type { DayPage } from './savedDays';
@@ -62,7 +62,6 @@ export function cachedStories(): Story[] {
 }
 
 function removeWithdrawn(ids: string[]): void {
-  noteWithdrawals(ids, cachedStories());
   for (const [day, page] of cachedDays()) {
     const stories = page.stories.filter((story) => !ids.includes(story.id));
     if (stories.length === page.stories.length) continue;
@@ -105,7 +104,11 @@ async function fetchDay(day: string, signal: AbortSignal): Promise<HeldDay> {
   const { stories, olderDay, withdrawnIds } = answer.data;
   // A withdrawal is noted once, so the record of what the reader has seen must be in memory.
   await Promise.all([useSeenLines.load(), useReadingHistory.load(), useWithdrawnStories.load()]);
+  // At launch, the story that a notice must describe may be in a day that is not yet read back.
+  const saved = withdrawnIds.some(sightingOf) ? await readSavedStories() : [];
   if (signal.aborted) throw new ApiError('cancelled');
+  noteWithdrawals(withdrawnIds, [...cachedStories(), ...saved]);
+  notePublished(stories);
   removeWithdrawn(withdrawnIds);
   const page = {
     stories: mergeStories(stories, held()?.stories ?? []),

@@ -64,3 +64,8 @@ export async function pruneSavedDays(): Promise<string[]> {
   await removeStored(days.filter((day) => day < since).map((day) => PREFIX + day));
   return days.filter((day) => day >= since).reverse();
 }
+
+export async function readSavedStories(): Promise<Story[]> {
+  const pages = await Promise.all((await pruneSavedDays()).map(readSavedDay));
+  return pages.flatMap((page) => page?.stories ?? []);
+}
