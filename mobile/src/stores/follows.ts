@@ -58,5 +58,3 @@ export function addTopics(labels: string[]): FollowResult {
   useFollows.setState({ topics });
   return 'added';
 }
-
-export const addTopic = (label: string): FollowResult => addTopics([label]);

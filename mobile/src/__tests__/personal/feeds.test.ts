@@ -14,7 +14,7 @@ import { validateKey } from '@/services/personal/key/validateKey';
 import { queryClient } from '@/services/queryClient';
 import { prefetchTimeline } from '@/services/timeline';
 import { useBuiltStories, useFeedRecords } from '@/stores/feeds';
-import { addTopic } from '@/stores/follows';
+import { addTopics } from '@/stores/follows';
 import { useKeyState } from '@/stores/keyState';
 import { addMute, removeMute, updatePreferences } from '@/stores/preferences';
 import { resetSavedStores } from '@/stores/savedStore';
@@ -116,7 +116,7 @@ describe('thrift', () => {
   test('adding twenty topics one at a time does not cost a call each', async () => {
     const { unmount } = await renderHook(useRefreshAfterAdding);
     for (let count = 0; count < 20; count++) {
-      await act(() => void addTopic(`Topic ${count}`));
+      await act(() => void addTopics([`Topic ${count}`]));
       await act(() => pass(10 * SECOND_MS));
       expect(model.calls).not.toHaveLength(0);
     }
@@ -166,7 +166,7 @@ describe('thrift', () => {
   test('refreshes that overlap, and a headline in two feeds, cost one call and give one story', async () => {
     serveHeadlines(() => [headline('Leeds')]);
     followCity('Leeds');
-    addTopic('Construction');
+    addTopics(['Construction']);
     await Promise.all([refresh(), refresh(), refresh('opening')]);
     expect(model.calls).toHaveLength(1);
     expect(tagsShown()).toEqual(['Leeds+Construction']);
@@ -234,7 +234,7 @@ describe('stories', () => {
 
   test('a topic tags the timeline’s stories that hold its words', async () => {
     await publish(sampleStory());
-    ['bridge repair', 'Bridges', 'ridge'].forEach(addTopic);
+    ['bridge repair', 'Bridges', 'ridge'].forEach((label) => addTopics([label]));
     expect(tagsShown()).toEqual(['bridge repair+Bridges']);
   });
 
@@ -253,7 +253,7 @@ describe('stories', () => {
   test('go with their city, unless a topic found them too', async () => {
     serveHeadlines((q) => [headline('Leeds'), ...(q === 'Leeds' ? [headline('Leeds', 1)] : [])]);
     followCity('Leeds');
-    addTopic('Books');
+    addTopics(['Books']);
     await refresh();
     expect(await stored()).toContain('clinic');
     remove('Leeds');
@@ -287,7 +287,7 @@ describe('stories', () => {
     await publish(
       sampleStory({ headline: source.title, scope: 'national', country: 'US', sources: [source] })
     );
-    addTopic('Chess');
+    addTopics(['Chess']);
     const close = startPersonalFeeds();
     await pass(MINUTE_MS);
     expect([model.calls.length, ...tagsShown()]).toEqual([0, 'Chess']);
@@ -314,7 +314,7 @@ describe('stories', () => {
     await publish(story);
     serveHeadlines(() => [headline('Chess', 0, { url: story.sources[0]?.url })]);
     model.answer = () => '{"stories":[]}';
-    addTopic('Chess');
+    addTopics(['Chess']);
     await refresh();
     expect(tagsShown()).toEqual(['']);
   });

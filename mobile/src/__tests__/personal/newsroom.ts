@@ -7,7 +7,7 @@ import { validateKey } from '@/services/personal/key/validateKey';
 import { gatherPersonalStories, mergePersonalStories } from '@/services/personal/mergeStories';
 import { cachedStories } from '@/services/timeline';
 import { useBuiltStories, useFeedRecords } from '@/stores/feeds';
-import { addCity, addTopic, useFollows } from '@/stores/follows';
+import { addCity, addTopics, useFollows } from '@/stores/follows';
 import { useKeyState } from '@/stores/keyState';
 
 import { testServer } from '../support/testServer';
@@ -117,7 +117,7 @@ export function followTheMost() {
   'Leeds York Bath Derby Exeter Hull Luton Ripon Truro Wells'.split(' ').forEach(followCity);
   'Chess Rowing Opera Cider Judo Tea Ballet Radio Cheese Poetry Canal Wool Kite Moss Jazz Coral Lace Silk Tin Peat'
     .split(' ')
-    .forEach(addTopic);
+    .forEach((label) => addTopics([label]));
 }
 
 /** Runs a refresh to its end, through any wait for the service's next minute. */

@@ -5,7 +5,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { startProfileSync } from '@/services/profileSync';
 import { resetEverything } from '@/services/reset';
 import { cachedStories, prefetchTimeline } from '@/services/timeline';
-import { addTopic } from '@/stores/follows';
+import { addTopics } from '@/stores/follows';
 import { addMute, updatePreferences, usePreferences } from '@/stores/preferences';
 import { markRead } from '@/stores/readingHistory';
 
@@ -47,7 +47,7 @@ test('a mute reaches a server that was away for an hour', async () => {
 });
 
 test('topic labels leave the phone only while they narrow alerts', async () => {
-  addTopic('beekeeping');
+  addTopics(['beekeeping']);
   await wait();
   expect(lastProfile().topics).toEqual([]);
   updatePreferences({ alertsOn: true });
