@@ -8,9 +8,16 @@ import { deviceRegion } from './deviceRegion';
 
 const LOCALE = ['en', deviceRegion()].filter(Boolean).join('-');
 
-// Formats run in UTC on wall-clock dates, so none of them outlives a time-zone change.
-function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat {
-  return new Intl.DateTimeFormat(LOCALE, { ...options, timeZone: 'UTC' });
+/**
+ * A format is slow to make, so it waits for its first use. It runs in UTC on wall-clock dates, so
+ * a change of time zone leaves it right.
+ */
+function createFormat(options: Intl.DateTimeFormatOptions): { format(date: Date): string } {
+  let made: Intl.DateTimeFormat | undefined;
+  return {
+    format: (date) =>
+      (made ??= new Intl.DateTimeFormat(LOCALE, { ...options, timeZone: 'UTC' })).format(date),
+  };
 }
 
 function preferredHours(): Intl.DateTimeFormatOptions {

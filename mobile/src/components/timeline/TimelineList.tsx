@@ -19,6 +19,8 @@ import type { ReactNode, Ref } from 'react';
 /** How many screens before the end the next day is asked for. */
 const SCREENS_AHEAD = 4;
 const DRAW_DISTANCE = 250;
+/** The first screen holds about six rows. By default the list would draw and measure two at a time. */
+const FIRST_DRAW = { initialDrawBatchSize: 6 };
 
 const keyOf = (row: TimelineRow): string => row.key;
 const kindOf = (row: TimelineRow): string => (row.kind === 'story' ? row.size : row.kind);
@@ -59,6 +61,7 @@ export function TimelineList({
       getItemType={kindOf}
       // At launch, rows beyond the screen can wait.
       drawDistance={useIsTimelineRestored() ? DRAW_DISTANCE : 0}
+      overrideProps={FIRST_DRAW}
       onEndReachedThreshold={SCREENS_AHEAD}
       ListFooterComponent={<View style={[styles.footer, { paddingBottom }]}>{footer}</View>}
       refreshControl={
@@ -75,5 +78,5 @@ export function TimelineList({
 }
 
 const styles = StyleSheet.create({
-  footer: { ...COLUMN, paddingHorizontal: SPACE.lg },
+  footer: { ...COLUMN, paddingHorizontal: SPACE.md },
 });
