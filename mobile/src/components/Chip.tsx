@@ -67,5 +67,5 @@ const useStyles = themedStyles(({ colors }) => ({
   selected: { borderColor: colors.action, backgroundColor: colors.action },
   label: { fontSize: 13 },
   scroller: { flexGrow: 0, flexShrink: 0 },
-  row: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACE.lg },
+  row: { flexDirection: 'row', gap: 6, paddingHorizontal: SPACE.md },
 }));

@@ -68,7 +68,7 @@ function FeedPage(entry: FeedWithStatus): ReactNode {
       {stories.length > 0 && (
         <RowGroup title={t('personal.page.stories')}>
           {stories.map((story) => (
-            <CompactStoryRow key={story.id} story={story} />
+            <CompactStoryRow key={story.id} story={story} namesCategory />
           ))}
         </RowGroup>
       )}

@@ -26,6 +26,8 @@ import type { Bookmark } from '@/stores/playback';
 import type { Brief } from '@evenbrief/core/contract/brief';
 import type { ReactNode } from 'react';
 
+export const BRIEF_CARD_HEIGHT = 96;
+
 function describeProgress(
   brief: Brief,
   parts: AudibleParts,
@@ -72,12 +74,14 @@ function ReadyBrief({ brief }: { brief: Brief }): ReactNode {
       >
         <PlayDisc status={status} size={56} />
         <View style={styles.words}>
-          <Text variant="heading">{t('player.title')}</Text>
+          <View style={styles.title}>
+            <Text variant="heading">{t('player.title')}</Text>
+            <Text variant="tag" tone="action" style={styles.fitted}>
+              {detail}
+            </Text>
+          </View>
           <Text variant="meta">{edition}</Text>
           <Text variant="meta">{summary}</Text>
-          <Text variant="tag" tone="action">
-            {detail}
-          </Text>
         </View>
       </Touchable>
       <DownloadControl brief={brief} state={download} />
@@ -101,22 +105,24 @@ export const BriefCard = memo(function BriefCard({ day }: { day: string }): Reac
 });
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
-  card: { flexDirection: 'row', alignItems: 'center', minHeight: 114 },
+  card: { flexDirection: 'row', alignItems: 'center', minHeight: BRIEF_CARD_HEIGHT },
   ready: {
     padding: 0,
     paddingRight: SPACE.sm,
     backgroundColor: colors.tint,
     boxShadow: `0 0 0 1px ${colors.line}, ${shadows.card}`,
   },
-  missing: { gap: SPACE.md },
+  missing: { gap: SPACE.md, padding: SPACE.md },
   main: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    padding: SPACE.lg,
+    padding: SPACE.md,
     paddingRight: 0,
     borderRadius: RADIUS.lg,
   },
   words: { flex: 1, gap: 2 },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACE.sm },
+  fitted: { maxWidth: '100%' },
 }));

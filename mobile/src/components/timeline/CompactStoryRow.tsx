@@ -26,6 +26,8 @@ interface CompactStoryRowProps {
   /** In place of the day and time. */
   time?: string;
   marksNew?: boolean;
+  /** For a city's or topic's own page, where its name on every row would say nothing. */
+  namesCategory?: boolean;
   showsThread?: boolean;
   threadNote?: string;
   /** Goes under the headline. */
@@ -37,6 +39,7 @@ export const CompactStoryRow = memo(function CompactStoryRow({
   story,
   time,
   marksNew = false,
+  namesCategory,
   showsThread,
   threadNote,
   children,
@@ -45,7 +48,7 @@ export const CompactStoryRow = memo(function CompactStoryRow({
   const today = useToday();
   const state = useReadingState(story);
   const sources = t('timeline.card.sources', { count: story.sources.length });
-  const label = story.tags?.[0]?.label ?? name;
+  const label = namesCategory ? name : (story.tags?.[0]?.label ?? name);
 
   return (
     <View>
@@ -95,5 +98,5 @@ const styles = StyleSheet.create({
   foot: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 6 },
   // As tall as a mark, so that gaining one does not resize the row.
   byline: { maxWidth: '100%', paddingVertical: 2 },
-  thread: { ...THREAD_LINK_TUCK, paddingLeft: TILE + 2 * SPACE.md, paddingRight: SPACE.md },
+  thread: { ...THREAD_LINK_TUCK, paddingLeft: TILE + 2 * SPACE.md },
 });

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    paddingTop: 6,
+    paddingTop: 2,
     paddingHorizontal: SPACE.xs,
   },
   words: { flex: 1 },

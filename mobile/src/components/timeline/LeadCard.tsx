@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useReadingState } from '@/hooks/timeline/useReadingState';
 import { t } from '@/i18n';
-import { RADIUS, SPACE, THEMES } from '@/theme';
+import { RADIUS, SPACE } from '@/theme';
 import { openStory } from '@/utils/storyLinks';
 import { isCutByMute } from '@/utils/storyText';
 
@@ -14,7 +14,7 @@ import { Touchable } from '../Touchable';
 import { Bullets } from './Bullets';
 import { LEAD_GLYPH_ROOM, LeadPanel } from './LeadPanel';
 import { ReadingMark } from './ReadingMark';
-import { ThreadLink } from './ThreadLink';
+import { THREAD_LINK_TUCK, ThreadLink } from './ThreadLink';
 
 import type { TaggedStory } from '@/services/personal/mergeStories';
 import type { ReactNode } from 'react';
@@ -48,12 +48,7 @@ export const LeadCard = memo(function LeadCard(props: LeadCardProps): ReactNode 
           </StoryLabels>
           <Text variant="meta">{byline}</Text>
         </View>
-        <Text
-          variant="lead"
-          maxFontSizeMultiplier={HEADLINE_MAX_SCALE}
-          testID="card-headline"
-          style={styles.headline}
-        >
+        <Text variant="lead" maxFontSizeMultiplier={HEADLINE_MAX_SCALE} testID="card-headline">
           {story.headline}
         </Text>
         <Bullets facts={facts} />
@@ -67,6 +62,5 @@ export const LeadCard = memo(function LeadCard(props: LeadCardProps): ReactNode 
 const styles = StyleSheet.create({
   body: { gap: 6, padding: SPACE.lg, borderRadius: RADIUS.xl },
   head: { ...LEAD_GLYPH_ROOM, gap: 6 },
-  headline: { marginTop: 6, marginBottom: 2 },
-  thread: { borderTopWidth: 1, borderColor: THEMES.dark.colors.ripple },
+  thread: { ...THREAD_LINK_TUCK, paddingHorizontal: SPACE.lg },
 });

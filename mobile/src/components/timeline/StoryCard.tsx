@@ -52,12 +52,7 @@ function FactCard({ story, size }: StoryCardProps): ReactNode {
         <StoryLabels compact story={story} time={bylineOf(story)}>
           <ReadingMark state={state} isDeveloping={story.developing} />
         </StoryLabels>
-        <Text
-          variant={isTop ? 'cardTitle' : 'rowTitle'}
-          tone={tone}
-          testID="card-headline"
-          style={styles.headline}
-        >
+        <Text variant={isTop ? 'cardTitle' : 'rowTitle'} tone={tone} testID="card-headline">
           {story.headline}
         </Text>
         <Bullets facts={bulletsFor(story, size)} tone={isTop ? tone : 'secondary'} />
@@ -89,9 +84,7 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
   card: { borderRadius: RADIUS.lg, backgroundColor: colors.card, boxShadow: shadows.card },
   body: {
     gap: SPACE.xs,
-    paddingVertical: SPACE.md,
-    paddingHorizontal: SPACE.lg,
+    padding: SPACE.md,
     borderRadius: RADIUS.lg,
   },
-  headline: { marginTop: 2 },
 }));

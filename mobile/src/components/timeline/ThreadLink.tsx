@@ -16,7 +16,7 @@ import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 /** Draws the link up into the padding of the card above it, which its touch target then replaces. */
-export const THREAD_LINK_TUCK = { marginTop: -SPACE.md } as const;
+export const THREAD_LINK_TUCK = { marginTop: -SPACE.lg, paddingHorizontal: SPACE.md } as const;
 
 interface ThreadLinkProps {
   thread: ThreadName;

@@ -19,7 +19,7 @@ import { bulletsFor } from '@/utils/timeline/frontPage';
 
 import { Card } from '../Card';
 import { JoinedRow } from '../JoinedRow';
-import { BriefCard } from '../player/BriefCard';
+import { BRIEF_CARD_HEIGHT, BriefCard } from '../player/BriefCard';
 import { Text } from '../Text';
 import { Bullets } from './Bullets';
 import { CaughtUpLine } from './CaughtUpLine';
@@ -32,9 +32,6 @@ import { TimelineNotes } from './TimelineNotes';
 import type { Completeness } from '@/hooks/timeline/useTimeline';
 import type { TimelineRow } from '@/utils/timeline/rows';
 import type { ReactNode } from 'react';
-
-/** That of a brief's card, whose room a brief that has run out keeps. */
-const BRIEF_HEIGHT = 114;
 
 const SECTION_ICONS = {
   top: Sunrise,
@@ -152,8 +149,9 @@ export function noteRowSeen(row: TimelineRow): void {
 }
 
 const styles = StyleSheet.create({
-  cell: { ...COLUMN, paddingHorizontal: SPACE.lg },
+  cell: { ...COLUMN, paddingHorizontal: SPACE.md },
   spaced: { paddingBottom: SPACE.sm },
   afterGroup: { paddingBottom: SPACE.lg },
-  expired: { justifyContent: 'center', minHeight: BRIEF_HEIGHT },
+  // A brief that runs out at midnight keeps its room, so that the list does not jump.
+  expired: { justifyContent: 'center', minHeight: BRIEF_CARD_HEIGHT },
 });

@@ -72,10 +72,10 @@ export function TimelineHeader({ chip, onChipPress, ...status }: TimelineHeaderP
 }
 
 const styles = StyleSheet.create({
-  header: { ...COLUMN, gap: SPACE.xs, paddingTop: SPACE.md, paddingBottom: SPACE.xs },
-  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.lg },
+  header: { ...COLUMN, paddingTop: SPACE.xs },
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md },
   masthead: { flex: 1 },
   wordmark: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
   // Part of the logo, so it keeps its size, which fits beside the buttons on the narrowest phone.
-  name: { fontSize: 27, lineHeight: 36 },
+  name: { fontSize: 27, lineHeight: 34 },
 });

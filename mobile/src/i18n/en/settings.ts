@@ -14,7 +14,7 @@ export const settings = {
     both: 'Both',
     noCountry: 'Choose a country to get its national news.',
     uncovered: 'There is no national news for %{country} yet, so you get world news.',
-    brief: 'The daily brief for %{country} includes the top world news.',
+    brief: 'The %{country} edition of the daily brief includes the top world news.',
   },
   feed: {
     title: 'Your feed',

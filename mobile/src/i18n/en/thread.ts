@@ -10,7 +10,7 @@ export const thread = {
   following: 'Following',
   followNamed: 'Follow %{title}',
   unfollowNamed: 'Following %{title}. Stop following',
-  followed: 'Its new facts will appear at the top of your news.',
+  followed: 'New facts in this thread will appear at the top of your news.',
   limit: 'You can follow up to %{limit} threads. Stop following one first.',
   partial: {
     offline: 'You’re offline, so this is what’s saved on your phone. There may be more.',

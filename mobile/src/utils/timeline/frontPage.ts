@@ -11,10 +11,10 @@ const TOP_PLACES_PER_THREAD = 2;
 export type CardSize = 'lead' | 'lead-headline' | 'top' | 'rest' | 'headline';
 
 /** How many characters of facts a card has room for, so that a front page fits three screens. */
-const FACT_ROOM = { lead: 280, top: 160, rest: 0 };
+const FACT_ROOM = { lead: 240, top: 150, rest: 0 };
 
 /** The weightier first: by significance, then by newsrooms, then the newer. */
-export const byWeight = (a: Story, b: Story): number =>
+const byWeight = (a: Story, b: Story): number =>
   b.significance - a.significance ||
   b.independentSources - a.independentSources ||
   Date.parse(b.publishedAt) - Date.parse(a.publishedAt) ||
