@@ -18,7 +18,7 @@ import type { KnownStory } from './knownStories.ts';
 const ITEMS_PER_CALL = 96;
 const ITEMS_PER_CLUSTER = 24;
 /** Stories this much like a cluster may share its subject, and those above `CLOSE` its event. */
-export const RELATED = 0.35;
+const RELATED = 0.35;
 export const CLOSE = 0.55;
 const WAITING_LIKENESS = 0.45;
 const LONGEST_WAIT_MS = 6 * HOUR_MS;

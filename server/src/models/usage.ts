@@ -25,7 +25,7 @@ export async function addUsage(context: Clocked, added: Partial<Usage>): Promise
     .onConflictDoUpdate({ target: modelUsage.day, set: Object.fromEntries(sums) });
 }
 
-export async function usageToday(context: Clocked): Promise<Usage> {
+async function usageToday(context: Clocked): Promise<Usage> {
   const [usage] = await context.db
     .select()
     .from(modelUsage)

@@ -81,13 +81,13 @@ function readItem(entry: Entry, base: string | undefined, homePage: string | und
   };
 }
 
-function findProblem(item: FeedItem, entry: Entry, twin: FeedItem | undefined): string | undefined {
+function findProblem(item: FeedItem, entry: Entry, earlier: FeedItem | undefined): string | undefined {
   if (!item.title) return 'has no title';
   if (isGarbled(item.title)) {
     return 'has a title that cannot be decoded: a wrong or missing encoding, or a custom entity';
   }
   if (!item.url) return 'has no http(s) link';
-  if (twin && twin.title !== item.title) return 'has the link of an earlier item';
+  if (earlier && earlier.title !== item.title) return 'has the link of an earlier item';
   if (item.hasLostText) return 'has a paragraph that cannot be decoded, which is left out';
   const date = entry.dates.find(Boolean);
   return date && !item.publishedAt
