@@ -82,6 +82,19 @@ test('what coverage alone published goes when the editor skips it, and can still
   );
 });
 
+test('health recovers with the model, even if the editor then leaves nothing to write', async () => {
+  const working = context.model;
+  context.model = {
+    complete: async () => ({ text: '', usage: { inputTokens: 1, outputTokens: 1 } }),
+  };
+  await receiveWithoutEditor(ferry(8));
+  assert.ok((await delays()).includes('writer_unusable'));
+  context.model = working;
+  editWith((data) => ({ skip: everyItem(data) }));
+  await wait(MINUTE_MS);
+  assert.deepEqual(await delays(), []);
+});
+
 for (const [role, start, results] of [
   ['editor', '{"now"', storyRecords],
   ['writer', '{"assignments"', stories],

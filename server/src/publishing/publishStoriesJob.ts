@@ -60,7 +60,9 @@ async function isDrought({ db, now }: Context): Promise<boolean> {
 
 async function problems(context: Context): Promise<Problem[]> {
   const { db, now } = context;
-  const found = await outageProblems(db, ['writer', 'meaning']);
+  // Only a draft ends the writer's outage, so it says nothing once no story is left to write.
+  const hasDrafts = (await db.$count(storyRecords, isNotNull(dueAt))) > 0;
+  const found = await outageProblems(db, hasDrafts ? ['writer', 'meaning'] : ['meaning']);
   const stuck = await db.$count(storyRecords, and(isNotNull(dueAt), gte(failures, STUCK_FAILURES)));
   if (stuck > 0) {
     const message = `Drafts that keep failing: ${stuck}. They are tried again every hour.`;
