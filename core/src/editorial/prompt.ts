@@ -57,7 +57,7 @@ const TASK = `You write fact-only news stories. The user message is JSON data: a
 
 For each assignment write up to maxStories stories, each on one event.
 - headline: the present state of the event, in at most 12 plain words, in sentence case.
-- facts: ${LIMITS.minFacts} to ${LIMITS.maxFacts} short sentences, most important first. The first is clear without the headline, with full names and the place. Each adds something that the headline and the other facts lack. Never pad. Where several publishers report, spread the facts over them, at most two from any one.
+- facts: ${LIMITS.minFacts} to ${LIMITS.maxFacts} short sentences, most important first. The first is clear without the headline, with full names and the place. Each adds something that the headline and the other facts lack. Never pad. Take each fact from a different publisher where you can, and write three or more when three publishers report.
 - category: one of ${CATEGORIES.join(', ')}.
 - sourceIdx: the idx of each report used.
 - headlineCites, factCites: for each line, the numbers of the sentences that it rests on.
