@@ -4,7 +4,7 @@ import { and, between, desc, eq, gt, inArray, lt, sql } from 'drizzle-orm';
 
 import { embeddedText, embedOrPause } from '../models/embedOrPause.ts';
 import { isPaused, outageProblems, readOutages } from '../models/outages.ts';
-import { addUsage } from '../models/usage.ts';
+import { addUsage, budgetState } from '../models/usage.ts';
 import { isAnyOf } from '../storage/isAnyOf.ts';
 import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
 import { articles, UNCLUSTERED } from '../storage/schema/articles.ts';
@@ -177,6 +177,10 @@ export const clusterArticlesJob: Job = {
   isDue: async (context) =>
     (await editedIds(context)).length > 0 || (await dueArticles(context)) !== undefined,
   isUnfinished: async (context) => (await dayToCluster(context)) !== undefined,
+  isWaiting: async (context) =>
+    (await dayToCluster(context)) !== undefined &&
+    !(await isPaused(context, ['embedder'])) &&
+    (await budgetState(context)) === 'open',
 
   async run(context) {
     while (!context.signal.aborted) {

@@ -8,6 +8,7 @@ import { ferry as sinking, otherNews } from '@evenbrief/dev/testing/sampleNews';
 import { runNewsroom, useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
 import * as fc from 'fast-check';
 
+import { hasWork } from '../jobs/job.ts';
 import { directionOf, likeness, nearest } from '../models/vectors.ts';
 import { NEWSROOM } from '../publishing/newsroom.ts';
 import { articles, UNCLUSTERED } from '../storage/schema/articles.ts';
@@ -132,6 +133,17 @@ test('articles wait while the embedder cannot run, and health says so', async ()
   context.embedder = standInEmbedder;
   assert.equal((await wait(MINUTE_MS)).length, 1);
   assert.deepEqual(await delays(), []);
+});
+
+test('an older day that gives way to today’s stories still counts as work in hand', async () => {
+  context.setTime(atHour(60));
+  await insert([...otherNews(8, 1), ...sinking(59)]);
+  const [clustering] = NEWSROOM;
+  await clustering.run(context);
+  assert.deepEqual(
+    [await clustering.isDue(context), await hasWork(context, [clustering])],
+    [false, true]
+  );
 });
 
 test('news that no worker reads makes health say so', async () => {

@@ -3,14 +3,15 @@ import { coveredCountries } from '../../catalog/catalog.ts';
 import type { Catalog } from '../../catalog/catalog.ts';
 import type { ModelUsage } from '@evenbrief/core/model/modelClient';
 
-/** A day's use with a catalogue of this size, from which all others are estimated. */
+/** A replayed day's use (docs/scorecard.md), from which all others are estimated. */
 export const TOKEN_BASIS = {
-  publishers: 40,
-  countries: 2,
-  inputTokens: 450_000,
-  outputTokens: 55_000,
+  publishers: 39,
+  /** Its 14 countries were thinly covered, and had as many stories as four full ones. */
+  countries: 4,
+  inputTokens: 400_000,
+  outputTokens: 43_000,
   /** The editor's part of them. The rest is the writer's and the proofreader's. */
-  editorShare: { inputTokens: 0.5, outputTokens: 0.5 },
+  editorShare: { inputTokens: 0.5, outputTokens: 0.34 },
 };
 
 /**
