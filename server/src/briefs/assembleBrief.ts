@@ -19,7 +19,8 @@ export interface AssembledBrief extends Omit<Brief, 'audioUrl' | 'country' | 'mo
 const toHundredths = (seconds: number): number => Math.round(seconds * 100) / 100;
 
 const isAtTheTop = ({ role, text }: ChapterLine): boolean =>
-  role === 'opening' || (role === 'signpost' && text === SIGNPOSTS.opening);
+  role === 'opening' ||
+  (role === 'signpost' && [SIGNPOSTS.opening, SIGNPOSTS.comingUp].includes(text));
 
 /**
  * Lines from the top of the brief are listed with their story, so that version 1.0 of the app skips

@@ -23,15 +23,10 @@ async function briefOf(...threads) {
   return assembleBrief(slot, await recordRunningOrder(paperStudio, slot, { fresh, earlier: [] }));
 }
 
-const cup = story(
-  'cup',
-  'Eastvale win the cup',
-  ['The final ended 2-1.', 'A crowd of 61,000 came.'],
-  {
-    category: 'sports',
-    significance: 95,
-  }
-);
+const cup = story('cup', 'Eastvale win the cup', ['They won 2-1.', 'A crowd of 61,000 came.'], {
+  category: 'sports',
+  significance: 95,
+});
 const dam = story(
   'dam',
   'Dam bursts near Tamale in Ghana',
@@ -41,7 +36,7 @@ const dam = story(
 const rates = story(
   'rates',
   'Japan raises interest rates',
-  ['The rise was the first since 2024.', 'Shares fell.'],
+  ['Japan raised interest rates for the first time since 2024.', 'Shares fell.'],
   {
     country: 'JP',
     category: 'business',
@@ -83,7 +78,7 @@ describe('the script', () => {
       'The headlines. Dam bursts near Tamale in Ghana. Japan raises interest rates. Rail workers end strike.',
       `We begin in Ghana. ${dam.facts.join(' ')}`,
       `Also in Ghana. Cocoa harvest fails. ${cocoa.facts.join(' ')}`,
-      `Now to Japan. Japan raises interest rates. ${rates.facts.join(' ')}`,
+      `Now to Japan. ${rates.facts.join(' ')}`,
       `Next, to the United Kingdom. ${strike.facts.join(' ')}`,
       `Turning to Tonga. Ferry runs aground in Tonga. ${ferry.facts.join(' ')}`,
       `Now, sport. Eastvale win the cup. ${cup.facts.join(' ')}`,
@@ -115,6 +110,112 @@ describe('the script', () => {
   });
 });
 
+describe('a headline', () => {
+  const itemOf = async (headline: string, facts: string[], fields = {}) => {
+    const { chapters } = await briefOf(story('x', headline, facts, fields));
+    return chapters[0].lines.filter((line) => !line.role).map((line) => line.text);
+  };
+
+  it('is not read when the facts tell its event, even in other words', async () => {
+    for (const [headline, ...facts] of [
+      [
+        'Ada Lindqvist overtakes Omar Reyes as richest woman',
+        'Ada Lindqvist became the richest woman after a share sale.',
+        'Shares rose 40%.',
+      ],
+      [
+        "Orland's left bloc narrowly wins election to stay in power",
+        "A Labour coalition narrowly held its majority in Orland's election on Monday.",
+        'Turnout was 78%.',
+      ],
+    ]) {
+      assert.deepEqual(await itemOf(headline, facts), facts);
+    }
+  });
+
+  it('is read when they leave out its event, toll, name or person, and no fact then restates it', async () => {
+    for (const [headline, ...facts] of [
+      [
+        '40 killed as army bombs festival in Orland',
+        'The army bombed a festival in Orland on Monday.',
+        'Clinics ran out of blood.',
+      ],
+      [
+        "Crowds join 'Stop the Clocks' marches across Orland",
+        'Crowds joined marches across Orland on Monday.',
+        'Clinics ran out of blood.',
+      ],
+      [
+        'Ada Lindqvist sells shipyard',
+        'Lindqvist sold the shipyard on Monday.',
+        'Clinics ran out of blood.',
+      ],
+      [
+        'Orland on high alert after Varn restricts airspace, deploys 90 ships',
+        'Varn restricted airspace off the coast, officials said.',
+        'Clinics ran out of blood.',
+      ],
+    ]) {
+      assert.deepEqual(await itemOf(headline, facts), [`${headline}.`, facts[1]]);
+    }
+  });
+
+  it('is not read beside another toll', async () => {
+    const facts = [
+      'Three people died off Port Ennis on Tuesday when a dinghy sank.',
+      'Two are missing.',
+    ];
+    assert.deepEqual(await itemOf('Four dead in Sound crossing attempts', facts), facts);
+  });
+
+  it('opens the brief only if its item bears it out, and is never heard twice', async () => {
+    const facts = [
+      'The Supreme Court agreed on Tuesday to hear the tariffs case.',
+      'Importers sued.',
+    ];
+    const fields = { country: 'US', significance: 99 };
+    for (const headline of [
+      'Supreme Court agrees to hear tariffs case in November',
+      'Supreme Court agrees to hear 12 tariffs cases',
+      "Supreme Court agrees to hear 'historic' tariffs case",
+    ]) {
+      const { transcript, chapters } = await briefOf(
+        story('court', headline, facts, fields),
+        ...MORNING
+      );
+      const [, opening, first] = transcript.split('\n\n');
+      assert.equal(
+        opening,
+        `Coming up. ${[dam, rates, strike].map((each) => each.headline).join('. ')}.`
+      );
+      assert.equal(chapters[0].storyId, 'court');
+      assert.match(first, /^But first, to the United States\. .*Supreme Court/);
+    }
+  });
+
+  it('is followed by facts that are new and need no introduction, before any others', async () => {
+    const facts = [
+      'Police are hunting a gunman who shot a senator in Port Ennis on Tuesday.',
+      'The person of interest was released after questioning.',
+      'Police said the gunman shot the senator from a roof.',
+      'Flags flew at half mast.',
+    ];
+    const lines = await itemOf('Police hunt gunman who shot senator in Port Ennis', facts);
+    assert.deepEqual(lines.slice(0, 2), [facts[0], facts[3]]);
+  });
+});
+
+describe('the order', () => {
+  it('does not let lesser home news hold up a top story from abroad', async () => {
+    const top = { ...strike, significance: 95 };
+    const minor = { ...cocoa, country: 'GB' };
+    const { storyIds } = await briefOf(top, dam, rates, ferry, minor);
+    assert.deepEqual(storyIds, ['strike', 'dam', 'rates', 'ferry', 'cocoa']);
+    const close = await briefOf(top, dam, { ...minor, significance: 88 }, rates);
+    assert.deepEqual(close.storyIds, ['strike', 'cocoa', 'dam', 'rates']);
+  });
+});
+
 describe('a thread', () => {
   const later = { publishedAt: '2027-01-19T22:00:00.000Z', country: 'GH', significance: 50 };
   const arrest = story(
@@ -124,11 +225,34 @@ describe('a thread', () => {
     later
   );
 
-  it('is told by its newest story, after a far greater event of the same hours', async () => {
-    assert.deepEqual((await briefOf([arrest, dam])).storyIds, ['dam', 'arrest']);
-    assert.deepEqual((await briefOf([{ ...arrest, significance: 88 }, dam])).storyIds, ['arrest']);
+  it('is told by its newest story, after its greatest event since the last brief', async () => {
     const nextDay = { ...arrest, publishedAt: '2027-01-20T04:00:00.000Z' };
-    assert.deepEqual((await briefOf([nextDay, dam])).storyIds, ['arrest']);
+    for (const newest of [arrest, nextDay, { ...arrest, significance: 88 }]) {
+      assert.deepEqual((await briefOf([newest, dam])).storyIds, ['dam', 'arrest']);
+    }
+    assert.deepEqual((await briefOf([{ ...arrest, significance: 91 }, dam])).storyIds, ['arrest']);
+  });
+
+  it('drops an announcement only for a later story that may be its outcome', async () => {
+    const facts = ['The senate in Ghana will vote on a dam budget.', 'It has 348 seats.'];
+    const preview = story('preview', 'Ghana senate to vote on budget', facts, { significance: 80 });
+    const outcome = story(
+      'outcome',
+      'Budget is defeated',
+      ['It lost by two.', 'Shares fell.'],
+      later
+    );
+    assert.deepEqual((await briefOf([outcome, preview])).storyIds, ['outcome']);
+    assert.deepEqual((await briefOf([arrest, preview])).storyIds, ['preview', 'arrest']);
+    const order = { ...preview, headline: 'Ghana clears villages ahead of budget vote' };
+    assert.deepEqual((await briefOf([outcome, order])).storyIds, ['preview', 'outcome']);
+  });
+
+  it('signposts its newest story when that is from another place, or from none', async () => {
+    const heard = async (country) => (await briefOf([{ ...arrest, country }, dam])).transcript;
+    assert.match(await heard('GH'), /families\.\n\nPolice arrest/);
+    assert.match(await heard('TO'), /Now to Tonga\. Police arrest/);
+    assert.match(await heard(null), /In other world news\. Police arrest/);
   });
 
   it('keeps a great event that its newest story only mentions', async () => {
@@ -167,6 +291,9 @@ describe('what has gone stale', () => {
       'A vote is scheduled for 19 January.',
       'The senate is expected to vote on Jan. 19.',
       'The senate voted today.',
+      'A curfew is in force until January 20.',
+      'Schools are shut until Tuesday.',
+      'An aide said before the talks that she will resign.',
     ]) {
       assert.equal(await isHeard(fact), false, fact);
     }
@@ -181,9 +308,20 @@ describe('what has gone stale', () => {
       'The speaker said on Monday that the senate will vote.',
       "The senate will debate Monday's report.",
       'USA Today named them.',
+      'A curfew is in force until January 21.',
+      'Nobody was told until Monday.',
     ]) {
       assert.equal(await isHeard(fact), true, fact);
     }
+  });
+
+  it('does not say that someone arrives for talks on the morning after', async () => {
+    const facts = ['Envoys from Orland were greeted in Paris.', 'Crowds booed.'];
+    const heard = async (publishedAt: string) =>
+      (await briefOf(story('x', 'Prince arrives at palace for talks', facts, { publishedAt })))
+        .transcript;
+    assert.match(await heard('2027-01-20T03:00:00.000Z'), /arrives/);
+    assert.match(await heard(TUESDAY), /story\. Envoys from Orland/);
   });
 
   it('leaves out a whole story that is a preview of such a day', async () => {

@@ -19,6 +19,12 @@ const LOOKS_AHEAD =
   /\b(?:will|would|(?:is|are) to|(?:set|due|expected|scheduled|slated|planned|poised|forecast) (?:to|for|on)|(?:plans?|prepares?|preparing|heads?) (?:to|for)|ahead of|braces? for)\b/;
 // Headlines leave out the verb: "Parliament to vote on Friday".
 const HEADLINE_LOOKS_AHEAD = /^(?:(?!\S+ed )\S+ ){0,3}\S*[^\sd] to \p{Ll}/u;
+// "Envoy arrives for talks" is true for some hours. By the next day, the talks have been held.
+const HEADLINE_UNDER_WAY =
+  /\b(?:arrives?|lands?|travels?|flies|gathers?|meets?|joins?) (?:\S+ ){0,5}(?:for|ahead of)\b/;
+const SAID_BEFOREHAND = /\b(?:said|says) (?:before|ahead of)\b.*\bwill\b/;
+// "Was not found until Monday" tells of the past.
+const LASTS_UNTIL = /(?<!\b(?:not|was|were|had)\b[^,]*)\b(?:until|till|through) (?:\S+ ?){1,3}/;
 const ENDS_THE_CLAUSE = /\b(?:said|says|announced|told|after|following)\b/;
 const RELATIVE_DAY =
   /(?:^|[ (])(?:today|tonight|tomorrow|yesterday|last night|this (?:morning|afternoon|evening))\b|^(?:Today|Tonight|Tomorrow|Yesterday)\b/;
@@ -42,8 +48,9 @@ function dayNamed(text: string, written: DateTime): DateTime | undefined {
 export interface Freshness {
   /** It announces something for a day that is over by the time the brief airs. */
   isExpired: boolean;
-  /** It says "today" or the like, and was written on another day. */
+  /** Its words held only on an earlier day: "today", "arrives for talks", "until" a day that has come. */
   isMisdated: boolean;
+  /** Its news is something still to come, as "troops mass ahead of vote" is not. */
   looksAhead: boolean;
 }
 
@@ -65,12 +72,16 @@ export function judgeFreshness(
   const [announced = ''] = cue ? text.slice(cue.index).split(ENDS_THE_CLAUSE) : [];
   const opener = cue && !ENDS_THE_CLAUSE.test(text) ? (/^On [^,]+,/.exec(text)?.[0] ?? '') : '';
   const day = dayNamed(`${announced} ${opener}`, written);
-  const isMisdated = RELATIVE_DAY.test(text) && written.toISODate() !== slot.date;
+  const isFromAnotherDay = written.toISODate() !== slot.date;
+  const lastDay = dayNamed(LASTS_UNTIL.exec(text)?.[0] ?? '', written)?.toISODate();
+  const hasRunOut = Boolean(lastDay && lastDay <= slot.date);
+  const isUnderWay =
+    SAID_BEFOREHAND.test(text) || (text === story.headline && HEADLINE_UNDER_WAY.test(text));
   return {
     isExpired: day
       ? day.set({ hour: DAY_IS_OVER_AT }).toJSDate() <= deadlineOf(slot)
-      : isMisdated && RELATIVE_DAY.test(announced),
-    isMisdated,
-    looksAhead: Boolean(cue),
+      : isFromAnotherDay && RELATIVE_DAY.test(announced),
+    isMisdated: isFromAnotherDay && (RELATIVE_DAY.test(text) || isUnderWay || hasRunOut),
+    looksAhead: cue ? cue[0] !== 'ahead of' : false,
   };
 }

@@ -1,66 +1,38 @@
-import { findNames } from '@evenbrief/core/editorial/text/names';
-import { contentTerms, coverage } from '@evenbrief/core/editorial/text/terms';
+import { LIMITS } from '@evenbrief/core/contract/limits';
+import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 
-import { isCountryWord, namesCountry } from './places.ts';
 import { judgeFreshness } from './staleness.ts';
+import {
+  followsWell,
+  hasOtherToll,
+  namesSubject,
+  repeats,
+  restatesHeadline,
+  shareOf,
+  standsAlone,
+  tellsEvent,
+} from './wording.ts';
 
 import type { Slot } from '../schedule.ts';
 import type { ChapterLine } from '@evenbrief/core/contract/brief';
 import type { Evidence, Story } from '@evenbrief/core/contract/story';
 
-// Shares of one line's words that another line has too.
-/** A fact with this much of its headline tells the same thing. */
-const RESTATES_HEADLINE = 0.5;
-/** With all of a headline's names and this much of its other words, a fact is read in its place. */
-const REPLACES_HEADLINE = 1 / 3;
-/** With the headline's names, this much shows that a fact says what it is about. */
-const SHARES_SUBJECT = 0.3;
-/** A line with this much in common with an earlier one, and no new name or figure, is a repeat. */
-const REPEATS = 0.7;
-
-const REFERS_BACK =
-  /^(?:He|She|They|It|His|Her|Their|Its|This|That|These|Those|Both|But|And|Also|However|Meanwhile|Another|Others?)\b/;
+/** The share of a headline's words that shows a fact to be about the same event. */
+const SAME_EVENT = 0.5;
+/** Less will do when the headline, like the fact, looks ahead. */
+const SAME_PREVIEW = 0.3;
 
 export type ScriptLine = Omit<ChapterLine, 'startSec' | 'endSec'>;
 
 /** A story as it can be told on one morning. */
 export interface Copy {
   story: Story;
-  /** Undefined if it would be wrong that morning. */
+  /** Undefined if it would be wrong that morning, or if a fact gives another figure. */
   headline: ScriptLine | undefined;
   /** The story's facts, less those that would be wrong that morning. */
   facts: ScriptLine[];
   /** The headline announces something that is still to come. */
   isPreview: boolean;
-}
-
-const termsOf = (text: string): Set<string> => new Set(contentTerms(text));
-const namesOf = (text: string): Set<string> => termsOf(findNames(text).join(' '));
-const shareOf = (text: string, other: string): number => coverage(termsOf(text), termsOf(other));
-
-function namesSubject(fact: string, headline: string): boolean {
-  if (REFERS_BACK.test(fact)) return false;
-  const names = namesOf(headline);
-  const share = shareOf(headline, fact);
-  if (names.size === 0) return share >= RESTATES_HEADLINE;
-  return share >= SHARES_SUBJECT && coverage(names, termsOf(fact)) >= 0.5;
-}
-
-function replacesHeadline(fact: string, { headline, country }: Story): boolean {
-  // "Syrian" will do for "Syria".
-  const hasCountry = country !== null && namesCountry(fact, country);
-  const names = findNames(headline).filter((name) => !hasCountry || !isCountryWord(name, country));
-  const hasNames = termsOf(names.join(' ')).isSubsetOf(termsOf(fact));
-  const otherWords = termsOf(headline).difference(namesOf(headline));
-  return hasNames && coverage(otherWords, termsOf(fact)) >= REPLACES_HEADLINE;
-}
-
-export function repeats(text: string, earlier: string): boolean {
-  const known = termsOf(earlier);
-  const terms = termsOf(text);
-  if (coverage(terms, known) < REPEATS) return false;
-  const figures = [...terms].filter((term) => term.startsWith('#'));
-  return [...namesOf(text), ...figures].every((term) => known.has(term));
 }
 
 /** Who is behind a line, in the form that a phone needs to apply publisher mutes to it. */
@@ -98,48 +70,68 @@ export function prepareCopy(story: Story, slot: Slot): Copy | null {
 
   // A headline seldom has a date, so the fact that is closest to it says when.
   const [closest] = facts.toSorted((a, b) => b.share - a.share);
-  const bar = headline.looksAhead ? SHARES_SUBJECT : RESTATES_HEADLINE;
+  const bar = headline.looksAhead ? SAME_PREVIEW : SAME_EVENT;
   if (headline.isExpired || (closest?.isExpired && closest.share >= bar)) return null;
 
+  const isContradicted =
+    hasOtherToll(story) ||
+    story.facts.some((fact) => compareFacts(story.headline, fact) === 'changed-figure');
+  const hasHeadline = headline.isUsable && !isContradicted;
+  // A story's first fact is its main one, which must do when the headline cannot be read.
+  const canLead = (text: string): boolean =>
+    namesSubject(text, story) ||
+    (!hasHeadline && text === story.facts[0] && standsAlone(text, story));
   return {
     story,
-    headline: headline.isUsable
-      ? { ...headline.line, text: asSentence(story.headline) }
-      : undefined,
+    headline: hasHeadline ? { ...headline.line, text: asSentence(story.headline) } : undefined,
     facts: facts
       .filter((fact) => fact.isUsable)
-      .map(({ line }) =>
-        namesSubject(line.text, story.headline) ? line : { ...line, needsLead: true }
-      ),
+      .map(({ line }) => (canLead(line.text) ? line : { ...line, needsLead: true })),
     isPreview: headline.looksAhead,
   };
 }
 
-interface LineOptions {
-  factCount: number;
-  /** The headline is read at the top of the brief, so it is read again only if no fact can lead. */
-  isInOpening: boolean;
-  /** False for a line that the brief has already said, or that the voice cannot say. */
-  isWanted(line: ScriptLine): boolean;
+export const textOf = (lines: ScriptLine[]): string => lines.map(({ text }) => text).join(' ');
+
+/** The lead and then facts in the story's order, except that those which follow badly go last. */
+function continueFrom(lead: ScriptLine, facts: ScriptLine[], factCount: number): ScriptLine[] {
+  const lines = [lead];
+  while (lines.filter((line) => line.kind === 'fact').length < factCount) {
+    const unsaid = facts.filter(
+      (fact) => !lines.some((line) => line === fact || repeats(fact.text, line.text))
+    );
+    const next = unsaid.find((fact) => followsWell(fact.text, textOf(lines))) ?? unsaid[0];
+    if (!next) break;
+    lines.push(next);
+  }
+  return lines;
 }
 
-/** What is read for a story: a line that names its subject, then facts that add to it. */
-export function storyLines(copy: Copy, options: LineOptions): ScriptLine[] {
-  const { factCount, isInOpening, isWanted } = options;
-  const facts = copy.facts.filter(isWanted);
-  const headline = copy.headline && isWanted(copy.headline) ? copy.headline : undefined;
+/**
+ * What is read for a story. Headlines are written for the eye, so one is read only when the facts
+ * leave out its event, and then in place of any fact that restates it. `isWanted` is false for a
+ * line that the brief has already said, or that the voice cannot say.
+ */
+export function storyLines(
+  { story, headline, facts: allFacts }: Copy,
+  factCount: number,
+  isWanted: (line: ScriptLine) => boolean
+): ScriptLine[] {
+  const facts = allFacts.filter(isWanted);
+  const lead = facts.find((fact) => !fact.needsLead);
+  const byFacts = lead ? continueFrom(lead, facts, factCount) : [];
+  const isTold =
+    lead &&
+    tellsEvent(
+      byFacts.slice(0, LIMITS.minFacts).map(({ text }) => text),
+      story
+    );
+  if (isTold || !headline || !isWanted(headline)) return byFacts;
 
-  const leading = facts.filter((fact) => !fact.needsLead);
-  const restating = leading.find((fact) => replacesHeadline(fact.text, copy.story));
-  const lead = restating ?? (isInOpening ? (leading[0] ?? headline) : (headline ?? leading[0]));
-  if (!lead) return [];
-
-  const lines = [lead];
-  const factsTold = (): number => lines.filter((line) => line.kind === 'fact').length;
-  for (const fact of facts) {
-    if (factsTold() < factCount && !lines.some(({ text }) => repeats(fact.text, text))) {
-      lines.push(fact);
-    }
-  }
-  return factsTold() > 0 ? lines : [];
+  const adding = facts.filter((fact) => !restatesHeadline(fact.text, story));
+  const byHeadline = continueFrom(headline, adding, factCount);
+  if (byHeadline.length > 1) return byHeadline;
+  if (lead) return byFacts;
+  // A chapter needs a fact, and without its headline this one would have no subject.
+  return facts.slice(0, 1).flatMap((fact) => [headline, fact]);
 }

@@ -1,22 +1,17 @@
-import { HOUR_MS } from '@evenbrief/core/contract/time';
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 
 import { CLOSING_SECTIONS } from './announcements.ts';
 import { prepareCopy } from './storyLines.ts';
+import { takesUp } from './wording.ts';
 
 import type { Slot } from '../schedule.ts';
 import type { Copy } from './storyLines.ts';
 import type { Story } from '@evenbrief/core/contract/story';
 
-/** A thread's stories that are closer together than this can be different events. */
-const SAME_SPELL_MS = 12 * HOUR_MS;
-/** How much more significant such an event must be than the newest to be told before it. */
-const OVERSHADOWS_BY = 5;
-
 /** One thread's place in a brief. */
 export interface Item {
   main: Copy;
-  /** The thread's newest story, when `main` is a greater event from just before it. */
+  /** The thread's newest story, when `main` is a greater event since the last brief. */
   latest?: Copy;
   /** From before the last brief, which had no room for it. */
   isEarlier: boolean;
@@ -31,25 +26,27 @@ function withoutOvertaken(older: Copy, { story }: Copy): Copy | null {
     [story.headline, ...story.facts].map((newer) => compareFacts(text, newer));
   // A newer fact may mention the older event in passing, which does not replace it.
   const [toHeadline, ...toFacts] = relations(older.story.headline);
-  if (older.isPreview || toHeadline !== 'different' || toFacts.includes('changed-figure'))
-    return null;
+  const mayBeOver = older.isPreview && takesUp(story, older.story);
+  if (mayBeOver || toHeadline !== 'different' || toFacts.includes('changed-figure')) return null;
   const facts = older.facts.filter(({ text }) => !relations(text).includes('changed-figure'));
   return { ...older, facts };
 }
 
 /** A thread in its present state, from its untold stories, newest first. Null if none is fit to tell. */
 export function threadItem(stories: Story[], slot: Slot, isEarlier: boolean): Item | null {
-  const newestAt = Date.parse(stories[0]?.publishedAt ?? '');
-  const [newest, ...recent] = stories
-    .filter((story) => newestAt - Date.parse(story.publishedAt) < SAME_SPELL_MS)
-    .flatMap((story) => prepareCopy(story, slot) ?? []);
+  const [newest, ...older] = stories.flatMap((story) => prepareCopy(story, slot) ?? []);
   // An announcement with no date may well have come true in the days since.
   if (!newest || (isEarlier && newest.isPreview)) return null;
 
-  const [greater] = recent
-    .filter(({ story }) => story.significance >= newest.story.significance + OVERSHADOWS_BY)
-    .flatMap((older) => withoutOvertaken(older, newest) ?? [])
-    .filter((older) => older.facts.length > 0)
+  const [greater] = older
+    .flatMap((copy, at) => {
+      if (copy.story.significance <= newest.story.significance) return [];
+      const later = [newest, ...older.slice(0, at)];
+      return (
+        later.reduce<Copy | null>((left, each) => left && withoutOvertaken(left, each), copy) ?? []
+      );
+    })
+    .filter((copy) => copy.facts.length > 0)
     .sort((a, b) => b.story.significance - a.story.significance);
   return {
     ...(greater ? { main: greater, latest: newest } : { main: newest }),

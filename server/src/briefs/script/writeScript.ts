@@ -1,8 +1,10 @@
 import { describeEdition } from '../editions.ts';
+import { TOP_THREADS } from '../storyPool.ts';
 import { CLOSE, EARLIER_NEWS, greeting, SIGNPOSTS } from './announcements.ts';
 import { namesCountry, regionOf, spokenName } from './places.ts';
-import { repeats, storyLines } from './storyLines.ts';
+import { storyLines, textOf } from './storyLines.ts';
 import { closingSectionOf } from './threadItem.ts';
+import { keepsPromise, repeats } from './wording.ts';
 
 import type { Slot } from '../schedule.ts';
 import type { Copy, ScriptLine } from './storyLines.ts';
@@ -10,6 +12,8 @@ import type { Item } from './threadItem.ts';
 import type { Story } from '@evenbrief/core/contract/story';
 
 const OPENING_HEADLINES = 3;
+/** Home stories stay together, unless that puts one ahead of news this much more significant. */
+const CLEARLY_GREATER = 5;
 
 export interface Telling extends Item {
   factCount: number;
@@ -37,9 +41,9 @@ function writeItems(tellings: Telling[], unsayable: ReadonlySet<string>): Writte
   const isNew = ({ text }: ScriptLine): boolean => !said.some((each) => repeats(text, each));
   const isWanted = (line: ScriptLine): boolean => !unsayable.has(line.text) && isNew(line);
 
-  function write(copy: Copy, factCount: number, isInOpening: boolean): WrittenItem['chapters'] {
+  function write(copy: Copy, factCount: number): WrittenItem['chapters'] {
     if (copy.headline && !isNew(copy.headline)) return [];
-    const lines = storyLines(copy, { factCount, isInOpening, isWanted });
+    const lines = storyLines(copy, factCount, isWanted);
     if (lines.length === 0) return [];
     said.push(copy.story.headline, ...lines.map((line) => line.text));
     return [{ story: copy.story, lines }];
@@ -48,12 +52,22 @@ function writeItems(tellings: Telling[], unsayable: ReadonlySet<string>): Writte
   // A brief with no more stories than headlines would only say everything twice.
   let openingsLeft = tellings.length > OPENING_HEADLINES ? OPENING_HEADLINES : 0;
   for (const item of ranked) {
-    const { headline } = item.main;
-    const mayOpen = openingsLeft > 0 && !item.isEarlier && !closingSectionOf(item);
-    const opening = mayOpen && headline && isWanted(headline) ? headline : undefined;
-    const chapters = write(item.main, item.factCount, opening !== undefined);
-    if (chapters.length === 0) continue;
-    if (item.latest) chapters.push(...write(item.latest, 1, false));
+    const { headline, story } = item.main;
+    const mayOpen =
+      openingsLeft > 0 &&
+      !item.isEarlier &&
+      !closingSectionOf(item) &&
+      headline &&
+      isWanted(headline);
+    const chapters = write(item.main, item.factCount);
+    const lines = chapters[0]?.lines;
+    if (!lines) continue;
+    // A headline is heard once: at the top if its item's facts bear it out, or else in the item.
+    const opening =
+      mayOpen && !lines.includes(headline) && keepsPromise(textOf(lines), story)
+        ? headline
+        : undefined;
+    if (item.latest) chapters.push(...write(item.latest, 1));
     if (opening) openingsLeft -= 1;
     written.push({ ...item, chapters, opening });
   }
@@ -65,7 +79,10 @@ const gather = <T>(members: T[], keyOf: (member: T) => unknown): T[][] => [
   ...Map.groupBy(members, keyOf).values(),
 ];
 
-/** The countries of the opening headlines come first, then home, then the rest by region. */
+/**
+ * The top threads go by significance, each followed by other news of its country. Then comes the
+ * rest of the home news, and then the world's by region.
+ */
 function orderByPlace(ranked: WrittenItem[], home: string): WrittenItem[] {
   const countries = ranked.flatMap(({ main }) => main.story.country ?? []);
   // A story of several countries goes with those of a foreign one that its headline names.
@@ -73,18 +90,31 @@ function orderByPlace(ranked: WrittenItem[], home: string): WrittenItem[] {
     story.country ??
     countries.find((country) => country !== home && namesCountry(story.headline, country)) ??
     story.id;
-  const groups = gather(ranked, placeOf);
-  const leading = groups.filter((group, at) => at === 0 || group.some((item) => item.opening));
-  const rest = groups.filter((group) => !leading.includes(group));
-  const atHome = rest.flat().filter((item) => placeOf(item) === home);
-  const abroad = rest.flat().filter((item) => placeOf(item) !== home);
-  const byRegion = gather(abroad, (item) => regionOf(placeOf(item)));
-  return [leading, atHome, byRegion].flat(2);
+  const significanceOf = ({ main }: WrittenItem): number => main.story.significance;
+  const leading = new Set<WrittenItem>();
+  const waiting = (): WrittenItem[] => ranked.filter((item) => !leading.has(item));
+  for (const top of ranked.slice(0, TOP_THREADS)) {
+    if (leading.has(top)) continue;
+    const place = placeOf(top);
+    const rival = waiting().find((item) => placeOf(item) !== place);
+    const least = place === home && rival ? significanceOf(rival) - CLEARLY_GREATER : 0;
+    for (const item of waiting()) {
+      if (placeOf(item) === place && significanceOf(item) >= least) leading.add(item);
+    }
+  }
+  const atHome = waiting().filter((item) => placeOf(item) === home);
+  const abroad = gather(
+    waiting().filter((item) => placeOf(item) !== home),
+    placeOf
+  );
+  const byRegion = gather(abroad.flat(), (item) => regionOf(placeOf(item)));
+  return [...leading, ...atHome, ...byRegion.flat()];
 }
 
 /** Gives each story, in turn, the signpost that it needs after the one before, if any. */
 function createSignposter(
-  home: string
+  home: string,
+  leadsUnannounced: boolean
 ): (story: Story, lead: string, section?: string) => string | undefined {
   let isFirst = true;
   let turns = 0;
@@ -94,6 +124,10 @@ function createSignposter(
     isFirst = false;
     const name = country ? spokenName(country) : undefined;
     if (section) return (current = section) === previous ? undefined : section;
+    if (wasFirst && leadsUnannounced) {
+      current = name && (country ?? undefined);
+      return SIGNPOSTS.butFirst(name);
+    }
     if (!country || !name) {
       if (previous && previous !== home && namesCountry(lead, previous)) return undefined;
       current = undefined;
@@ -114,12 +148,12 @@ function signpostCue(text: string, { story, lines }: WrittenItem['chapters'][num
   return { text, story, line, startsParagraph: true };
 }
 
-function openingCues(items: WrittenItem[]): Cue[] {
+function openingCues(items: WrittenItem[], leadsUnannounced: boolean): Cue[] {
   const opened = items.filter((item) => item.opening);
   const first = opened[0]?.chapters[0];
   if (!first) return [];
   return [
-    signpostCue(SIGNPOSTS.opening, first),
+    signpostCue(leadsUnannounced ? SIGNPOSTS.comingUp : SIGNPOSTS.opening, first),
     ...opened.flatMap(({ main: { story }, opening }): Cue[] =>
       opening
         ? [
@@ -145,13 +179,15 @@ export function writeScript(
   const items = writeItems(tellings, unsayable);
   if (items.length === 0) return [];
 
-  const signpostFor = createSignposter(home);
+  const news = items.filter((item) => !closingSectionOf(item));
+  const leadsUnannounced = items.some((item) => item.opening) && !news[0]?.opening;
+  const signpostFor = createSignposter(home, leadsUnannounced);
   const tell = (item: WrittenItem): Cue[] =>
     item.chapters.flatMap((chapter, place) => {
       const { story, lines } = chapter;
-      // A thread's newest story runs on from its greater one.
-      const signpost =
-        place === 0 && signpostFor(story, lines[0]?.text ?? '', closingSectionOf(item));
+      // A thread's newest story runs on from its greater one, unless it is somewhere else.
+      const runsOn = place > 0 && story.country === item.main.story.country;
+      const signpost = !runsOn && signpostFor(story, lines[0]?.text ?? '', closingSectionOf(item));
       return [
         ...(signpost ? [signpostCue(signpost, chapter)] : []),
         ...lines.map((line, at) => {
@@ -161,12 +197,11 @@ export function writeScript(
     });
   const announce = (text: string): Cue => ({ text, startsParagraph: true });
 
-  const news = items.filter((item) => !closingSectionOf(item));
   const fresh = news.filter((item) => !item.isEarlier);
   const earlier = news.filter((item) => item.isEarlier);
   return [
     { text: greeting(slot.date), startsParagraph: false },
-    ...openingCues(items),
+    ...openingCues(items, leadsUnannounced),
     ...orderByPlace(fresh, home).flatMap(tell),
     ...(earlier.length > 0 ? [announce(EARLIER_NEWS)] : []),
     ...orderByPlace(earlier, home).flatMap(tell),

@@ -35,6 +35,11 @@ it(
   })
 );
 
+it(
+  'drops the accents that make the voice spell a name out',
+  says({ 'Nguyễn in Gdańsk': 'Nguyen in Gdansk', 'Peña and Babiš': 'Peña and Babiš' })
+);
+
 it('reads a letter as a currency in its own country, unless it names a thing', () => {
   says({ 'Petrol costs N950.': 'Petrol costs 950 naira.', 'N95 masks': 'N95 masks' }, 'NG')();
   says(

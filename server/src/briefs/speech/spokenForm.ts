@@ -8,6 +8,13 @@ import { WORD_RULES } from './words.ts';
 
 import type { Rule } from './rewrite.ts';
 
+// The voice spells out a word with a letter that it does not know, as in Gdańsk or Nguyễn. It knows
+// the accents of western Europe, and these four.
+const ACCENT_RULE: Rule = [
+  /(?![čšşžČŠŞŽ])([\u0100-\u024f\u1e00-\u1eff])/g,
+  (letter = '') => letter.normalize('NFD').replace(/\p{M}/gu, ''),
+];
+
 const PUNCTUATION_RULES: Rule[] = [
   [/ [-–—]+ |—/g, ', '],
   [/(?<=\p{L})\/(?=\p{L})/gu, ' '],
@@ -26,6 +33,7 @@ export function spokenForm(sentence: string, country: string | null = null): str
     ...quantityRules(sentence),
     ...COUNT_RULES,
     ...WORD_RULES,
+    ACCENT_RULE,
     ...PUNCTUATION_RULES,
   ];
   return tidyText(rewrite(tidyText(sentence), rules));
