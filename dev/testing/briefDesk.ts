@@ -34,7 +34,7 @@ export interface BriefDesk {
 
 // The place comes from the name and number, since a brief leaves out what it has already said.
 const factsOf = (place: string): string[] => [
-  `The harbour board of ${place} voted on Monday to rebuild the northern sea wall, which storms broke in two places last winter.`,
+  `The harbour board of ${place} approved flood defences on Monday for the northern sea wall, which storms broke last winter.`,
   `Engineers in ${place} told the board that the work will take 14 months and will close the coast road to lorries until the autumn.`,
   `The regional government will pay for two thirds of the work in ${place}.`,
 ];

@@ -1,4 +1,4 @@
-import { isTitleCase, findNames, namesIn } from '@evenbrief/core/editorial/text/names';
+import { findNames, isTitleCase, namesIn } from '@evenbrief/core/editorial/text/names';
 import { contentTerms, coverage } from '@evenbrief/core/editorial/text/terms';
 import { takeUntil, tokenise } from '@evenbrief/core/editorial/text/tokens';
 import { foldedWords } from '@evenbrief/core/filtering/phrases';
@@ -46,12 +46,14 @@ function shareOfNames({ headline, country }: Story, text: string): number {
   return names.length > 0 ? found.length / names.length : 1;
 }
 
-/** What "The strikes have…" takes as known. Nothing for "The opposition Labour Party…". */
+/** What "The strikes have…" takes as known. Nothing for "The mayor of Lyon…", which has a name. */
 function assumedWords(fact: string): Token[] {
   const [article, noun, ...rest] = tokenise(fact);
   if (article?.word !== 'the' || noun?.kind !== 'word') return [];
   const more = takeUntil(rest, ({ term, kind }) => !term || kind !== 'word');
-  return rest[more.length]?.kind === 'capitalised' ? [] : [noun, ...more];
+  const [next, afterNext] = rest.slice(more.length);
+  const isNamed = (next?.word === 'of' ? afterNext : next)?.kind === 'capitalised';
+  return isNamed ? [] : [noun, ...more];
 }
 
 /** As in "Reeves will travel…" under a headline about Rachel Reeves. */
@@ -78,8 +80,9 @@ function hasQuotationsOf(headline: string, text: string): boolean {
 }
 
 /** Every line about a story has its names, so only the headline's other words tell events apart. */
+const eventOf = (headline: string): Set<string> => termsOf(headline).difference(namesOf(headline));
 const shareOfEvent = (headline: string, text: string): number =>
-  coverage(termsOf(headline).difference(namesOf(headline)), termsOf(text));
+  coverage(eventOf(headline), termsOf(text));
 
 /** The figures of a line that speaks of deaths. */
 const tollIn = (text: string): string[] =>
@@ -123,6 +126,8 @@ function phrasesOf(text: string): Set<string> {
 }
 
 export function restatesHeadline(fact: string, { headline, facts }: Story): boolean {
+  // One word can be chance, however short the headline.
+  if (eventOf(headline).intersection(termsOf(fact)).size < 2) return false;
   // The first fact is the likeliest to be about the headline's event.
   const least = fact === facts[0] ? TELLS_EVENT : OVERLAPS;
   return (
