@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { MINUTE_MS } from '@evenbrief/core/contract/time';
+import { itemDate } from '@evenbrief/server/feeds/articles/itemDate';
 import { FEED_LIMITS } from '@evenbrief/server/feeds/feedLimits';
 import { readFeed } from '@evenbrief/server/feeds/reading/readFeed';
 
@@ -52,6 +53,13 @@ test('coverage is read from the addresses', () => {
     reach: 'local',
     city: 'Navi Mumbai',
   });
+});
+
+test('an item whose address holds its old date is still read as new', () => {
+  const url = 'https://harbour.example/2020/jan/01/chips';
+  const [{ link, publishedAt }] = archivedNews([row(1, { url })], NOW).postings;
+  assert.deepEqual(itemDate({ url: link, publishedAt }, NOW), NOW);
+  assert.equal(decodeURI(link), url);
 });
 
 test('a long feed is split, and its newest item is dated now', () => {

@@ -63,6 +63,9 @@ export async function readArchive(
   return items.sort((a, b) => Date.parse(a.publishedAt) - Date.parse(b.publishedAt));
 }
 
+/** The server trusts an old date in an address over the feed's. An escaped digit leads to the same page. */
+const withYearHidden = (url: string): string => url.replace(/(?<!\/)\/2(?=0\d\d[/-])/, '/%32');
+
 /** Turns `readArchive`'s items into feeds of every format, with the newest item dated `now`. */
 export function archivedNews(items: ArchiveItem[], now: Date): News {
   const shiftMs = now.getTime() - Date.parse(items.at(-1)?.publishedAt ?? now.toISOString());
@@ -92,7 +95,7 @@ export function archivedNews(items: ArchiveItem[], now: Date): News {
     current.count += 1;
     news.postings.push({
       feedId: current.feed.id,
-      link: url,
+      link: shiftMs === 0 ? url : withYearHidden(url),
       title,
       html: summary,
       publishedAt: new Date(Date.parse(publishedAt) + shiftMs),
