@@ -18,6 +18,8 @@ jest.mock('expo-notifications', () => ({
     mockPhone.shown++;
     mockPhone.tray.set(request.identifier, request);
   },
+  getPresentedNotificationsAsync: async () =>
+    [...mockPhone.tray.values()].map((request) => ({ request })),
   dismissNotificationAsync: async (identifier) => void mockPhone.tray.delete(identifier),
   getLastNotificationResponse: () => mockPhone.lastTap,
   clearLastNotificationResponse: () => (mockPhone.lastTap = null),
@@ -125,6 +127,18 @@ test('check 10: a second alert replaces the first, and each is shown once', asyn
   serverAlert = null;
   await wait(1);
   expect(titles()).toEqual([]);
+});
+
+test('a reworded alert is silent, and its new words are owed a correction like the first', async () => {
+  await launchAndTurnOn();
+  const previous = 'Three ports have closed.';
+  serverAlert = { ...serverAlert, fact: previous };
+  await wait(1);
+  expect(mockPhone.tray.get('breaking').content).toMatchObject({ body: previous, sound: false });
+
+  const corrections = [{ previous, current: null }];
+  const corrected = { ...storyOf(alertAbout('flood')), corrections };
+  expect(require('@/stores/seenLines').correctionsOwed(corrected)).toEqual(corrections);
 });
 
 test('the task works with no screen, outlasts a lost reply, and repeats nothing after a restart', async () => {
