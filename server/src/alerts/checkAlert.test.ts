@@ -107,9 +107,13 @@ test('significance, freshness, scope, topics and every kind of mute decide', asy
 test('a story alerts again only for a new fact that the reader may see', async () => {
   const plain = await reader();
   const muting = await reader({ mutes: [{ kind: 'publisher', value: 'Harbour Times' }] });
-  await publish('flood', 0);
+  const [muted, kept] = sampleStory({ id: 'flood' }).sources;
+  await publish('flood', 0, { sources: [muted, { ...kept, title: 'Flood shuts Calder harbour' }] });
   const [first, mutedFirst] = [await plain.check(), await muting.check()];
-  assert.equal(mutedFirst.headline, 'The flood closed two ports.');
+  assert.deepEqual(
+    [mutedFirst.headline, mutedFirst.fact],
+    ['Flood shuts Calder harbour', 'The flood closed two ports.']
+  );
 
   context.setTime(at(90));
   await edit('flood', { newsAt: at(80), headline: 'Flood confirmed by officials' });

@@ -81,7 +81,11 @@ function readItem(entry: Entry, base: string | undefined, homePage: string | und
   };
 }
 
-function findProblem(item: FeedItem, entry: Entry, earlier: FeedItem | undefined): string | undefined {
+function findProblem(
+  item: FeedItem,
+  entry: Entry,
+  earlier: FeedItem | undefined
+): string | undefined {
   if (!item.title) return 'has no title';
   if (isGarbled(item.title)) {
     return 'has a title that cannot be decoded: a wrong or missing encoding, or a custom entity';
