@@ -3,7 +3,7 @@ import { profiles } from '@evenbrief/server/storage/schema/profiles';
 
 import { expect, FAILED_REQUEST, test } from './support/fixtures.ts';
 import { addCity, addTopic, saveKey } from './support/personal.ts';
-import { goBack, tap } from './support/taps.ts';
+import { doubleTap, goBack, tap } from './support/taps.ts';
 
 import type { Backend } from './support/backend.ts';
 import type { Page } from '@playwright/test';
@@ -152,7 +152,7 @@ test('a double-tap removes one row, and Undo brings it back', async ({ page }) =
   await page.goto('/mutes');
   await page.getByLabel('Keyword to mute').fill('tuna, floods, chess');
   await page.keyboard.press('Enter');
-  await page.getByRole('button', { name: 'Unmute “chess”' }).dblclick({ delay: 40 });
+  await doubleTap(page.getByRole('button', { name: 'Unmute “chess”' }));
   await expect(page.getByTestId('mute-row')).toHaveText([/floods/, /tuna/]);
   await tap(page, 'Undo');
   await expect(page.getByTestId('mute-row')).toHaveCount(3);
@@ -160,10 +160,7 @@ test('a double-tap removes one row, and Undo brings it back', async ({ page }) =
   await page.goto('/topics');
   await addTopic(page, 'beekeeping');
   await addTopic(page, 'rowing');
-  await page
-    .getByRole('button', { name: /^Remove/ })
-    .first()
-    .dblclick({ delay: 40 });
+  await doubleTap(page.getByRole('button', { name: /^Remove/ }).first());
   await expect(page.getByTestId('feed-row')).toHaveCount(1);
 });
 
