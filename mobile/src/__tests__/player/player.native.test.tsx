@@ -119,7 +119,7 @@ test('a brief with every story muted stops, says so and does not play', async ()
   await openAndPlay();
   await settle(() => addMute({ kind: 'keyword', value: 'Calder' }));
   await settle(() => nativePlayer.playFor(0.25));
-  await press(/Play daily brief, .*March 10, Every story is muted/);
+  await press(/Play daily brief, Every story is muted, .*March 10/);
   expect(nativePlayer.paused).toBe(true);
 });
 

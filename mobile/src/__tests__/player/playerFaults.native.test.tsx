@@ -124,7 +124,7 @@ describe('when the edition changes', () => {
 
     await settle(() => onlineManager.setOnline(false));
     await settle(() => updatePreferences({ scope: 'both' }));
-    await press(/Play daily brief, United States edition, March 9/);
+    await press(/Play daily brief, .*United States edition, March 9/);
     expect(nativePlayer).toMatchObject(FROM_FILE);
   });
 

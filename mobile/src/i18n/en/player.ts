@@ -21,8 +21,8 @@ export const player = {
   updated: 'This brief was just updated.',
   pulled: 'This brief is being corrected. It will be back shortly.',
   card: {
-    play: 'Play daily brief, %{edition}, %{summary}, %{detail}',
-    pause: 'Pause daily brief, %{edition}, %{summary}, %{detail}',
+    play: 'Play daily brief, %{detail}, %{edition}, %{summary}',
+    pause: 'Pause daily brief, %{detail}, %{edition}, %{summary}',
     playing: 'Playing',
     loading: 'Loading',
     played: 'Played',
