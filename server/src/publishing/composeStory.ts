@@ -107,7 +107,8 @@ export function composeStory(
     ({ turn, hasTrustedDate, searchedRevision, revision }) =>
       turn === toldTurn && hasTrustedDate && (revision === 1 || searchedRevision === 0)
   )?.publishedAt;
-  const developedAt = isReworded && toldTurn > 1 ? turnAt : null;
+  // In a backlog, a story can take a turn before it is first written.
+  const developedAt = (isReworded || !story) && toldTurn > 1 ? turnAt : null;
 
   return {
     id,
@@ -126,7 +127,7 @@ export function composeStory(
     threadTitle,
     follows: (threadId && story?.follows) ?? null,
     publishedAt: happenedAt,
-    updatedAt: latest(happenedAt, story?.updatedAt, isReworded ? now : null) ?? happenedAt,
+    updatedAt: latest(happenedAt, story?.updatedAt, isReworded ? now : developedAt) ?? happenedAt,
     developedAt: latest(story?.developedAt, developedAt),
     newsAt: latest(story?.newsAt, confirmedAt(told)),
     withdrawnAt: record.state === 'published' ? null : (story?.withdrawnAt ?? now),

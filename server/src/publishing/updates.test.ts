@@ -94,6 +94,21 @@ test('a turn after 12 hours leaves the first story’s text and follows it', asy
   );
 });
 
+test('a story that takes a turn before it is first written is dated by that turn', async () => {
+  const { model } = context;
+  context.model = {
+    complete: (request) =>
+      request.user.startsWith('{"assignments"')
+        ? Promise.reject(new ModelError('unavailable', 'away'))
+        : model.complete(request),
+  };
+  await receive(fire());
+  await receive(laterToll(8));
+  context.model = model;
+  const story = only(await wait(2 * MINUTE_MS));
+  assert.deepEqual([story.developedAt, story.updatedAt], [atHour(8), atHour(8)]);
+});
+
 test('old news is never developing, however late it is read', async () => {
   context.setTime(atHour(200));
   await receive(fire());
