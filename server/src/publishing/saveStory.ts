@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 
+import { NO_THREAD } from '../editing/threads.ts';
 import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyArticles, storyRecords } from '../storage/schema/storyRecords.ts';
@@ -10,6 +11,7 @@ import { composeStory } from './composeStory.ts';
 
 import type { Desk } from '../services.ts';
 import type { Database } from '../storage/database.ts';
+import type { StoryRow } from '../storage/schema/stories.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
 import type { Dossier } from '../writing/dossier.ts';
 import type { Revision } from './composeStory.ts';
@@ -25,6 +27,22 @@ export async function relinkThread(db: Database, threadId: string | null): Promi
   for (const { id, previous } of rows) {
     await db.update(stories).set({ follows: previous }).where(eq(stories.id, id));
   }
+}
+
+/** A thread that is named after a story's headline must not keep one that was changed or withdrawn. */
+export async function retitleThread(db: Database, former: StoryRow): Promise<void> {
+  const { threadId, threadTitle, headline } = former;
+  if (!threadId || threadTitle !== headline) return;
+  const [first] = await db
+    .select({ threadTitle: stories.headline })
+    .from(stories)
+    .where(and(eq(stories.threadId, threadId), isNull(stories.withdrawnAt)))
+    .orderBy(stories.publishedAt, stories.id)
+    .limit(1);
+  if (first?.threadTitle === threadTitle) return;
+  const columns = first ?? NO_THREAD;
+  await db.update(stories).set(columns).where(eq(stories.threadId, threadId));
+  await db.update(storyRecords).set(columns).where(eq(storyRecords.threadId, threadId));
 }
 
 /**
@@ -80,4 +98,5 @@ export async function saveStory(
   for (const threadId of new Set([row.threadId, dossier.story?.threadId ?? null])) {
     await relinkThread(db, threadId);
   }
+  if (dossier.story) await retitleThread(db, dossier.story);
 }

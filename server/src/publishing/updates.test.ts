@@ -109,6 +109,14 @@ test('a story that takes a turn before it is first written is dated by that turn
   assert.deepEqual([story.developedAt, story.updatedAt], [atHour(8), atHour(8)]);
 });
 
+test('a withdrawn story’s headline does not live on as its thread’s title', async () => {
+  await receive(fire());
+  const [first, second] = await receive(laterToll(20));
+  assert.equal(second.threadTitle, first.headline);
+  await withdrawStory(context, first.id, 'wrong');
+  assert.equal((await wait())[1].threadTitle, second.headline);
+});
+
 test('old news is never developing, however late it is read', async () => {
   context.setTime(atHour(200));
   await receive(fire());

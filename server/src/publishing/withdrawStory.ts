@@ -5,7 +5,7 @@ import { allows, stateAfter } from '../editing/storyStates.ts';
 import { withNewsroomLocked } from '../storage/lockNewsroom.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyRecords } from '../storage/schema/storyRecords.ts';
-import { relinkThread } from './saveStory.ts';
+import { relinkThread, retitleThread } from './saveStory.ts';
 
 import type { Clocked } from '../services.ts';
 import type { StoryRow } from '../storage/schema/stories.ts';
@@ -15,6 +15,7 @@ export async function hideStory({ db, now }: Clocked, story: StoryRow): Promise<
   if (story.withdrawnAt) return;
   await db.update(stories).set({ withdrawnAt: now() }).where(eq(stories.id, story.id));
   await relinkThread(db, story.threadId);
+  await retitleThread(db, story);
 }
 
 /** Takes a story out of the timeline, alerts and briefs. Returns whether it was ever published. */
