@@ -224,6 +224,19 @@ test('nor does a model whose answers are well formed and meaningless skip the ne
   assert.deepEqual(await newsroom.delays(), ['editor_unusable']);
 });
 
+test('a model that cannot edit is not asked to proofread what coverage brings in', async () => {
+  newsroom.editWith(() => ({}));
+  const proofreadings = () => newsroom.prompts.filter((text) => text.startsWith('{"cards"')).length;
+  await newsroom.receive(...ferry(8));
+  await newsroom.wait(MINUTE_MS);
+  assert.equal((await newsroom.wait(MINUTE_MS)).length, 1);
+  assert.equal(proofreadings(), 0);
+
+  newsroom.editWith((data) => ({ new: [labelled(data)] }));
+  await newsroom.wait(MINUTE_MS);
+  assert.equal(proofreadings(), 1);
+});
+
 test('a cluster that spoils every call that it is in costs only itself', async () => {
   const working = context.model;
   context.model = {

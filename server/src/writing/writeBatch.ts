@@ -27,7 +27,10 @@ interface Attempt {
 async function attempt(context: Context, dossiers: Dossier[]): Promise<Attempt> {
   const { db, meaning, signal } = context;
   const assignments = await Promise.all(dossiers.map((dossier) => assignmentFor(db, dossier)));
-  const options = { model: meteredModel(context), meaning, signal, repair: true, proofread: true };
+  // A model too weak to edit invents objections, so the checks alone stand guard. These stories are
+  // written and proofread again once an editor has labelled them.
+  const proofread = dossiers.some(({ record }) => !record.isUnedited);
+  const options = { model: meteredModel(context), meaning, signal, repair: true, proofread };
   try {
     const results = await writeStories(assignments, options);
     const drafts = dossiers.flatMap((dossier, index) => {
