@@ -8,6 +8,7 @@ export const LIMITS = {
   queryMaxLength: 200,
   minFacts: 2,
   maxFacts: 4,
+  spareFacts: 3,
   sources: 30,
   quoteMaxLength: 300,
   serverDays: 30,

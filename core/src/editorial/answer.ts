@@ -17,6 +17,8 @@ export interface DraftLine {
 export interface Draft {
   headline: DraftLine;
   facts: DraftLine[];
+  /** Undefined if the answer has no such list, as one in the spec's shape has not. */
+  spareFacts?: DraftLine[];
   category: Category;
   sourceIdx: number[];
   /** The earlier lines that the model holds to be no longer true. */
@@ -51,6 +53,17 @@ function withoutConnective(fact: string): string {
   );
 }
 
+function toFacts(facts: string[], cites: number[][]): DraftLine[] {
+  return facts
+    .flatMap((fact, at) =>
+      splitSentences(fact).map((text) => ({
+        text: withoutConnective(text),
+        cites: cites[at] ?? [],
+      }))
+    )
+    .slice(0, MAX_DRAFTED_FACTS);
+}
+
 const textSchema = z.string().transform(plainText).catch('');
 /** Models give a number as a number or as text. Anything else becomes one that matches nothing. */
 export const indexSchema = z
@@ -65,21 +78,19 @@ const draftSchema = z
     sourceIdx: indexesSchema,
     headlineCites: indexesSchema,
     factCites: z.array(indexesSchema).catch([]),
+    spareFacts: z.array(textSchema).optional().catch(undefined),
+    spareCites: z.array(indexesSchema).catch([]),
     outdated: z.array(textSchema).catch([]),
     updates: textSchema,
   })
-  .transform(({ headline, facts, headlineCites, factCites, ...rest }): Draft => ({
-    ...rest,
-    headline: { text: headline, cites: headlineCites },
-    facts: facts
-      .flatMap((fact, at) =>
-        splitSentences(fact).map((text) => ({
-          text: withoutConnective(text),
-          cites: factCites[at] ?? [],
-        }))
-      )
-      .slice(0, MAX_DRAFTED_FACTS),
-  }));
+  .transform(
+    ({ headline, facts, spareFacts, headlineCites, factCites, spareCites, ...rest }): Draft => ({
+      ...rest,
+      headline: { text: headline, cites: headlineCites },
+      facts: toFacts(facts, factCites),
+      ...(spareFacts && { spareFacts: toFacts(spareFacts, spareCites) }),
+    })
+  );
 const listSchema = z.union([z.array(z.unknown()), z.object({ stories: z.array(z.unknown()) })]);
 
 function draftsIn(value: unknown, depth = 0): Draft[] {

@@ -16,12 +16,16 @@ export function linesOf({ headline, headlineEvidence, facts, evidence }: Card): 
   ];
 }
 
-export function toCard(headline: Line, facts: Line[]): Card {
+/** The same, and then the spare facts. */
+export const everyLineOf = (card: Card): Line[] => [...linesOf(card), ...(card.spareFacts ?? [])];
+
+export function toCard(headline: Line, facts: Line[], spareFacts: Line[] = []): Card {
   return {
     headline: headline.text,
     headlineEvidence: headline.evidence,
     facts: facts.map(({ text }) => text),
     evidence: facts.map(({ evidence }) => evidence),
+    ...(spareFacts.length > 0 && { spareFacts }),
   };
 }
 

@@ -1,9 +1,10 @@
 import { LIMITS } from '../contract/limits.ts';
-import { isSameLine, linesOf, plainTitles, quotedIn } from './cards.ts';
+import { isSameLine, linesOf, plainTitles, quotedIn, toCard, toSource } from './cards.ts';
 import { isOneEvent } from './chooseSentences.ts';
 import { addsNothing } from './compareFacts.ts';
 import { withSecondPassages } from './secondPassage.ts';
 import { isRefusal, sift } from './sift.ts';
+import { chooseSpareFacts } from './spareFacts.ts';
 import { REPEATED, repeats, tollFault } from './wholeCard.ts';
 import { lineFault } from './wording/wording.ts';
 
@@ -18,6 +19,7 @@ export interface Checked {
   reports: Report[];
   headline: Line | undefined;
   facts: Line[];
+  spareFacts: Line[];
   refusals: Refusal[];
   /** Earlier lines that the checks or the writer found to be no longer true. */
   outdated: string[];
@@ -121,7 +123,15 @@ export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<C
         ? REPEATED
         : null
   );
-  const checked: Checked = { draft, reports, headline: own, facts: distinct, refusals, outdated };
+  const checked: Checked = {
+    draft,
+    reports,
+    headline: own,
+    facts: distinct,
+    spareFacts: [],
+    refusals,
+    outdated,
+  };
   const headline =
     own ??
     spareHeadlines(checked, assignment, struck).find(
@@ -138,11 +148,20 @@ export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<C
   const result = { ...checked, headline, facts };
   if (!headline || !isWhole(result)) return result;
   const untried = (line: Line): Report[] => (known.includes(line) ? [] : reports);
-  const [first, ...rest] = await withSecondPassages(
+  const [first = headline, ...rest] = await withSecondPassages(
     [headline, ...facts],
     reports,
     untried,
     meaning
   );
-  return { ...result, headline: first, facts: rest };
+  const spareFacts = await chooseSpareFacts(
+    toCard(first, rest),
+    reports.map(toSource),
+    (draft.spareFacts ?? []).filter(({ text }) => !outdated.some((old) => isSameLine(old, text))),
+    async (offer) =>
+      keep([await check(offer, 'fact')], (line) =>
+        tollFault(line, [first, ...rest, line], reports, setting)
+      )[0]
+  );
+  return { ...result, headline: first, facts: rest, spareFacts };
 }

@@ -1,5 +1,6 @@
-import { newsroomOf } from '../filtering/newsrooms.ts';
+import { independentNewsrooms, newsroomOf } from '../filtering/newsrooms.ts';
 import { leansBack, newestFirst, readReport } from './readReport.ts';
+import { MUTE_PROOF_NEWSROOMS } from './spareFacts.ts';
 import { contentTerms, coverage } from './text/terms.ts';
 import { isTeaser } from './wording/teasers.ts';
 
@@ -126,6 +127,15 @@ function mostTelling({ reports, soFar }: Assignment): SourceSentence[] {
       .sort((a, b) => b.worth - a.worth);
     if (!best?.worth) break;
     take(withContext(best.sentence));
+  }
+  // A reader who mutes one newsroom needs the news in another's words.
+  for (const { report, terms } of candidates.filter(({ position }) => position === 1)) {
+    const heard = independentNewsrooms(
+      [...chosen].filter(({ position }) => position > 0).map((sentence) => sentence.report)
+    );
+    if (heard.length >= MUTE_PROOF_NEWSROOMS) break;
+    if (!heard.includes(newsroomOf(report)) && !teasers.has(report) && coverage(terms, told) < 1)
+      take(showable(report).slice(0, 2));
   }
   return [latest ?? [], ...earlier]
     .flat()

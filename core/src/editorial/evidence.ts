@@ -13,7 +13,7 @@ import type { Assertion } from './credits.ts';
 import type { Match, MatchOptions } from './passages.ts';
 import type { SourceSentence } from './readReport.ts';
 import type { Sentence } from './text/terms.ts';
-import type { Checking, MeaningCheck, Report } from './types.ts';
+import type { Checking, MeaningCheck, Reading, Report } from './types.ts';
 
 /** The check of meaning is the slowest step, so a line is put to it at most this often. */
 const READINGS_PER_LINE = 2;
@@ -103,13 +103,13 @@ function* attempts(
   yield { matches: matches.filter(({ fault }) => fault || !isDenied), isCited: false };
 }
 
-export async function isEntailed(
+export async function readMeaning(
   claim: Sentence,
   passage: string,
   meaning: MeaningCheck
-): Promise<boolean> {
-  const [answer] = await meaning.supports([{ passage, claim: claim.text }]);
-  return answer === true;
+): Promise<Reading> {
+  const [reading = false] = await meaning.supports([{ passage, claim: claim.text }]);
+  return reading;
 }
 
 /** The passage that supports an assertion, or the reason why none does. */
@@ -119,19 +119,32 @@ async function findSupport(
   cited: SourceSentence[],
   checking: Checking
 ): Promise<Match | string> {
+  const { meaning, trustsProofreader } = checking;
   const read = new Set<string>();
+  const doubted: { match: Match; passage: string; reading?: Reading }[] = [];
   let reason: string | undefined;
   for (const { matches, isCited } of attempts(assertion, reports, cited, checking)) {
     for (const match of bestFirst(matches.filter(({ fault }) => !fault))) {
-      if (match.isCertain || !checking.meaning) return match;
+      if (match.isCertain || !meaning) return match;
       const passage = asText(inContext(match, isCited));
       if (read.has(passage) || read.size === READINGS_PER_LINE) continue;
       read.add(passage);
-      if (await isEntailed(match.claim, passage, checking.meaning)) return match;
+      const reading = await readMeaning(match.claim, passage, meaning);
+      if (reading === true) return match;
+      if (reading) doubted.push({ match, passage, reading });
       reason ??= OTHER_MEANING;
     }
     const [closest] = bestFirst(matches);
     if (closest?.fault !== NO_PASSAGE) reason ??= closest?.fault ?? undefined;
+    // The closest passage and no other, since a looser one could hide the fault from the proofreader.
+    if (closest?.fault && closest.isGuess)
+      doubted.push({ match: closest, passage: asText(inContext(closest, isCited)) });
+  }
+
+  if (meaning && doubted.length > 0 && (await trustsProofreader?.())) {
+    for (const { match, passage, reading } of doubted) {
+      if (reading ?? (await readMeaning(match.claim, passage, meaning))) return match;
+    }
   }
   return reason ?? NO_PASSAGE;
 }

@@ -3,7 +3,7 @@ import { LIMITS } from '../contract/limits.ts';
 import { isAbridgementOf } from './checks/abridgement.ts';
 import { attributionFault, dropsRoutineSpeaker, isSpeech } from './checks/attribution.ts';
 import { closenessFault, NO_PASSAGE } from './checks/closeness.ts';
-import { figureFault } from './checks/figures.ts';
+import { figureFault, movedFigureFault } from './checks/figures.ts';
 import { hedgeFault } from './checks/hedges.ts';
 import { identityFault } from './checks/identity.ts';
 import { dateFault, quotationFault } from './checks/literals.ts';
@@ -41,9 +41,7 @@ const CHECKS_AS_WRITTEN: Check[] = [
 /** These read near synonyms as the source's words, so that a rewording cannot shed a hedge. */
 const CHECKS_AS_MEANT: Check[] = [
   negationFault,
-  actorFault,
   identityFault,
-  hedgeFault,
   testimonyFault,
   concessionFault,
   rebuttalFault,
@@ -64,6 +62,8 @@ export interface Match {
   /** The share of the claim's terms that they have. */
   coverage: number;
   fault: string | null;
+  /** The fault rests on a guess at the grammar, which a long sentence can mislead. */
+  isGuess?: boolean;
   /** The claim is one of them, whole or safely shortened, so its meaning needs no check. */
   isCertain: boolean;
 }
@@ -141,13 +141,16 @@ function judge(
   written: Sentence,
   passage: Passage,
   { meaning, isProofread, isCredited }: MatchOptions
-): Pick<Match, 'fault' | 'isCertain'> {
+): Pick<Match, 'fault' | 'isGuess' | 'isCertain'> {
   const claim = inWordsOf(passage.terms, written);
-  const fault =
-    firstFault(CHECKS_AS_WRITTEN, written, passage) ??
-    firstFault(CHECKS_AS_MEANT, claim, passage) ??
-    (meaning ? null : closenessFault(claim, passage));
-  if (fault) return { fault, isCertain: false };
+  const sure =
+    firstFault(CHECKS_AS_WRITTEN, written, passage) ?? firstFault(CHECKS_AS_MEANT, claim, passage);
+  if (sure) return { fault: sure, isCertain: false };
+  const guess =
+    movedFigureFault(written, passage) ?? actorFault(claim, passage) ?? hedgeFault(claim, passage);
+  if (guess) return { fault: guess, isGuess: true, isCertain: false };
+  const loose = meaning ? null : closenessFault(claim, passage);
+  if (loose) return { fault: loose, isCertain: false };
 
   const unattributed = isCredited ? null : attributionFault(claim, passage);
   if (!unattributed) {
@@ -158,7 +161,7 @@ function judge(
   }
   // The proofreader decides whether it was needed. The phone publishes the source's own sentence.
   const isLeftOpen = (isProofread || !meaning) && dropsRoutineSpeaker(claim, passage);
-  return { fault: isLeftOpen ? null : unattributed, isCertain: false };
+  return { fault: isLeftOpen ? null : unattributed, isGuess: true, isCertain: false };
 }
 
 function isCopyOf(claim: Sentence, { text, tokens }: Sentence): boolean {

@@ -1,6 +1,7 @@
 import { CATEGORIES } from '../contract/categories.ts';
 import { LIMITS } from '../contract/limits.ts';
-import { chooseSentences } from './chooseSentences.ts';
+import { independentNewsrooms } from '../filtering/newsrooms.ts';
+import { chooseSentences, isOneEvent } from './chooseSentences.ts';
 import { listOf, strictObject } from './jsonSchema.ts';
 import { stampOf, withWeekdays } from './text/days.ts';
 
@@ -23,6 +24,7 @@ export interface PromptReport {
 export interface PromptData {
   assignments: {
     maxStories: number;
+    maxSpareFacts?: number;
     subject?: string;
     event?: string;
     soFar?: Lines;
@@ -48,6 +50,7 @@ const SHORTEST_FACT = 12;
 const MAX_CITES = 4;
 const MAX_SOURCE_INDEXES = 8;
 const TOKENS_PER_STORY = 330;
+const TOKENS_PER_SPARE_FACT = 50;
 /** Some models spend part of their allowance on reasoning before they answer. */
 const SPARE_TOKENS = 700;
 const MAX_TOKENS = 4000;
@@ -57,7 +60,7 @@ const TASK = `You write fact-only news stories. The user message is JSON data: a
 
 For each assignment write up to maxStories stories, each on one event.
 - headline: the present state of the event, in at most 12 plain words, in sentence case.
-- facts: ${LIMITS.minFacts} to ${LIMITS.maxFacts} short sentences, most important first. The first is clear without the headline, with full names and the place. Each adds something that the headline and the other facts lack. Never pad. Take each fact from a different publisher where you can, and write three or more when three publishers report.
+- facts: ${LIMITS.minFacts} to ${LIMITS.maxFacts} short sentences, most important first. The first is clear without the headline, with full names and the place. Each, the first too, brings news that the headline and the other facts lack, such as a figure, a cause, a result or a reply. The headline again with a fuller name or a day is no fact. Together they bear out and explain the headline. Never pad. Take each fact from a different publisher where you can.
 - category: one of ${CATEGORIES.join(', ')}.
 - sourceIdx: the idx of each report used.
 - headlineCites, factCites: for each line, the numbers of the sentences that it rests on.
@@ -65,12 +68,16 @@ For each assignment write up to maxStories stories, each on one event.
 Add nothing that you know yourself. Copy names, numbers and quotations exactly. Keep who said it, words such as "alleged", "plans to", "up to" and "not", the date of anything old, and any clause that casts doubt. Never write today, tomorrow or yesterday: give the weekday in [brackets] without them, or no day. If figures differ, give the latest, or both with who gave them. No judgement, speculation or teasers. Each line must make sense alone: name who and where, and never start with He, She, It, They or This.`;
 
 const MAY_JOIN =
-  'Build each line on one sentence and stay close to its words. Take a missing name or place from another, and cite both.';
+  'Build each line on one sentence and stay close to its words. Take a missing name or place from another, of the same report if you can, and cite both.';
 const MUST_SHORTEN =
   'Make each line, the headline too, by deleting words from one sentence, and use a different sentence for each fact. A line with a word added or moved is thrown away, so choose sentences that name their subject.';
 
 /** Each is sent only if an assignment has the field that it explains. */
-const FIELD_NOTES: [keyof Commission, string][] = [
+const FIELD_NOTES: [keyof PromptData['assignments'][number], string][] = [
+  [
+    'maxSpareFacts',
+    'maxSpareFacts: a reader may hide any one publisher, and with it each fact that cites it, but should still get two facts. So write up to this many "spareFacts", with "spareCites". Build each on one publisher, and not the one that your facts cite most. They may retell a fact that would be hidden, but never only the headline or one another.',
+  ],
   [
     'subject',
     'subject: a city or a topic. Write only news of the place (its council, services, courts, accidents, employers) or on the topic as a follower means it. Skip what merely names it (a player, a namesake), opinion, reviews and advertising. Fewer stories, or none, is right. Join the reports of one event.',
@@ -126,6 +133,10 @@ export function buildPrompt(
   const shown: Shown = { reports: [], sentences: new Map() };
   const assignments = commissions.map((each): PromptData['assignments'][number] => ({
     maxStories: each.maxStories,
+    maxSpareFacts:
+      isOneEvent(each) && independentNewsrooms(each.reports).length > 1
+        ? LIMITS.spareFacts
+        : undefined,
     subject: each.subject,
     event: each.event,
     soFar: each.soFar && linesOf(each.soFar),
@@ -156,11 +167,19 @@ export function buildPrompt(
     ['headlineCites', '[number,...]', cites],
     ['factCites', '[[number,...],...]', listOf(cites, LIMITS.maxFacts)],
   ];
+  if (has('maxSpareFacts')) {
+    fields.push(
+      ['spareFacts', '[string,...]', listOf(text, LIMITS.spareFacts)],
+      ['spareCites', '[[number,...],...]', listOf(cites, LIMITS.spareFacts)]
+    );
+  }
   if (has('soFar') || has('recent'))
     fields.push(['outdated', '[string,...]', listOf(text, LIMITS.maxFacts + 1)]);
   if (has('recent')) fields.push(['updates', 'string', text]);
 
   const stories = storiesWanted(commissions);
+  const spareFacts = assignments.reduce((sum, { maxSpareFacts = 0 }) => sum + maxSpareFacts, 0);
+  const tokens = SPARE_TOKENS + stories * TOKENS_PER_STORY + spareFacts * TOKENS_PER_SPARE_FACT;
   const story = strictObject(Object.fromEntries(fields.map(([name, , schema]) => [name, schema])));
   const system = [
     `${TASK} ${mayReword ? MAY_JOIN : MUST_SHORTEN}`,
@@ -172,7 +191,7 @@ export function buildPrompt(
     request: {
       system: system.join('\n\n'),
       user: JSON.stringify({ assignments } satisfies PromptData),
-      maxTokens: Math.min(MAX_TOKENS, SPARE_TOKENS + stories * TOKENS_PER_STORY),
+      maxTokens: Math.min(MAX_TOKENS, tokens),
       jsonSchema: { name: 'stories', schema: strictObject({ stories: listOf(story, stories) }) },
     },
   };

@@ -65,5 +65,15 @@ export async function renewEvidence(
     untried,
     meaning
   );
-  return { card: toCard(first, rest), dropped };
+  // A spare fact may retell a line that was dropped, and a new draft is then due anyway.
+  const spareFacts = facts.length < card.facts.length ? [] : (card.spareFacts ?? []);
+  const spared = await Promise.all(spareFacts.map((line) => renewLine(line, reports, meaning)));
+  return {
+    card: toCard(
+      first,
+      rest,
+      spared.filter((line) => line !== undefined)
+    ),
+    dropped,
+  };
 }

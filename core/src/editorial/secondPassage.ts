@@ -2,7 +2,7 @@ import { LIMITS } from '../contract/limits.ts';
 import { newsroomOf } from '../filtering/newsrooms.ts';
 import { foldText } from '../filtering/phrases.ts';
 import { supportsOf } from '../filtering/withoutPublishers.ts';
-import { bestFirst, isEntailed, toEvidence } from './evidence.ts';
+import { bestFirst, readMeaning, toEvidence } from './evidence.ts';
 import { asText, matchReport } from './passages.ts';
 import { readSentence } from './text/terms.ts';
 import { isPlainTitle } from './wording/wording.ts';
@@ -48,7 +48,8 @@ async function withSecondPassage(
   );
   const isSupported =
     best &&
-    (best.isCertain || (meaning && (await isEntailed(claim, asText(best.sentences), meaning))));
+    (best.isCertain ||
+      (meaning && (await readMeaning(claim, asText(best.sentences), meaning)) === true));
   if (!isSupported) return line;
   const joint = Math.max(0, ...line.evidence.map((passage) => passage.joint ?? 0)) + 1;
   return { ...line, evidence: [...line.evidence, ...toEvidence([best], joint)] };

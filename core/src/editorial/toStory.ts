@@ -41,17 +41,17 @@ export function findReplaced(
 }
 
 export function toStory(
-  { draft, facts, reports, outdated }: Checked,
+  { draft, facts, spareFacts, reports, outdated }: Checked,
   headline: Line,
   { soFar, recent }: Assignment
 ): CheckedStory {
-  const card = toCard(headline, facts);
+  const card = toCard(headline, facts, spareFacts);
   const updated = recent?.find((_, at) => recentLabel(at) === draft.updates.toLowerCase());
   const old = soFar ?? updated;
   return {
     ...card,
     category: draft.category,
-    sources: quotedIn([headline, ...facts], reports).map(toSource),
+    sources: quotedIn([headline, ...facts, ...spareFacts], reports).map(toSource),
     ...(updated && { updates: updated.id }),
     replaced: old ? findReplaced(old, card, outdated) : [],
   };

@@ -23,6 +23,8 @@ export interface Card {
   headlineEvidence: Evidence[];
   facts: string[];
   evidence: Evidence[][];
+  /** Shown only where a publisher mute would leave too few facts. */
+  spareFacts?: Line[];
 }
 
 /** Reports to draft from: one event on the server, one city or topic on the phone. */
@@ -67,14 +69,19 @@ export interface AssignmentResult {
   failure?: ModelError;
 }
 
+/** `perhaps` is a refusal, unless a trusted proofreader reads the line next. */
+export type Reading = boolean | 'perhaps';
+
 /** Judges meaning, which exact checks cannot. A rejection means that the story must wait. */
 export interface MeaningCheck {
   /** For each pair, whether the passage supports the claim. */
-  supports(pairs: { passage: string; claim: string }[]): Promise<boolean[]>;
+  supports(pairs: { passage: string; claim: string }[]): Promise<Reading[]>;
 }
 
 /** What reads a line after the exact checks. The phone has neither. */
 export interface Checking {
   meaning?: MeaningCheck;
   isProofread?: boolean;
+  /** Asked when the checks doubt a line but cannot be sure. If true, it goes on to the proofreader. */
+  trustsProofreader?: () => Promise<boolean>;
 }

@@ -1,13 +1,15 @@
 import { LIMITS } from '../contract/limits.ts';
+import { independentNewsrooms } from '../filtering/newsrooms.ts';
 import { ModelError } from '../model/modelClient.ts';
 import { readAnswer } from './answer.ts';
-import { isSameLine, toCard } from './cards.ts';
+import { isSameLine, toCard, toSource } from './cards.ts';
 import { checkDraft, isWhole, spareHeadlines } from './checkDraft.ts';
 import { isOneEvent } from './chooseSentences.ts';
 import { compareFacts } from './compareFacts.ts';
 import { placeDraft } from './placeDraft.ts';
 import { buildPrompt, storiesWanted } from './prompt.ts';
 import { proofreadCards } from './proofread.ts';
+import { MUTE_PROOF_NEWSROOMS, thinningMutes } from './spareFacts.ts';
 import { toStory } from './toStory.ts';
 import { REPEATED } from './wholeCard.ts';
 
@@ -18,6 +20,7 @@ import type {
   Assignment,
   AssignmentResult,
   CheckedStory,
+  Checking,
   Line,
   MeaningCheck,
   Refusal,
@@ -30,6 +33,8 @@ export interface WritingOptions {
   repair: boolean;
   /** Has a separate call read each finished card. A card that it does not answer for is held back. */
   proofread?: boolean;
+  /** Whether the proofreader has shown that it can settle what the checks only doubt. */
+  trustsProofreader?: Checking['trustsProofreader'];
   signal?: AbortSignal;
 }
 
@@ -44,6 +49,7 @@ interface Job extends Assignment, AssignmentResult {
 }
 
 const TOO_FEW = `A story needs a headline and ${LIMITS.minFacts} different facts that its sources support.`;
+const THIN_WITHOUT = `Give spareFacts that leave ${LIMITS.minFacts} facts for a reader who hides`;
 
 function retells(story: CheckedStory, other: CheckedStory): boolean {
   if (story.updates && story.updates === other.updates) return true;
@@ -59,7 +65,7 @@ function retells(story: CheckedStory, other: CheckedStory): boolean {
 /** One call. Fills each job's `drafts`, and marks those that the model did not get to. */
 async function write(
   jobs: Job[],
-  { model, meaning, proofread, signal }: WritingOptions
+  { model, meaning, proofread, trustsProofreader, signal }: WritingOptions
 ): Promise<void> {
   const commissions = jobs.map((job) =>
     job.refusals.length > 0
@@ -86,6 +92,7 @@ async function write(
         shown,
         meaning,
         isProofread: proofread,
+        trustsProofreader: proofread ? trustsProofreader : undefined,
         passed: job.sound,
         struck: job.struck.map(toRefusal),
       };
@@ -110,6 +117,7 @@ function strike(checked: Checked, objections: Objection[], job: Job): void {
   job.struck.push(...objections);
   checked.refusals.push(...objections.map(toRefusal));
   checked.facts = checked.facts.filter(stands);
+  checked.spareFacts = checked.spareFacts.filter(stands);
   if (checked.headline && !stands(checked.headline)) checked.headline = undefined;
 }
 
@@ -137,7 +145,10 @@ async function proofread(
         ? {
             job,
             checked,
-            card: { ...toCard(checked.headline, checked.facts), sources: checked.reports },
+            card: {
+              ...toCard(checked.headline, checked.facts, checked.spareFacts),
+              sources: checked.reports,
+            },
           }
         : []
     )
@@ -156,9 +167,9 @@ async function proofread(
   });
   // What it refused in one version of a story is refused in the other.
   for (const { job, checked } of read) {
-    checked.facts = checked.facts.filter(
-      ({ text }) => !job.struck.some((each) => each.text === text)
-    );
+    const stands = ({ text }: Line): boolean => !job.struck.some((each) => each.text === text);
+    checked.facts = checked.facts.filter(stands);
+    checked.spareFacts = checked.spareFacts.filter(stands);
   }
 }
 
@@ -177,6 +188,15 @@ async function tolerating<Result>(
   }
 }
 
+/** Only a writer that gave a list of spare facts is asked for better ones. */
+function muteFaults({ draft, reports }: Checked, story: CheckedStory): Refusal[] {
+  if (!draft.spareFacts || independentNewsrooms(reports).length < MUTE_PROOF_NEWSROOMS) return [];
+  return thinningMutes(story, reports.map(toSource)).map(({ publisher }) => ({
+    text: '',
+    reason: `${THIN_WITHOUT} ${publisher}.`,
+  }));
+}
+
 /** Turns the job's whole drafts into stories. A single event's second try replaces its first. */
 function collect(job: Job): void {
   const isStruck = (line: string): boolean => job.struck.some(({ text }) => text === line);
@@ -184,6 +204,8 @@ function collect(job: Job): void {
   job.stories = job.stories.filter(
     ({ headline, facts }) => !isReplaced && ![headline, ...facts].some(isStruck)
   );
+  for (const story of job.stories)
+    story.spareFacts &&= story.spareFacts.filter(({ text }) => !isStruck(text));
   const outdated = job.struck.filter(({ fault }) => fault === 'outdated').map(({ text }) => text);
   for (const checked of job.drafts) {
     job.refusals.push(...checked.refusals);
@@ -197,22 +219,23 @@ function collect(job: Job): void {
       checked.headline,
       job
     );
+    job.refusals.push(...muteFaults(checked, story));
     if (job.stories.length < job.maxStories && !job.stories.some((other) => retells(story, other)))
       job.stories.push(story);
   }
 }
 
-/** Whether a second try could give a story that is missing, or give one back its leading fact. */
+/** Whether a second try could give a story that is missing, or its leading or spare facts. */
 function isWorthRepair(job: Job): boolean {
   if (job.failure) return false;
   if (job.unanswered) return job.stories.length === 0;
+  if (job.refusals.some(({ reason }) => reason.startsWith(THIN_WITHOUT))) return true;
   return job.drafts.some((checked) => {
     if (!isWhole(checked))
       return checked.refusals.length > 0 && job.stories.length < job.maxStories;
     const lead = checked.draft.facts[0]?.text ?? '';
     const isLost = checked.refusals.some(
-      ({ text, reason }) =>
-        isSameLine(text, lead) && reason !== REPEATED && !reason.startsWith('repeat')
+      ({ text, reason }) => isSameLine(text, lead) && reason !== REPEATED
     );
     return isOneEvent(job) && isLost;
   });

@@ -57,6 +57,8 @@ export function createMuteFilter(mutes: readonly MuteRule[]): MuteFilter {
     }
     return false;
   }
+  const mutesWording = (story: Story): boolean =>
+    keywordsByFirstWord.size > 0 && hasKeyword(storyWording(story));
 
   return {
     mutesCategory,
@@ -64,8 +66,10 @@ export function createMuteFilter(mutes: readonly MuteRule[]): MuteFilter {
     mutesText: (text) => keywordsByFirstWord.size > 0 && hasKeyword(readWording([text])),
     apply(story) {
       if (mutesCategory(story.category)) return null;
-      if (keywordsByFirstWord.size > 0 && hasKeyword(storyWording(story))) return null;
-      return withoutPublishers(story, mutesPublisher);
+      if (mutesWording(story)) return null;
+      const shown = withoutPublishers(story, mutesPublisher);
+      // A title or a spare fact that takes a muted line's place brings words of its own.
+      return shown && shown !== story && mutesWording(shown) ? null : shown;
     },
   };
 }

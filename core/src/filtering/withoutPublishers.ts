@@ -1,9 +1,13 @@
-import { agreesWith } from '../editorial/compareFacts.ts';
+import { LIMITS } from '../contract/limits.ts';
+import { addsNothing, agreesWith, compareFacts } from '../editorial/compareFacts.ts';
 import { headlineFault, isPlainTitle, standsAlone } from '../editorial/wording/wording.ts';
 import { independentNewsrooms, newsroomOf } from './newsrooms.ts';
 
-import type { Evidence, Source, Story } from '../contract/story.ts';
-import type { Line } from '../editorial/types.ts';
+import type { Evidence, Source } from '../contract/story.ts';
+import type { Card, Line } from '../editorial/types.ts';
+
+/** As much of a story as a publisher mute reads. */
+export type SourcedCard = Card & { sources: Source[]; independentSources: number };
 
 export const namesPublisher = (text: string, publisher: string): boolean =>
   text.includes(publisher.replace(/^The /, ''));
@@ -22,7 +26,7 @@ export function supportsOf(evidence: Evidence[]): Evidence[][] {
  * What takes the place of a muted headline. A title that the server did not mark as plain may be
  * stale, so a fact comes before it. Any title is better than a story that vanishes.
  */
-function spareHeadline(story: Story, sources: Source[], facts: Line[]): Line | undefined {
+function spareHeadline(story: SourcedCard, sources: Source[], facts: Line[]): Line | undefined {
   const newest = [...sources].sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
   const asLine = (source?: Source): Line | undefined =>
     source && { text: source.title, evidence: [{ url: source.url, quote: source.title }] };
@@ -39,11 +43,27 @@ function spareHeadline(story: Story, sources: Source[], facts: Line[]): Line | u
   );
 }
 
+/** Adds spare facts until there are enough, first those least like the lines already shown. */
+function filledOut(headline: Line, facts: Line[], spareFacts: Line[]): Line[] {
+  const shown = [...facts];
+  while (shown.length < LIMITS.minFacts) {
+    const fresh = spareFacts.filter(
+      ({ text }) => ![headline, ...shown].some((line) => addsNothing(text, line.text))
+    );
+    const isUnlike = ({ text }: Line): boolean =>
+      shown.every((fact) => compareFacts(text, fact.text) === 'different');
+    const next = fresh.find(isUnlike) ?? fresh[0];
+    if (!next) break;
+    shown.push(next);
+  }
+  return shown;
+}
+
 /**
- * The story without the muted publishers, their reprints and the lines that rest on them. It may
- * be left with no facts. Null when no source is left.
+ * The story without the muted publishers, their reprints and the lines that rest on them. If its
+ * spare facts run out, it may be left with none. Null when no source is left.
  */
-export function withoutPublishers<T extends Story>(
+export function withoutPublishers<T extends SourcedCard>(
   story: T,
   isMuted: (publisher: string) => boolean
 ): T | null {
@@ -73,11 +93,16 @@ export function withoutPublishers<T extends Story>(
     spareHeadline(story, sources, supported);
   if (!headline) return null;
 
-  const facts = supported.filter(({ text }) => text !== headline.text);
+  const { spareFacts = [], ...rest } = story;
+  const facts = filledOut(
+    headline,
+    supported.filter(({ text }) => text !== headline.text),
+    spareFacts.flatMap(({ text, evidence }) => remaining(text, evidence))
+  );
   // The count may include newsrooms beyond the sources that are listed.
   const lost = independentNewsrooms(story.sources).length - independentNewsrooms(sources).length;
   return {
-    ...story,
+    ...(rest as T),
     headline: headline.text,
     headlineEvidence: headline.evidence,
     facts: facts.map(({ text }) => text),

@@ -6,17 +6,17 @@ import { writeStories } from '@evenbrief/core/editorial/writeStories';
 import { ModelError } from '@evenbrief/core/model/modelClient';
 
 import { canCheckMeaning } from '../models/meaningProbe.ts';
-import { meteredModel } from '../models/meteredModel.ts';
 import { isDatabaseUnavailable } from '../storage/database.ts';
 import { withoutBarredLines } from '../writing/barredLines.ts';
-import { assignmentFor } from '../writing/dossier.ts';
+import { assignmentFor, cardOf } from '../writing/dossier.ts';
+import { writingOptions } from '../writing/writingOptions.ts';
 
 import type { Revision } from '../publishing/composeStory.ts';
 import type { Context } from '../services.ts';
 import type { StoryRow } from '../storage/schema/stories.ts';
 import type { Dossier } from '../writing/dossier.ts';
 import type { Objection } from '@evenbrief/core/editorial/proofread';
-import type { Card, Refusal } from '@evenbrief/core/editorial/types';
+import type { Card, Line, Refusal } from '@evenbrief/core/editorial/types';
 
 export type PublishedDossier = Dossier & { story: StoryRow };
 
@@ -30,24 +30,28 @@ export const toRefusal = ({ text, fault, reason }: Objection): Refusal => ({
   reason: `${fault}: ${reason}`,
 });
 
+/** A spare fact may retell a dropped one in other words, so they all go with it. */
 export function withoutFacts(card: Card, dropped: string[]): Card {
+  const stands = ({ text }: Line): boolean => !dropped.some((each) => isSameLine(each, text));
   const [, ...facts] = linesOf(card);
   return toCard(
     { text: card.headline, evidence: card.headlineEvidence },
-    facts.filter(({ text }) => !dropped.some((each) => isSameLine(each, text)))
+    facts.filter(stands),
+    facts.every(stands) ? card.spareFacts?.filter(stands) : []
   );
 }
 
 /** Drops the faulty facts, the gravest first, for as long as enough are left for a story. */
 export function dropWhatCanBeSpared(card: Card, objections: Objection[]): Revision {
   const gravestFirst = objections
-    .filter(({ line }) => line > 0)
+    .filter(({ text }) => card.facts.includes(text))
     .toSorted((a, b) => FAULTS.indexOf(a.fault) - FAULTS.indexOf(b.fault))
     .map(({ text }) => text);
   const spare = Math.max(0, card.facts.length - LIMITS.minFacts);
   const dropped = [...new Set(gravestFirst)].slice(0, spare);
+  const faultySpares = objections.filter(({ line }) => line > card.facts.length);
   return {
-    card: withoutFacts(card, dropped),
+    card: withoutFacts(card, [...dropped, ...faultySpares.map(({ text }) => text)]),
     replaced: dropped.map((previous) => ({ previous, current: null })),
   };
 }
@@ -64,17 +68,16 @@ async function rewrite(
   // Lines of the card so far skip the checks, so the faulty ones must not be among them.
   const basis = {
     ...dossier,
-    story: { ...story, ...sound },
+    story: { ...story, ...cardOf(sound) },
     record: { ...record, isOrdered: faulty.includes(story.headline) },
   };
   const assignment = await assignmentFor(context.db, basis);
   const refused = [...(assignment.refused ?? []), ...objections.map(toRefusal)];
   const commission = { ...assignment, passed: sound.facts, refused };
 
-  const { meaning, signal } = context;
-  const options = { model: meteredModel(context), meaning, signal, repair: false, proofread: true };
+  const options = writingOptions(context, { repair: false, proofread: true });
   const [result] = await writeStories([commission], options).catch(async (error: unknown) => {
-    signal.throwIfAborted();
+    context.signal.throwIfAborted();
     if (error instanceof ModelError) return [];
     if (isDatabaseUnavailable(error)) throw error;
     await canCheckMeaning(context);

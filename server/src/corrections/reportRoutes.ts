@@ -1,5 +1,6 @@
 import { reportSchema } from '@evenbrief/core/contract/report';
 import { HOUR_MS } from '@evenbrief/core/contract/time';
+import { everyLineOf } from '@evenbrief/core/editorial/cards';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -21,7 +22,8 @@ export const REPORTS_PER_DEVICE_HOUR = 20;
 function reportedLine(story: StoryRow, { fact, factText }: Report): string {
   if (factText === undefined) return story.facts[fact ?? -1] ?? '';
   const corrected = story.corrections.map(({ previous }) => previous);
-  return [story.headline, ...story.facts, ...corrected].includes(factText) ? factText : '';
+  const shown = everyLineOf(story).map(({ text }) => text);
+  return [...shown, ...corrected].includes(factText) ? factText : '';
 }
 
 function fileReport({ db, now }: Context, story: StoryRow, report: Report): Promise<void> {

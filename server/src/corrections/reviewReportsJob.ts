@@ -1,6 +1,6 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
 import { HOUR_MS } from '@evenbrief/core/contract/time';
-import { linesOf, toCard } from '@evenbrief/core/editorial/cards';
+import { everyLineOf, linesOf, toCard } from '@evenbrief/core/editorial/cards';
 import { closestFirst } from '@evenbrief/core/editorial/passages';
 import { proofreadCards } from '@evenbrief/core/editorial/proofread';
 import { readReport } from '@evenbrief/core/editorial/readReport';
@@ -52,7 +52,8 @@ function withNewestPassages({ story, reports }: PublishedDossier): ProofCard {
     return { text, evidence: [...evidence, ...further] };
   }
   const headline = withNewest({ text: story.headline, evidence: story.headlineEvidence });
-  return { ...toCard(headline, linesOf(story).slice(1).map(withNewest)), sources };
+  const facts = linesOf(story).slice(1).map(withNewest);
+  return { ...toCard(headline, facts, story.spareFacts.map(withNewest)), sources };
 }
 
 async function changeReview(
@@ -77,7 +78,7 @@ async function actOnVerdict(
 
   context.signal.throwIfAborted();
   await commitIfUnchanged(context, dossier, async (desk, current) => {
-    const kept = linesOf(mending?.card ?? dossier.story).map(({ text }) => text);
+    const kept = everyLineOf(mending?.card ?? dossier.story).map(({ text }) => text);
     const unmended = storable(objections.filter(({ text }) => kept.includes(text)).map(toRefusal));
     const dueAt = mending?.isUnanswered && unmended.length > 0 ? inAnHour : null;
     await changeReview(desk.db, id, { dueAt, unmended });

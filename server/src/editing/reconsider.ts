@@ -1,4 +1,5 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
+import { MUTE_PROOF_NEWSROOMS, thinningMutes } from '@evenbrief/core/editorial/spareFacts';
 import { eq, sql } from 'drizzle-orm';
 
 import { CONFIRMING_NEWSROOMS } from '../clusters/dueWork.ts';
@@ -30,19 +31,36 @@ function admissionTime(reports: StoryReport[], { firstAt }: Addition): Date {
   return confirmedAt && confirmedAt > firstAt ? confirmedAt : firstAt;
 }
 
-/** A card written from the first few thin reports is filled out once there are many more. */
-async function isThin({ db }: Desk, record: StoryRecord): Promise<boolean> {
+/**
+ * A card written from the first few thin reports is filled out once there are many more, or as soon
+ * as there are enough for it to outlast a mute.
+ */
+async function isThin({ db }: Desk, record: StoryRecord, reports: StoryReport[]): Promise<boolean> {
   const { id, newsrooms, newsroomsWhenWritten } = record;
-  if (newsrooms < Math.max(2 * newsroomsWhenWritten, newsroomsWhenWritten + 2)) return false;
-  const [story] = await db.select({ facts: stories.facts }).from(stories).where(eq(stories.id, id));
-  return story?.facts.length === LIMITS.minFacts;
+  const hasManyMore = newsrooms >= Math.max(2 * newsroomsWhenWritten, newsroomsWhenWritten + 2);
+  const hasJustEnough =
+    newsrooms >= MUTE_PROOF_NEWSROOMS && newsroomsWhenWritten < MUTE_PROOF_NEWSROOMS;
+  if (!hasManyMore && !hasJustEnough) return false;
+  const [story] = await db.select().from(stories).where(eq(stories.id, id));
+  if (!story) return false;
+  if (hasManyMore && story.facts.length === LIMITS.minFacts) return true;
+  const sources = reports.map((report) => ({
+    ...report,
+    publishedAt: report.publishedAt.toISOString(),
+  }));
+  return thinningMutes(story, sources).length > 0;
 }
 
-async function needsWriter(desk: Desk, record: StoryRecord, isTurn: boolean): Promise<boolean> {
+async function needsWriter(
+  desk: Desk,
+  record: StoryRecord,
+  reports: StoryReport[],
+  isTurn: boolean
+): Promise<boolean> {
   if (!allows(record.state, 'publish')) return false;
   if (isTurn || record.state === 'admitted') return true;
   const isUntold = record.state === 'lapsed' || record.toldTurn < record.turn;
-  return isUntold ? record.newsrooms > record.newsroomsWhenWritten : isThin(desk, record);
+  return isUntold ? record.newsrooms > record.newsroomsWhenWritten : isThin(desk, record, reports);
 }
 
 /** Counts a story's newsrooms again, admits it if it now has a place, and queues it for the writer. */
@@ -64,7 +82,7 @@ export async function reconsider(desk: Desk, known: StoryRecord, added: Addition
   }
 
   const { state, scope, newsrooms, significance, happenedAt } = record;
-  const isDue = await needsWriter(desk, record, added.isTurn);
+  const isDue = await needsWriter(desk, record, reports, added.isTurn);
   await db
     .update(storyRecords)
     .set({

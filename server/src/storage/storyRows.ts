@@ -16,6 +16,7 @@ export function storyFromRow(row: StoryRow, now: Date): Story {
     headlineEvidence: row.headlineEvidence,
     facts: row.facts,
     evidence: row.evidence,
+    ...(row.spareFacts.length > 0 && { spareFacts: row.spareFacts }),
     category: row.category,
     scope: row.scope,
     country: row.country,

@@ -1,4 +1,5 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
+import { everyLineOf } from '@evenbrief/core/editorial/cards';
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 
 import { cardSoFar } from './dossier.ts';
@@ -14,13 +15,14 @@ export function withoutBarredLines(draft: Draft): Draft {
   const isBarred = (line: string): boolean =>
     !standing.includes(line) &&
     dossier.record.barredLines.some((barred) => compareFacts(barred, line) === 'same');
-  const refused = checked ? [checked.headline, ...checked.facts].filter(isBarred) : [];
+  const refused = (checked ? everyLineOf(checked) : []).map(({ text }) => text).filter(isBarred);
   if (!checked || refused.length === 0) return draft;
 
   const facts = checked.facts.filter((fact) => !refused.includes(fact));
   const evidence = checked.evidence.filter((_, index) =>
     facts.includes(checked.facts[index] ?? '')
   );
+  const spareFacts = checked.spareFacts?.filter(({ text }) => !refused.includes(text));
   const replaced = checked.replaced.map(({ previous, current }) => ({
     previous,
     current: current && refused.includes(current) ? null : current,
@@ -28,7 +30,7 @@ export function withoutBarredLines(draft: Draft): Draft {
   const stands = facts.length >= LIMITS.minFacts && !refused.includes(checked.headline);
   return {
     dossier,
-    checked: stands ? { ...checked, facts, evidence, replaced } : undefined,
+    checked: stands ? { ...checked, facts, evidence, spareFacts, replaced } : undefined,
     refusals: [
       ...draft.refusals,
       ...refused.map((text) => ({ text, reason: 'The operator took it back.' })),

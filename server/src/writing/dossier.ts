@@ -1,3 +1,4 @@
+import { everyLineOf } from '@evenbrief/core/editorial/cards';
 import { and, desc, eq, isNull, lt } from 'drizzle-orm';
 
 import { countryZone } from '../catalog/countryZone.ts';
@@ -32,8 +33,9 @@ export async function loadDossier(db: Database, record: StoryRecord): Promise<Do
   return { record, story, reports: await loadReports(db, record.id) };
 }
 
-export function cardOf({ headline, headlineEvidence, facts, evidence }: Card): Card {
-  return { headline, headlineEvidence, facts, evidence };
+export function cardOf(card: Card): Required<Card> {
+  const { headline, headlineEvidence, facts, evidence, spareFacts = [] } = card;
+  return { headline, headlineEvidence, facts, evidence, spareFacts };
 }
 
 /** The published card that the next draft builds on. Undefined if the story is written afresh. */
@@ -42,7 +44,7 @@ export function cardSoFar({ record, story }: Dossier): Card | undefined {
 }
 
 export const quotedUrls = (card: Card): Set<string> =>
-  new Set([...card.headlineEvidence, ...card.evidence.flat()].map(({ url }) => url));
+  new Set(everyLineOf(card).flatMap(({ evidence }) => evidence.map(({ url }) => url)));
 
 export function toReport(report: StoryReport, isNew: boolean): Report {
   const { publisher, newsroom, title, text, url } = report;

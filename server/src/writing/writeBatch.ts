@@ -4,13 +4,14 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 
 import { retryTime } from '../clusters/dueWork.ts';
 import { canCheckMeaning } from '../models/meaningProbe.ts';
-import { isServiceFailure, meteredModel } from '../models/meteredModel.ts';
+import { isServiceFailure } from '../models/meteredModel.ts';
 import { endOutage, noteOutage, readOutages } from '../models/outages.ts';
 import { isDatabaseUnavailable } from '../storage/database.ts';
 import { storyRecords } from '../storage/schema/storyRecords.ts';
 import { withoutBarredLines } from './barredLines.ts';
 import { assignmentFor, loadDossier } from './dossier.ts';
 import { canWrite } from './writerProbe.ts';
+import { writingOptions } from './writingOptions.ts';
 
 import type { Context } from '../services.ts';
 import type { StoryRecord } from '../storage/schema/storyRecords.ts';
@@ -24,13 +25,14 @@ interface Attempt {
   error?: unknown;
 }
 
-async function attempt(context: Context, dossiers: Dossier[]): Promise<Attempt> {
-  const { db, meaning, signal } = context;
+async function attempt(
+  context: Context,
+  dossiers: Dossier[],
+  proofread: boolean
+): Promise<Attempt> {
+  const { db, signal } = context;
   const assignments = await Promise.all(dossiers.map((dossier) => assignmentFor(db, dossier)));
-  // A model too weak to edit invents objections, so the checks alone stand guard. These stories are
-  // written and proofread again once an editor has labelled them.
-  const proofread = dossiers.some(({ record }) => !record.isUnedited);
-  const options = { model: meteredModel(context), meaning, signal, repair: true, proofread };
+  const options = writingOptions(context, { repair: true, proofread });
   try {
     const results = await writeStories(assignments, options);
     const drafts = dossiers.flatMap((dossier, index) => {
@@ -46,11 +48,15 @@ async function attempt(context: Context, dossiers: Dossier[]): Promise<Attempt> 
 }
 
 /** Whether the models work, so that what went unanswered is the stories' own trouble. Pauses if not. */
-async function areModelsWorking(context: Context, { drafts, error }: Attempt): Promise<boolean> {
+async function areModelsWorking(
+  context: Context,
+  { drafts, error }: Attempt,
+  proofread: boolean
+): Promise<boolean> {
   const { db } = context;
   if (isServiceFailure(error)) return false;
   if (error && !(error instanceof ModelError) && !(await canCheckMeaning(context))) return false;
-  if (drafts.length > 0 || (await canWrite(context))) {
+  if (drafts.length > 0 || (await canWrite(context, proofread))) {
     await endOutage(db, 'writer');
     return true;
   }
@@ -72,8 +78,11 @@ async function countFailure({ db, now }: Context, record: StoryRecord): Promise<
 /** Drafts, checks and proofreads some stories. Those that got no usable answer stay in the queue. */
 export async function writeBatch(context: Context, records: StoryRecord[]): Promise<Draft[]> {
   const dossiers = await Promise.all(records.map((record) => loadDossier(context.db, record)));
-  const { drafts, error } = await attempt(context, dossiers);
-  if (!(await areModelsWorking(context, { drafts, error }))) return drafts;
+  // A model too weak to edit invents objections, so the checks alone stand guard. These stories are
+  // written and proofread again once an editor has labelled them.
+  const proofread = records.some(({ isUnedited }) => !isUnedited);
+  const { drafts, error } = await attempt(context, dossiers, proofread);
+  if (!(await areModelsWorking(context, { drafts, error }, proofread))) return drafts;
 
   // An answer with no story at all may have been put off by any one of them.
   const wasConsidered = !error && (drafts.length > 0 || dossiers.length === 1);

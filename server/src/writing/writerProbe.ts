@@ -15,9 +15,9 @@ const PLAIN_REPORT: Report = {
 };
 
 /** Tells a model that writes nothing from a story that cannot be written, by setting it an easy one. */
-export async function canWrite(context: Context): Promise<boolean> {
+export async function canWrite(context: Context, proofread: boolean): Promise<boolean> {
   const { signal } = context;
-  const options = { model: meteredModel(context), signal, repair: false, proofread: true };
+  const options = { model: meteredModel(context), signal, repair: false, proofread };
   try {
     const [result] = await writeStories([{ reports: [PLAIN_REPORT], maxStories: 1 }], options);
     return result?.unanswered === false;

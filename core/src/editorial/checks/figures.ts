@@ -155,28 +155,44 @@ function hasOtherSubject(claimed: Count, claims: Count[], given: Count, all: Cou
   );
 }
 
-export function figureFault(claim: Sentence, passage: Passage): string | null {
+/** Each figure of the claim, with the passage's figures of the same value. */
+function matchFigures(
+  claim: Sentence,
+  passage: Passage
+): { claims: Count[]; all: Count[]; pairs: [claimed: Count, equal: Count[]][] } {
   const claims = countsIn(claim);
   const all = claims.length > 0 ? passage.sentences.flatMap(countsIn) : [];
-  for (const claimed of claims) {
-    const equal = all.filter(
-      ({ value, unit }) => value === claimed.value && unitsAgree(claimed.unit, unit)
-    );
-    // "One man" may retell "a man", and "the two" a pair of names, unless the source counts them.
-    const isCounted = all.some(({ subject }) =>
-      subject.some((term) => claimed.subject.includes(term))
-    );
-    const isPair = claimed.written === 'two' && PAIR.test(claim.text);
-    if ((isPair || /^one$/i.test(claimed.written)) && !isCounted) continue;
-    if (equal.length === 0) return `The source does not give the figure "${claimed.written}".`;
+  // "One man" may retell "a man", and "the two" a pair of names, unless the source counts them.
+  const isFigure = (claimed: Count): boolean =>
+    !(/^one$/i.test(claimed.written) || (claimed.written === 'two' && PAIR.test(claim.text))) ||
+    all.some(({ subject }) => subject.some((term) => claimed.subject.includes(term)));
+  const pairs = claims
+    .filter(isFigure)
+    .map((claimed): [Count, Count[]] => [
+      claimed,
+      all.filter(({ value, unit }) => value === claimed.value && unitsAgree(claimed.unit, unit)),
+    ]);
+  return { claims, all, pairs };
+}
 
-    const bounded = equal.filter(({ bound }) => boundsAgree(claimed.bound, bound));
-    if (bounded.length === 0) {
+export function figureFault(claim: Sentence, passage: Passage): string | null {
+  for (const [claimed, equal] of matchFigures(claim, passage).pairs) {
+    if (equal.length === 0) return `The source does not give the figure "${claimed.written}".`;
+    if (!equal.some(({ bound }) => boundsAgree(claimed.bound, bound))) {
       return `The source qualifies "${claimed.written}" differently. Keep its "up to" or "more than".`;
-    }
-    if (bounded.every((given) => hasOtherSubject(claimed, claims, given, all))) {
-      return `In the source, "${claimed.written}" is the figure for something else.`;
     }
   }
   return null;
+}
+
+/** Catches a figure that was moved to something else that the passage counts. */
+export function movedFigureFault(claim: Sentence, passage: Passage): string | null {
+  const { claims, all, pairs } = matchFigures(claim, passage);
+  const [moved] =
+    pairs.find(([claimed, equal]) =>
+      equal
+        .filter(({ bound }) => boundsAgree(claimed.bound, bound))
+        .every((given) => hasOtherSubject(claimed, claims, given, all))
+    ) ?? [];
+  return moved ? `In the source, "${moved.written}" is the figure for something else.` : null;
 }

@@ -1,5 +1,5 @@
 import { ENTAILMENT } from './entailmentModel.ts';
-import { isSupported } from './support.ts';
+import { readChances } from './support.ts';
 
 import type { ModelProcesses } from '../modelProcesses.ts';
 import type { MeaningCheck } from '@evenbrief/core/editorial/types';
@@ -9,7 +9,7 @@ export function createMeaningCheck(processes: ModelProcesses): MeaningCheck {
   return {
     supports: (pairs) =>
       Array.fromAsync(pairs, async (pair) =>
-        isSupported(pair, await processes.run<number[]>(ENTAILMENT, pair))
+        readChances(pair, await processes.run<number[]>(ENTAILMENT, pair))
       ),
   };
 }

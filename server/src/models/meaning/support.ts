@@ -2,8 +2,11 @@ import { splitSentences } from '@evenbrief/core/editorial/text/sentences';
 import { coverage, readSentence } from '@evenbrief/core/editorial/text/terms';
 import { foldText } from '@evenbrief/core/filtering/phrases';
 
+import type { Reading } from '@evenbrief/core/editorial/types';
+
 // docs/scorecard.md says how these were chosen.
 const LEAST_ENTAILMENT = 0.75;
+const LEAST_ENTAILMENT_TO_PROOFREAD = 0.1;
 const LEAST_SUPPORT = 14.75;
 const PHRASING_WEIGHT = 8;
 const COVERAGE_WEIGHT = 10;
@@ -24,10 +27,10 @@ export const entailmentOdds = ([
  * Weighs the entailment model's three chances. A claim that brings words of its own, or is pieced
  * together from several sentences, needs the model to be surer than a near copy does.
  */
-export function isSupported(
+export function readChances(
   { passage, claim }: { passage: string; claim: string },
   chances: number[]
-): boolean {
+): Reading {
   const [entailment = 0] = chances;
   const pairs = wordPairsIn(claim);
   const phrasing = Math.max(
@@ -37,5 +40,6 @@ export function isSupported(
     entailmentOdds(chances) +
     PHRASING_WEIGHT * phrasing +
     COVERAGE_WEIGHT * coverage(readSentence(claim).terms, readSentence(passage).terms);
-  return entailment >= LEAST_ENTAILMENT && support >= LEAST_SUPPORT;
+  if (entailment >= LEAST_ENTAILMENT && support >= LEAST_SUPPORT) return true;
+  return entailment >= LEAST_ENTAILMENT_TO_PROOFREAD && 'perhaps';
 }

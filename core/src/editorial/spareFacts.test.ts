@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import {
+  agreeingMeaning as meaning,
+  sampleReport as report,
+  writeScripted,
+} from '@evenbrief/dev/testing/scriptedWriter';
+import * as fc from 'fast-check';
+
+import { withoutPublishers } from '../filtering/withoutPublishers.ts';
+import { toSource } from './cards.ts';
+import { renewEvidence } from './renewEvidence.ts';
+
+const HEADLINE = 'Fire destroys Tarn paper mill';
+const BEGAN = 'The Tarn paper mill fire began in a boiler room.';
+const JOBS = 'The mill employs 300 people.';
+const ROAD = 'Smoke closed the coast road for six hours.';
+const CREWS = 'Crews from three towns fought the flames.';
+const OWNER = 'Norrskog Group has owned the site since 1998.';
+const reports = [
+  report('Alder', [HEADLINE, BEGAN, JOBS]),
+  report('Birch', ['Tarn paper mill burns down', ROAD, OWNER]),
+  report('Cedar', ['Blaze guts paper mill in Tarn', CREWS]),
+];
+const draft = (spareFacts, facts = [BEGAN, JOBS]) => ({ headline: HEADLINE, facts, spareFacts });
+const proof = (...faults) => ({ cards: [{ card: 1, faults }] });
+const spareTexts = ({ spareFacts = [] }) => spareFacts.map(({ text }) => text);
+
+const muting = (card, name) =>
+  withoutPublishers(
+    { ...card, sources: reports.map(toSource), independentSources: 3 },
+    (each) => each === name
+  );
+
+test('spare facts take the place of muted ones, and only those that a mute needs are kept', async () => {
+  const { stories } = await writeScripted({ reports }, [draft([ROAD, CREWS, OWNER])], { meaning });
+  assert.deepEqual(spareTexts(stories[0]), [ROAD, CREWS]);
+  assert.deepEqual(muting(stories[0], 'Alder').facts, [ROAD, CREWS]);
+  assert.deepEqual(muting(stories[0], 'Birch').facts, [BEGAN, JOBS]);
+  assert.ok(!JSON.stringify(muting(stories[0], 'Birch')).includes('Birch'));
+});
+
+test('a spare fact passes the same checks as any other', async () => {
+  const invented = 'Smoke closed the coast road for nine hours.';
+  const { stories } = await writeScripted({ reports }, [draft([invented, CREWS])], { meaning });
+  assert.deepEqual(spareTexts(stories[0]), [CREWS]);
+});
+
+test('the proofreader reads spare facts, and a story that it leaves short is sent back', async () => {
+  const { stories, requests } = await writeScripted(
+    { reports },
+    [
+      draft([ROAD, CREWS]),
+      proof({ line: 4, fault: 'unclear', reason: 'Which flames?' }),
+      draft([ROAD, CREWS, OWNER]),
+      proof(),
+    ],
+    { meaning, proofread: true, repair: true }
+  );
+  assert.deepEqual(JSON.parse(requests[1].user).cards[0].lines[3].insteadOf, [1, 2]);
+  assert.match(requests[2].user, /reader who hides Alder/);
+  assert.deepEqual(spareTexts(stories[0]), [ROAD, OWNER]);
+});
+
+test('an answer with no list of spare facts is published as it is', async () => {
+  const { stories } = await writeScripted({ reports }, [draft(undefined)], {
+    meaning,
+    repair: true,
+  });
+  assert.deepEqual([stories[0].facts, stories[0].spareFacts], [[BEGAN, JOBS], undefined]);
+});
+
+test('a spare fact goes when its publisher takes it back', async () => {
+  const { stories } = await writeScripted({ reports }, [draft([ROAD, CREWS])], { meaning });
+  const edited = reports.with(1, { ...reports[1], text: OWNER });
+  const { card, dropped } = await renewEvidence(stories[0], edited);
+  assert.deepEqual([spareTexts(card), dropped], [[CREWS], []]);
+});
+
+test('whichever facts lead, the others as spares leave two under any one mute', async () => {
+  const all = [BEGAN, JOBS, ROAD, CREWS, OWNER];
+  await fc.assert(
+    fc.asyncProperty(fc.shuffledSubarray(all, { minLength: 2, maxLength: 4 }), async (facts) => {
+      const others = all.filter((fact) => !facts.includes(fact));
+      const { stories } = await writeScripted({ reports }, [draft(others, facts)], { meaning });
+      for (const { publisher, url } of reports) {
+        const shown = muting(stories[0], publisher);
+        assert.ok(new Set(shown.facts).size >= 2);
+        assert.ok(shown.evidence.flat().every((passage) => passage.url !== url));
+      }
+    }),
+    { seed: 14, numRuns: 30 }
+  );
+});

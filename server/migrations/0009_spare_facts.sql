@@ -1,0 +1,1 @@
+ALTER TABLE "stories" ADD COLUMN "spare_facts" jsonb DEFAULT '[]'::jsonb NOT NULL;
