@@ -1,8 +1,9 @@
 import { makeBriefsJob } from '@evenbrief/server/briefs/makeBriefsJob';
 import { createApi } from '@evenbrief/server/createApi';
 import { createLog } from '@evenbrief/server/log';
-import { briefOrders, briefs } from '@evenbrief/server/storage/schema/briefs';
+import { briefEdits, briefOrders, briefs } from '@evenbrief/server/storage/schema/briefs';
 import { feeds } from '@evenbrief/server/storage/schema/feeds';
+import { modelOutages } from '@evenbrief/server/storage/schema/modelState';
 import { stories } from '@evenbrief/server/storage/schema/stories';
 
 import { insertStory } from './insertStory.ts';
@@ -52,7 +53,8 @@ export async function openBriefDesk(): Promise<BriefDesk> {
     context,
     api,
     async restart(moment, ...countries) {
-      for (const table of [briefs, briefOrders, stories, feeds]) await db.delete(table);
+      for (const table of [briefs, briefEdits, briefOrders, modelOutages, stories, feeds])
+        await db.delete(table);
       Object.assign(context, { catalog: catalogCovering(...countries), voice: toneVoice });
       context.setTime(moment);
       for (const { url } of context.catalog.flatMap((publisher) => publisher.feeds)) {

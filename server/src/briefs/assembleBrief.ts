@@ -20,7 +20,7 @@ const toHundredths = (seconds: number): number => Math.round(seconds * 100) / 10
 
 const isAtTheTop = ({ role, text }: ChapterLine): boolean =>
   role === 'opening' ||
-  (role === 'signpost' && [SIGNPOSTS.opening, SIGNPOSTS.comingUp].includes(text));
+  (role === 'signpost' && [SIGNPOSTS.opening, SIGNPOSTS.stillToCome].includes(text));
 
 /**
  * Lines from the top of the brief are listed with their story, so that version 1.0 of the app skips

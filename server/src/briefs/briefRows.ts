@@ -5,7 +5,7 @@ import { briefOrders, briefs } from '../storage/schema/briefs.ts';
 import type { Database } from '../storage/database.ts';
 import type { Slot } from './schedule.ts';
 import type { ThreadName } from '@evenbrief/core/contract/story';
-import type { SQL } from 'drizzle-orm';
+import type { Column, SQL } from 'drizzle-orm';
 
 // Drizzle leaves table names off the columns of a one-table select, so these spell them out.
 export const STORY_VERSION = sql<string>`stories.id || ' ' || md5(stories.corrections::text)`;
@@ -39,7 +39,7 @@ export const THREADS = sql<Record<string, ThreadName> | null>`(
   from stories
   where stories.id = any(briefs.story_ids) and stories.thread_id is not null and stories.thread_title is not null)`;
 
-export const inSlot = (table: typeof briefs | typeof briefOrders, slot: Slot): SQL | undefined =>
+export const inSlot = (table: Record<keyof Slot, Column>, slot: Slot): SQL | undefined =>
   and(eq(table.edition, slot.edition), eq(table.date, slot.date));
 
 /** Has a worker make the brief again without waiting for the pipeline. */

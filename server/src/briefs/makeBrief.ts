@@ -10,7 +10,8 @@ import { audioPath, writeMedia } from './audio/mediaFolder.ts';
 import { createStudio } from './audio/studio.ts';
 import { inSlot, STORY_LABELS, STORY_VERSION } from './briefRows.ts';
 import { needsRepair } from './owedBriefs.ts';
-import { recordRunningOrder, SHORTEST_SEC } from './runningOrder.ts';
+import { recordRunningOrder, SHORTEST_SEC, shortlistOf } from './runningOrder.ts';
+import { scriptEditsFor } from './scriptEdits.ts';
 import { topStoryIds } from './storyPool.ts';
 
 import type { Context } from '../services.ts';
@@ -42,11 +43,13 @@ async function recordBrief(context: Context, owed: OwedBrief): Promise<BriefRow 
 
   const byId = new Map(rows.map(({ row }) => [row.id, storyFromRow(row, madeAt)]));
   const storiesOf = (thread: Heading[]): Story[] => thread.flatMap(({ id }) => byId.get(id) ?? []);
-  const recordings = await recordRunningOrder(createStudio(context), slot, {
+  const candidates = {
     fresh: pool.fresh.map(storiesOf),
     earlier: pool.earlier.map(storiesOf),
     kept: new Set(current && needsRepair(current) ? current.storyIds : []),
-  });
+  };
+  const edits = await scriptEditsFor(context, owed, shortlistOf(slot, candidates));
+  const recordings = await recordRunningOrder(createStudio(context), slot, candidates, edits);
 
   const { audio, ...brief } = assembleBrief(slot, recordings);
   if (audio.length > 0) await writeMedia(context, audioPath(context, brief.id), audio);

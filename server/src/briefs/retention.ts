@@ -4,7 +4,7 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { DAY_MS, HOUR_MS } from '@evenbrief/core/contract/time';
 import { gte, lt } from 'drizzle-orm';
 
-import { briefOrders, briefs } from '../storage/schema/briefs.ts';
+import { briefEdits, briefOrders, briefs } from '../storage/schema/briefs.ts';
 import { audioPath, filesOlderThan } from './audio/mediaFolder.ts';
 import { orderAtOnce } from './briefRows.ts';
 import { oldestKeptDate } from './schedule.ts';
@@ -21,7 +21,9 @@ export async function removeExpiredBriefs(context: Context): Promise<void> {
   const now = context.now();
   // A row outlives its audio by a few days, so that no later brief repeats its stories.
   await db.delete(briefs).where(lt(briefs.date, oldestNewsDate(now)));
-  await db.delete(briefOrders).where(lt(briefOrders.date, oldestKeptDate(now)));
+  for (const table of [briefOrders, briefEdits]) {
+    await db.delete(table).where(lt(table.date, oldestKeptDate(now)));
+  }
 
   const kept = await db
     .select({ id: briefs.id, edition: briefs.edition, date: briefs.date, bytes: briefs.audioBytes })

@@ -2,10 +2,12 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 
 import { secondsOf } from './audio/mp3.ts';
 import { describeEdition } from './editions.ts';
+import { editedItem } from './script/applyEdits.ts';
 import { closingSectionOf, threadItem } from './script/threadItem.ts';
 import { writeScript } from './script/writeScript.ts';
 import { TOP_THREADS } from './storyPool.ts';
 
+import type { ScriptEdits } from '../storage/schema/briefs.ts';
 import type { Studio } from './audio/studio.ts';
 import type { Slot } from './schedule.ts';
 import type { Item } from './script/threadItem.ts';
@@ -22,6 +24,8 @@ const MAJOR_SIGNIFICANCE = 70;
 const FACTS_OF_MAJOR_STORY = 3;
 /** Of sport and entertainment, unless there is no other news. */
 const MOST_CLOSING_ITEMS = 2;
+/** A brief holds about 13 items, and more when their repeats are cut. */
+const SHORTLIST_ITEMS = 18;
 
 export type Recording = Cue & { audio: Uint8Array };
 
@@ -63,6 +67,48 @@ function nextItem(waiting: Item[], chosen: Item[], home: string): Item | undefin
   return allowed.find((item) => isHome(item) === wantsHome) ?? allowed[0];
 }
 
+/** The items in the order that they are tried. */
+interface Queue {
+  top: Item[];
+  others: Item[];
+  /** Sport and entertainment beyond their share, which only a thin day gets. */
+  surplus: Item[];
+  older: Item[];
+}
+
+function queueOf(
+  slot: Slot,
+  { fresh, earlier, kept = new Set() }: Candidates,
+  edits: ScriptEdits
+): Queue {
+  const itemsOf = (threads: Story[][], isEarlier: boolean): Item[] =>
+    threads.flatMap((stories) => threadItem(stories, slot, isEarlier) ?? []);
+  const editedKeptFirst = (items: Item[]): Item[] =>
+    items
+      .flatMap((item) => editedItem(item, edits) ?? [])
+      .sort((a, b) => Number(kept.has(b.main.story.id)) - Number(kept.has(a.main.story.id)));
+
+  const items = itemsOf(fresh, false);
+  // The model cannot leave out a top thread.
+  const top = items.slice(0, TOP_THREADS).map((item) => editedItem(item, edits) ?? item);
+  const waiting = editedKeptFirst(items.slice(TOP_THREADS));
+  const others: Item[] = [];
+  for (;;) {
+    const item = nextItem(waiting, [...top, ...others], describeEdition(slot.edition).country);
+    if (!item) break;
+    others.push(...waiting.splice(waiting.indexOf(item), 1));
+  }
+  // Sport from days ago would be read at the end, where nothing marks it as old.
+  const older = itemsOf(earlier, true).filter((item) => !closingSectionOf(item));
+  return { top, others, surplus: waiting, older: editedKeptFirst(older) };
+}
+
+/** The items that a brief is likely to need, with the top threads first. */
+export function shortlistOf(slot: Slot, candidates: Candidates): Item[] {
+  const { top, others, surplus, older } = queueOf(slot, candidates, {});
+  return [...top, ...others, ...surplus, ...older].slice(0, SHORTLIST_ITEMS);
+}
+
 /**
  * Adds items until their measured length fills a brief. A thin day gets every fact of its stories,
  * then earlier stories, and is left short if those run out too.
@@ -70,12 +116,9 @@ function nextItem(waiting: Item[], chosen: Item[], home: string): Item | undefin
 export async function recordRunningOrder(
   studio: Studio,
   slot: Slot,
-  { fresh, earlier, kept = new Set() }: Candidates
+  candidates: Candidates,
+  edits: ScriptEdits = {}
 ): Promise<Recording[]> {
-  const itemsOf = (threads: Story[][], isEarlier: boolean): Item[] =>
-    threads.flatMap((stories) => threadItem(stories, slot, isEarlier) ?? []);
-  const keptFirst = (items: Item[]): Item[] =>
-    items.toSorted((a, b) => Number(kept.has(b.main.story.id)) - Number(kept.has(a.main.story.id)));
   const unsayable = new Set<string>();
   let chosen: Telling[] = [];
   let recordings: Recording[] = [];
@@ -96,25 +139,16 @@ export async function recordRunningOrder(
     await adoptIfItFits(at < 0 ? [...chosen, telling] : chosen.with(at, telling));
   }
 
-  const items = itemsOf(fresh, false);
-  const top = items.slice(0, TOP_THREADS).map((item) => ({ ...item, factCount: LIMITS.minFacts }));
+  const queue = queueOf(slot, candidates, edits);
+  const top = queue.top.map((item) => ({ ...item, factCount: LIMITS.minFacts }));
   while (!(await adoptIfItFits([...top]))) top.pop();
   for (const item of top) {
     if (item.main.story.significance >= MAJOR_SIGNIFICANCE) await tell(item, FACTS_OF_MAJOR_STORY);
   }
-
-  let waiting = keptFirst(items.slice(top.length));
-  while (!isFull()) {
-    const item = nextItem(waiting, chosen, describeEdition(slot.edition).country);
-    if (!item) break;
-    waiting = waiting.filter((other) => other !== item);
+  for (const item of [...queue.top.slice(top.length), ...queue.others]) {
     await tell(item, LIMITS.minFacts);
   }
-
-  for (const item of [...chosen, ...waiting]) await tell(item, LIMITS.maxFacts);
-  if (isFull()) return recordings;
-  // Sport from days ago would be read at the end, where nothing marks it as old.
-  const older = itemsOf(earlier, true).filter((item) => !closingSectionOf(item));
-  for (const item of keptFirst(older)) await tell(item, LIMITS.maxFacts);
+  for (const item of [...chosen, ...queue.surplus, ...queue.older])
+    await tell(item, LIMITS.maxFacts);
   return recordings;
 }

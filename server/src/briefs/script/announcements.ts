@@ -16,10 +16,8 @@ export const SIGNPOSTS = {
   opening: 'The headlines.',
   topStory: 'First, our top story.',
   firstPlace: (place: string): string => `We begin in ${place}.`,
-  // When the top story's headline cannot open the brief, the others are a trail for later.
-  comingUp: 'Coming up.',
-  butFirst: (place?: string): string =>
-    place ? `But first, to ${place}.` : 'But first, our top story.',
+  /** The headlines follow the top story when its own cannot be among them. */
+  stillToCome: 'Still to come.',
   /** `turn` counts the places so far, which varies the wording. */
   nextPlace: (place: string, turn: number): string => `${TURNS[turn % TURNS.length]} ${place}.`,
   samePlace: (place: string): string => `Also in ${place}.`,

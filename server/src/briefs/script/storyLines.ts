@@ -33,6 +33,8 @@ export interface Copy {
   facts: ScriptLine[];
   /** The headline announces something that is still to come. */
   isPreview: boolean;
+  /** What the model chose to start with. `facts` are then the ones that it chose, in its order. */
+  chosenLead?: 'headline' | 'fact';
 }
 
 /** Who is behind a line, in the form that a phone needs to apply publisher mutes to it. */
@@ -113,12 +115,17 @@ function continueFrom(lead: ScriptLine, facts: ScriptLine[], factCount: number):
  * line that the brief has already said, or that the voice cannot say.
  */
 export function storyLines(
-  { story, headline, facts: allFacts }: Copy,
+  { story, headline, facts: allFacts, chosenLead }: Copy,
   factCount: number,
   isWanted: (line: ScriptLine) => boolean
 ): ScriptLine[] {
   const facts = allFacts.filter(isWanted);
   const lead = facts.find((fact) => !fact.needsLead);
+  if (chosenLead === 'headline' && headline && isWanted(headline) && facts.length > 0) {
+    return [headline, ...facts.slice(0, factCount)];
+  }
+  if (chosenLead && lead) return facts.slice(facts.indexOf(lead)).slice(0, factCount);
+
   const byFacts = lead ? continueFrom(lead, facts, factCount) : [];
   const isTold =
     lead &&

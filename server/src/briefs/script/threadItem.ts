@@ -13,6 +13,8 @@ export interface Item {
   main: Copy;
   /** The thread's newest story, when `main` is a greater event since the last brief. */
   latest?: Copy;
+  /** The headlines of the stories that came after `main` and are not told, newest first. */
+  passedOver: string[];
   /** From before the last brief, which had no room for it. */
   isEarlier: boolean;
 }
@@ -48,8 +50,13 @@ export function threadItem(stories: Story[], slot: Slot, isEarlier: boolean): It
     })
     .filter((copy) => copy.facts.length > 0)
     .sort((a, b) => b.story.significance - a.story.significance);
+  const main = greater ?? newest;
   return {
-    ...(greater ? { main: greater, latest: newest } : { main: newest }),
+    main,
+    latest: greater && newest,
+    passedOver: stories
+      .slice(0, stories.indexOf(main.story))
+      .flatMap((story) => (story === newest.story ? [] : story.headline)),
     isEarlier,
   };
 }

@@ -9,6 +9,7 @@ import type { Story } from '@evenbrief/core/contract/story';
 import type { Token } from '@evenbrief/core/editorial/text/tokens';
 
 // How the lines of a script relate, judged by the share of one line's words that another has too.
+// These rules stand in wherever the model has not chosen the lines.
 // The embedder is no better at this: it scores a restatement like any other fact of the story.
 
 /** With half of a headline's names, a fact with this much of it says what the story is about. */
@@ -64,9 +65,11 @@ function opensWithSurname(fact: string, headline: string): boolean {
   return namesIn(tokens).some((name) => name.length > 1 && name.at(-1)?.term === first.term);
 }
 
+export const refersBack = (fact: string): boolean => REFERS_BACK.test(fact);
+
 /** Whether the fact makes sense with nothing before it. */
 export const standsAlone = (fact: string, { headline }: Story): boolean =>
-  !REFERS_BACK.test(fact) && assumedWords(fact).length === 0 && !opensWithSurname(fact, headline);
+  !refersBack(fact) && assumedWords(fact).length === 0 && !opensWithSurname(fact, headline);
 
 export function namesSubject(fact: string, story: Story): boolean {
   const [share, names] = [shareOf(story.headline, fact), shareOfNames(story, fact)];

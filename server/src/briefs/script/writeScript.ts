@@ -52,7 +52,7 @@ function writeItems(tellings: Telling[], unsayable: ReadonlySet<string>): Writte
   // A brief with no more stories than headlines would only say everything twice.
   let openingsLeft = tellings.length > OPENING_HEADLINES ? OPENING_HEADLINES : 0;
   for (const item of ranked) {
-    const { headline, story } = item.main;
+    const { headline, story, chosenLead } = item.main;
     const mayOpen =
       openingsLeft > 0 &&
       !item.isEarlier &&
@@ -63,10 +63,8 @@ function writeItems(tellings: Telling[], unsayable: ReadonlySet<string>): Writte
     const lines = chapters[0]?.lines;
     if (!lines) continue;
     // A headline is heard once: at the top if its item's facts bear it out, or else in the item.
-    const opening =
-      mayOpen && !lines.includes(headline) && keepsPromise(textOf(lines), story)
-        ? headline
-        : undefined;
+    const isBorneOut = chosenLead !== undefined || keepsPromise(textOf(lines), story);
+    const opening = mayOpen && !lines.includes(headline) && isBorneOut ? headline : undefined;
     if (item.latest) chapters.push(...write(item.latest, 1));
     if (opening) openingsLeft -= 1;
     written.push({ ...item, chapters, opening });
@@ -114,25 +112,21 @@ function orderByPlace(ranked: WrittenItem[], home: string): WrittenItem[] {
 /** Gives each story, in turn, the signpost that it needs after the one before, if any. */
 function createSignposter(
   home: string,
-  leadsUnannounced: boolean
+  isAtStart: boolean
 ): (story: Story, lead: string, section?: string) => string | undefined {
-  let isFirst = true;
+  let calls = 0;
   let turns = 0;
   let current: string | undefined;
   return ({ country }, lead, section) => {
-    const [wasFirst, previous] = [isFirst, current];
-    isFirst = false;
+    const isFirstCall = calls++ === 0;
+    const [wasFirst, previous] = [isFirstCall && isAtStart, current];
     const name = country ? spokenName(country) : undefined;
     if (section) return (current = section) === previous ? undefined : section;
-    if (wasFirst && leadsUnannounced) {
-      current = name && (country ?? undefined);
-      return SIGNPOSTS.butFirst(name);
-    }
     if (!country || !name) {
       if (previous && previous !== home && namesCountry(lead, previous)) return undefined;
       current = undefined;
       if (wasFirst) return SIGNPOSTS.topStory;
-      return previous ? SIGNPOSTS.noPlace : SIGNPOSTS.noPlaceAgain;
+      return previous || isFirstCall ? SIGNPOSTS.noPlace : SIGNPOSTS.noPlaceAgain;
     }
     current = country;
     if (wasFirst) return SIGNPOSTS.firstPlace(name);
@@ -148,12 +142,12 @@ function signpostCue(text: string, { story, lines }: WrittenItem['chapters'][num
   return { text, story, line, startsParagraph: true };
 }
 
-function openingCues(items: WrittenItem[], leadsUnannounced: boolean): Cue[] {
+function openingCues(items: WrittenItem[], signpost: string): Cue[] {
   const opened = items.filter((item) => item.opening);
   const first = opened[0]?.chapters[0];
   if (!first) return [];
   return [
-    signpostCue(leadsUnannounced ? SIGNPOSTS.comingUp : SIGNPOSTS.opening, first),
+    signpostCue(signpost, first),
     ...opened.flatMap(({ main: { story }, opening }): Cue[] =>
       opening
         ? [
@@ -180,8 +174,7 @@ export function writeScript(
   if (items.length === 0) return [];
 
   const news = items.filter((item) => !closingSectionOf(item));
-  const leadsUnannounced = items.some((item) => item.opening) && !news[0]?.opening;
-  const signpostFor = createSignposter(home, leadsUnannounced);
+  let signpostFor = createSignposter(home, true);
   const tell = (item: WrittenItem): Cue[] =>
     item.chapters.flatMap((chapter, place) => {
       const { story, lines } = chapter;
@@ -197,12 +190,23 @@ export function writeScript(
     });
   const announce = (text: string): Cue => ({ text, startsParagraph: true });
 
+  /** The top story is always the first one heard of, so without its headline it goes before the rest. */
+  function tellWithHeadlines([top, ...others]: WrittenItem[]): Cue[] {
+    if (!top) return [];
+    const headlines = openingCues(items, top.opening ? SIGNPOSTS.opening : SIGNPOSTS.stillToCome);
+    if (top.opening || headlines.length === 0)
+      return [...headlines, ...[top, ...others].flatMap(tell)];
+    const first = tell(top);
+    // After the headlines, the listener no longer knows where the news is from.
+    signpostFor = createSignposter(home, false);
+    return [...first, ...headlines, ...others.flatMap(tell)];
+  }
+
   const fresh = news.filter((item) => !item.isEarlier);
   const earlier = news.filter((item) => item.isEarlier);
   return [
     { text: greeting(slot.date), startsParagraph: false },
-    ...openingCues(items, leadsUnannounced),
-    ...orderByPlace(fresh, home).flatMap(tell),
+    ...tellWithHeadlines(orderByPlace(fresh, home)),
     ...(earlier.length > 0 ? [announce(EARLIER_NEWS)] : []),
     ...orderByPlace(earlier, home).flatMap(tell),
     ...gather(items.filter(closingSectionOf), closingSectionOf).flat().flatMap(tell),

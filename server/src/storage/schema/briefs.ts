@@ -48,5 +48,29 @@ export const briefOrders = pgTable(
   (table) => [primaryKey({ columns: [table.edition, table.date] })]
 );
 
+/** The model's choice among one story's lines, each given by its text. */
+export interface StoryEdit {
+  offered: string[];
+  /** In order. Empty if the story is left out. */
+  read: string[];
+  /** Those that could be the first thing heard of the story. */
+  opens: string[];
+}
+
+/** By story id. */
+export type ScriptEdits = Partial<Record<string, StoryEdit>>;
+
+/** Apart from `briefs`, so that a brief whose recording fails does not pay the model again. */
+export const briefEdits = pgTable(
+  'brief_edits',
+  {
+    edition: text().notNull(),
+    date: date().notNull(),
+    stories: jsonb().$type<ScriptEdits>().notNull(),
+    calls: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.edition, table.date] })]
+);
+
 export type BriefRow = typeof briefs.$inferSelect;
 export type BriefOrder = typeof briefOrders.$inferSelect;
