@@ -213,6 +213,20 @@ test('copies of an agency’s report count as one newsroom', () => {
   );
 });
 
+test('two newsrooms that quote the same words have not copied one another', () => {
+  const quote =
+    '“for a patient and generous body of work that finds the whole world in one small harbour”';
+  const reports = [
+    { publisher: 'Post', title: 'Ines Corvo wins Tarn Prize', text: `She was honoured ${quote}.` },
+    {
+      publisher: 'Herald',
+      title: 'Tarn Prize goes to Corvo',
+      text: `Judges chose Corvo ${quote}.`,
+    },
+  ];
+  assert.equal(independentReports(creditNewsrooms(reports)).length, 2);
+});
+
 const WORDS = 'ferry skarvik rocks police rescue budget housing comet museum painting'.split(' ');
 const texts = fc.subarray(WORDS, { minLength: 2 }).map((words) => words.join(' '));
 

@@ -1,5 +1,6 @@
 import { crc32 } from 'node:zlib';
 
+import { withoutQuotations } from '@evenbrief/core/editorial/text/quotations';
 import { foldedWords } from '@evenbrief/core/filtering/phrases';
 import { LRUCache } from 'lru-cache';
 
@@ -7,7 +8,7 @@ import type { Article } from '../storage/schema/articles.ts';
 
 const SHINGLE_WORDS = 5;
 const LENGTH_COMPARED = 500;
-/** Fewer shared runs of words than this can be one quotation, or a stock phrase. */
+/** Fewer shared runs of words than this can be a stock phrase. */
 const MIN_SHARED_SHINGLES = 8;
 const MIN_SHARED_SHARE = 0.7;
 /** Two newsrooms can write the same shorter title by chance. */
@@ -46,7 +47,8 @@ export type Credited<Item> = Item & { newsroom: string };
 const shinglesByText = new LRUCache<string, number[]>({
   max: 2000,
   memoMethod(text) {
-    const words = foldedWords(text);
+    // Newsrooms that quote the same speech or citation have not copied one another.
+    const words = foldedWords(withoutQuotations(text));
     const runs = words.slice(SHINGLE_WORDS - 1).map((_, at) => words.slice(at, at + SHINGLE_WORDS));
     // Small integers are the quickest keys.
     return [...new Set(runs.map((run) => crc32(run.join(' ')) >>> 2))];
