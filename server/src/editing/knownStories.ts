@@ -25,7 +25,7 @@ export interface KnownStory {
 async function embedStories(context: Context, inPeriod: SQL | undefined): Promise<boolean> {
   const { db, embedder } = context;
   const latestReport = db
-    .select({ text: sql`${articles.title} || '. ' || left(${articles.text}, 400)` })
+    .select({ text: sql`${articles.title} || '. ' || ${articles.text}` })
     .from(storyArticles)
     .innerJoin(articles, eq(articles.id, storyArticles.articleId))
     .where(eq(storyArticles.storyId, sql`story_records.id`))
