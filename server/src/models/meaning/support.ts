@@ -6,7 +6,7 @@ import type { Reading } from '@evenbrief/core/editorial/types';
 
 // docs/scorecard.md says how these were chosen.
 const LEAST_ENTAILMENT = 0.75;
-const LEAST_ENTAILMENT_TO_PROOFREAD = 0.1;
+const LEAST_ENTAILMENT_TO_PROOFREAD = 0.3;
 const LEAST_SUPPORT = 14.75;
 const PHRASING_WEIGHT = 8;
 const COVERAGE_WEIGHT = 10;
