@@ -60,7 +60,7 @@ const TASK = `You write fact-only news stories. The user message is JSON data: a
 
 For each assignment write up to maxStories stories, each on one event.
 - headline: the present state of the event, in at most 12 plain words, in sentence case.
-- facts: ${LIMITS.minFacts} to ${LIMITS.maxFacts} short sentences, most important first. The first is clear without the headline, with full names and the place. Each, the first too, brings news that the headline and the other facts lack, such as a figure, a cause, a result or a reply. The headline again with a fuller name or a day is no fact. Together they bear out and explain the headline. Never pad. Take each fact from a different publisher where you can.
+- facts: ${LIMITS.minFacts} to ${LIMITS.maxFacts} short sentences, most important first. The first is clear without the headline, with full names and the place. Each, the first too, brings news that the headline and the other facts lack, such as a figure, a cause, a result or a reply. The headline again with a fuller name or a day is no fact. Together they bear out and explain the headline. Never pad, and leave out what is vague or needs background that you do not give. Take each fact from a different publisher where you can.
 - category: one of ${CATEGORIES.join(', ')}.
 - sourceIdx: the idx of each report used.
 - headlineCites, factCites: for each line, the numbers of the sentences that it rests on.

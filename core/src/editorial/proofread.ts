@@ -66,7 +66,7 @@ List each faulty line with the first fault that applies:
 - outdated: a later passage or title overtakes it, or it seems to contradict another line.
 - loaded: opinion, speculation, a teaser, or a slanted, emotive or judging word in the card's own voice, even if the source has it. Words given as somebody's are fine, and so are legal and official terms.
 - not-news: boilerplate, promotion, or another event.
-- unclear: someone who has read only the headline and the sound lines above it could not tell who or what it is about, or what it has to do with them.
+- unclear: it is garbled, or someone who has read only the headline and the sound lines above it could not tell who or what it is about, or what it has to do with them.
 - repeat: a fact that only retells the headline or an earlier fact. A fuller name, a day or other wording adds nothing.
 Shortening, rewording and summing up are fine, unless a reader who then saw the passages would feel misled.
 
