@@ -140,9 +140,9 @@ export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<C
 
   // A short report may have nothing else to say, so these go only while enough facts are left.
   const told = [headline?.text ?? '', ...(assignment.background?.facts ?? [])];
-  let spare = distinct.length - LIMITS.minFacts;
+  let surplus = distinct.length - LIMITS.minFacts;
   const facts = keep(distinct, ({ text }) =>
-    told.some((other) => addsNothing(text, other)) && spare-- > 0 ? REPEATED : null
+    told.some((other) => addsNothing(text, other)) && surplus-- > 0 ? REPEATED : null
   ).slice(0, LIMITS.maxFacts);
 
   const result = { ...checked, headline, facts };

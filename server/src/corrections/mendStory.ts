@@ -47,8 +47,8 @@ export function dropWhatCanBeSpared(card: Card, objections: Objection[]): Revisi
     .filter(({ text }) => card.facts.includes(text))
     .toSorted((a, b) => FAULTS.indexOf(a.fault) - FAULTS.indexOf(b.fault))
     .map(({ text }) => text);
-  const spare = Math.max(0, card.facts.length - LIMITS.minFacts);
-  const dropped = [...new Set(gravestFirst)].slice(0, spare);
+  const surplus = Math.max(0, card.facts.length - LIMITS.minFacts);
+  const dropped = [...new Set(gravestFirst)].slice(0, surplus);
   const faultySpares = objections.filter(({ line }) => line > card.facts.length);
   return {
     card: withoutFacts(card, [...dropped, ...faultySpares.map(({ text }) => text)]),

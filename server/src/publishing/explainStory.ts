@@ -32,9 +32,12 @@ async function describe(db: Database, record: StoryRecord): Promise<string> {
     .where(eq(storyHistory.storyId, record.id))
     .orderBy(storyHistory.id);
   const pinned = Object.keys(record.pinnedLabels).filter((name) => name !== 'threadId');
+  const facts = story
+    ? [...story.facts, ...story.spareFacts.map(({ text }) => `(Only under a mute) ${text}`)]
+    : [];
   return terminalBlock([
     `${record.id}  ${story?.headline ?? record.event}`,
-    ...(story?.facts ?? []).map((fact, index) => `${index + 1}. ${fact}`),
+    ...facts.map((fact, index) => `${index + 1}. ${fact}`),
     STORY_STATES[record.state].meaning,
     `Category: ${story?.category ?? record.category ?? 'none yet'}`,
     `Scope: ${record.scope} ${record.country ?? ''}`.trim(),

@@ -10,7 +10,7 @@ import { useTestNewsroom } from '@evenbrief/dev/testing/testNewsroom';
 import { isIdle } from '../jobs/job.ts';
 import { NEWSROOM } from '../publishing/newsroom.ts';
 
-const { context, receive, wait, prompts, delays } = await useTestNewsroom();
+const { context, receive, wait, prompts, delays, editWith } = await useTestNewsroom();
 
 const isDraft = ({ user }) => user.startsWith('{"assignments"');
 const isProofreading = ({ user }) => user.startsWith('{"cards"');
@@ -103,4 +103,13 @@ test('a story that the writer finds nothing in is refused, and holds nothing up'
 test('a batch shares one call to the writer and one to the proofreader', async () => {
   assert.equal((await receive(...ferry(8), ...otherNews(8, 5))).length, 6);
   assert.equal(prompts.length, 3);
+});
+
+test('a model that is not asked to proofread is not blamed for being unable to', async () => {
+  editWith(() => ({}));
+  breakModel(isProofreading, says('Looks good!'));
+  breakModel((request) => isDraft(request) && /ferry/.test(request.user), says('{"stories":[]}'));
+  await receive(...ferry(8));
+  for (let minute = 0; minute < 2; minute++) await wait(MINUTE_MS);
+  assert.deepEqual(await delays(), ['editor_unusable']);
 });
