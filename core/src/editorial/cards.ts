@@ -19,6 +19,15 @@ export function linesOf({ headline, headlineEvidence, facts, evidence }: Card): 
 /** The same, and then the spare facts. */
 export const everyLineOf = (card: Card): Line[] => [...linesOf(card), ...(card.spareFacts ?? [])];
 
+/** The facts, then the spare ones. */
+export const everyFactOf = ({
+  facts,
+  spareFacts = [],
+}: Pick<Card, 'facts' | 'spareFacts'>): string[] => [
+  ...facts,
+  ...spareFacts.map(({ text }) => text),
+];
+
 export function toCard(headline: Line, facts: Line[], spareFacts: Line[] = []): Card {
   return {
     headline: headline.text,

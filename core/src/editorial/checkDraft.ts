@@ -4,7 +4,7 @@ import { isOneEvent } from './chooseSentences.ts';
 import { addsNothing } from './compareFacts.ts';
 import { withSecondPassages } from './secondPassage.ts';
 import { isRefusal, sift } from './sift.ts';
-import { chooseSpareFacts } from './spareFacts.ts';
+import { neededSpareFacts, thinningMutes } from './spareFacts.ts';
 import { REPEATED, repeats, tollFault } from './wholeCard.ts';
 import { lineFault } from './wording/wording.ts';
 
@@ -29,8 +29,9 @@ export interface DraftSetting extends Checking {
   assignment: Assignment;
   reports: Report[];
   shown: Shown;
-  /** The lines that passed at the first try, and those that the proofreader refused. */
+  /** The facts and spare facts that passed at the first try, and what the proofreader refused. */
   passed: Line[];
+  spared: Line[];
   struck: Refusal[];
 }
 
@@ -65,12 +66,13 @@ export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<C
 
   async function check(
     { text, cites }: DraftLine,
-    kind: 'fact' | 'headline'
+    kind: 'fact' | 'headline',
+    proven = known
   ): Promise<Line | Refusal> {
     const isThis = (other: { text: string }): boolean => isSameLine(other.text, text);
     const cited = cites.flatMap((number) => shown.sentences.get(number) ?? []);
     return (
-      struck.find(isThis) ?? known.find(isThis) ?? sift({ text, kind, cited }, reports, setting)
+      struck.find(isThis) ?? proven.find(isThis) ?? sift({ text, kind, cited }, reports, setting)
     );
   }
   /** Keeps the lines that `faultOf` passes, which is shown those kept so far. */
@@ -154,14 +156,19 @@ export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<C
     untried,
     meaning
   );
-  const spareFacts = await chooseSpareFacts(
-    toCard(first, rest),
-    reports.map(toSource),
-    (draft.spareFacts ?? []).filter(({ text }) => !outdated.some((old) => isSameLine(old, text))),
-    async (offer) =>
-      keep([await check(offer, 'fact')], (line) =>
-        tollFault(line, [first, ...rest, line], reports, setting)
-      )[0]
+  const whole = { ...result, headline: first, facts: rest };
+  const [card, sources] = [toCard(first, rest), reports.map(toSource)];
+  if (thinningMutes(card, sources).length === 0) return whole;
+
+  // The published spare facts may be stale once the story has moved on.
+  const isUnmoved = outdated.length === 0 && first.text === assignment.soFar?.headline;
+  const standing = [...setting.spared, ...((isUnmoved && assignment.soFar?.spareFacts) || [])];
+  const offers = [...(draft.spareFacts ?? []), ...standing.map(({ text }) => ({ text, cites: [] }))]
+    .filter(({ text }) => !outdated.some((old) => isSameLine(old, text)))
+    .map((offer) => check(offer, 'fact', standing));
+  const supported = keep(await Promise.all(offers));
+  const spareFacts = keep(supported, (line) =>
+    tollFault(line, [first, ...rest, ...supported], reports, setting)
   );
-  return { ...result, headline: first, facts: rest, spareFacts };
+  return { ...whole, spareFacts: neededSpareFacts(card, sources, spareFacts) };
 }

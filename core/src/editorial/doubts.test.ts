@@ -51,6 +51,21 @@ test('what the checks are sure of is refused whoever proofreads', async () => {
     assert.equal(await passes(source, claim, { isTrusted: true }), false, claim);
 });
 
+test('the proofreader reads the whole of a sentence that is too long to quote', async () => {
+  const [title, first, claim] = [
+    'Tarn mayor resigns',
+    'The council meets on Monday.',
+    'Ines Corvo took money from a road builder',
+  ];
+  const long = `${claim}${' in the north and in the south'.repeat(10)}, a political rival said.`;
+  const { requests } = await writeScripted(
+    { reports: [sampleReport('Post', [title, first, long])] },
+    [{ headline: title, facts: [first, `${claim}.`] }, ''],
+    { meaning: reading(true), proofread: true, trustsProofreader: async () => true }
+  );
+  assert.match(requests[1].user, /a political rival said/);
+});
+
 test('a doubted line is never published unread', async () => {
   const [title, first, second] = ['Tarn dam reopens', 'Repairs took a year.', 'Work cost €3m.'];
   const { stories } = await writeScripted(

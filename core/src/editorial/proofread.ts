@@ -126,7 +126,16 @@ function contextOf({ text, evidence }: Line, sources: (Source | Report)[]): stri
   context.push(
     ...(evidence.length > 1 || context.length > 0 ? related.slice(0, RELATED_SHOWN) : [])
   );
-  return context.map((each) => shorten(each.text, LIMITS.quoteMaxLength));
+  // The part of a long sentence that its passage leaves out may be the speaker or the doubt.
+  const cut = sentences.filter(({ text: whole }) =>
+    evidence.some(({ quote }) => whole !== quote && whole.includes(quote))
+  );
+  return [
+    ...cut.map((each) => each.text),
+    ...context
+      .filter((each) => !cut.includes(each))
+      .map((each) => shorten(each.text, LIMITS.quoteMaxLength)),
+  ];
 }
 
 function showCard(card: ProofCard, at: number): ProofData['cards'][number] {

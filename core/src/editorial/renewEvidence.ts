@@ -74,6 +74,6 @@ export async function renewEvidence(
       rest,
       spared.filter((line) => line !== undefined)
     ),
-    dropped,
+    dropped: [...dropped, ...spareFacts.filter((_, at) => !spared[at]).map(({ text }) => text)],
   };
 }

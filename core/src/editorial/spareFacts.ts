@@ -49,21 +49,15 @@ function factsMissing(card: Card, sources: Source[]): number {
   );
 }
 
-/** The offered lines that some mute needs. `check` is slow, so it is asked only while one is needed. */
-export async function chooseSpareFacts<Offer>(
-  card: Card,
-  sources: Source[],
-  offers: Offer[],
-  check: (offer: Offer) => Promise<Line | undefined>
-): Promise<Line[]> {
-  const chosen: Line[] = [];
-  let missing = offers.length > 0 ? factsMissing({ ...card, spareFacts: [] }, sources) : 0;
-  for (const offer of offers) {
-    if (missing === 0 || chosen.length === LIMITS.spareFacts) break;
-    const line = await check(offer);
-    const left = line ? factsMissing({ ...card, spareFacts: [...chosen, line] }, sources) : missing;
-    if (line && left < missing) chosen.push(line);
-    missing = Math.min(left, missing);
-  }
-  return chosen;
+/** The offered lines that some mute needs. */
+export function neededSpareFacts(card: Card, sources: Source[], offers: Line[]): Line[] {
+  const missingWith = (spareFacts: Line[]): number =>
+    factsMissing({ ...card, spareFacts }, sources);
+  return offers.reduce<Line[]>(
+    (chosen, line) =>
+      chosen.length < LIMITS.spareFacts && missingWith([...chosen, line]) < missingWith(chosen)
+        ? [...chosen, line]
+        : chosen,
+    []
+  );
 }

@@ -1,4 +1,4 @@
-import { isSameLine, quotedIn, toCard, toSource } from './cards.ts';
+import { everyFactOf, isSameLine, quotedIn, toCard, toSource } from './cards.ts';
 import { figuresDisagree, rivalTolls } from './compareFacts.ts';
 import { closestFirst } from './passages.ts';
 import { recentLabel } from './prompt.ts';
@@ -12,13 +12,13 @@ const SUCCESSOR_SHARE = 0.3;
 
 /** The old lines that are no longer true, each with the new line that took its place. */
 export function findReplaced(
-  old: Pick<Card, 'headline' | 'facts'>,
+  old: Pick<Card, 'headline' | 'facts' | 'spareFacts'>,
   card: Card,
   outdated: string[]
 ): CheckedStory['replaced'] {
   const [before, after] = [
-    [old.headline, ...old.facts],
-    [card.headline, ...card.facts],
+    [old.headline, ...everyFactOf(old)],
+    [card.headline, ...everyFactOf(card)],
   ];
   const missingFrom =
     (lines: string[]) =>

@@ -94,6 +94,7 @@ async function write(
         isProofread: proofread,
         trustsProofreader: proofread ? trustsProofreader : undefined,
         passed: job.sound,
+        spared: job.stories.flatMap(({ spareFacts = [] }) => spareFacts),
         struck: job.struck.map(toRefusal),
       };
       job.drafts = [];
@@ -199,7 +200,11 @@ function muteFaults({ draft, reports }: Checked, story: CheckedStory): Refusal[]
 
 /** Turns the job's whole drafts into stories. A single event's second try replaces its first. */
 function collect(job: Job): void {
-  const isStruck = (line: string): boolean => job.struck.some(({ text }) => text === line);
+  // A line can be unclear or a repeat in the second version of a story and sound in the first.
+  const isStruck = (line: string): boolean =>
+    job.struck.some(
+      ({ text, fault }) => text === line && fault !== 'unclear' && fault !== 'repeat'
+    );
   const isReplaced = isOneEvent(job) && job.drafts.some(isWhole);
   job.stories = job.stories.filter(
     ({ headline, facts }) => !isReplaced && ![headline, ...facts].some(isStruck)

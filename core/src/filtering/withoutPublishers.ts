@@ -26,12 +26,19 @@ export function supportsOf(evidence: Evidence[]): Evidence[][] {
  * What takes the place of a muted headline. A title that the server did not mark as plain may be
  * stale, so a fact comes before it. Any title is better than a story that vanishes.
  */
-function spareHeadline(story: SourcedCard, sources: Source[], facts: Line[]): Line | undefined {
+function spareHeadline(
+  story: SourcedCard,
+  sources: Source[],
+  facts: Line[],
+  spareFacts: Line[]
+): Line | undefined {
   const newest = [...sources].sort((a, b) => Date.parse(b.publishedAt) - Date.parse(a.publishedAt));
   const asLine = (source?: Source): Line | undefined =>
     source && { text: source.title, evidence: [{ url: source.url, quote: source.title }] };
   const newestTitle = (fits: (source: Source) => boolean | undefined): Line | undefined =>
-    asLine(newest.find((source) => fits(source) && agreesWith(source.title, facts)));
+    asLine(
+      newest.find((source) => fits(source) && agreesWith(source.title, [...facts, ...spareFacts]))
+    );
   // Stories that an earlier release saved have no marks.
   const hasMarks = story.sources.some(({ isPlain }) => isPlain);
   return (
@@ -47,8 +54,9 @@ function spareHeadline(story: SourcedCard, sources: Source[], facts: Line[]): Li
 function filledOut(headline: Line, facts: Line[], spareFacts: Line[]): Line[] {
   const shown = [...facts];
   while (shown.length < LIMITS.minFacts) {
+    const lines = [headline, ...shown];
     const fresh = spareFacts.filter(
-      ({ text }) => ![headline, ...shown].some((line) => addsNothing(text, line.text))
+      ({ text }) => agreesWith(text, lines) && !lines.some((line) => addsNothing(text, line.text))
     );
     const isUnlike = ({ text }: Line): boolean =>
       shown.every((fact) => compareFacts(text, fact.text) === 'different');
@@ -88,16 +96,17 @@ export function withoutPublishers<T extends SourcedCard>(
   }
 
   const supported = story.facts.flatMap((fact, at) => remaining(fact, story.evidence[at]));
+  const { spareFacts = [], ...rest } = story;
+  const spared = spareFacts.flatMap(({ text, evidence }) => remaining(text, evidence));
   const headline =
     remaining(story.headline, story.headlineEvidence)[0] ??
-    spareHeadline(story, sources, supported);
+    spareHeadline(story, sources, supported, spared);
   if (!headline) return null;
 
-  const { spareFacts = [], ...rest } = story;
   const facts = filledOut(
     headline,
     supported.filter(({ text }) => text !== headline.text),
-    spareFacts.flatMap(({ text, evidence }) => remaining(text, evidence))
+    spared
   );
   // The count may include newsrooms beyond the sources that are listed.
   const lost = independentNewsrooms(story.sources).length - independentNewsrooms(sources).length;

@@ -224,7 +224,8 @@ test('two newsrooms that quote the same words have not copied one another', () =
       text: `Judges chose Corvo ${quote}.`,
     },
   ];
-  assert.equal(independentReports(creditNewsrooms(reports)).length, 2);
+  const copy = { ...reports[0], publisher: 'Courier', title: 'Corvo honoured' };
+  assert.equal(independentReports(creditNewsrooms([...reports, copy])).length, 2);
 });
 
 const WORDS = 'ferry skarvik rocks police rescue budget housing comet museum painting'.split(' ');

@@ -8,7 +8,7 @@ import type { Article } from '../storage/schema/articles.ts';
 
 const SHINGLE_WORDS = 5;
 const LENGTH_COMPARED = 500;
-/** Fewer shared runs of words than this can be a stock phrase. */
+/** Fewer shared runs of words than this can be a short quotation, or a stock phrase. */
 const MIN_SHARED_SHINGLES = 8;
 const MIN_SHARED_SHARE = 0.7;
 /** Two newsrooms can write the same shorter title by chance. */
@@ -47,13 +47,20 @@ export type Credited<Item> = Item & { newsroom: string };
 const shinglesByText = new LRUCache<string, number[]>({
   max: 2000,
   memoMethod(text) {
-    // Newsrooms that quote the same speech or citation have not copied one another.
-    const words = foldedWords(withoutQuotations(text));
+    const words = foldedWords(text);
     const runs = words.slice(SHINGLE_WORDS - 1).map((_, at) => words.slice(at, at + SHINGLE_WORDS));
     // Small integers are the quickest keys.
     return [...new Set(runs.map((run) => crc32(run.join(' ')) >>> 2))];
   },
 });
+
+/** Newsrooms that quote the same speech differ in the words around it. Copies do not. */
+function shareOwnWords(a: string, b: string): boolean {
+  const [ours = [], theirs = []] = [a, b]
+    .map((text) => foldedWords(withoutQuotations(text.slice(0, LENGTH_COMPARED))))
+    .sort((one, other) => one.length - other.length);
+  return ours.filter((word) => theirs.includes(word)).length >= MIN_SHARED_SHARE * ours.length;
+}
 
 function agencyOf({ byline, text }: Reprintable): string | undefined {
   const ends = text.length > 200 ? text.slice(0, 100) + text.slice(-100) : text;
@@ -67,6 +74,7 @@ export function traceCopies<Item extends Reprintable>(
 ): { article: Item; origin: { newsroom: string } }[] {
   interface Copy {
     origin: { newsroom: string };
+    text: string;
     shingleCount: number;
   }
   const byTitle = new Map<string, Copy>();
@@ -84,9 +92,12 @@ export function traceCopies<Item extends Reprintable>(
     const sameText = sharers
       .entries()
       .find(
-        ([{ shingleCount }, { length }]) =>
+        ([{ text, shingleCount }, { length }]) =>
           length >=
-          Math.max(MIN_SHARED_SHINGLES, MIN_SHARED_SHARE * Math.min(shingleCount, shingles.length))
+            Math.max(
+              MIN_SHARED_SHINGLES,
+              MIN_SHARED_SHARE * Math.min(shingleCount, shingles.length)
+            ) && shareOwnWords(text, article.text)
       )?.[0];
     const sameTitle =
       titleWords.length >= MIN_TITLE_WORDS || shingles.length < MIN_SHARED_SHINGLES
@@ -95,7 +106,7 @@ export function traceCopies<Item extends Reprintable>(
 
     const origin = (sameText ?? sameTitle)?.origin ?? { newsroom: article.publisher };
     origin.newsroom = agencyOf(article) ?? origin.newsroom;
-    const copy = { origin, shingleCount: shingles.length };
+    const copy = { origin, text: article.text, shingleCount: shingles.length };
     byTitle.set(title, copy);
     for (const shingle of shingles)
       byShingle.set(shingle, [...(byShingle.get(shingle) ?? []), copy]);

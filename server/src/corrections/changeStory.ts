@@ -1,3 +1,4 @@
+import { everyFactOf } from '@evenbrief/core/editorial/cards';
 import { eq } from 'drizzle-orm';
 
 import { allows, STORY_STATES } from '../editing/storyStates.ts';
@@ -54,4 +55,4 @@ export const freshDraft = ({ now }: Desk): Partial<StoryRecord> => ({
 
 /** Withdrawal bars a story's facts too. These are the lines that were dropped one by one. */
 export const droppedLines = ({ record, story }: Dossier): string[] =>
-  record.barredLines.filter((line) => !story?.facts.includes(line));
+  record.barredLines.filter((line) => !story || !everyFactOf(story).includes(line));

@@ -1,5 +1,5 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { everyLineOf } from '@evenbrief/core/editorial/cards';
+import { everyFactOf } from '@evenbrief/core/editorial/cards';
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 import { renewEvidence } from '@evenbrief/core/editorial/renewEvidence';
 import { foldText } from '@evenbrief/core/filtering/phrases';
@@ -39,7 +39,7 @@ export function dropFact(context: Desk, id: string, wanted: string): Promise<Dro
   return changeStory(context, id, async (desk, dossier) => {
     const { record, story } = dossier;
     if (!story) throw wrongState(record, 'lose a fact');
-    const fact = findFact([...story.facts, ...story.spareFacts.map(({ text }) => text)], wanted);
+    const fact = findFact(everyFactOf(story), wanted);
     const card = withoutFacts(story, [fact]);
     const isHidden = card.facts.length < LIMITS.minFacts;
     const state = isHidden ? stateAfter(record.state, 'lapse') : record.state;
@@ -54,7 +54,7 @@ export function dropFact(context: Desk, id: string, wanted: string): Promise<Dro
     });
     await noteHistory(desk, id, 'Corrected.', [{ text: fact, reason: 'The operator dropped it.' }]);
 
-    const lines = everyLineOf(card).map(({ text }) => text);
+    const lines = [card.headline, ...everyFactOf(card)];
     return { fact, isHidden, echoes: lines.filter((line) => compareFacts(fact, line) === 'same') };
   });
 }

@@ -48,10 +48,12 @@ export function dropWhatCanBeSpared(card: Card, objections: Objection[]): Revisi
     .toSorted((a, b) => FAULTS.indexOf(a.fault) - FAULTS.indexOf(b.fault))
     .map(({ text }) => text);
   const surplus = Math.max(0, card.facts.length - LIMITS.minFacts);
-  const dropped = [...new Set(gravestFirst)].slice(0, surplus);
-  const faultySpares = objections.filter(({ line }) => line > card.facts.length);
+  const faultySpares = objections
+    .filter(({ line }) => line > card.facts.length)
+    .map(({ text }) => text);
+  const dropped = [...[...new Set(gravestFirst)].slice(0, surplus), ...new Set(faultySpares)];
   return {
-    card: withoutFacts(card, [...dropped, ...faultySpares.map(({ text }) => text)]),
+    card: withoutFacts(card, dropped),
     replaced: dropped.map((previous) => ({ previous, current: null })),
   };
 }

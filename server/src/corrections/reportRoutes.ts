@@ -1,6 +1,6 @@
 import { reportSchema } from '@evenbrief/core/contract/report';
 import { HOUR_MS } from '@evenbrief/core/contract/time';
-import { everyLineOf } from '@evenbrief/core/editorial/cards';
+import { everyFactOf } from '@evenbrief/core/editorial/cards';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -22,8 +22,7 @@ export const REPORTS_PER_DEVICE_HOUR = 20;
 function reportedLine(story: StoryRow, { fact, factText }: Report): string {
   if (factText === undefined) return story.facts[fact ?? -1] ?? '';
   const corrected = story.corrections.map(({ previous }) => previous);
-  const shown = everyLineOf(story).map(({ text }) => text);
-  return [...shown, ...corrected].includes(factText) ? factText : '';
+  return [story.headline, ...everyFactOf(story), ...corrected].includes(factText) ? factText : '';
 }
 
 function fileReport({ db, now }: Context, story: StoryRow, report: Report): Promise<void> {

@@ -36,7 +36,7 @@ export async function renewStory(context: Context, read: StoryRecord): Promise<v
     const { record } = current;
     const stands = card !== null && card.facts.length >= LIMITS.minFacts;
     // Publishers reword titles all day, so a headline that gave way to a title is no correction.
-    const lost = dropped.filter((line) => !card || published.facts.includes(line));
+    const lost = dropped.filter((line) => !card || line !== published.headline);
     const columns = {
       renewedChanges: read.changes,
       state: stands ? record.state : stateAfter(record.state, 'lapse'),

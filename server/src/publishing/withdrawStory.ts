@@ -1,3 +1,4 @@
+import { everyFactOf } from '@evenbrief/core/editorial/cards';
 import { eq } from 'drizzle-orm';
 
 import { noteHistory } from '../editing/history.ts';
@@ -37,7 +38,7 @@ export function withdrawStory(
         state: stateAfter(record.state, 'withdraw'),
         dueAt: null,
         isOrdered: false,
-        barredLines: [...record.barredLines, ...story.facts],
+        barredLines: [...record.barredLines, ...everyFactOf(story)],
       })
       .where(eq(storyRecords.id, id));
     await noteHistory({ db, now }, id, `Withdrawn: ${reason}`);

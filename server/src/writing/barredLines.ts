@@ -1,5 +1,5 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { everyLineOf } from '@evenbrief/core/editorial/cards';
+import { everyFactOf } from '@evenbrief/core/editorial/cards';
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 
 import { cardSoFar } from './dossier.ts';
@@ -15,7 +15,7 @@ export function withoutBarredLines(draft: Draft): Draft {
   const isBarred = (line: string): boolean =>
     !standing.includes(line) &&
     dossier.record.barredLines.some((barred) => compareFacts(barred, line) === 'same');
-  const refused = (checked ? everyLineOf(checked) : []).map(({ text }) => text).filter(isBarred);
+  const refused = checked ? [checked.headline, ...everyFactOf(checked)].filter(isBarred) : [];
   if (!checked || refused.length === 0) return draft;
 
   const facts = checked.facts.filter((fact) => !refused.includes(fact));

@@ -42,13 +42,13 @@ test('one that passes everything, faults everything or misses one is not', async
   }
 });
 
-test('a call that fails is no verdict', async () => {
+test('an outage is no verdict', async () => {
   let isAway = true;
   proofreadWith(({ isSound }) => {
     if (isAway) throw new ModelError('unavailable', 'Away');
     return !isSound;
   });
-  assert.equal(await trustsProofreader(context), false);
+  await assert.rejects(trustsProofreader(context), ModelError);
   isAway = false;
   assert.equal(await trustsProofreader(context), true);
 });

@@ -3,7 +3,7 @@ import { toCard } from '@evenbrief/core/editorial/cards';
 import { proofreadCards } from '@evenbrief/core/editorial/proofread';
 import { ModelError } from '@evenbrief/core/model/modelClient';
 
-import { meteredModel } from '../models/meteredModel.ts';
+import { isServiceFailure, meteredModel } from '../models/meteredModel.ts';
 
 import type { Context } from '../services.ts';
 import type { ModelClient } from '@evenbrief/core/model/modelClient';
@@ -69,7 +69,8 @@ export async function passesTrial(model: ModelClient, signal?: AbortSignal): Pro
 
 /**
  * A model that passes everything would publish whatever the checks left to it. So they leave it
- * nothing until it has caught a set of planted faults.
+ * nothing until it has caught a set of planted faults. Rejects while the service is failing, so
+ * that the story waits.
  */
 export function trustsProofreader(context: Context): Promise<boolean> {
   const { model, log, signal } = context;
@@ -83,8 +84,8 @@ export function trustsProofreader(context: Context): Promise<boolean> {
       return passed;
     },
     (error: unknown) => {
+      if (error instanceof ModelError && !isServiceFailure(error)) return false;
       verdicts.delete(model);
-      if (error instanceof ModelError) return false;
       throw error;
     }
   );
