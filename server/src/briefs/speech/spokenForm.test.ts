@@ -195,6 +195,13 @@ it('keeps every figure, with its scale, in its place', async () => {
   );
 });
 
+it('frees words of the single quotation marks and odd hyphens that the voice takes for letters', () => {
+  assert.equal(
+    spokenForm("A 'second coup', ‘they’re out.’ The Bills' 11\u2011year\u2011old isn't 6' tall."),
+    "A second coup, they’re out. The Bills 11-year-old isn't 6' tall."
+  );
+});
+
 it('leaves ordinary words as they are', async () => {
   await fc.assert(
     fc.property(fc.lorem({ mode: 'sentences' }), (text) => spokenForm(text) === text),

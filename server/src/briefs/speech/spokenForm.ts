@@ -8,6 +8,8 @@ import { WORD_RULES } from './words.ts';
 
 import type { Rule } from './rewrite.ts';
 
+const HYPHEN_RULE: Rule = [/[\u2010\u2011]/g, '-'];
+
 // The voice spells out a word with a letter that it does not know, as in Gdańsk or Nguyễn. It knows
 // the accents of western Europe, and these four.
 const ACCENT_RULE: Rule = [
@@ -16,6 +18,8 @@ const ACCENT_RULE: Rule = [
 ];
 
 const PUNCTUATION_RULES: Rule[] = [
+  // The voice takes a single quotation mark for part of the word, and then guesses how that sounds.
+  [/(?<![\p{L}\d])['‘](?=\S)|(?<=[\p{L}.,!?])['’](?!\p{L})/gu, ''],
   [/ [-–—]+ |—/g, ', '],
   [/(?<=\p{L})\/(?=\p{L})/gu, ' '],
   // A voice would read out the names of these. Beside a number they mean something, and stay.
@@ -28,6 +32,7 @@ const PUNCTUATION_RULES: Rule[] = [
  */
 export function spokenForm(sentence: string, country: string | null = null): string {
   const rules = [
+    HYPHEN_RULE,
     ...moneyRules(country),
     ...DATE_AND_TIME_RULES,
     ...quantityRules(sentence),
