@@ -307,6 +307,7 @@ describe('what has gone stale', () => {
       'The senate will vote next Monday.',
       'The senate will vote on 2 January.',
       'The senate voted on Monday.',
+      'A shell hit the jet as it was preparing to land on 25 December 2025.',
       'The speaker said on Monday that the senate will vote.',
       "The senate will debate Monday's report.",
       'USA Today named them.',

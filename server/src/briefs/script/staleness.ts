@@ -71,7 +71,9 @@ export function judgeFreshness(
   // In "He said on Monday that he will go", Monday is not the day of going.
   const [announced = ''] = cue ? text.slice(cue.index).split(ENDS_THE_CLAUSE) : [];
   const opener = cue && !ENDS_THE_CLAUSE.test(text) ? (/^On [^,]+,/.exec(text)?.[0] ?? '') : '';
-  const day = dayNamed(`${announced} ${opener}`, written);
+  const named = dayNamed(`${announced} ${opener}`, written);
+  // A day that was long past when the line was written makes it history, and no announcement.
+  const day = named && named >= written.minus({ weeks: 1 }) ? named : undefined;
   const isFromAnotherDay = written.toISODate() !== slot.date;
   const lastDay = dayNamed(LASTS_UNTIL.exec(text)?.[0] ?? '', written)?.toISODate();
   const hasRunOut = Boolean(lastDay && lastDay <= slot.date);
