@@ -50,7 +50,7 @@ async function repointLinks(db: Database, from: string, to: string): Promise<voi
   await db.update(stories).set({
     sources: sql`${repointed(stories.sources)}::jsonb`,
     evidence: sql`${repointed(stories.evidence)}::jsonb`,
-    spareFacts: sql`${repointed(stories.spareFacts)}::jsonb`,
+    spareLines: sql`${repointed(stories.spareLines)}::jsonb`,
     headlineEvidence: sql`${repointed(stories.headlineEvidence)}::jsonb`,
   });
 }

@@ -21,6 +21,12 @@ const evidenceSchema = z.object({
   joint: z.int().optional(),
 });
 
+const spareLineSchema = z.object({
+  text: z.string(),
+  evidence: z.array(evidenceSchema),
+  isHeadline: z.boolean().optional(),
+});
+
 const correctionSchema = z.object({
   correctedAt: timestampSchema,
   previous: z.string(),
@@ -37,8 +43,8 @@ export const storySchema = z.object({
   facts: z.array(z.string()),
   /** `evidence[i]` supports `facts[i]`. */
   evidence: z.array(z.array(evidenceSchema)),
-  /** Shown only where a publisher mute would leave fewer than two facts. */
-  spareFacts: z.array(z.object({ text: z.string(), evidence: z.array(evidenceSchema) })).optional(),
+  /** Shown only where a publisher mute would hide the headline, or leave fewer than two facts. */
+  spareLines: z.array(spareLineSchema).optional(),
   /** Any text, so that an installed app can read a category added after its release. */
   category: z.string(),
   scope: z.enum(['global', 'national', 'local', 'topic']),

@@ -17,6 +17,7 @@ export interface DraftLine {
 export interface Draft {
   headline: DraftLine;
   facts: DraftLine[];
+  spareHeadline?: DraftLine;
   /** Undefined if the answer has no such list, as one in the spec's shape has not. */
   spareFacts?: DraftLine[];
   category: Category;
@@ -78,19 +79,25 @@ const draftSchema = z
     sourceIdx: indexesSchema,
     headlineCites: indexesSchema,
     factCites: z.array(indexesSchema).catch([]),
+    spareHeadline: textSchema,
+    spareHeadlineCites: indexesSchema,
     spareFacts: z.array(textSchema).optional().catch(undefined),
     spareCites: z.array(indexesSchema).catch([]),
     outdated: z.array(textSchema).catch([]),
     updates: textSchema,
   })
-  .transform(
-    ({ headline, facts, spareFacts, headlineCites, factCites, spareCites, ...rest }): Draft => ({
-      ...rest,
-      headline: { text: headline, cites: headlineCites },
-      facts: toFacts(facts, factCites),
-      ...(spareFacts && { spareFacts: toFacts(spareFacts, spareCites) }),
-    })
-  );
+  .transform(({ category, sourceIdx, outdated, updates, ...lines }): Draft => ({
+    category,
+    sourceIdx,
+    outdated,
+    updates,
+    headline: { text: lines.headline, cites: lines.headlineCites },
+    facts: toFacts(lines.facts, lines.factCites),
+    ...(lines.spareHeadline && {
+      spareHeadline: { text: lines.spareHeadline, cites: lines.spareHeadlineCites },
+    }),
+    ...(lines.spareFacts && { spareFacts: toFacts(lines.spareFacts, lines.spareCites) }),
+  }));
 const listSchema = z.union([z.array(z.unknown()), z.object({ stories: z.array(z.unknown()) })]);
 
 function draftsIn(value: unknown, depth = 0): Draft[] {

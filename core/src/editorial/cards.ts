@@ -6,7 +6,7 @@ import { contentTerms, coverage } from './text/terms.ts';
 import { isPlainTitle } from './wording/wording.ts';
 
 import type { Source } from '../contract/story.ts';
-import type { Card, Line, Report } from './types.ts';
+import type { Card, Line, Report, SpareLine } from './types.ts';
 
 /** The headline, then the facts. */
 export function linesOf({ headline, headlineEvidence, facts, evidence }: Card): Line[] {
@@ -16,25 +16,25 @@ export function linesOf({ headline, headlineEvidence, facts, evidence }: Card): 
   ];
 }
 
-/** The same, and then the spare facts. */
-export const everyLineOf = (card: Card): Line[] => [...linesOf(card), ...(card.spareFacts ?? [])];
+/** The same, and then the spare lines. */
+export const everyLineOf = (card: Card): Line[] => [...linesOf(card), ...(card.spareLines ?? [])];
 
-/** The facts, then the spare ones. */
+/** Every line but the headline: the facts, then the spare lines. */
 export const everyFactOf = ({
   facts,
-  spareFacts = [],
-}: Pick<Card, 'facts' | 'spareFacts'>): string[] => [
+  spareLines = [],
+}: Pick<Card, 'facts' | 'spareLines'>): string[] => [
   ...facts,
-  ...spareFacts.map(({ text }) => text),
+  ...spareLines.map(({ text }) => text),
 ];
 
-export function toCard(headline: Line, facts: Line[], spareFacts: Line[] = []): Card {
+export function toCard(headline: Line, facts: Line[], spareLines: SpareLine[] = []): Card {
   return {
     headline: headline.text,
     headlineEvidence: headline.evidence,
     facts: facts.map(({ text }) => text),
     evidence: facts.map(({ evidence }) => evidence),
-    ...(spareFacts.length > 0 && { spareFacts }),
+    ...(spareLines.length > 0 && { spareLines }),
   };
 }
 

@@ -4,13 +4,13 @@ import { isOneEvent } from './chooseSentences.ts';
 import { addsNothing } from './compareFacts.ts';
 import { withSecondPassages } from './secondPassage.ts';
 import { isRefusal, sift } from './sift.ts';
-import { neededSpareFacts, thinningMutes } from './spareFacts.ts';
+import { gapsUnderMutes, neededLines } from './spareLines.ts';
 import { REPEATED, repeats, tollFault } from './wholeCard.ts';
 import { lineFault } from './wording/wording.ts';
 
 import type { Draft, DraftLine } from './answer.ts';
 import type { Shown } from './prompt.ts';
-import type { Assignment, Checking, Line, Refusal, Report } from './types.ts';
+import type { Assignment, Checking, Line, Refusal, Report, SpareLine } from './types.ts';
 
 /** A draft after the checks. It is a story only if it has a headline and enough facts. */
 export interface Checked {
@@ -19,7 +19,7 @@ export interface Checked {
   reports: Report[];
   headline: Line | undefined;
   facts: Line[];
-  spareFacts: Line[];
+  spareLines: SpareLine[];
   refusals: Refusal[];
   /** Earlier lines that the checks or the writer found to be no longer true. */
   outdated: string[];
@@ -29,9 +29,9 @@ export interface DraftSetting extends Checking {
   assignment: Assignment;
   reports: Report[];
   shown: Shown;
-  /** The facts and spare facts that passed at the first try, and what the proofreader refused. */
+  /** The facts and spare lines that passed at the first try, and what the proofreader refused. */
   passed: Line[];
-  spared: Line[];
+  spared: SpareLine[];
   struck: Refusal[];
 }
 
@@ -39,7 +39,7 @@ export const isWhole = ({ headline, facts }: Checked): boolean =>
   headline !== undefined && facts.length >= LIMITS.minFacts;
 
 /** The titles that could take the place of a failed headline, best first. */
-export function spareHeadlines(
+export function standInTitles(
   { draft, facts, reports }: Checked,
   assignment: Assignment,
   struck: Refusal[]
@@ -130,13 +130,13 @@ export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<C
     reports,
     headline: own,
     facts: distinct,
-    spareFacts: [],
+    spareLines: [],
     refusals,
     outdated,
   };
   const headline =
     own ??
-    spareHeadlines(checked, assignment, struck).find(
+    standInTitles(checked, assignment, struck).find(
       (title) => !tollFault(title, [...distinct, title], reports, setting)
     );
 
@@ -158,17 +158,25 @@ export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<C
   );
   const whole = { ...result, headline: first, facts: rest };
   const [card, sources] = [toCard(first, rest), reports.map(toSource)];
-  if (thinningMutes(card, sources).length === 0) return whole;
+  const gaps = gapsUnderMutes(card, sources);
 
-  // The published spare facts may be stale once the story has moved on.
+  // The published spare lines may be stale once the story has moved on.
   const isUnmoved = outdated.length === 0 && first.text === assignment.soFar?.headline;
-  const standing = [...setting.spared, ...((isUnmoved && assignment.soFar?.spareFacts) || [])];
-  const offers = [...(draft.spareFacts ?? []), ...standing.map(({ text }) => ({ text, cites: [] }))]
+  const standing = [...setting.spared, ...((isUnmoved && assignment.soFar?.spareLines) || [])];
+  const offers = [
+    ...(draft.spareHeadline ? [{ ...draft.spareHeadline, isHeadline: true }] : []),
+    ...(draft.spareFacts ?? []).map((line) => ({ ...line, isHeadline: false })),
+    ...standing.map(({ text, isHeadline = false }) => ({ text, cites: [], isHeadline })),
+  ]
+    .filter(({ isHeadline }) => (isHeadline ? gaps.headlines : gaps.facts) > 0)
     .filter(({ text }) => !outdated.some((old) => isSameLine(old, text)))
-    .map((offer) => check(offer, 'fact', standing));
+    .map(async ({ isHeadline, ...offer }) => ({
+      ...(await check(offer, isHeadline ? 'headline' : 'fact', standing)),
+      ...(isHeadline && { isHeadline }),
+    }));
   const supported = keep(await Promise.all(offers));
-  const spareFacts = keep(supported, (line) =>
+  const spareLines = keep(supported, (line) =>
     tollFault(line, [first, ...rest, ...supported], reports, setting)
   );
-  return { ...whole, spareFacts: neededSpareFacts(card, sources, spareFacts) };
+  return { ...whole, spareLines: neededLines(card, sources, spareLines) };
 }

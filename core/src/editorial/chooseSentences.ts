@@ -1,6 +1,6 @@
 import { independentNewsrooms, newsroomOf } from '../filtering/newsrooms.ts';
 import { leansBack, newestFirst, readReport } from './readReport.ts';
-import { MUTE_PROOF_NEWSROOMS } from './spareFacts.ts';
+import { MUTE_PROOF_NEWSROOMS } from './spareLines.ts';
 import { contentTerms, coverage } from './text/terms.ts';
 import { isTeaser } from './wording/teasers.ts';
 

@@ -50,7 +50,7 @@ const SHORTEST_FACT = 12;
 const MAX_CITES = 4;
 const MAX_SOURCE_INDEXES = 8;
 const TOKENS_PER_STORY = 330;
-const TOKENS_PER_SPARE_FACT = 50;
+const TOKENS_PER_SPARE_FACT = 60;
 /** Some models spend part of their allowance on reasoning before they answer. */
 const SPARE_TOKENS = 700;
 const MAX_TOKENS = 4000;
@@ -65,7 +65,7 @@ For each assignment write up to maxStories stories, each on one event.
 - sourceIdx: the idx of each report used.
 - headlineCites, factCites: for each line, the numbers of the sentences that it rests on.
 
-Add nothing that you know yourself. Copy names, numbers and quotations exactly. Keep who said it, words such as "alleged", "plans to", "up to" and "not", the date of anything old, and any clause that casts doubt. Never write today, tomorrow or yesterday: give the weekday in [brackets] without them, or no day. If figures differ, give the latest, or both with who gave them. No judgement, speculation or teasers. Each line must make sense alone: name who and where, and never start with He, She, It, They or This.`;
+Add nothing that you know yourself. Copy names, numbers and quotations exactly. Keep who said it, words such as "alleged", "plans to", "up to" and "not", the date of anything old, and any clause that casts doubt. Never write today, tomorrow or yesterday: give the weekday in [brackets] without them, or no day. If figures differ, give the latest, or both with who gave them. No judgement, labels, jargon, speculation or teasers, and no side’s own wording as fact. Each line must make sense alone: name who and where, and never start with He, She, It, They or This.`;
 
 const MAY_JOIN =
   'Build each line on one sentence and stay close to its words. Take a missing name or place from another, of the same report if you can, and cite both.';
@@ -76,7 +76,7 @@ const MUST_SHORTEN =
 const FIELD_NOTES: [keyof PromptData['assignments'][number], string][] = [
   [
     'maxSpareFacts',
-    'maxSpareFacts: a reader may hide any one publisher, and with it each fact that cites it, but should still get two facts. So write up to this many "spareFacts", with "spareCites". Build each on one publisher, and not the one that your facts cite most. They may retell a fact that would be hidden, but never only the headline or one another.',
+    'maxSpareFacts: a reader may hide any one publisher, and with it each line that cites it, but should still get a headline and two facts. So give a "spareHeadline" on the same news from a publisher that the headline does not cite, and up to this many "spareFacts", each from one publisher and not the one that your facts cite most. Cite them like the others. A spare fact names its subject in full. It may retell a fact that would be hidden, but never only the headline or another spare fact.',
   ],
   [
     'subject',
@@ -169,6 +169,8 @@ export function buildPrompt(
   ];
   if (has('maxSpareFacts')) {
     fields.push(
+      ['spareHeadline', 'string', text],
+      ['spareHeadlineCites', '[number,...]', cites],
       ['spareFacts', '[string,...]', listOf(text, LIMITS.spareFacts)],
       ['spareCites', '[[number,...],...]', listOf(cites, LIMITS.spareFacts)]
     );

@@ -36,9 +36,9 @@ async function renewLine(
     .filter((support) => support.every((passage) => isStillThere(passage, reports)))
     .flat();
   if (standing.length > 0)
-    return standing.length === evidence.length ? line : { text, evidence: standing };
+    return standing.length === evidence.length ? line : { ...line, evidence: standing };
   const verdict = await weighClaim(text, reports, { meaning });
-  return verdict.fault || verdict.originals ? undefined : { text, evidence: verdict.evidence };
+  return verdict.fault || verdict.originals ? undefined : { ...line, evidence: verdict.evidence };
 }
 
 /**
@@ -65,15 +65,16 @@ export async function renewEvidence(
     untried,
     meaning
   );
-  // A spare fact may retell a line that was dropped, and a new draft is then due anyway.
-  const spareFacts = facts.length < card.facts.length ? [] : (card.spareFacts ?? []);
-  const spared = await Promise.all(spareFacts.map((line) => renewLine(line, reports, meaning)));
+  // A spare line may retell a line that was dropped, and a new draft is then due anyway.
+  const spareLines = facts.length < card.facts.length ? [] : (card.spareLines ?? []);
+  const spared = await Promise.all(spareLines.map((line) => renewLine(line, reports, meaning)));
+  const lostSpares = spareLines.filter(({ isHeadline }, at) => !spared[at] && !isHeadline);
   return {
     card: toCard(
       first,
       rest,
       spared.filter((line) => line !== undefined)
     ),
-    dropped: [...dropped, ...spareFacts.filter((_, at) => !spared[at]).map(({ text }) => text)],
+    dropped: [...dropped, ...lostSpares.map(({ text }) => text)],
   };
 }

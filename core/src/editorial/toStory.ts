@@ -12,7 +12,7 @@ const SUCCESSOR_SHARE = 0.3;
 
 /** The old lines that are no longer true, each with the new line that took its place. */
 export function findReplaced(
-  old: Pick<Card, 'headline' | 'facts' | 'spareFacts'>,
+  old: Pick<Card, 'headline' | 'facts' | 'spareLines'>,
   card: Card,
   outdated: string[]
 ): CheckedStory['replaced'] {
@@ -41,17 +41,17 @@ export function findReplaced(
 }
 
 export function toStory(
-  { draft, facts, spareFacts, reports, outdated }: Checked,
+  { draft, facts, spareLines, reports, outdated }: Checked,
   headline: Line,
   { soFar, recent }: Assignment
 ): CheckedStory {
-  const card = toCard(headline, facts, spareFacts);
+  const card = toCard(headline, facts, spareLines);
   const updated = recent?.find((_, at) => recentLabel(at) === draft.updates.toLowerCase());
   const old = soFar ?? updated;
   return {
     ...card,
     category: draft.category,
-    sources: quotedIn([headline, ...facts, ...spareFacts], reports).map(toSource),
+    sources: quotedIn([headline, ...facts, ...spareLines], reports).map(toSource),
     ...(updated && { updates: updated.id }),
     replaced: old ? findReplaced(old, card, outdated) : [],
   };

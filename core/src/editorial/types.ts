@@ -17,14 +17,18 @@ export interface Line {
   evidence: Evidence[];
 }
 
+/** Shown only where a publisher mute would hide the headline, or leave too few facts. */
+export interface SpareLine extends Line {
+  isHeadline?: boolean;
+}
+
 /** A story's lines with their passages. `evidence[i]` supports `facts[i]`. */
 export interface Card {
   headline: string;
   headlineEvidence: Evidence[];
   facts: string[];
   evidence: Evidence[][];
-  /** Shown only where a publisher mute would leave too few facts. */
-  spareFacts?: Line[];
+  spareLines?: SpareLine[];
 }
 
 /** Reports to draft from: one event on the server, one city or topic on the phone. */

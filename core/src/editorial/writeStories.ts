@@ -3,13 +3,13 @@ import { independentNewsrooms } from '../filtering/newsrooms.ts';
 import { ModelError } from '../model/modelClient.ts';
 import { readAnswer } from './answer.ts';
 import { isSameLine, toCard, toSource } from './cards.ts';
-import { checkDraft, isWhole, spareHeadlines } from './checkDraft.ts';
+import { checkDraft, isWhole, standInTitles } from './checkDraft.ts';
 import { isOneEvent } from './chooseSentences.ts';
 import { compareFacts } from './compareFacts.ts';
 import { placeDraft } from './placeDraft.ts';
 import { buildPrompt, storiesWanted } from './prompt.ts';
 import { proofreadCards } from './proofread.ts';
-import { MUTE_PROOF_NEWSROOMS, thinningMutes } from './spareFacts.ts';
+import { MUTE_PROOF_NEWSROOMS, thinningMutes } from './spareLines.ts';
 import { toStory } from './toStory.ts';
 import { REPEATED } from './wholeCard.ts';
 
@@ -94,7 +94,7 @@ async function write(
         isProofread: proofread,
         trustsProofreader: proofread ? trustsProofreader : undefined,
         passed: job.sound,
-        spared: job.stories.flatMap(({ spareFacts = [] }) => spareFacts),
+        spared: job.stories.flatMap(({ spareLines = [] }) => spareLines),
         struck: job.struck.map(toRefusal),
       };
       job.drafts = [];
@@ -118,7 +118,7 @@ function strike(checked: Checked, objections: Objection[], job: Job): void {
   job.struck.push(...objections);
   checked.refusals.push(...objections.map(toRefusal));
   checked.facts = checked.facts.filter(stands);
-  checked.spareFacts = checked.spareFacts.filter(stands);
+  checked.spareLines = checked.spareLines.filter(stands);
   if (checked.headline && !stands(checked.headline)) checked.headline = undefined;
 }
 
@@ -133,10 +133,7 @@ async function proofread(
     const draft = job.drafts.find(isWhole);
     const isInDoubt = draft && job.struck.some(({ line }) => line === 0);
     const [title] = isInDoubt
-      ? spareHeadlines(draft, job, [
-          ...job.struck,
-          { text: draft.headline?.text ?? '', reason: '' },
-        ])
+      ? standInTitles(draft, job, [...job.struck, { text: draft.headline?.text ?? '', reason: '' }])
       : [];
     if (draft && title) job.drafts.push({ ...draft, headline: title, refusals: [] });
   }
@@ -147,7 +144,7 @@ async function proofread(
             job,
             checked,
             card: {
-              ...toCard(checked.headline, checked.facts, checked.spareFacts),
+              ...toCard(checked.headline, checked.facts, checked.spareLines),
               sources: checked.reports,
             },
           }
@@ -170,7 +167,7 @@ async function proofread(
   for (const { job, checked } of read) {
     const stands = ({ text }: Line): boolean => !job.struck.some((each) => each.text === text);
     checked.facts = checked.facts.filter(stands);
-    checked.spareFacts = checked.spareFacts.filter(stands);
+    checked.spareLines = checked.spareLines.filter(stands);
   }
 }
 
@@ -210,7 +207,7 @@ function collect(job: Job): void {
     ({ headline, facts }) => !isReplaced && ![headline, ...facts].some(isStruck)
   );
   for (const story of job.stories)
-    story.spareFacts &&= story.spareFacts.filter(({ text }) => !isStruck(text));
+    story.spareLines &&= story.spareLines.filter(({ text }) => !isStruck(text));
   const outdated = job.struck.filter(({ fault }) => fault === 'outdated').map(({ text }) => text);
   for (const checked of job.drafts) {
     job.refusals.push(...checked.refusals);

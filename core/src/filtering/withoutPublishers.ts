@@ -23,10 +23,10 @@ export function supportsOf(evidence: Evidence[]): Evidence[][] {
 }
 
 /**
- * What takes the place of a muted headline. A title that the server did not mark as plain may be
- * stale, so a fact comes before it. Any title is better than a story that vanishes.
+ * What takes the place of a muted headline that has no spare. A title that the server did not mark
+ * as plain may be stale, so a fact comes before it. Any title is better than a story that vanishes.
  */
-function spareHeadline(
+function titleOrFact(
   story: SourcedCard,
   sources: Source[],
   facts: Line[],
@@ -96,11 +96,16 @@ export function withoutPublishers<T extends SourcedCard>(
   }
 
   const supported = story.facts.flatMap((fact, at) => remaining(fact, story.evidence[at]));
-  const { spareFacts = [], ...rest } = story;
-  const spared = spareFacts.flatMap(({ text, evidence }) => remaining(text, evidence));
+  const { spareLines = [], ...rest } = story;
+  const spare = (kind: 'headline' | 'fact'): Line[] =>
+    spareLines
+      .filter(({ isHeadline }) => kind === (isHeadline ? 'headline' : 'fact'))
+      .flatMap(({ text, evidence }) => remaining(text, evidence));
+  const spared = spare('fact');
   const headline =
     remaining(story.headline, story.headlineEvidence)[0] ??
-    spareHeadline(story, sources, supported, spared);
+    spare('headline')[0] ??
+    titleOrFact(story, sources, supported, spared);
   if (!headline) return null;
 
   const facts = filledOut(

@@ -30,14 +30,14 @@ export const toRefusal = ({ text, fault, reason }: Objection): Refusal => ({
   reason: `${fault}: ${reason}`,
 });
 
-/** A spare fact may retell a dropped one in other words, so they all go with it. */
+/** A spare line may retell a dropped one in other words, so they all go with it. */
 export function withoutFacts(card: Card, dropped: string[]): Card {
   const stands = ({ text }: Line): boolean => !dropped.some((each) => isSameLine(each, text));
   const [, ...facts] = linesOf(card);
   return toCard(
     { text: card.headline, evidence: card.headlineEvidence },
     facts.filter(stands),
-    facts.every(stands) ? card.spareFacts?.filter(stands) : []
+    facts.every(stands) ? card.spareLines?.filter(stands) : []
   );
 }
 

@@ -41,7 +41,8 @@ function withNewestPassages({ story, reports }: PublishedDossier): ProofCard {
     .slice(-NEWEST_REPORTS)
     .toReversed()
     .flatMap((source) => readReport(source).sentences);
-  function withNewest({ text, evidence }: Line): Line {
+  function withNewest(line: Line): Line {
+    const { text, evidence } = line;
     const wanted = contentTerms(text);
     const further = closestFirst(
       newest.filter(({ report }) => !evidence.some(({ url }) => url === report.url)),
@@ -49,11 +50,11 @@ function withNewestPassages({ story, reports }: PublishedDossier): ProofCard {
     )
       .slice(0, 1)
       .map((each) => ({ url: each.report.url, quote: shorten(each.text, LIMITS.quoteMaxLength) }));
-    return { text, evidence: [...evidence, ...further] };
+    return { ...line, evidence: [...evidence, ...further] };
   }
   const headline = withNewest({ text: story.headline, evidence: story.headlineEvidence });
   const facts = linesOf(story).slice(1).map(withNewest);
-  return { ...toCard(headline, facts, story.spareFacts.map(withNewest)), sources };
+  return { ...toCard(headline, facts, story.spareLines.map(withNewest)), sources };
 }
 
 async function changeReview(

@@ -1,5 +1,5 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
-import { MUTE_PROOF_NEWSROOMS, thinningMutes } from '@evenbrief/core/editorial/spareFacts';
+import { MUTE_PROOF_NEWSROOMS, thinningMutes } from '@evenbrief/core/editorial/spareLines';
 import { eq, sql } from 'drizzle-orm';
 
 import { CONFIRMING_NEWSROOMS } from '../clusters/dueWork.ts';

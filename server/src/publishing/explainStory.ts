@@ -33,7 +33,7 @@ async function describe(db: Database, record: StoryRecord): Promise<string> {
     .orderBy(storyHistory.id);
   const pinned = Object.keys(record.pinnedLabels).filter((name) => name !== 'threadId');
   const facts = story
-    ? [...story.facts, ...story.spareFacts.map(({ text }) => `(Only under a mute) ${text}`)]
+    ? [...story.facts, ...story.spareLines.map(({ text }) => `(Only under a mute) ${text}`)]
     : [];
   return terminalBlock([
     `${record.id}  ${story?.headline ?? record.event}`,

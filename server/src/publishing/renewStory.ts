@@ -43,7 +43,7 @@ export async function renewStory(context: Context, read: StoryRecord): Promise<v
       dueAt: record.dueAt ?? (lost.length > 0 || !stands ? desk.now() : null),
     };
     await saveStory(desk, current, columns, {
-      card: card ?? { ...published, facts: [], evidence: [], spareFacts: [] },
+      card: card ?? { ...published, facts: [], evidence: [], spareLines: [] },
       replaced: lost.map((previous) => ({ previous, current: null })),
     });
     await markSearched(desk.db, dossier);

@@ -16,7 +16,7 @@ export function storyFromRow(row: StoryRow, now: Date): Story {
     headlineEvidence: row.headlineEvidence,
     facts: row.facts,
     evidence: row.evidence,
-    ...(row.spareFacts.length > 0 && { spareFacts: row.spareFacts }),
+    ...(row.spareLines.length > 0 && { spareLines: row.spareLines }),
     category: row.category,
     scope: row.scope,
     country: row.country,

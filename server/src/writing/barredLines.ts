@@ -22,7 +22,7 @@ export function withoutBarredLines(draft: Draft): Draft {
   const evidence = checked.evidence.filter((_, index) =>
     facts.includes(checked.facts[index] ?? '')
   );
-  const spareFacts = checked.spareFacts?.filter(({ text }) => !refused.includes(text));
+  const spareLines = checked.spareLines?.filter(({ text }) => !refused.includes(text));
   const replaced = checked.replaced.map(({ previous, current }) => ({
     previous,
     current: current && refused.includes(current) ? null : current,
@@ -30,7 +30,7 @@ export function withoutBarredLines(draft: Draft): Draft {
   const stands = facts.length >= LIMITS.minFacts && !refused.includes(checked.headline);
   return {
     dossier,
-    checked: stands ? { ...checked, facts, evidence, spareFacts, replaced } : undefined,
+    checked: stands ? { ...checked, facts, evidence, spareLines, replaced } : undefined,
     refusals: [
       ...draft.refusals,
       ...refused.map((text) => ({ text, reason: 'The operator took it back.' })),

@@ -34,8 +34,8 @@ export async function loadDossier(db: Database, record: StoryRecord): Promise<Do
 }
 
 export function cardOf(card: Card): Required<Card> {
-  const { headline, headlineEvidence, facts, evidence, spareFacts = [] } = card;
-  return { headline, headlineEvidence, facts, evidence, spareFacts };
+  const { headline, headlineEvidence, facts, evidence, spareLines = [] } = card;
+  return { headline, headlineEvidence, facts, evidence, spareLines };
 }
 
 /** The published card that the next draft builds on. Undefined if the story is written afresh. */

@@ -3,7 +3,7 @@ import { index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 import { instant } from '../columns.ts';
 
 import type { Correction, Evidence, Source } from '@evenbrief/core/contract/story';
-import type { Line } from '@evenbrief/core/editorial/types';
+import type { SpareLine } from '@evenbrief/core/editorial/types';
 
 export const stories = pgTable(
   'stories',
@@ -13,7 +13,7 @@ export const stories = pgTable(
     headlineEvidence: jsonb().$type<Evidence[]>().notNull(),
     facts: jsonb().$type<string[]>().notNull(),
     evidence: jsonb().$type<Evidence[][]>().notNull(),
-    spareFacts: jsonb().$type<Line[]>().notNull().default([]),
+    spareLines: jsonb().$type<SpareLine[]>().notNull().default([]),
     sources: jsonb().$type<Source[]>().notNull(),
     corrections: jsonb().$type<Correction[]>().notNull().default([]),
     category: text().notNull(),

@@ -42,7 +42,7 @@ async function publishFire() {
       return { ...answer, text: JSON.stringify(draft) };
     },
   };
-  assert.equal((await receive(alder, birch))[0].spareFacts.length, 1);
+  assert.equal((await receive(alder, birch))[0].spareLines.length, 1);
   const [{ id }] = await receive(cedar);
   return id;
 }

@@ -25,7 +25,7 @@ const reports = [
 ];
 const draft = (spareFacts, facts = [BEGAN, JOBS]) => ({ headline: HEADLINE, facts, spareFacts });
 const proof = (...faults) => ({ cards: [{ card: 1, faults }] });
-const spareTexts = ({ spareFacts = [] }) => spareFacts.map(({ text }) => text);
+const spareTexts = ({ spareLines = [] }) => spareLines.map(({ text }) => text);
 
 const muting = (card, name) =>
   withoutPublishers(
@@ -58,9 +58,23 @@ test('the proofreader reads spare facts, and a story that it leaves short is sen
     ],
     { meaning, proofread: true, repair: true }
   );
-  assert.deepEqual(JSON.parse(requests[1].user).cards[0].lines[3].insteadOf, [1, 2]);
+  assert.deepEqual(JSON.parse(requests[1].user).cards[0].lines[3].insteadOf, [0, 1, 2]);
   assert.match(requests[2].user, /reader who hides Alder/);
   assert.deepEqual(spareTexts(stories[0]), [ROAD, OWNER]);
+});
+
+test('a muted headline gives way to the spare one, unless the proofreader refused that', async () => {
+  const spareHeadline = 'Blaze guts paper mill';
+  const answer = { ...draft([ROAD, CREWS]), spareHeadline };
+  const muted = async (verdict) => {
+    const options = { meaning: meaning, proofread: true };
+    const { stories } = await writeScripted({ reports }, [answer, verdict], options);
+    const { headline, facts } = muting(stories[0], 'Alder');
+    return [headline, ...facts];
+  };
+  assert.deepEqual(await muted(proof()), [spareHeadline, ROAD, CREWS]);
+  const [title] = await muted(proof({ line: 3, fault: 'loaded', reason: '"Guts"' }));
+  assert.ok(reports.slice(1).some((each) => each.title === title));
 });
 
 test('an answer with no list of spare facts is published as it is', async () => {
@@ -68,7 +82,7 @@ test('an answer with no list of spare facts is published as it is', async () => 
     meaning,
     repair: true,
   });
-  assert.deepEqual([stories[0].facts, stories[0].spareFacts], [[BEGAN, JOBS], undefined]);
+  assert.deepEqual([stories[0].facts, stories[0].spareLines], [[BEGAN, JOBS], undefined]);
 });
 
 test('a spare fact is dropped like any other when its publisher takes it back', async () => {

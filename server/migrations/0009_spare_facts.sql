@@ -1,1 +1,0 @@
-ALTER TABLE "stories" ADD COLUMN "spare_facts" jsonb DEFAULT '[]'::jsonb NOT NULL;

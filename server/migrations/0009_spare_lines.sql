@@ -1,0 +1,1 @@
+ALTER TABLE "stories" ADD COLUMN "spare_lines" jsonb DEFAULT '[]'::jsonb NOT NULL;
