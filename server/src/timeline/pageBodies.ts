@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
+import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { LRUCache } from 'lru-cache';
 
@@ -19,9 +19,15 @@ const MUTE_LISTS_KEPT = 5000;
 const OPENING = toPiece('{"stories":[');
 const COMMA = toPiece(',');
 
-const compress = promisify(gzip);
+// At its default quality, Brotli takes forty times as long.
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 6 } };
+const COMPRESSORS = {
+  br: (text: string): Promise<Buffer> => promisify(brotliCompress)(text, BROTLI),
+  gzip: (text: string): Promise<Buffer> => promisify(gzip)(text),
+};
 
-export type Encoding = 'gzip' | 'identity';
+/** Only a whole page can be `br`, since its pieces cannot be joined. */
+export type Encoding = keyof typeof COMPRESSORS | 'identity';
 
 interface Body {
   etag: string;
@@ -47,7 +53,10 @@ const etagOf = ({ tag }: CachedPage, storiesShown: string | null): string =>
  */
 export function createBodyCache(db: Database): BodyFor {
   const mutesOf = createMutesLookup(db);
-  const wholePages = new WeakMap<CachedPage, Promise<Buffer>>();
+  const wholePages = {
+    br: new WeakMap<CachedPage, Promise<Buffer>>(),
+    gzip: new WeakMap<CachedPage, Promise<Buffer>>(),
+  };
   const digests = new WeakMap<Story, string>();
   const partsByMutes = new LRUCache<string, { etag: string; parts: Buffer[] }>({
     max: MUTE_LISTS_KEPT,
@@ -102,10 +111,11 @@ export function createBodyCache(db: Database): BodyFor {
   };
 
   return async (cached, reader, encoding, keepsSources) => {
-    if (reader.mutesKey || encoding !== 'gzip')
+    if (reader.mutesKey || encoding === 'identity')
       return joinFor(cached, reader, encoding, keepsSources);
-    const bytes = wholePages.get(cached) ?? compress(JSON.stringify(cached.page));
-    wholePages.set(cached, bytes);
+    const bytes =
+      wholePages[encoding].get(cached) ?? COMPRESSORS[encoding](JSON.stringify(cached.page));
+    wholePages[encoding].set(cached, bytes);
     return { etag: etagOf(cached, null), bytes: await bytes };
   };
 }

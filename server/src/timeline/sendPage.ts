@@ -4,6 +4,7 @@ import { createBodyCache } from './pageBodies.ts';
 import { createPageCache } from './pageCache.ts';
 
 import type { Context } from '../services.ts';
+import type { Encoding } from './pageBodies.ts';
 import type { LoadPage } from './pageCache.ts';
 import type { FastifyReply } from 'fastify';
 
@@ -28,10 +29,10 @@ export function createPageSender(context: Context): SendPage {
   return async (reply, { name, load, sources }) => {
     const { reader, headers } = reply.request;
     const cached = await pageFor(name, reader.storyChanges, load);
-    const wantsGzip = negotiate(headers['accept-encoding'] ?? '', ['gzip']) !== null;
-    const encoding = wantsGzip ? 'gzip' : 'identity';
+    const offered: Encoding[] = reader.mutesKey ? ['gzip'] : ['br', 'gzip'];
+    const encoding = negotiate(headers['accept-encoding'] ?? '', offered) ?? 'identity';
     const { etag, bytes } = await bodyFor(cached, reader, encoding, sources === 'all');
-    if (wantsGzip) reply.header('content-encoding', 'gzip');
+    if (encoding !== 'identity') reply.header('content-encoding', encoding);
     reply.headers({
       'content-type': 'application/json; charset=utf-8',
       vary: 'accept-encoding',

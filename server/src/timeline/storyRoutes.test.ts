@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
-import { gunzipSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync } from 'node:zlib';
 
 import { storiesPageSchema } from '@evenbrief/core/contract/story';
 import { insertStory } from '@evenbrief/dev/testing/insertStory';
@@ -87,10 +87,22 @@ test('mutes apply in the next answer, to their owner alone', async () => {
   assert.deepEqual(await page(device), everything);
 });
 
+test('a day comes as Brotli to those who take it, but as gzip to a reader with mutes', async () => {
+  await publish('bridge');
+  const device = createTestDevice(api);
+  const get = () => device.request('/stories', { headers: { 'accept-encoding': 'gzip, br' } });
+  assert.deepEqual(JSON.parse(brotliDecompressSync((await get()).rawPayload)), await page(device));
+
+  await device.saveProfile({ mutes: [{ kind: 'keyword', value: 'chess' }] });
+  const muted = await get();
+  assert.equal(muted.headers['content-encoding'], 'gzip');
+  assert.deepEqual(JSON.parse(gunzipSync(muted.rawPayload)), await page(device));
+});
+
 test('an unchanged day is a 304, until a story changes, stops developing or is withdrawn', async () => {
   await publish('bridge', { developing: true });
   const device = createTestDevice(api);
-  const first = await device.request('/stories', { headers: { 'accept-encoding': 'gzip, br' } });
+  const first = await device.request('/stories', { headers: { 'accept-encoding': 'gzip' } });
   assert.deepEqual(JSON.parse(gunzipSync(first.rawPayload)), await page(device));
   const revalidate = () =>
     device.request('/stories', { headers: { 'if-none-match': first.headers.etag } });
