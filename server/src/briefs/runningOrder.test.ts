@@ -266,6 +266,20 @@ describe('a thread', () => {
     assert.deepEqual((await briefOf([mention, dam])).storyIds, ['dam', 'arrest']);
   });
 
+  it('keeps its rank when a lesser story has overtaken its greatest', async () => {
+    const toll = story(
+      'toll',
+      'Dam near Tamale in Ghana killed 31',
+      ['A dam near Tamale in Ghana burst on Tuesday, killing 31 people.', 'Aid has arrived.'],
+      { country: 'GH', significance: 40 }
+    );
+    const { chapters } = await briefOf([toll, dam], rates, strike);
+    assert.deepEqual(
+      chapters.map(({ storyId }) => storyId),
+      ['toll', 'rates', 'strike']
+    );
+  });
+
   it('never gives an older toll beside a newer one', async () => {
     const toll = story(
       'toll',
@@ -299,6 +313,17 @@ describe('what has gone stale', () => {
     ]) {
       assert.equal(await isHeard(fact), false, fact);
     }
+  });
+
+  it('leaves out hours that were counted from another day', async () => {
+    const facts = [
+      'Tavria has no cabinet.',
+      'Reyl must form one in the next 48 hours.',
+      'Banks shut.',
+    ];
+    const { transcript } = await briefOf(story('crisis', 'Tavria’s government falls', facts));
+    assert.match(transcript, /Banks shut/);
+    assert.doesNotMatch(transcript, /48 hours/);
   });
 
   it('keeps what is past, and what is still to come', async () => {

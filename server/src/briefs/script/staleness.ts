@@ -27,7 +27,7 @@ const SAID_BEFOREHAND = /\b(?:said|says) (?:before|ahead of)\b.*\bwill\b/;
 const LASTS_UNTIL = /(?<!\b(?:not|was|were|had)\b[^,]*)\b(?:until|till|through) (?:\S+ ?){1,3}/;
 const ENDS_THE_CLAUSE = /\b(?:said|says|announced|told|after|following)\b/;
 const RELATIVE_DAY =
-  /(?:^|[ (])(?:today|tonight|tomorrow|yesterday|last night|this (?:morning|afternoon|evening))\b|^(?:Today|Tonight|Tomorrow|Yesterday)\b/;
+  /(?:^|[ (])(?:today|tonight|tomorrow|yesterday|last night|this (?:morning|afternoon|evening)|the (?:next|coming|past|last) (?:\S+ )?hours)\b|^(?:Today|Tonight|Tomorrow|Yesterday)\b/;
 
 /** The day that the text names, taking a weekday or a date to be the first from `written` on. */
 function dayNamed(text: string, written: DateTime): DateTime | undefined {
@@ -48,7 +48,7 @@ function dayNamed(text: string, written: DateTime): DateTime | undefined {
 export interface Freshness {
   /** It announces something for a day that is over by the time the brief airs. */
   isExpired: boolean;
-  /** Its words held only on an earlier day: "today", "arrives for talks", "until" a day that has come. */
+  /** Its words held only on an earlier day: "today", "the next 48 hours", "arrives for talks". */
   isMisdated: boolean;
   /** Its news is something still to come, as "troops mass ahead of vote" is not. */
   looksAhead: boolean;

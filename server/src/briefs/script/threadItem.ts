@@ -13,6 +13,8 @@ export interface Item {
   main: Copy;
   /** The thread's newest story, when `main` is a greater event since the last brief. */
   latest?: Copy;
+  /** That of the thread's greatest story, even if a later one has overtaken it. */
+  significance: number;
   /** The headlines of the stories that came after `main` and are not told, newest first. */
   passedOver: string[];
   /** From before the last brief, which had no room for it. */
@@ -54,6 +56,7 @@ export function threadItem(stories: Story[], slot: Slot, isEarlier: boolean): It
   return {
     main,
     latest: greater && newest,
+    significance: Math.max(...stories.map(({ significance }) => significance)),
     passedOver: stories
       .slice(0, stories.indexOf(main.story))
       .flatMap((story) => (story === newest.story ? [] : story.headline)),

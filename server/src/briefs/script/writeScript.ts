@@ -32,9 +32,7 @@ interface WrittenItem extends Item {
 /** Goes from the most significant down, so that a repeat is cut from the lesser story. */
 function writeItems(tellings: Telling[], unsayable: ReadonlySet<string>): WrittenItem[] {
   const ranked = tellings.toSorted(
-    (a, b) =>
-      Number(a.isEarlier) - Number(b.isEarlier) ||
-      b.main.story.significance - a.main.story.significance
+    (a, b) => Number(a.isEarlier) - Number(b.isEarlier) || b.significance - a.significance
   );
   const written: WrittenItem[] = [];
   const said: string[] = [];
@@ -88,16 +86,15 @@ function orderByPlace(ranked: WrittenItem[], home: string): WrittenItem[] {
     story.country ??
     countries.find((country) => country !== home && namesCountry(story.headline, country)) ??
     story.id;
-  const significanceOf = ({ main }: WrittenItem): number => main.story.significance;
   const leading = new Set<WrittenItem>();
   const waiting = (): WrittenItem[] => ranked.filter((item) => !leading.has(item));
   for (const top of ranked.slice(0, TOP_THREADS)) {
     if (leading.has(top)) continue;
     const place = placeOf(top);
     const rival = waiting().find((item) => placeOf(item) !== place);
-    const least = place === home && rival ? significanceOf(rival) - CLEARLY_GREATER : 0;
+    const least = place === home && rival ? rival.significance - CLEARLY_GREATER : 0;
     for (const item of waiting()) {
-      if (placeOf(item) === place && significanceOf(item) >= least) leading.add(item);
+      if (placeOf(item) === place && item.significance >= least) leading.add(item);
     }
   }
   const atHome = waiting().filter((item) => placeOf(item) === home);

@@ -107,6 +107,7 @@ it(
     'Gen Z in St. Ives and on Wall St.': 'Gen Z in Saint Ives and on Wall Street.',
     'Charles III on World War II': 'Charles the Third on World War 2',
     'Schedule III and Title IX': 'Schedule 3 and Title 9',
+    'Fires in Salem, Ore., and Reno, Nev.': 'Fires in Salem, Oregon, and Reno, Nevada.',
     'Calder St Bridge': 'Calder Street Bridge',
     'Dr. Moss crashed on Lakeview Dr. Tuesday': 'Doctor Moss crashed on Lakeview Drive Tuesday',
     'Moss v. Roy & Sons Ltd. in Kyiv': 'Moss versus Roy and Sons Limited in Keev',

@@ -51,6 +51,17 @@ const ABBREVIATIONS: Record<string, string> = {
   etc: 'et cetera',
 };
 
+/** American newspapers shorten a state after its town. */
+const STATES: Record<string, string> = Object.fromEntries(
+  `Ala:Alabama Ariz:Arizona Ark:Arkansas Calif:California Colo:Colorado Conn:Connecticut Del:Delaware
+  Fla:Florida Ga:Georgia Ill:Illinois Ind:Indiana Kan:Kansas Ky:Kentucky La:Louisiana Md:Maryland
+  Mass:Massachusetts Mich:Michigan Minn:Minnesota Miss:Mississippi Mo:Missouri Mont:Montana
+  Neb:Nebraska Nev:Nevada Okla:Oklahoma Ore:Oregon Pa:Pennsylvania Tenn:Tennessee Vt:Vermont
+  Va:Virginia Wash:Washington Wis:Wisconsin Wyo:Wyoming`
+    .split(/\s+/)
+    .map((pair) => pair.split(':'))
+);
+
 /** Before a name these are a title, and after one a road. Between two names they can be either. */
 const TITLES_OR_ROADS: Record<string, [title: string, road: string]> = {
   Dr: ['Doctor', 'Drive'],
@@ -107,6 +118,7 @@ export const WORD_RULES: Rule[] = [
   ],
   [pattern`${AFTER_NAME}Sr${WORD_END}${INNER_STOP}`, 'Senior'],
   [pattern`${WORD_START}(${anyKey(ABBREVIATIONS)})${WORD_END}${INNER_STOP}`, lookUp(ABBREVIATIONS)],
+  [pattern`(?<=\p{Lu}\p{Ll}+, )(${anyKey(STATES)})(?=\.)${INNER_STOP}`, lookUp(STATES)],
   [pattern`(?<= )v\.?(?= \p{Lu})`, 'versus'],
   [pattern`${WORD_START}WW(?=(?:II?|[12])\b)`, 'World War '],
   [pattern`(?<=\b(?:${RULER}) )(?![IVX]\b)(${ROMAN})${WORD_END}`, sayRegnal],
