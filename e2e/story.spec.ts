@@ -34,6 +34,34 @@ test('check 6: muting a publisher hides its source, and a story that has no othe
   await expect(page.getByText('This story is muted')).toBeVisible();
 });
 
+test('spare lines take the place of a muted publisher’s, each with its passage', async ({
+  page,
+  backend,
+}) => {
+  const [headline, fact] = ['Traffic returns to bridge', 'Buses will use the bridge from May.'];
+  const evidence = [{ url: 'https://publisher1.example/bridge', quote: fact }];
+  await backend.publish({
+    id: 'bridge',
+    headline: 'Bridge reopens',
+    publishers: ['Harbour Times', 'Meridian Wire'],
+    spareLines: [
+      { text: headline, evidence, isHeadline: true },
+      { text: fact, evidence },
+    ],
+  });
+  await page.goto('/');
+  await card(page, 'Bridge reopens').click();
+  await expect(page.getByTestId('fact')).toHaveText([new RegExp(REOPENED), new RegExp(REPAIRS)]);
+
+  await page.getByRole('button', { name: 'Mute publisher Harbour Times' }).click();
+  await page.getByRole('button', { name: fact }).click();
+  await expect(page.getByTestId('passage')).toHaveText(`“${fact}”Meridian Wire`);
+  await goBack(page);
+  await page.reload();
+  await expect(card(page, headline)).toContainText(fact);
+  await expect(card(page, headline)).not.toContainText('a publisher that you muted');
+});
+
 test('a story opens by its id, shows its passages and leads to what came before', async ({
   page,
   backend,
