@@ -1,3 +1,4 @@
+import { LIMITS } from '@evenbrief/core/contract/limits';
 import { contentTerms, coverage } from '@evenbrief/core/editorial/text/terms';
 
 import type { ScriptData } from '@evenbrief/server/briefs/script/scriptEditor';
@@ -12,7 +13,9 @@ export function chooseLines({ threads }: ScriptData): object[] {
   return threads
     .flatMap(({ stories }) => stories)
     .map(({ story, lines }) => {
-      const numbers = Object.keys(lines).map(Number);
+      const numbers = Object.keys(lines)
+        .map(Number)
+        .filter((line) => line <= LIMITS.maxFacts);
       const facts = numbers.filter((line) => line > 0);
       const leads = facts.filter(
         (line) => shareOf(lines[0] ?? '', lines[line] ?? '') >= TELLS_HEADLINE

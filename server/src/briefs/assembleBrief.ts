@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { secondsOf } from './audio/mp3.ts';
 import { describeEdition } from './editions.ts';
 import { SIGNPOSTS } from './script/announcements.ts';
-import { supportOf } from './script/storyLines.ts';
+import { asSentence, supportOf } from './script/storyLines.ts';
 
 import type { Recording } from './runningOrder.ts';
 import type { Slot } from './schedule.ts';
@@ -22,6 +22,14 @@ const isAtTheTop = ({ role, text }: ChapterLine): boolean =>
   role === 'opening' ||
   (role === 'signpost' && [SIGNPOSTS.opening, SIGNPOSTS.stillToCome].includes(text));
 
+/** The story's spare headline, as written, if one of the lines reads it. */
+export const spareHeadlinesIn = (lines: ChapterLine[], { spareLines = [] }: Story): string[] =>
+  spareLines
+    .filter(
+      ({ isHeadline, text }) => isHeadline && lines.some((line) => line.text === asSentence(text))
+    )
+    .map(({ text }) => text);
+
 /**
  * Lines from the top of the brief are listed with their story, so that version 1.0 of the app skips
  * them with it. They come last, because that version takes the first line for the chapter's start.
@@ -38,7 +46,11 @@ function chapterOf(story: Story, placed: ChapterLine[]): Chapter {
     headlineSupport: support,
     category: story.category,
     lines: [...own, ...placed.filter(isAtTheTop)],
-    unspokenFacts: story.facts.filter((fact) => !own.some((line) => line.text === fact)),
+    // Keyword mutes read these, and would otherwise miss the words of a spare headline.
+    unspokenFacts: [
+      ...story.facts.filter((fact) => !own.some((line) => line.text === fact)),
+      ...spareHeadlinesIn(placed, story),
+    ],
   };
 }
 

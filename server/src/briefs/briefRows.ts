@@ -27,6 +27,7 @@ export const IS_RELABELLED = sql<boolean>`exists (
 /** False once a story has lost a headline, fact or publisher that the brief took from it. */
 export const IS_UP_TO_DATE = sql<boolean>`coalesce(briefs.relies_on <@ (
   select jsonb_agg(stories.facts || to_jsonb(stories.headline)
+    || jsonb_path_query_array(stories.spare_lines, '$[*].text')
     || jsonb_path_query_array(stories.sources, '$[*].publisher'))
   from stories where stories.id = any(briefs.story_ids)), briefs.story_ids = '{}')`;
 

@@ -5,7 +5,7 @@ import { and, eq, inArray, isNull } from 'drizzle-orm';
 import { briefOrders, briefs } from '../storage/schema/briefs.ts';
 import { stories } from '../storage/schema/stories.ts';
 import { storyFromRow } from '../storage/storyRows.ts';
-import { assembleBrief } from './assembleBrief.ts';
+import { assembleBrief, spareHeadlinesIn } from './assembleBrief.ts';
 import { audioPath, writeMedia } from './audio/mediaFolder.ts';
 import { createStudio } from './audio/studio.ts';
 import { inSlot, STORY_LABELS, STORY_VERSION } from './briefRows.ts';
@@ -21,9 +21,13 @@ import type { Heading } from './storyPool.ts';
 import type { Chapter } from '@evenbrief/core/contract/brief';
 import type { Story } from '@evenbrief/core/contract/story';
 
-const takenFromStory = ({ headline, headlinePublishers, lines }: Chapter): string[] => [
+const takenFromStory = (
+  { headline, headlinePublishers, lines }: Chapter,
+  story?: Story
+): string[] => [
   ...new Set([
     headline,
+    ...(story ? spareHeadlinesIn(lines, story) : []),
     ...lines.flatMap((line) => (line.kind === 'fact' ? line.text : [])),
     ...headlinePublishers,
     ...lines.flatMap((line) => line.publishers),
@@ -59,7 +63,7 @@ async function recordBrief(context: Context, owed: OwedBrief): Promise<BriefRow 
     edition: slot.edition,
     storyVersions: told.map(({ version }) => version),
     storyLabels: told.map(({ labels }) => labels),
-    reliesOn: brief.chapters.map(takenFromStory),
+    reliesOn: brief.chapters.map((chapter) => takenFromStory(chapter, byId.get(chapter.storyId))),
     topStoryIds: topStoryIds(pool),
     poolCharacters: pool.characters,
     poolFreshStories: pool.fresh.length,

@@ -22,7 +22,7 @@ export function editOf(copy: Copy, edits: ScriptEdits): StoryEdit | undefined {
 function editedCopy(copy: Copy, edits: ScriptEdits): Copy {
   const edit = editOf(copy, edits);
   if (!edit) return copy;
-  const { story, headline } = copy;
+  const { story, headline, spareHeadline } = copy;
   const [first] = edit.read;
   // Any of these can come first once a mute has taken the lines before it.
   const canLead = (text: string): boolean =>
@@ -33,6 +33,7 @@ function editedCopy(copy: Copy, edits: ScriptEdits): Copy {
   return {
     ...copy,
     headline: headline && [first, ...edit.opens].includes(headline.text) ? headline : undefined,
+    spareHeadline: edit.opens.includes(spareHeadline?.text ?? '') ? spareHeadline : undefined,
     facts,
     chosenLead: first === headline?.text ? 'headline' : 'fact',
   };

@@ -62,6 +62,28 @@ describe("the model's choice", () => {
     assert.doesNotMatch(brief.transcript, /reservoir|bridge/);
   });
 
+  it('lets a spare headline open the brief when the item starts with its own', async () => {
+    const text = 'Reservoir gives way in northern Ghana';
+    const spareLines = [{ text, evidence: dam.headlineEvidence, isHeadline: true }];
+    const fresh = alone(STORIES.with(0, { ...dam, spareLines }));
+    const brief = await briefBy([choice(1, [0, 3], [0, 9])], fresh);
+    assert.ok(brief.transcript.includes(`The headlines. ${text}. `));
+    assert.deepEqual(linesOf(brief, 's1'), [`${dam.headline}.`, dam.facts[2]]);
+
+    const { chapters } = filterBrief(
+      brief,
+      createMuteFilter([{ kind: 'keyword', value: 'northern' }])
+    );
+    assert.equal(linesOf({ chapters }, 's1'), undefined);
+    assert.ok(!(await briefBy([choice(1, [0, 3], [0])], fresh)).transcript.includes(text));
+  });
+
+  it('has no opening when only the top story could be in it', async () => {
+    const others = STORIES.slice(1).map((_, at) => choice(at + 2, [0, 1], [0]));
+    const { transcript } = await briefBy([choice(1, [1], [0, 1]), ...others]);
+    assert.doesNotMatch(transcript, /The headlines|Still to come/);
+  });
+
   it('says which line starts an item, and which headlines may open the brief', async () => {
     const brief = await briefBy([
       choice(1, [1], [0, 1]),

@@ -29,6 +29,8 @@ export interface Copy {
   story: Story;
   /** Undefined if it would be wrong that morning, or if a fact gives another figure. */
   headline: ScriptLine | undefined;
+  /** The headline in other words, which can open the brief when the item starts with its own. */
+  spareHeadline?: ScriptLine;
   /** The story's facts, less those that would be wrong that morning. */
   facts: ScriptLine[];
   /** The headline announces something that is still to come. */
@@ -57,7 +59,8 @@ export function supportOf(
   };
 }
 
-const asSentence = (text: string): string => (/[.!?]['"’”)]*$/.test(text) ? text : `${text}.`);
+export const asSentence = (text: string): string =>
+  /[.!?]['"’”)]*$/.test(text) ? text : `${text}.`;
 
 /** Null if the story only announces something whose day has passed. */
 export function prepareCopy(story: Story, slot: Slot): Copy | null {
@@ -83,8 +86,13 @@ export function prepareCopy(story: Story, slot: Slot): Copy | null {
   const canLead = (text: string): boolean =>
     namesSubject(text, story) ||
     (!hasHeadline && text === story.facts[0] && standsAlone(text, story));
+  const [spare] = (story.spareLines ?? [])
+    .filter(({ isHeadline }) => isHeadline)
+    .map(({ text, evidence }) => read('headline', text, evidence))
+    .filter(({ isUsable }) => isUsable && hasHeadline);
   return {
     story,
+    spareHeadline: spare && { ...spare.line, text: asSentence(spare.line.text) },
     headline: hasHeadline ? { ...headline.line, text: asSentence(story.headline) } : undefined,
     facts: facts
       .filter((fact) => fact.isUsable)

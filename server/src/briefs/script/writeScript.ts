@@ -50,19 +50,17 @@ function writeItems(tellings: Telling[], unsayable: ReadonlySet<string>): Writte
   // A brief with no more stories than headlines would only say everything twice.
   let openingsLeft = tellings.length > OPENING_HEADLINES ? OPENING_HEADLINES : 0;
   for (const item of ranked) {
-    const { headline, story, chosenLead } = item.main;
-    const mayOpen =
-      openingsLeft > 0 &&
-      !item.isEarlier &&
-      !closingSectionOf(item) &&
-      headline &&
-      isWanted(headline);
+    const { headline, spareHeadline, story, chosenLead } = item.main;
+    const mayOpen = openingsLeft > 0 && !item.isEarlier && !closingSectionOf(item);
+    // Only the model can tell whether the spare one tells the same news.
+    const openers = [headline ?? [], (chosenLead && spareHeadline) ?? []].flat().filter(isWanted);
     const chapters = write(item.main, item.factCount);
     const lines = chapters[0]?.lines;
     if (!lines) continue;
     // A headline is heard once: at the top if its item's facts bear it out, or else in the item.
     const isBorneOut = chosenLead !== undefined || keepsPromise(textOf(lines), story);
-    const opening = mayOpen && !lines.includes(headline) && isBorneOut ? headline : undefined;
+    const opening =
+      mayOpen && isBorneOut ? openers.find((line) => !lines.includes(line)) : undefined;
     if (item.latest) chapters.push(...write(item.latest, 1));
     if (opening) openingsLeft -= 1;
     written.push({ ...item, chapters, opening });
@@ -190,9 +188,10 @@ export function writeScript(
   /** The top story is always the first one heard of, so without its headline it goes before the rest. */
   function tellWithHeadlines([top, ...others]: WrittenItem[]): Cue[] {
     if (!top) return [];
+    // Its headline alone would be told again in the next breath.
+    if (!others.some(({ opening }) => opening)) return [top, ...others].flatMap(tell);
     const headlines = openingCues(items, top.opening ? SIGNPOSTS.opening : SIGNPOSTS.stillToCome);
-    if (top.opening || headlines.length === 0)
-      return [...headlines, ...[top, ...others].flatMap(tell)];
+    if (top.opening) return [...headlines, ...[top, ...others].flatMap(tell)];
     const first = tell(top);
     // After the headlines, the listener no longer knows where the news is from.
     signpostFor = createSignposter(home, false);
