@@ -8,10 +8,10 @@ export const TOKEN_BASIS = {
   publishers: 39,
   /** Its 14 countries were thinly covered, and had as many stories as four full ones. */
   countries: 4,
-  inputTokens: 400_000,
-  outputTokens: 43_000,
-  /** The editor's part of them. The rest is the writer's and the proofreader's. */
-  editorShare: { inputTokens: 0.5, outputTokens: 0.34 },
+  inputTokens: 510_000,
+  outputTokens: 55_000,
+  /** The editor's part of them. The rest goes on writing, proofreading and briefs. */
+  editorShare: { inputTokens: 0.4, outputTokens: 0.26 },
 };
 
 /**
