@@ -4,7 +4,7 @@ import { isOneEvent } from './chooseSentences.ts';
 import { addsNothing } from './compareFacts.ts';
 import { withSecondPassages } from './secondPassage.ts';
 import { isRefusal, sift } from './sift.ts';
-import { gapsUnderMutes, neededLines } from './spareLines.ts';
+import { neededLines, worthChecking } from './spareLines.ts';
 import { REPEATED, repeats, tollFault } from './wholeCard.ts';
 import { lineFault } from './wording/wording.ts';
 
@@ -158,17 +158,11 @@ export async function checkDraft(draft: Draft, setting: DraftSetting): Promise<C
   );
   const whole = { ...result, headline: first, facts: rest };
   const [card, sources] = [toCard(first, rest), reports.map(toSource)];
-  const gaps = gapsUnderMutes(card, sources);
 
   // The published spare lines may be stale once the story has moved on.
   const isUnmoved = outdated.length === 0 && first.text === assignment.soFar?.headline;
   const standing = [...setting.spared, ...((isUnmoved && assignment.soFar?.spareLines) || [])];
-  const offers = [
-    ...(draft.spareHeadline ? [{ ...draft.spareHeadline, isHeadline: true }] : []),
-    ...(draft.spareFacts ?? []).map((line) => ({ ...line, isHeadline: false })),
-    ...standing.map(({ text, isHeadline = false }) => ({ text, cites: [], isHeadline })),
-  ]
-    .filter(({ isHeadline }) => (isHeadline ? gaps.headlines : gaps.facts) > 0)
+  const offers = worthChecking(draft, standing, card, sources)
     .filter(({ text }) => !outdated.some((old) => isSameLine(old, text)))
     .map(async ({ isHeadline, ...offer }) => ({
       ...(await check(offer, isHeadline ? 'headline' : 'fact', standing)),

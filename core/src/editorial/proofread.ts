@@ -50,8 +50,8 @@ export interface ProofData {
 const PASSAGES_SHOWN = 4;
 const SUPPLIERS_SHOWN = 2;
 const RELATED_SHOWN = 3;
-/** Two sentences of one report share this many words by chance. */
-const CHANCE_TERMS = 1;
+/** Two sentences on one event share this many words by chance. */
+export const CHANCE_TERMS = 1;
 const LATEST_TITLES = 3;
 const REASON_LENGTH = 200;
 const TOKENS_PER_CARD = 170;

@@ -77,6 +77,16 @@ test('a muted headline gives way to the spare one, unless the proofreader refuse
   assert.ok(reports.slice(1).some((each) => each.title === title));
 });
 
+test('a spare line is never a copy of the card’s own', async () => {
+  const copied = reports.with(1, { ...reports[1], title: HEADLINE });
+  const answer = { ...draft([]), headlineCites: [1], spareHeadline: HEADLINE };
+  for (let cite = 1; cite <= 8; cite++) {
+    const cited = { ...answer, spareHeadlineCites: [cite] };
+    const { stories } = await writeScripted({ reports: copied }, [cited], { meaning });
+    assert.deepEqual(spareTexts(stories[0]), []);
+  }
+});
+
 test('an answer with no list of spare facts is published as it is', async () => {
   const { stories } = await writeScripted({ reports }, [draft(undefined)], {
     meaning,

@@ -2,9 +2,10 @@
 import { LIMITS } from '../contract/limits.ts';
 import { independentNewsrooms, newsroomOf } from '../filtering/newsrooms.ts';
 import { withoutPublishers } from '../filtering/withoutPublishers.ts';
-import { linesOf } from './cards.ts';
+import { isSameLine, linesOf } from './cards.ts';
 
 import type { Source } from '../contract/story.ts';
+import type { Draft, DraftLine } from './answer.ts';
 import type { Card, SpareLine } from './types.ts';
 
 /** A story of this many newsrooms should outlast the muting of any one. */
@@ -41,10 +42,7 @@ export function linesHiddenBeside(spareLine: string, card: Card, sources: Source
 }
 
 /** Summed over the mutes: the facts that are missing, and the headlines that are not our own. */
-export function gapsUnderMutes(
-  card: Card,
-  sources: Source[]
-): { facts: number; headlines: number } {
+function gapsUnderMutes(card: Card, sources: Source[]): { facts: number; headlines: number } {
   const muted = underEachMute(card, sources);
   const spareHeadlines = (card.spareLines ?? []).filter(({ isHeadline }) => isHeadline);
   const own = [card.headline, ...spareHeadlines.map(({ text }) => text)];
@@ -52,6 +50,25 @@ export function gapsUnderMutes(
     facts: muted.reduce((sum, { facts }) => sum + Math.max(0, LIMITS.minFacts - facts.length), 0),
     headlines: muted.filter(({ headline }) => !own.includes(headline)).length,
   };
+}
+
+/** The writer's spare lines and then the `standing` ones, of the kinds that the card lacks. */
+export function worthChecking(
+  { spareHeadline, spareFacts = [] }: Draft,
+  standing: SpareLine[],
+  card: Card,
+  sources: Source[]
+): (DraftLine & { isHeadline?: boolean })[] {
+  const gaps = gapsUnderMutes(card, sources);
+  const offers: (DraftLine & { isHeadline?: boolean })[] = [
+    ...(spareHeadline ? [{ ...spareHeadline, isHeadline: true }] : []),
+    ...spareFacts,
+    ...standing.map(({ text, isHeadline }) => ({ text, isHeadline, cites: [] })),
+  ];
+  // Objections go by a line's words, so one to a copy would take the card's own line with it.
+  return offers
+    .filter(({ isHeadline }) => (isHeadline ? gaps.headlines : gaps.facts) > 0)
+    .filter(({ text }) => !linesOf(card).some((own) => isSameLine(own.text, text)));
 }
 
 /** The offered lines that close a gap. */

@@ -2,7 +2,7 @@ import { LIMITS } from '@evenbrief/core/contract/limits';
 import { HOUR_MS } from '@evenbrief/core/contract/time';
 import { everyLineOf, linesOf, toCard } from '@evenbrief/core/editorial/cards';
 import { closestFirst } from '@evenbrief/core/editorial/passages';
-import { proofreadCards } from '@evenbrief/core/editorial/proofread';
+import { CHANCE_TERMS, proofreadCards } from '@evenbrief/core/editorial/proofread';
 import { readReport } from '@evenbrief/core/editorial/readReport';
 import { shorten } from '@evenbrief/core/editorial/text/shorten';
 import { contentTerms, countShared } from '@evenbrief/core/editorial/text/terms';
@@ -31,8 +31,6 @@ import type { Objection, ProofCard } from '@evenbrief/core/editorial/proofread';
 import type { Line } from '@evenbrief/core/editorial/types';
 
 const NEWEST_REPORTS = 5;
-/** One shared word is chance. */
-const CHANCE_TERMS = 1;
 
 /** The card, with what the newest reports say nearest to each line beside its own passages. */
 function withNewestPassages({ story, reports }: PublishedDossier): ProofCard {
