@@ -78,13 +78,16 @@ test('a muted headline gives way to the spare one, unless the proofreader refuse
 });
 
 test('a spare line is never a copy of the card’s own', async () => {
-  const copied = reports.with(1, { ...reports[1], title: HEADLINE });
-  const answer = { ...draft([]), headlineCites: [1], spareHeadline: HEADLINE };
-  for (let cite = 1; cite <= 8; cite++) {
-    const cited = { ...answer, spareHeadlineCites: [cite] };
-    const { stories } = await writeScripted({ reports: copied }, [cited], { meaning });
-    assert.deepEqual(spareTexts(stories[0]), []);
-  }
+  const copied = [reports[0], report('Birch', [reports[1].title, JOBS, ROAD])];
+  const { requests } = await writeScripted({ reports: copied }, ['']);
+  const shown = JSON.parse(requests[0].user).assignments[0].reports;
+  const cite = (name) =>
+    Object.entries(shown.find(({ publisher }) => publisher === name).sentences)
+      .filter(([, text]) => text === JOBS)
+      .map(([number]) => number);
+  const answer = { ...draft([JOBS]), factCites: [[], cite('Alder')], spareCites: [cite('Birch')] };
+  const { stories } = await writeScripted({ reports: copied }, [answer], { meaning });
+  assert.deepEqual(spareTexts(stories[0]), []);
 });
 
 test('an answer with no list of spare facts is published as it is', async () => {
