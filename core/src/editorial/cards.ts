@@ -28,6 +28,9 @@ export const everyFactOf = ({
   ...spareLines.map(({ text }) => text),
 ];
 
+export const spareHeadlinesOf = ({ spareLines = [] }: Card): Line[] =>
+  spareLines.filter(({ isHeadline }) => isHeadline);
+
 export function toCard(headline: Line, facts: Line[], spareLines: SpareLine[] = []): Card {
   return {
     headline: headline.text,

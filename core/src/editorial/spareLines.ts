@@ -2,7 +2,7 @@
 import { LIMITS } from '../contract/limits.ts';
 import { independentNewsrooms, newsroomOf } from '../filtering/newsrooms.ts';
 import { withoutPublishers } from '../filtering/withoutPublishers.ts';
-import { isSameLine, linesOf } from './cards.ts';
+import { isSameLine, linesOf, spareHeadlinesOf } from './cards.ts';
 
 import type { Source } from '../contract/story.ts';
 import type { Draft, DraftLine } from './answer.ts';
@@ -44,8 +44,7 @@ export function linesHiddenBeside(spareLine: string, card: Card, sources: Source
 /** Summed over the mutes: the facts that are missing, and the headlines that are not our own. */
 function gapsUnderMutes(card: Card, sources: Source[]): { facts: number; headlines: number } {
   const muted = underEachMute(card, sources);
-  const spareHeadlines = (card.spareLines ?? []).filter(({ isHeadline }) => isHeadline);
-  const own = [card.headline, ...spareHeadlines.map(({ text }) => text)];
+  const own = [card.headline, ...spareHeadlinesOf(card).map(({ text }) => text)];
   return {
     facts: muted.reduce((sum, { facts }) => sum + Math.max(0, LIMITS.minFacts - facts.length), 0),
     headlines: muted.filter(({ headline }) => !own.includes(headline)).length,

@@ -113,13 +113,11 @@ const toRefusal = ({ text, fault, reason }: Objection): Refusal => ({
   reason: `${fault}: ${reason}`,
 });
 
+/** Notes the objections, and takes away a headline that is among them. */
 function strike(checked: Checked, objections: Objection[], job: Job): void {
-  const stands = ({ text }: Line): boolean => !objections.some((each) => each.text === text);
   job.struck.push(...objections);
   checked.refusals.push(...objections.map(toRefusal));
-  checked.facts = checked.facts.filter(stands);
-  checked.spareLines = checked.spareLines.filter(stands);
-  if (checked.headline && !stands(checked.headline)) checked.headline = undefined;
+  if (objections.some(({ text }) => text === checked.headline?.text)) checked.headline = undefined;
 }
 
 /** One call. Strikes the lines that it objects to, and takes away the drafts that it skips. */
@@ -163,7 +161,7 @@ async function proofread(
     job.drafts = job.drafts.filter((each) => each !== checked);
     job.unanswered = true;
   });
-  // What it refused in one version of a story is refused in the other.
+  // Facts go only now, since what it refused in one version of a story is refused in the other.
   for (const { job, checked } of read) {
     const stands = ({ text }: Line): boolean => !job.struck.some((each) => each.text === text);
     checked.facts = checked.facts.filter(stands);

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import { spareHeadlinesOf } from '@evenbrief/core/editorial/cards';
+
 import { secondsOf } from './audio/mp3.ts';
 import { describeEdition } from './editions.ts';
 import { SIGNPOSTS } from './script/announcements.ts';
@@ -23,12 +25,10 @@ const isAtTheTop = ({ role, text }: ChapterLine): boolean =>
   (role === 'signpost' && [SIGNPOSTS.opening, SIGNPOSTS.stillToCome].includes(text));
 
 /** The story's spare headline, as written, if one of the lines reads it. */
-export const spareHeadlinesIn = (lines: ChapterLine[], { spareLines = [] }: Story): string[] =>
-  spareLines
-    .filter(
-      ({ isHeadline, text }) => isHeadline && lines.some((line) => line.text === asSentence(text))
-    )
-    .map(({ text }) => text);
+export const spareHeadlinesIn = (lines: ChapterLine[], story: Story): string[] =>
+  spareHeadlinesOf(story)
+    .map(({ text }) => text)
+    .filter((text) => lines.some((line) => line.text === asSentence(text)));
 
 /**
  * Lines from the top of the brief are listed with their story, so that version 1.0 of the app skips

@@ -1,4 +1,5 @@
 import { LIMITS } from '@evenbrief/core/contract/limits';
+import { spareHeadlinesOf } from '@evenbrief/core/editorial/cards';
 import { compareFacts } from '@evenbrief/core/editorial/compareFacts';
 
 import { judgeFreshness } from './staleness.ts';
@@ -86,8 +87,7 @@ export function prepareCopy(story: Story, slot: Slot): Copy | null {
   const canLead = (text: string): boolean =>
     namesSubject(text, story) ||
     (!hasHeadline && text === story.facts[0] && standsAlone(text, story));
-  const [spare] = (story.spareLines ?? [])
-    .filter(({ isHeadline }) => isHeadline)
+  const [spare] = spareHeadlinesOf(story)
     .map(({ text, evidence }) => read('headline', text, evidence))
     .filter(({ isUsable }) => isUsable && hasHeadline);
   return {
